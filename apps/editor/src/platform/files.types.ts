@@ -1,0 +1,16 @@
+import type { PickedFile } from './picker.types';
+
+/**
+ * The app's own folder. A path is relative to it (`projects/<id>/source.mov`), because iOS moves the folder at every
+ * update. The engine takes the same paths as its URIs.
+ */
+export type Files = {
+  /** Takes a picked file in at `path`. The user's original is never touched. */
+  adopt(picked: PickedFile, path: string): Promise<void>;
+  exists(path: string): Promise<boolean>;
+  /** Removes a file or a whole folder, if it is there. */
+  remove(path: string): Promise<void>;
+  /** A URI that an image or a player can show, until `release` is called. Never store it. */
+  lend(path: string): Promise<{ uri: string; release(): void }>;
+  freeBytes(): Promise<number>;
+};

@@ -1,0 +1,27 @@
+export type Bytes = Uint8Array<ArrayBuffer>;
+
+export type ReadableFile = {
+  size: number;
+  /** The bytes from `start` up to, not including, `end`, which is at most `size`. */
+  read(start: number, end: number): Promise<Bytes>;
+};
+
+export type WritableFile = {
+  /** Writes are awaited one at a time. Nearly all append; a few patch bytes that were written before. */
+  write(position: number, bytes: Bytes): Promise<void>;
+  close(): Promise<void>;
+};
+
+/** The engine's only way to the outside. Each host has its own. */
+export type Io = {
+  /** Rejects with `source-missing` if there is no such file. */
+  open(uri: string): Promise<ReadableFile>;
+  create(uri: string): Promise<WritableFile>;
+  /** Removes a file that `create` made, closed or not. */
+  remove(uri: string): Promise<void>;
+  /** One of the files in `dist/assets/`: a font or a codec fill-in. */
+  asset(name: string): Promise<Bytes>;
+};
+
+/** What one call into the engine works with. */
+export type Context = { io: Io; signal: AbortSignal; onProgress(fraction: number): void };

@@ -1,0 +1,24 @@
+import { STAMP_FORMATS } from '../time/format';
+import { EDIT_VERSION, type EditSpec, type StampStyle, type TimestampLayer } from './types';
+
+export const DEFAULT_STYLE: StampStyle = {
+  font: 'sans',
+  sizePt: 44,
+  color: '#ffffff',
+  shadow: true,
+  format: STAMP_FORMATS[0],
+  zone: 'recorded',
+  source: 'fileTime',
+  running: true,
+};
+
+export const DEFAULT_TIMESTAMP: TimestampLayer = {
+  kind: 'timestamp',
+  anchor: 8,
+  offsetX: 0,
+  offsetY: 0,
+  opacity: 1,
+  style: DEFAULT_STYLE,
+};
+
+export const EMPTY_EDIT: EditSpec = { version: EDIT_VERSION, overlays: [] };

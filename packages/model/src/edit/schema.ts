@@ -1,0 +1,57 @@
+import Joi from 'joi';
+import { customTimeFault } from '../time/customTime';
+import { STAMP_FORMATS, STAMP_ZONES } from '../time/format';
+import { validate } from '../validate';
+import { DEFAULT_STYLE, DEFAULT_TIMESTAMP } from './defaults';
+import { STAMP_FONTS } from './fonts';
+import { EDIT_VERSION, SIZE_PT_RANGE, TIME_SOURCES, type EditSpec } from './types';
+
+const colour = Joi.string()
+  .pattern(/^#([\da-f]{3}|[\da-f]{6}|[\da-f]{8})$/i)
+  .messages({ 'string.pattern.base': '{{#label}} must be a colour such as #ffffff' });
+
+const nowOf = (helpers: Joi.CustomHelpers): number | undefined => helpers.prefs.context?.nowMs as number | undefined;
+
+const customEpochMs = Joi.number().custom((value: number, helpers) =>
+  // A stored edit is opened without `nowMs`, so that a device whose clock went back still opens it.
+  customTimeFault(value, nowOf(helpers) ?? value)
+    ? helpers.message({ custom: '{{#label}} must be between 1970 and one year from now' })
+    : value,
+);
+
+const style = Joi.object({
+  font: Joi.valid(...STAMP_FONTS).default(DEFAULT_STYLE.font),
+  sizePt: Joi.number().min(SIZE_PT_RANGE.min).max(SIZE_PT_RANGE.max).default(DEFAULT_STYLE.sizePt),
+  color: colour.default(DEFAULT_STYLE.color),
+  shadow: Joi.boolean().default(DEFAULT_STYLE.shadow),
+  boxColor: colour.empty(null),
+  format: Joi.valid(...STAMP_FORMATS).default(DEFAULT_STYLE.format),
+  zone: Joi.valid(...STAMP_ZONES).default(DEFAULT_STYLE.zone),
+  source: Joi.valid(...TIME_SOURCES).default(DEFAULT_STYLE.source),
+  customEpochMs: customEpochMs.empty(null).when('source', {
+    switch: [
+      { is: 'custom', then: Joi.required() },
+      { is: 'now', then: Joi.number().default(Joi.ref('$nowMs')) },
+    ],
+  }),
+  running: Joi.boolean().default(DEFAULT_STYLE.running),
+}).default();
+
+const offset = Joi.number().min(-1).max(1).default(0);
+
+const timestamp = Joi.object({
+  kind: Joi.valid('timestamp').required(),
+  anchor: Joi.number().integer().min(0).max(8).default(DEFAULT_TIMESTAMP.anchor),
+  offsetX: offset,
+  offsetY: offset,
+  opacity: Joi.number().min(0).max(1).default(DEFAULT_TIMESTAMP.opacity),
+  style,
+});
+
+export const editSchema = Joi.object<EditSpec>({
+  version: Joi.valid(EDIT_VERSION).default(EDIT_VERSION),
+  overlays: Joi.array().items(timestamp).max(32).default([]),
+});
+
+/** Checks an edit and fills in its defaults. With `nowMs` it also freezes "now" and holds typed times to their limit. */
+export const parseEdit = (value: unknown, nowMs?: number): EditSpec => validate(editSchema, value, { nowMs });

@@ -1,0 +1,33 @@
+import type { Placement } from '../geometry/placement';
+import type { StampZone } from '../time/format';
+import type { StampFont } from './fonts';
+
+export const EDIT_VERSION = 1;
+
+export const TIME_SOURCES = ['fileTime', 'now', 'custom'] as const;
+export type TimeSource = (typeof TIME_SOURCES)[number];
+
+export const SIZE_PT_RANGE = { min: 12, max: 200 } as const;
+
+export type StampStyle = Readonly<{
+  font: StampFont;
+  /** Pixels on a frame whose short side is 1080. */
+  sizePt: number;
+  /** `#rrggbb` or `#rrggbbaa`, as is `boxColor`. */
+  color: string;
+  shadow: boolean;
+  boxColor?: string;
+  format: string;
+  zone: StampZone;
+  source: TimeSource;
+  /** The typed time for `custom`; for `now`, the time at which it was chosen. */
+  customEpochMs?: number;
+  running: boolean;
+}>;
+
+export type TimestampLayer = Placement & Readonly<{ kind: 'timestamp'; opacity: number; style: StampStyle }>;
+
+export type OverlayLayer = TimestampLayer;
+
+/** A whole edit. It is never changed in place: undo is a stack of these. */
+export type EditSpec = Readonly<{ version: typeof EDIT_VERSION; overlays: readonly OverlayLayer[] }>;

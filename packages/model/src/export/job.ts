@@ -1,0 +1,31 @@
+import type { EditSpec } from '../edit/types';
+import type { SourceFile } from '../media';
+import type { Notice } from '../problem';
+import type { CaptureTime } from '../time/capture';
+
+export const RESOLUTIONS = ['original', '1080p', '720p'] as const;
+export type Resolution = (typeof RESOLUTIONS)[number];
+
+export const QUALITIES = ['low', 'medium', 'high'] as const;
+export type Quality = (typeof QUALITIES)[number];
+
+export type ExportOptions = Readonly<{ resolution: Resolution; quality: Quality; keepLocation: boolean }>;
+export const DEFAULT_EXPORT: ExportOptions = { resolution: 'original', quality: 'high', keepLocation: false };
+
+export const OUTPUT_TYPES = { mp4: 'video/mp4', jpg: 'image/jpeg', png: 'image/png' } as const;
+/** Also the file's extension. */
+export type OutputFormat = keyof typeof OUTPUT_TYPES;
+
+/** `capture` is the time that was read at import. Left out, the engine reads it from the file. */
+export type JobSource = SourceFile & { capture?: CaptureTime | null };
+
+export type RenderJob = Readonly<{
+  sources: readonly [JobSource, ...JobSource[]];
+  output: { uri: string; format: OutputFormat };
+  edit: EditSpec;
+  export: ExportOptions;
+  /** Whether a file's modified time may be stamped. The app shows its warning before export, so it allows this. */
+  allowModified: boolean;
+}>;
+
+export type RenderResult = { outputUri: string; bytes: number; notices: Notice[] };

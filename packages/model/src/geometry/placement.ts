@@ -1,0 +1,54 @@
+import { clamp, lengthScale, type Point, type Size } from './shapes';
+
+/** 0 is the top left and 8 the bottom right, row by row. */
+export const ANCHORS = [0, 1, 2, 3, 4, 5, 6, 7, 8] as const;
+export type Anchor = (typeof ANCHORS)[number];
+
+/** The offsets are fractions of the frame, to the right and down from the anchor. */
+export type Placement = Readonly<{ anchor: Anchor; offsetX: number; offsetY: number }>;
+
+const MARGIN = 32;
+
+/** The gap between an anchored overlay and the frame's edge, in pixels of `frame`. */
+export const marginOf = (frame: Size): number => MARGIN * lengthScale(frame);
+
+function anchored(anchor: Anchor, box: Size, frame: Size): Point {
+  const along = (step: number, free: number): number => {
+    const margin = Math.min(marginOf(frame), free / 2);
+    return margin + (step / 2) * (free - 2 * margin);
+  };
+  return {
+    x: along(anchor % 3, frame.width - box.width),
+    y: along(Math.floor(anchor / 3), frame.height - box.height),
+  };
+}
+
+const keepInside = (start: number, free: number): number => (free < 0 ? free / 2 : clamp(start, 0, free));
+
+/** The top left corner of an overlay's box, which never leaves the frame. */
+export function place({ anchor, offsetX, offsetY }: Placement, box: Size, frame: Size): Point {
+  const { x, y } = anchored(anchor, box, frame);
+  return {
+    x: keepInside(x + offsetX * frame.width, frame.width - box.width),
+    y: keepInside(y + offsetY * frame.height, frame.height - box.height),
+  };
+}
+
+/**
+ * The placement that puts a box's corner at `corner`: the nearest anchor, and what is left over.
+ * Within `snap` pixels of an anchor's row or column, nothing is left over.
+ */
+export function placementAt(corner: Point, box: Size, frame: Size, snap: number = 0): Placement {
+  const x = keepInside(corner.x, frame.width - box.width);
+  const y = keepInside(corner.y, frame.height - box.height);
+  const gaps = ANCHORS.map((anchor) => {
+    const at = anchored(anchor, box, frame);
+    return { anchor, dx: x - at.x, dy: y - at.y };
+  });
+  const { anchor, dx, dy } = gaps.reduce((a, b) => (Math.hypot(b.dx, b.dy) < Math.hypot(a.dx, a.dy) ? b : a));
+  return {
+    anchor,
+    offsetX: Math.abs(dx) <= snap ? 0 : dx / frame.width,
+    offsetY: Math.abs(dy) <= snap ? 0 : dy / frame.height,
+  };
+}

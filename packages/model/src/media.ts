@@ -1,0 +1,22 @@
+import type { Size } from './geometry/shapes';
+import type { CaptureTime } from './time/capture';
+
+export type MediaKind = 'video' | 'image' | 'gif';
+
+/** A file as it was handed to us. `name` and the times belong to the original, never to a picker's copy. */
+export type SourceFile = { uri: string; name: string; modifiedMs?: number; libraryMs?: number };
+
+/** `width` and `height` are those of the upright picture, in square pixels. */
+type Facts = Size & { bytes: number; capture: CaptureTime | null; hasLocation: boolean };
+
+export type ImageInfo = Facts & { kind: 'image'; codec: string; mayBeTransparent: boolean };
+export type VideoInfo = Facts & {
+  kind: 'video';
+  codec: string;
+  durationMs: number;
+  frameRate: number;
+  /** Bits per second of the picture alone. */
+  bitrate: number;
+  audio: { codec: string; channels: number; bitrate: number } | null;
+};
+export type MediaInfo = ImageInfo | VideoInfo;

@@ -1,0 +1,52 @@
+import type { StampStyle } from '../edit/types';
+import { ProblemError, type Notice } from '../problem';
+import { SECOND_MS, type SourceMs } from '../units';
+import type { CaptureTime } from './capture';
+import { formatMoment } from './format';
+import { advance, instant, type Moment, type ZoneRules } from './moment';
+
+/** The time that a stamp gives to the start of the source, or null if it has none to give. */
+export function stampStart(style: StampStyle, capture: CaptureTime | null): Moment | null {
+  if (style.source === 'fileTime') return capture?.moment ?? null;
+  return style.customEpochMs === undefined ? null : instant(style.customEpochMs);
+}
+
+/** What a stamp reads at each point of the source. The preview and the export both ask here. */
+export type StampClock = {
+  textAt(at: SourceMs): string;
+  /** The first point after `at` where the text may differ, or Infinity. */
+  nextTickAfter(at: SourceMs): SourceMs;
+};
+
+/** `firstShown` is where the export starts, which is the time that a still stamp keeps. */
+export function stampClock(
+  style: StampStyle,
+  capture: CaptureTime | null,
+  rules: ZoneRules,
+  firstShown: SourceMs = 0 as SourceMs,
+): StampClock {
+  const start = stampStart(style, capture);
+  if (!start) throw new ProblemError('no-capture-time');
+  const runs = style.running && start.precision !== 'day';
+  const secondAt = (at: SourceMs): number => Math.floor((start.wallMs + (runs ? at : firstShown)) / SECOND_MS);
+  let last = { second: NaN, text: '' };
+  return {
+    textAt(at) {
+      const second = secondAt(at);
+      if (second !== last.second) {
+        const moment = advance(start, second * SECOND_MS - start.wallMs);
+        last = { second, text: formatMoment(moment, style.format, style.zone, rules) };
+      }
+      return last.text;
+    },
+    nextTickAfter: (at) => (runs ? (secondAt(at) + 1) * SECOND_MS - start.wallMs : Infinity) as SourceMs,
+  };
+}
+
+/** Each reason to doubt what this stamp shows. */
+export function stampNotices(style: StampStyle, capture: CaptureTime | null): Notice[] {
+  if (style.source !== 'fileTime' || !capture) return [];
+  const { zone, precision } = capture.moment;
+  const zoneAssumed = style.zone === 'gmt' && zone === 'unknown' && precision !== 'day';
+  return [...capture.doubts, ...(zoneAssumed ? (['zone-assumed'] as const) : [])].map((code) => ({ code }));
+}
