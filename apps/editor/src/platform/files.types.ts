@@ -8,6 +8,8 @@ export type Files = {
   /** Takes a picked file in at `path`. The user's original is never touched. */
   adopt(picked: PickedFile, path: string): Promise<void>;
   exists(path: string): Promise<boolean>;
+  /** The names in a folder; none if it is not there. */
+  list(folder: string): Promise<string[]>;
   /** Removes a file or a whole folder, if it is there. */
   remove(path: string): Promise<void>;
   /** A URI that an image or a player can show, until `release` is called. Never store it. */

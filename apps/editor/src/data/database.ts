@@ -1,0 +1,57 @@
+import { Database, Model, Q } from '@nozbe/watermelondb';
+import { store } from '../platform/store';
+import { migrations, schema } from './schema';
+
+type Columns = Record<string, string | number | null>;
+
+/** A record whose columns are read and set as one plain object. */
+export class Row<C extends Columns> extends Model {
+  get columns(): C & { id: string } {
+    return this._raw as unknown as C & { id: string };
+  }
+
+  /** Only inside `create` or `update`. */
+  assign(columns: Partial<C>): void {
+    for (const [name, value] of Object.entries(columns)) if (value !== undefined) this._setRaw(name, value);
+  }
+}
+
+const modelClasses = Object.keys(schema.tables).map(
+  (table) =>
+    class extends Row<Columns> {
+      static override table = table;
+    },
+);
+
+const database = new Database({ adapter: store.open({ dbName: 'video-stamp', schema, migrations }), modelClasses });
+
+export type Table<C extends Columns> = {
+  all(): Promise<Row<C>[]>;
+  find(id: string): Promise<Row<C> | undefined>;
+  /** Only inside `write`. */
+  insert(id: string, columns: Partial<C>): Promise<Row<C>>;
+  /** Calls back now and after each change. Returns how to stop. */
+  watch(listener: (rows: Row<C>[]) => void): () => void;
+};
+
+export function table<C extends Columns>(name: string): Table<C> {
+  const collection = database.get<Row<C>>(name);
+  return {
+    all: () => collection.query().fetch(),
+    find: async (id) => (await collection.query(Q.where('id', id)).fetch())[0],
+    insert: (id, columns) =>
+      collection.create((row) => {
+        row._raw.id = id;
+        row.assign(columns);
+      }),
+    watch: (listener) =>
+      collection.query().experimentalSubscribeWithColumns(Object.keys(collection.schema.columns), listener),
+  };
+}
+
+/** Runs `work` after every earlier write, and resolves when its changes are on disk. */
+export async function write<T>(work: () => Promise<T>): Promise<T> {
+  const result = await database.write(work);
+  await store.flush(database);
+  return result;
+}

@@ -1,0 +1,73 @@
+import { files } from '../platform/files';
+import { folderOf } from '../platform/pathParts';
+import { table, write, type Row } from './database';
+import { exportsFolder, projectFolder, PROJECTS_FOLDER } from './paths';
+import { editColumns, readProject, sourceColumns, stateColumns, type ProjectColumns } from './projectColumns';
+import type { Project, Projects } from './projects.types';
+
+const rows = table<ProjectColumns>('projects');
+const DRAFT = stateColumns({ status: 'draft' });
+
+/** An unreadable row is left out, and stays in the database with its files. */
+function readable({ columns }: Row<ProjectColumns>): Project[] {
+  try {
+    return [readProject(columns)];
+  } catch (error) {
+    console.warn('A stored project could not be read', columns.id, error);
+    return [];
+  }
+}
+
+/** Does nothing to a project that has been deleted meanwhile. */
+async function update(id: string, columns: Partial<ProjectColumns>): Promise<void> {
+  await write(async () => (await rows.find(id))?.update((row) => row.assign({ ...columns, updated_at: Date.now() })));
+}
+
+async function emptyExcept(folder: string, kept: string[]): Promise<void> {
+  const paths = (await files.list(folder)).map((name) => `${folder}/${name}`);
+  await Promise.all(paths.filter((path) => !kept.includes(path)).map((path) => files.remove(path)));
+}
+
+const keepOneExport = (id: string, outputUri: string | null): Promise<void> =>
+  emptyExcept(exportsFolder(id), outputUri ? [folderOf(outputUri)] : []);
+
+export const projects: Projects = {
+  async create({ id, type, sources, edit }) {
+    const now = Date.now();
+    const columns = { type, ...sourceColumns(sources), ...editColumns(edit), ...DRAFT };
+    const row = await write(() => rows.insert(id, { ...columns, created_at: now, updated_at: now }));
+    return readProject(row.columns);
+  },
+
+  async find(id) {
+    const row = await rows.find(id);
+    return (row && readable(row)[0]) ?? null;
+  },
+
+  saveEdit: async (id, edit) => update(id, { ...editColumns(edit), ...DRAFT }),
+
+  async setState(id, state) {
+    await update(id, stateColumns(state));
+    if (state.status === 'done') await keepOneExport(id, state.outputUri);
+  },
+
+  async remove(id) {
+    // The row goes first: a folder without a row is cleared by `recover`.
+    await write(async () => (await rows.find(id))?.destroyPermanently());
+    await files.remove(projectFolder(id));
+  },
+
+  watch: (listener) => rows.watch((all) => listener(all.flatMap(readable).sort((a, b) => b.updatedAt - a.updatedAt))),
+
+  async recover() {
+    const all = (await rows.all()).map((row) => row.columns);
+    for (const { id, status, output_uri } of all) {
+      if (status === 'exporting') await update(id, DRAFT);
+      await keepOneExport(id, output_uri);
+    }
+    await emptyExcept(
+      PROJECTS_FOLDER,
+      all.map(({ id }) => projectFolder(id)),
+    );
+  },
+};

@@ -1,0 +1,37 @@
+import { appSchema, tableSchema } from '@nozbe/watermelondb';
+import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
+
+export const schema = appSchema({
+  version: 1,
+  tables: [
+    tableSchema({
+      name: 'projects',
+      columns: [
+        { name: 'type', type: 'string' },
+        // A JSON array of paths in the app's folder.
+        { name: 'source_uris', type: 'string' },
+        // For each of those paths, its original's name and dates and what was read from it at import.
+        { name: 'source_details_json', type: 'string' },
+        { name: 'media_kind', type: 'string' },
+        { name: 'status', type: 'string' },
+        { name: 'edit_json', type: 'string' },
+        // The last finished export. It outlives the `done` status, until another export replaces it.
+        { name: 'output_uri', type: 'string', isOptional: true },
+        // A `Problem` as JSON, so that it is worded in the language of the day.
+        { name: 'error_msg', type: 'string', isOptional: true },
+        { name: 'created_at', type: 'number' },
+        { name: 'updated_at', type: 'number' },
+      ],
+    }),
+    tableSchema({
+      name: 'settings',
+      columns: [
+        { name: 'default_format', type: 'string', isOptional: true },
+        { name: 'default_zone', type: 'string', isOptional: true },
+      ],
+    }),
+  ],
+});
+
+/** Every new schema version needs a step here: WatermelonDB erases a database that it cannot migrate. */
+export const migrations = schemaMigrations({ migrations: [] });

@@ -1,0 +1,41 @@
+import type { MediaKind } from '@video-stamp/model';
+import type { PickedFile, Picker, PickRequest } from './picker.types';
+
+// Desktops know no media type for some camera formats, so those go by their extension.
+const ACCEPTED: Record<MediaKind, string> = {
+  image: 'image/*,.heic,.heif,.avif',
+  video: 'video/*,.mov,.mkv,.mts,.m2ts,.ts,.3gp',
+  gif: 'image/gif',
+};
+
+const describe = (file: File): PickedFile => ({
+  uri: URL.createObjectURL(file),
+  name: file.name,
+  modifiedMs: file.lastModified,
+});
+
+function choose({ kinds, limit }: PickRequest): Promise<PickedFile[]> {
+  const input = document.createElement('input');
+  input.type = 'file';
+  input.accept = kinds.map((kind) => ACCEPTED[kind]).join(',');
+  input.multiple = limit > 1;
+  input.hidden = true;
+  // Safari sends no events to an input that is outside the page.
+  document.body.append(input);
+  return new Promise((resolve) => {
+    input.onchange = input.oncancel = (): void => {
+      resolve([...(input.files ?? [])].map(describe));
+      input.remove();
+    };
+    input.click();
+  });
+}
+
+/** A browser has no photo library: its file dialog needs no permission, and so has no setting to open. */
+export const picker: Picker = {
+  requestAccess: async () => 'granted',
+  fromLibrary: choose,
+  fromFiles: choose,
+  openSettings: async () => {},
+  libraryHidesDetails: false,
+};

@@ -1,0 +1,10 @@
+import type { Database, DatabaseAdapter } from '@nozbe/watermelondb';
+
+export type StoreOptions = Pick<DatabaseAdapter, 'schema' | 'migrations'> & { dbName: string };
+
+/** Where WatermelonDB keeps its rows. */
+export type Store = {
+  open(options: StoreOptions): DatabaseAdapter;
+  /** Resolves when every finished write is on disk. */
+  flush(database: Database): Promise<void>;
+};
