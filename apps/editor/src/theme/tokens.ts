@@ -10,6 +10,7 @@ const dark = {
   text: '#f4ede4',
   muted: '#aca194',
   accent: '#ffa82e',
+  accentPressed: '#e08c12',
   onAccent: '#1a1105',
   /** The accent as text or a thin line. */
   accentText: '#ffb44d',
@@ -32,6 +33,7 @@ const light: Palette = {
   text: '#1c1814',
   muted: '#62584d',
   accent: '#ffa82e',
+  accentPressed: '#e08c12',
   onAccent: '#1a1105',
   accentText: '#8a4b00',
   accentWash: '#ffebc9',
@@ -58,3 +60,13 @@ export const typography = {
   caption: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
   eyebrow: { fontSize: 12, lineHeight: 16, fontWeight: '600', letterSpacing: 1.2, textTransform: 'uppercase' },
 } as const;
+
+export const iconSize = { sm: 18, md: 22, lg: 28 } as const;
+
+/** How wide content may grow on a tablet. */
+export const CONTENT_WIDTH = 640;
+
+export const DISABLED_OPACITY = 0.4;
+
+/** Whatever lies on the stage takes these colours, since the stage is dark in both schemes. */
+export const onStage: Palette = dark;

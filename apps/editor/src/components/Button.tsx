@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { DISABLED_OPACITY, radius, space, TARGET, type Palette } from '../theme/tokens';
+import { usePalette } from '../theme/usePalette';
+import { Icon, type Glyph } from './Icon';
+import { Text } from './Text';
+
+type Look = { fill?: keyof Palette; pressed: keyof Palette; ink: keyof Palette };
+
+const LOOKS = {
+  primary: { fill: 'accent', pressed: 'accentPressed', ink: 'onAccent' },
+  secondary: { fill: 'raised', pressed: 'pressed', ink: 'text' },
+  quiet: { pressed: 'pressed', ink: 'text' },
+  danger: { fill: 'dangerWash', pressed: 'pressed', ink: 'danger' },
+} satisfies Record<string, Look>;
+
+type Props = {
+  label: string;
+  onPress(): void;
+  /** A screen has at most one `primary` button. */
+  variant?: keyof typeof LOOKS;
+  /** For a header or a banner. */
+  compact?: boolean;
+  icon?: Glyph;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function Button({ label, onPress, variant = 'secondary', compact, icon, disabled, style }: Props): ReactElement {
+  const palette = usePalette();
+  const look: Look = LOOKS[variant];
+  const fill = look.fill && palette[look.fill];
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.button,
+        compact && styles.compact,
+        disabled && styles.disabled,
+        { backgroundColor: pressed ? palette[look.pressed] : fill },
+        style,
+      ]}
+    >
+      {icon && <Icon icon={icon} size="sm" tone={look.ink} />}
+      <Text variant={compact ? 'label' : 'body'} tone={look.ink} style={styles.label}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: TARGET + space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderRadius: radius.pill,
+  },
+  compact: { minHeight: TARGET },
+  disabled: { opacity: DISABLED_OPACITY },
+  label: { fontWeight: '600', textAlign: 'center', flexShrink: 1 },
+});

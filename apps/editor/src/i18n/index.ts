@@ -1,0 +1,32 @@
+// Hermes has no Intl.PluralRules, which i18next needs to choose a plural form.
+import 'intl-pluralrules';
+import type { Notice, Problem } from '@video-stamp/model';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { en } from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof en;
+  }
+}
+
+const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: 'en',
+  fallbackLng: 'en',
+  resources: { en },
+  defaultNS: 'common',
+  initAsync: false,
+  // React Native draws text as text, so escaping would only show entities.
+  interpolation: { escapeValue: false },
+});
+
+/** A code's values arrive as data, so they cannot be checked against its text as other keys' are. */
+const codeText = i18n.t as (key: string, options: { ns: string; replace: Problem['values'] }) => string;
+
+export const problemText = ({ code, values }: Problem): string => codeText(code, { ns: 'problems', replace: values });
+
+export const noticeText = ({ code, values }: Notice): string => codeText(code, { ns: 'notices', replace: values });

@@ -1,0 +1,25 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** The tools that have an editor. */
+export type ToolId = 'timestamp';
+
+export type TabParams = { Home: undefined; Templates: undefined; Projects: undefined; Settings: undefined };
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Import: { tool: ToolId };
+  Timestamp: { projectId: string };
+  Export: { projectId: string };
+  Viewer: { projectId: string };
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its routes from this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Only an interface can be merged.
+    interface RootParamList extends StackParams {}
+  }
+}
