@@ -1,0 +1,60 @@
+const APP = '^apps/editor/src';
+const TESTS = String.raw`\.(test|spec)\.tsx?$|/(test|testing)/`;
+
+/** From the top down. A folder may import from its own layer and from those below. */
+const APP_LAYERS = ['shell', 'features', 'editing|components|stores', 'data|platform'];
+
+const forbid = (name, from, to) => ({ name, severity: 'error', from, to });
+
+const layerRules = APP_LAYERS.slice(1).map((layer, index) =>
+  forbid(
+    'app-layers-import-downwards',
+    { path: `${APP}/(${layer})/`, pathNot: TESTS },
+    { path: `${APP}/(${APP_LAYERS.slice(0, index + 1).join('|')})/` },
+  ),
+);
+
+export default {
+  forbidden: [
+    forbid('no-cycles', {}, { circular: true }),
+    forbid('no-unresolved-imports', {}, { couldNotResolve: true }),
+    forbid('source-imports-no-tests', { path: '/src/', pathNot: TESTS }, { path: `${TESTS}|^(e2e|bench|scripts)/` }),
+
+    forbid('model-imports-no-workspace', { path: '^packages/model/' }, { path: '^(apps|packages/(?!model/))' }),
+    forbid('model-imports-no-react', { path: '^packages/model/' }, { path: 'node_modules/(@types/)?@?(react|expo)' }),
+    forbid(
+      'only-tools-import-node',
+      { path: '^(packages/(model|engine)|apps/editor)/src/', pathNot: TESTS },
+      { dependencyTypes: ['core'] },
+    ),
+    forbid('engine-imports-only-model', { path: '^packages/engine/' }, { path: '^(apps|packages/(?!model/|engine/))' }),
+    forbid('cli-imports-no-app', { path: '^packages/cli/' }, { path: '^apps/' }),
+    forbid(
+      'app-uses-engine-through-client',
+      { path: '^apps/' },
+      { path: '^packages/', pathNot: '^packages/(model/|engine/(src/client|dist)/)' },
+    ),
+
+    ...layerRules,
+    forbid(
+      'app-basics-import-no-layer',
+      { path: `${APP}/[^/]+/`, pathNot: [`${APP}/(${APP_LAYERS.join('|')})/`, TESTS] },
+      { path: `${APP}/(${APP_LAYERS.slice(0, -1).join('|')})/` },
+    ),
+    forbid(
+      'features-stay-apart',
+      { path: `${APP}/features/([^/]+)/`, pathNot: TESTS },
+      { path: `${APP}/features/`, pathNot: `${APP}/features/$1/` },
+    ),
+  ],
+  options: {
+    doNotFollow: { path: '(^|/)(node_modules|dist)/' },
+    exclude: { path: '^apps/editor/(dist|android|ios)/' },
+    tsPreCompilationDeps: true,
+    enhancedResolveOptions: {
+      exportsFields: ['exports'],
+      conditionNames: ['import', 'require', 'node', 'default', 'types'],
+      mainFields: ['module', 'main', 'types'],
+    },
+  },
+};
