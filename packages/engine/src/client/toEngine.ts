@@ -1,0 +1,9 @@
+import type { Engine, EngineCalls } from '../api';
+import type { Calls } from './peer';
+
+export const toEngine = (call: Calls<EngineCalls>): Engine => ({
+  inspect: (request, options) => call('inspect', request, options),
+  frame: (request, options) => call('frame', request, options),
+  sprite: (request, options) => call('sprite', request, options),
+  render: (request, options) => call('render', request, options),
+});

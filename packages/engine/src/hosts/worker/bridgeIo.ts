@@ -1,0 +1,56 @@
+import { ProblemError } from '@video-stamp/model';
+import type { Calls } from '../../client/peer';
+import { CHUNK_BYTES, type FileCalls } from '../../client/protocol';
+import type { Bytes, Io, WritableFile } from '../../context';
+import { fromBase64, toBase64 } from './base64';
+
+/** The files of a phone, which the app reads and writes for us. */
+export function bridgeIo(callApp: Calls<FileCalls>): Io {
+  async function read(uri: string, start: number, end: number): Promise<Bytes> {
+    const bytes = new Uint8Array(end - start);
+    for (let position = start; position < end;) {
+      const length = Math.min(CHUNK_BYTES, end - position);
+      const chunk = fromBase64(await callApp('read', { uri, position, length }));
+      if (chunk.length === 0) throw new ProblemError('damaged-file');
+      bytes.set(chunk, position - start);
+      position += chunk.length;
+    }
+    return bytes;
+  }
+
+  function writable(uri: string): WritableFile {
+    let size = 0;
+    async function write(position: number, bytes: Bytes): Promise<void> {
+      if (position > size) await write(size, new Uint8Array(position - size));
+      for (let at = position; at < position + bytes.length;) {
+        const patching = at < size;
+        const length = patching ? Math.min(CHUNK_BYTES, size - at) : CHUNK_BYTES;
+        const chunk = bytes.subarray(at - position, at - position + length);
+        const base64 = toBase64(chunk);
+        await (patching ? callApp('patch', { uri, position: at, base64 }) : callApp('append', { uri, base64 }));
+        at += chunk.length;
+        size = Math.max(size, at);
+      }
+    }
+    return { write, close: () => Promise.resolve() };
+  }
+
+  return {
+    async open(uri) {
+      const size = await callApp('size', { uri });
+      if (size === null) throw new ProblemError('source-missing');
+      return { size, read: (start, end) => read(uri, start, end) };
+    },
+    async create(uri) {
+      await callApp('create', { uri });
+      return writable(uri);
+    },
+    remove: (uri) => callApp('remove', { uri }),
+    async asset(name) {
+      const first = await callApp('asset', { name, chunk: 0 });
+      let base64 = first.base64;
+      for (let chunk = 1; chunk < first.chunks; chunk++) base64 += (await callApp('asset', { name, chunk })).base64;
+      return fromBase64(base64);
+    },
+  };
+}

@@ -1,0 +1,29 @@
+import type { EngineCalls } from '../../api';
+import { createPeer, type Calls, type Peer, type PeerMessage } from '../../client/peer';
+import type { FileCalls, PageMessage, StartMessage } from '../../client/protocol';
+import type { Io } from '../../context';
+import { bridgeIo } from './bridgeIo';
+import { engineHandlers } from './engineHandlers';
+import { httpIo } from './httpIo';
+import { opfsIo } from './opfsIo';
+
+function openIo(files: StartMessage['files'], callApp: Calls<FileCalls>): Io {
+  switch (files.kind) {
+    case 'opfs':
+      return opfsIo(files.assetsUrl);
+    case 'http':
+      return httpIo(files.baseUrl);
+    case 'bridge':
+      return bridgeIo(callApp);
+  }
+}
+
+function start({ data }: MessageEvent<string>): void {
+  const { files } = JSON.parse(data) as StartMessage;
+  const io = openIo(files, (...call) => peer.call(...call));
+  const peer: Peer<FileCalls> = createPeer<FileCalls, EngineCalls>(engineHandlers(io), (text) => postMessage(text));
+  addEventListener('message', (event: MessageEvent<string>) => peer.receive(JSON.parse(event.data) as PeerMessage));
+  if (files.kind === 'bridge') postMessage(JSON.stringify({ type: 'ready' } satisfies PageMessage));
+}
+
+addEventListener('message', start, { once: true });

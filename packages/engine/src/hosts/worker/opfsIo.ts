@@ -1,0 +1,67 @@
+import { ProblemError } from '@video-stamp/model';
+import type { Io } from '../../context';
+import { fetchAsset } from './fetchAsset';
+
+async function withProblems<Result>(run: () => Result | Promise<Result>): Promise<Result> {
+  try {
+    return await run();
+  } catch (error) {
+    const name = error instanceof DOMException ? error.name : undefined;
+    if (name === 'QuotaExceededError') throw new ProblemError('no-space');
+    if (name === 'NotFoundError') throw new ProblemError('source-missing');
+    throw error;
+  }
+}
+
+async function locate(uri: string, create: boolean): Promise<{ folder: FileSystemDirectoryHandle; name: string }> {
+  const names = uri.split('/');
+  let folder = await navigator.storage.getDirectory();
+  for (const name of names.slice(0, -1)) folder = await folder.getDirectoryHandle(name, { create });
+  return { folder, name: names.at(-1) ?? '' };
+}
+
+/** The files of the web app, in the origin's private file system. */
+export function opfsIo(assetsUrl: string): Io {
+  const writing = new Map<string, FileSystemSyncAccessHandle>();
+
+  function unlock(uri: string): void {
+    writing.get(uri)?.close();
+    writing.delete(uri);
+  }
+
+  return {
+    open: (uri) =>
+      withProblems(async () => {
+        const { folder, name } = await locate(uri, false);
+        const file = await (await folder.getFileHandle(name)).getFile();
+        return {
+          size: file.size,
+          read: (start, end) => withProblems(async () => new Uint8Array(await file.slice(start, end).arrayBuffer())),
+        };
+      }),
+    create: (uri) =>
+      withProblems(async () => {
+        const { folder, name } = await locate(uri, true);
+        const handle = await (await folder.getFileHandle(name, { create: true })).createSyncAccessHandle();
+        writing.set(uri, handle);
+        handle.truncate(0);
+        return {
+          write: (at, bytes) =>
+            withProblems(() => {
+              if (handle.write(bytes, { at }) !== bytes.length) throw new ProblemError('no-space');
+            }),
+          close: () =>
+            withProblems(() => {
+              handle.flush();
+              unlock(uri);
+            }),
+        };
+      }),
+    async remove(uri) {
+      unlock(uri);
+      const { folder, name } = await locate(uri, false);
+      await folder.removeEntry(name);
+    },
+    asset: (name) => fetchAsset(assetsUrl, name),
+  };
+}
