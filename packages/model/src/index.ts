@@ -1,5 +1,6 @@
 export * from './edit/defaults';
 export * from './edit/fonts';
+export * from './edit/history';
 export * from './edit/schema';
 export * from './edit/types';
 export * from './export/estimate';
@@ -17,4 +18,8 @@ export * from './time/customTime';
 export * from './time/format';
 export * from './time/moment';
 export * from './time/stampText';
+export * from './time/typedTime';
 export * from './units';
+export * from './export/frames';
+export * from './export/stamps';
+export * from './geometry/orientation';

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme/tokens';
+import { Text } from '../Text';
+import { Option } from './Option';
+
+type Props<Value> = {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value | null;
+  onChange(value: Value): void;
+};
+
+/** Pills that share a row, and wrap when their words need more room. */
+export function Choice<Value extends string | number>({ label, options, value, onChange }: Props<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map((option) => (
+        <Option
+          key={option.value}
+          label={option.label}
+          chosen={option.value === value}
+          onChoose={() => onChange(option.value)}
+          style={styles.pill}
+        >
+          <Text variant="label" tone={option.value === value ? 'accentText' : 'text'}>
+            {option.label}
+          </Text>
+        </Option>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  pill: { flexGrow: 1 },
+});

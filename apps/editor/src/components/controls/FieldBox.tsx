@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, space, TARGET, typography } from '../../theme/tokens';
+import { usePalette } from '../../theme/usePalette';
+import { Text } from '../Text';
+
+type Props = { label: string; focused: boolean; invalid: boolean; children: ReactNode };
+
+/** The outline and name that every field has. The input within names itself for screen readers. */
+export function FieldBox({ label, focused, invalid, children }: Props): ReactElement {
+  const palette = usePalette();
+  const line = focused ? palette.accentText : palette.outline;
+  return (
+    <View style={[styles.box, { backgroundColor: palette.raised, borderColor: invalid ? palette.danger : line }]}>
+      <Text aria-hidden variant="caption" tone="muted">
+        {label}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+export function FieldError({ error }: { error: string | undefined }): ReactElement | null {
+  if (error === undefined) return null;
+  return (
+    <Text role="alert" variant="caption" tone="danger" style={styles.error}>
+      {error}
+    </Text>
+  );
+}
+
+/** For the input inside a `FieldBox`, whose outline shows the focus. */
+export const inputStyle = {
+  flex: 1,
+  minWidth: 0,
+  minHeight: TARGET,
+  padding: 0,
+  outlineWidth: 0,
+  outlineStyle: 'solid',
+  fontSize: typography.body.fontSize,
+} as const;
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.panel,
+    borderWidth: 1,
+  },
+  error: { marginTop: space.xs },
+});

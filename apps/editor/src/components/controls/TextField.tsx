@@ -1,0 +1,43 @@
+import { useState, type ReactElement } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { usePalette } from '../../theme/usePalette';
+import { FieldBox, FieldError, inputStyle } from './FieldBox';
+
+type Props = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur' | 'onChange' | 'onChangeText'> & {
+  label: string;
+  value: string;
+  error?: string;
+  /** Marks the field when its error is shown elsewhere. */
+  invalid?: boolean;
+  onChange(text: string): void;
+  /** Called when the user leaves the field. */
+  onSettle?(): void;
+};
+
+export function TextField({ label, error, invalid, onChange, onSettle, ...input }: Props): ReactElement {
+  const palette = usePalette();
+  const [focused, setFocused] = useState(false);
+  const faulty = invalid ?? error !== undefined;
+  return (
+    <View>
+      <FieldBox label={label} focused={focused} invalid={faulty}>
+        <TextInput
+          aria-label={label}
+          aria-invalid={faulty}
+          returnKeyType="done"
+          placeholderTextColor={palette.muted}
+          selectionColor={palette.accent}
+          onChangeText={onChange}
+          onFocus={() => setFocused(true)}
+          onBlur={() => {
+            setFocused(false);
+            onSettle?.();
+          }}
+          style={[inputStyle, { color: palette.text, fontVariant: ['tabular-nums'] }]}
+          {...input}
+        />
+      </FieldBox>
+      <FieldError error={error} />
+    </View>
+  );
+}
