@@ -4,3 +4,4 @@ export * from './connectWorker';
 export type * from './hostFiles';
 export * from './loans';
 export type { WorkerFiles } from './protocol';
+export * from './toEngine';

@@ -17,7 +17,7 @@ export type Loans = {
 type Loan = { inputs: string[]; output?: string; changes?: Promise<unknown> };
 
 /** Every field called `uri` or `somethingUri`, at any depth, but for a job's output. */
-function inputsOf(value: unknown): string[] {
+export function inputsOf(value: unknown): string[] {
   if (typeof value !== 'object' || value === null) return [];
   return Object.entries(value).flatMap(([key, field]: [string, unknown]) => {
     if (key === 'output') return [];

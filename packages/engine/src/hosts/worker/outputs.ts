@@ -29,7 +29,8 @@ export function trackOutputs(hostIo: Io): { io: Io; discard(): Promise<void> } {
         };
       }),
     async remove(uri) {
-      if (!discarded && made.delete(uri)) await change(() => hostIo.remove(uri));
+      // A call removes its output because it failed, and that failure is the one to report.
+      if (!discarded && made.delete(uri)) await Promise.allSettled([change(() => hostIo.remove(uri))]);
     },
   };
 

@@ -1,0 +1,88 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { mkdtempSync, readlinkSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { dirname, join } from 'node:path';
+import type { Writable } from 'node:stream';
+import { cleanUpByExit } from '../cleanUp';
+import { LOOPBACK } from '../listen';
+import { CliError } from '../messages';
+import { findBrowser } from './findBrowser';
+
+export type Browser = {
+  pid: number | undefined;
+  /** Rejects, with the browser's last words, when it ends. */
+  ended: Promise<never>;
+  close(): void;
+};
+
+const FLAGS = [
+  '--headless',
+  '--no-startup-window',
+  '--no-first-run',
+  // The browser quits when this pipe closes, so it cannot outlive us even if we are killed outright.
+  '--remote-debugging-pipe',
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+  '--no-proxy-server',
+  `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK}`,
+  '--disable-extensions',
+  '--disable-component-extensions-with-background-pages',
+  '--disable-default-apps',
+  '--disable-breakpad',
+  '--disable-background-timer-throttling',
+  '--disable-renderer-backgrounding',
+  // A container's /dev/shm is too small for video frames.
+  '--disable-dev-shm-usage',
+  '--password-store=basic',
+  '--use-mock-keychain',
+  // Chromium's sandbox refuses to run as root.
+  ...(process.getuid?.() === 0 ? ['--no-sandbox'] : []),
+];
+
+const IS_WINDOWS = process.platform === 'win32';
+
+function attempt(step: () => void): void {
+  try {
+    step();
+  } catch {
+    // What it would have cleared up is gone already, or is not worth failing a finished job for.
+  }
+}
+
+/** An orderly exit would take longer than stamping a photo, and the profile holds nothing to save. */
+function destroy({ pid }: ChildProcess, profile: string): void {
+  if (pid !== undefined) attempt(() => process.kill(IS_WINDOWS ? pid : -pid, 'SIGKILL'));
+  const removeFolder = (path: string): void => rmSync(path, { recursive: true, force: true, maxRetries: 5 });
+  // Chromium keeps this socket in a temporary folder of its own.
+  attempt(() => removeFolder(dirname(readlinkSync(join(profile, 'SingletonSocket')))));
+  attempt(() => removeFolder(profile));
+}
+
+/** Opens `url` in a headless browser with an empty profile, which reaches nothing but this machine. */
+export function launchBrowser(url: string, timeZone?: string): Browser {
+  const path = findBrowser();
+  const profile = mkdtempSync(join(tmpdir(), 'video-stamp-'));
+  const child = spawn(path, [...FLAGS, `--user-data-dir=${profile}`], {
+    stdio: ['ignore', 'ignore', 'pipe', 'pipe', 'pipe'],
+    env: timeZone ? { ...process.env, TZ: timeZone } : process.env,
+    // A process group of its own, which one signal ends.
+    detached: !IS_WINDOWS,
+  });
+  const close = cleanUpByExit(() => destroy(child, profile));
+
+  let lastWords = '';
+  child.stderr?.on('data', (text: Buffer) => (lastWords = text.toString().trim().split('\n').at(-1) ?? ''));
+  const ended = new Promise<never>((_, reject) => {
+    const fail = (detail: string): void => reject(new CliError('browser-failed', { path, detail }));
+    child.on('error', ({ message }) => fail(message));
+    child.on('exit', (code, signal) => fail(lastWords || `exit ${code ?? signal}`));
+  });
+
+  // The URL holds a secret, and every user of the machine can read a process's arguments.
+  const commands = child.stdio[3] as Writable;
+  commands.on('error', () => undefined); // `ended` tells why.
+  commands.write(`${JSON.stringify({ id: 1, method: 'Target.createTarget', params: { url } })}\0`);
+
+  return { pid: child.pid, ended, close };
+}

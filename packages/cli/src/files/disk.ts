@@ -1,0 +1,57 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { open, readFile, rm, stat, type FileHandle } from 'node:fs/promises';
+import { basename, dirname, join } from 'node:path';
+import { ProblemError } from '@video-stamp/model';
+import { ENGINE_DIST } from '../paths';
+
+export const errorCode = (error: unknown): string | undefined => (error as NodeJS.ErrnoException).code;
+
+async function withProblems<Result>(run: () => Result | Promise<Result>): Promise<Result> {
+  try {
+    return await run();
+  } catch (error) {
+    const code = errorCode(error);
+    throw code === 'ENOSPC' || code === 'EDQUOT' ? new ProblemError('no-space') : error;
+  }
+}
+
+const withFile = <Result>(path: string, flags: string, use: (file: FileHandle) => Promise<Result>): Promise<Result> =>
+  withProblems(async () => {
+    const file = await open(path, flags);
+    return use(file).finally(() => file.close());
+  });
+
+/** The files that both hosts give the engine. Their URIs are absolute paths. */
+export const disk = {
+  /** Null if there is no such file. */
+  size: (path: string): Promise<number | null> =>
+    stat(path).then(
+      ({ size }) => size,
+      (error: Error) => (errorCode(error) === 'ENOENT' ? null : Promise.reject(error)),
+    ),
+
+  read: (path: string, position: number, length: number): Promise<Buffer> =>
+    withFile(path, 'r', async (file) => {
+      const { buffer, bytesRead } = await file.read(Buffer.allocUnsafe(length), 0, length, position);
+      return buffer.subarray(0, bytesRead);
+    }),
+
+  // Synchronous, so that the file cannot appear just after Ctrl-C has removed it.
+  create: (path: string): Promise<void> =>
+    withProblems(() => {
+      mkdirSync(dirname(path), { recursive: true });
+      writeFileSync(path, '');
+    }),
+
+  write: (path: string, position: number | 'end', bytes: Buffer): Promise<void> =>
+    withFile(path, 'r+', async (file) => {
+      const start = position === 'end' ? (await file.stat()).size : position;
+      for (let done = 0; done < bytes.length;) {
+        done += (await file.write(bytes, done, bytes.length - done, start + done)).bytesWritten;
+      }
+    }),
+
+  remove: (path: string): Promise<void> => rm(path, { force: true }),
+
+  asset: (name: string): Promise<Buffer> => readFile(join(ENGINE_DIST, 'assets', basename(name))),
+};

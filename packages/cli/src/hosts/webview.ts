@@ -1,0 +1,36 @@
+import { createBridge, type HostFiles } from '@video-stamp/engine/client';
+import { disk } from '../files/disk';
+import { onText, OPEN_SOCKET, readBuilt, type Host } from './host';
+
+// Stands in for react-native-webview on Android. It comes before the page's policy, which would bar the socket.
+const WEBVIEW_SHIM = `<script>
+  {
+    ${OPEN_SOCKET}
+    const opened = new Promise((resolve) => (socket.onopen = resolve));
+    window.ReactNativeWebView = { postMessage: (text) => void opened.then(() => socket.send(text)) };
+    socket.onmessage = ({ data }) => document.dispatchEvent(new MessageEvent('message', { data }));
+  }
+</script>`;
+
+const files: HostFiles = {
+  size: disk.size,
+  read: async (uri, position, length) => (await disk.read(uri, position, length)).toString('base64'),
+  create: disk.create,
+  append: (uri, base64) => disk.write(uri, 'end', Buffer.from(base64, 'base64')),
+  patch: (uri, position, base64) => disk.write(uri, position, Buffer.from(base64, 'base64')),
+  remove: disk.remove,
+  asset: async (name) => (await disk.asset(name)).toString('base64'),
+};
+
+/** The page and the bridge that a phone runs, with only strings between them. */
+export async function webviewHost(): Promise<Host> {
+  return {
+    page: (await readBuilt('page.html')).replace('<head>', `<head>${WEBVIEW_SHIM}`),
+    connect(socket) {
+      const bridge = createBridge({ files, send: (message) => socket.send(message) });
+      onText(socket, bridge.receive);
+      socket.on('close', bridge.reset);
+      return bridge.engine;
+    },
+  };
+}

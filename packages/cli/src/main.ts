@@ -1,0 +1,51 @@
+import { constants } from 'node:os';
+import { Command, InvalidArgumentError, Option } from 'commander';
+import { version } from '../package.json';
+import { inspect } from './commands/inspect';
+import { render } from './commands/render';
+import { DEFAULT_PORT, serve } from './commands/serve';
+import { DEFAULT_HOST, HOSTS } from './hosts/table';
+import { say, wordError } from './messages';
+
+const MAX_PORT = 65535;
+
+function parsePort(text: string): number {
+  if (!/^\d+$/.test(text) || Number(text) > MAX_PORT) throw new InvalidArgumentError(say('bad-port'));
+  return Number(text);
+}
+
+// By default these end the process without its `exit` event, which is what removes partial files.
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const) {
+  process.on(signal, () => process.exit(128 + constants.signals[signal]));
+}
+// The reader has gone, as after `| head`.
+process.stdout.on('error', () => process.exit(1));
+
+const program = new Command('video-stamp')
+  .description('Stamps the capture time on videos and photos. With no command, opens the app in your browser.')
+  .version(version)
+  .showHelpAfterError('Run "video-stamp --help" for the commands.')
+  .enablePositionalOptions()
+  .option('--port <number>', 'the port to serve the app on; projects are kept per port', parsePort, DEFAULT_PORT)
+  .option('--no-open', 'serve the app without opening a browser')
+  .action(serve);
+
+program
+  .command('inspect')
+  .description("print each file's size, length and capture time as a line of JSON")
+  .argument('<file...>', 'photos and videos')
+  .action(inspect);
+
+program
+  .command('render')
+  .description('render the jobs in a file, and print a line of JSON for each')
+  .argument('<jobs.json>', 'one job or an array of them')
+  .addOption(new Option('--host <name>', 'how to run the engine').choices(Object.keys(HOSTS)).default(DEFAULT_HOST))
+  .option('--force', 'replace outputs that exist; a source is never replaced')
+  .option('--allow-modified', "stamp a file's modified time if it has no capture time")
+  .action(render);
+
+await program.parseAsync().catch((error: unknown) => {
+  process.stderr.write(`${wordError(error)}\n`);
+  process.exitCode = 1;
+});

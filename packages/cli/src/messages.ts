@@ -1,0 +1,50 @@
+import { notices, problems, toProblem, type MessageValues, type Notice } from '@video-stamp/model';
+import { createInstance } from 'i18next';
+
+/** What only the command line has to say. */
+const cli = {
+  'no-browser':
+    'Chrome or Chromium is needed, and none was found. Install one (https://www.google.com/chrome/, or "sudo apt install chromium"), or set CHROME_PATH to its program.',
+  'browser-failed':
+    'The browser at {{path}} did not start ({{detail}}). Set CHROME_PATH to a Chrome or Chromium that works.',
+  'not-built': '{{path}} is missing. Run "npm run build" first.',
+  'port-in-use': 'Port {{port}} is in use. If Video Stamp is already running, open {{url}}. Otherwise pass --port.',
+  'bad-port': 'A port is a whole number from 0 to 65535.',
+  serving: 'Video Stamp is at {{url}} (Ctrl-C stops it)',
+  'cannot-read': '{{path}} cannot be read: {{detail}}',
+  'cannot-write': '{{path}} cannot be written: {{detail}}',
+  'not-a-file': '{{path}} is not a file.',
+  'job-syntax': '{{path}}, line {{line}}, column {{column}}: {{detail}}.',
+  'job-repeated-field': '{{path}}, line {{line}}, column {{column}}: "{{detail}}" is given twice.',
+  'job-encoding': '{{path}}, line {{line}}: this is not UTF-8 text. Save the file as UTF-8.',
+  'unknown-extension': '{{path}} must end in one of: {{extensions}}.',
+  'output-exists': '{{path}} already exists. Pass --force to replace it.',
+  'output-is-source': '{{path}} is a source, and a source is never replaced. Choose another output.',
+  'output-repeated': '{{path}} is the output of an earlier job. Choose another output.',
+} as const;
+
+const i18n = createInstance();
+void i18n.init({
+  lng: 'en',
+  resources: { en: { cli, notices, problems } },
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
+
+export const say = (code: keyof typeof cli, values?: MessageValues): string =>
+  i18n.t(code, { ns: 'cli', replace: values });
+
+/** An error whose message is ready to be shown. */
+export class CliError extends Error {
+  constructor(code: keyof typeof cli, values?: MessageValues) {
+    super(say(code, values));
+  }
+}
+
+export const wordNotice = ({ code, values }: Notice): string => i18n.t(code, { ns: 'notices', replace: values });
+
+export function wordError(error: unknown): string {
+  if (error instanceof CliError) return error.message;
+  const { code, values } = toProblem(error);
+  return i18n.t(code, { ns: 'problems', replace: values });
+}
