@@ -1,25 +1,27 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 export const APP = fileURLToPath(new URL('..', import.meta.url));
 
 export const { resolve: resolveModule } = createRequire(import.meta.url);
 
+export const engineBuild = () => dirname(resolveModule('@video-stamp/engine/dist/worker.js'));
+
 export function expo(args, cwd = APP) {
-  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_GIT_STATUS: '1' };
   execFileSync(process.execPath, [resolveModule('expo/bin/cli'), ...args], { cwd, env, stdio: 'inherit' });
 }
 
 /** The folder is inside the app, where Expo finds the app's packages, and git ignores it. */
-export function inScratchFolder(work) {
+export async function inScratchFolder(work) {
   const parent = join(APP, '.expo');
   mkdirSync(parent, { recursive: true });
   const folder = mkdtempSync(join(parent, 'scratch-'));
   try {
-    work(folder);
+    await work(folder);
   } finally {
     rmSync(folder, { recursive: true, force: true });
   }

@@ -5,7 +5,8 @@ export const PROJECTS_FOLDER = 'projects';
 
 // File systems allow 255 bytes, and a character takes up to 4.
 const MAX_STEM_CHARACTERS = 56;
-const EXTENSION = /\.[a-z\d]{1,5}$/i;
+// It holds a letter, so that the end of `Visit 2024.03.05` is not taken for one.
+const EXTENSION = /\.(?=\d*[a-z])[a-z\d]{1,5}$/i;
 // What file systems forbid, what URIs give a meaning to, and marks that hide or reorder text.
 const UNSAFE = /[\p{Cc}\p{Cs}\p{Zl}\p{Zp}\u200e\u200f\u202a-\u202e\u2066-\u2069/\\:*?"<>|%#[\]^`{};]/gu;
 

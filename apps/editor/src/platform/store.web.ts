@@ -4,9 +4,15 @@ import type { Store } from './store.types';
 type Loki = { saveDatabase(done: (error?: unknown) => void): void };
 
 export const store: Store = {
-  open: (options) => new LokiJSAdapter({ ...options, useWebWorker: false, useIncrementalIndexedDB: true }),
+  open: (options) =>
+    new LokiJSAdapter({
+      ...options,
+      useWebWorker: false,
+      useIncrementalIndexedDB: true,
+      extraLokiOptions: { autosave: false },
+    }),
 
-  // Left to itself LokiJS saves every 500 ms, and a quicker reload loses the write.
+  // LokiJS's own autosave runs every 500 ms, and a quicker reload would lose the write.
   flush: (database) =>
     new Promise((resolve, reject) => {
       const save = (loki: Loki): void => loki.saveDatabase((error) => (error ? reject(error) : resolve()));

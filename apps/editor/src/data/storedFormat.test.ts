@@ -1,0 +1,46 @@
+import { stampClock } from '@video-stamp/model';
+import stored from '../../test/fixtures/database-v1.json';
+import { table, write } from './database';
+import { projects } from './projects';
+import { migrations, schema } from './schema';
+import { settings } from './settings';
+
+// The fixture is what version 1 left on users' devices, so it never changes. A later format adds its own.
+const [video, photo] = stored.projects;
+
+const stampOf = ({ edit, sources }, at) =>
+  stampClock(edit.overlays[0].style, sources[0].info.capture, () => -300).textAt(at);
+
+beforeAll(() =>
+  write(async () => {
+    for (const [name, rows] of Object.entries(stored)) {
+      for (const { id, ...columns } of rows) await table(name).insert(id, columns);
+    }
+  }),
+);
+
+test('a finished video opens with its source, its stamp and its export', async () => {
+  const project = await projects.find(video.id);
+  expect(project).toMatchObject({
+    sources: [{ uri: `projects/${video.id}/source.mov`, name: 'IMG_0042.MOV', info: { durationMs: 9000 } }],
+    edit: JSON.parse(video.edit_json),
+    state: { status: 'done', outputUri: video.output_uri },
+    createdAt: video.created_at,
+    updatedAt: video.updated_at,
+  });
+  expect(stampOf(project, 3000)).toBe('2024-03-05 14:07:03');
+});
+
+test('a failed photo opens with its typed time and its reason', async () => {
+  const project = await projects.find(photo.id);
+  expect(project.state).toEqual({ status: 'failed', problem: { code: 'no-space' } });
+  expect(stampOf(project, 0)).toBe('05/03/2024 14:07 GMT');
+});
+
+test('the settings open', async () => {
+  expect(await settings.load()).toEqual({ defaultFormat: 'dd/MM/yyyy HH:mm', defaultZone: 'gmt' });
+});
+
+test('migrations lead from the first version to the present one', () => {
+  expect([migrations.minVersion, migrations.maxVersion]).toEqual([1, schema.version]);
+});

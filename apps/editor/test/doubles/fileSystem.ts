@@ -1,0 +1,82 @@
+import * as fs from 'node:fs';
+import { basename } from 'node:path';
+import { disk, toPath } from './disk';
+import { phone } from './phone';
+
+const actual = jest.requireActual('expo-file-system');
+
+export const { FileMode } = actual;
+
+class Entry {
+  uri: string;
+
+  constructor(...parts) {
+    this.uri = actual.Paths.join(...parts);
+  }
+
+  get path() {
+    return toPath(this.uri);
+  }
+
+  get name() {
+    return basename(this.path);
+  }
+
+  get stats() {
+    return fs.statSync(this.path, { throwIfNoEntry: false });
+  }
+}
+
+export class Directory extends Entry {
+  get exists() {
+    return this.stats?.isDirectory() ?? false;
+  }
+
+  list() {
+    return fs.readdirSync(this.path).map((name) => new Entry(this, name));
+  }
+}
+
+export class File extends Entry {
+  get exists() {
+    return this.stats?.isFile() ?? false;
+  }
+
+  get size() {
+    return this.stats?.size ?? null;
+  }
+
+  get lastModified() {
+    const document = /^content:.*\/(\d+)$/.exec(this.uri);
+    return document ? (phone.choice[Number(document[1])].modifiedMs ?? 0) : this.stats.mtimeMs;
+  }
+
+  create = () => fs.writeFileSync(this.path, '', { flag: 'wx' });
+  write = (bytes) => fs.writeFileSync(this.path, bytes);
+  base64 = async () => fs.readFileSync(this.path, 'base64');
+  delete = () => fs.unlinkSync(this.path);
+  move = async (to) => fs.renameSync(this.path, to.path);
+
+  open(mode) {
+    const descriptor = fs.openSync(this.path, { r: 'r', rw: 'r+' }[mode]);
+    const handle = {
+      offset: 0,
+      readBytes(length) {
+        const bytes = new Uint8Array(length);
+        return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, length, handle.offset));
+      },
+      writeBytes: (bytes) => void fs.writeSync(descriptor, bytes, 0, bytes.length, handle.offset),
+      close: () => fs.closeSync(descriptor),
+    };
+    return handle;
+  }
+}
+
+export const Paths = {
+  join: actual.Paths.join,
+  document: new Directory(disk.documents),
+  cache: new Directory(disk.cache),
+  get availableDiskSpace() {
+    return disk.freeBytes;
+  },
+};

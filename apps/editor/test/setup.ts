@@ -1,0 +1,24 @@
+import { disk } from './doubles/disk';
+import { phone } from './doubles/phone';
+
+jest.mock('expo-file-system', () => require('./doubles/fileSystem'));
+jest.mock('expo-file-system/legacy', () => require('./doubles/legacyFileSystem'));
+jest.mock('expo-image-picker', () => require('./doubles/imagePicker'));
+jest.mock('expo-media-library', () => require('./doubles/mediaLibrary'));
+jest.mock('expo-sharing', () => ({ isAvailableAsync: async () => true, shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('@react-native-documents/picker', () => require('./doubles/documentPicker'));
+jest.mock('@dr.pogodin/react-native-fs', () => ({ mkdir: jest.fn(async () => {}) }));
+jest.mock('react-native-webview', () => require('./doubles/webView'));
+// SQLite is a native module, so WatermelonDB runs on its web store, in memory.
+jest.mock('../src/platform/store', () => require('../src/platform/store.web'));
+
+require('@nozbe/watermelondb/utils/common/logger').default.silence();
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  disk.reset();
+  phone.reset();
+});
+
+afterAll(() => disk.destroy());
