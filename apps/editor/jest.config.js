@@ -1,4 +1,6 @@
-const ES_MODULES = ['react-native', '@react-native', '@react-navigation', 'expo', '@expo', 'lucide', 'mobx', 'birpc'];
+const { dirname } = require('node:path');
+
+const ES_MODULES = ['react-native', '@react-native', '@react-navigation', 'expo', '@expo', 'mobx', 'birpc'];
 
 const double = (name) => `<rootDir>/test/doubles/${name}`;
 
@@ -15,8 +17,8 @@ const project = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   moduleNameMapper: {
     '^@video-stamp/engine/dist/(page|assets)\\.js$': double('engineBuild'),
-    // The package gives React Native one file for each icon, which takes many seconds to compile.
-    '^lucide-react-native$': require.resolve('lucide-react-native'),
+    // React Native is given these as .mjs, which the preset does not compile.
+    '^lucide-react-native/icons/(.*)$': `${dirname(require.resolve('lucide-react-native'))}/icons/$1.js`,
   },
 });
 

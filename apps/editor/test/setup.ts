@@ -11,7 +11,9 @@ jest.mock('@react-native-documents/picker', () => require('./doubles/documentPic
 jest.mock('@dr.pogodin/react-native-fs', () => ({ mkdir: jest.fn(async () => {}) }));
 jest.mock('react-native-webview', () => require('./doubles/webView'));
 // SQLite is a native module, so WatermelonDB runs on its web store, in memory.
-jest.mock('../src/platform/store', () => require('../src/platform/store.web'));
+jest.mock('../src/platform/store', () => ({
+  store: { ...require('../src/platform/store.web').store, claim: async () => {} },
+}));
 
 require('@nozbe/watermelondb/utils/common/logger').default.silence();
 

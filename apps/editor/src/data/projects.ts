@@ -1,5 +1,6 @@
 import { files } from '../platform/files';
 import { folderOf } from '../platform/pathParts';
+import { store } from '../platform/store';
 import { table, write, type Row } from './database';
 import { exportsFolder, projectFolder, PROJECTS_FOLDER } from './paths';
 import { editColumns, readProject, sourceColumns, stateColumns, type ProjectColumns } from './projectColumns';
@@ -60,6 +61,7 @@ export const projects: Projects = {
   watch: (listener) => rows.watch((all) => listener(all.flatMap(readable).sort((a, b) => b.updatedAt - a.updatedAt))),
 
   async recover() {
+    await store.claim();
     const all = (await rows.all()).map((row) => row.columns);
     for (const { id, status, output_uri } of all) {
       if (status === 'exporting') await update(id, DRAFT);

@@ -5,6 +5,8 @@ export type StoreOptions = Pick<DatabaseAdapter, 'schema' | 'migrations'> & { db
 /** Where WatermelonDB keeps its rows. */
 export type Store = {
   open(options: StoreOptions): DatabaseAdapter;
+  /** Rejects if another running copy of the app is using the rows and files. */
+  claim(): Promise<void>;
   /** Resolves when every finished write is on disk. */
   flush(database: Database): Promise<void>;
 };

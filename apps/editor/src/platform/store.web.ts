@@ -1,4 +1,5 @@
 import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
+import { claimSoleTab } from './soleTab.web';
 import type { Store } from './store.types';
 
 type Loki = { saveDatabase(done: (error?: unknown) => void): void };
@@ -11,6 +12,9 @@ export const store: Store = {
       useIncrementalIndexedDB: true,
       extraLokiOptions: { autosave: false },
     }),
+
+  // Each tab holds the whole database in memory, so a second one would save over the first one's projects.
+  claim: claimSoleTab,
 
   // LokiJS's own autosave runs every 500 ms, and a quicker reload would lose the write.
   flush: (database) =>

@@ -5,6 +5,7 @@ export const problems = {
   'not-media': "This file can't be opened. It is not a photo or a video.",
   'damaged-file': "This file can't be opened. It is damaged or cut short.",
   'unsupported-format': "This file can't be opened. {{format}} is not supported.",
+  'photo-too-large': "This file can't be opened. Photos can be up to {{megapixels}} megapixels and {{megabytes}} MB.",
   'source-missing': 'Original file missing.',
   'no-capture-time': 'This file does not say when it was taken. Enter the time yourself.',
   'modified-time-not-allowed':
@@ -15,5 +16,6 @@ export const problems = {
   'output-check-failed': 'The exported file did not pass its check ({{detail}}), so it was not kept.',
   'no-space': 'There is not enough free space. Free some and try again.',
   'engine-stopped': 'The export engine stopped. Try again.',
+  'open-in-another-tab': 'The app is open in another tab. Use that one, or close it to carry on here.',
   unexpected: 'Something went wrong: {{detail}}',
 } as const;
