@@ -15,6 +15,20 @@ export type Browser = {
   close(): void;
 };
 
+/** Each of these starts a process or a service that the engine has no use for, and together they slow the start. */
+const UNUSED_FEATURES = [
+  'InitialWebUI',
+  'MediaRouter',
+  'OptimizationHints',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'Translate',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+];
+
 const FLAGS = [
   '--headless',
   '--no-startup-window',
@@ -26,6 +40,7 @@ const FLAGS = [
   '--disable-sync',
   '--no-proxy-server',
   `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK}`,
+  `--disable-features=${UNUSED_FEATURES.join(',')}`,
   '--disable-extensions',
   '--disable-component-extensions-with-background-pages',
   '--disable-default-apps',
