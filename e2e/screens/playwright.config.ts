@@ -1,0 +1,29 @@
+import { defineConfig } from '@playwright/test';
+import { findBrowser } from '../../packages/cli/src/browser/findBrowser';
+
+const port = Number(process.env.SCREENS_PORT ?? 4781);
+const baseURL = `http://127.0.0.1:${port}`;
+
+export default defineConfig({
+  testMatch: '**/*.spec.ts',
+  outputDir: `../../test-results/screens-${port}`,
+  forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    baseURL,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: 'en-GB',
+    // Not UTC, so that a time shown in the wrong zone differs from the right one.
+    timezoneId: 'America/New_York',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    // Playwright's own Chromium has no H.264.
+    launchOptions: { executablePath: findBrowser() },
+  },
+  webServer: { command: `node packages/cli/bin/video-stamp.js --no-open --port ${port}`, cwd: '../..', url: baseURL },
+});

@@ -1,0 +1,70 @@
+import { test as base, expect, type Page } from '@playwright/test';
+import { scratch } from '../support/tools';
+
+export { expect };
+
+/** Opens Home with nothing stored, and fails the test on any error that the page does not handle. */
+export const test = base.extend({
+  page: async ({ page }, provide) => {
+    const errors: Error[] = [];
+    page.on('pageerror', (error) => errors.push(error));
+    await page.goto('/');
+    await provide(page);
+    expect(errors).toEqual([]);
+  },
+});
+
+export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+
+export const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
+
+export const choose = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
+
+/** Presses a button that opens the picker, and picks `file`. */
+export async function pickFile(page: Page, buttonName: string, file: string) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, buttonName).click()]);
+  await chooser.setFiles(file);
+}
+
+/** From Home to a tool's editor. */
+export async function importFile(page: Page, file: string, tool = 'Timestamp') {
+  await pickFile(page, tool, file);
+  await expect(button(page, 'Undo')).toBeVisible();
+}
+
+/** From an editor to Export. */
+export async function openExport(page: Page) {
+  await button(page, 'Export').click();
+  await expect(page.getByRole('heading', { name: 'Export', exact: true })).toBeVisible();
+}
+
+/** On Export, runs the export and returns the path of the saved file. */
+export async function runExport(page: Page, buttonName = 'Export') {
+  const saved = page.waitForEvent('download', { timeout: 90_000 });
+  await button(page, buttonName).click();
+  const download = await saved;
+  const file = scratch(download.suggestedFilename());
+  await download.saveAs(file);
+  await expect(page.getByText('Saved to your downloads')).toBeVisible();
+  return file;
+}
+
+/** From an editor to the saved file, with the default options. */
+export async function exportFile(page: Page) {
+  await openExport(page);
+  return runExport(page);
+}
+
+/** The path of every file in the app's own folder. */
+export const storedFiles = (page: Page) =>
+  page.evaluate(async () => {
+    const paths: string[] = [];
+    const folders = [{ path: '', handle: await navigator.storage.getDirectory() }];
+    for (const folder of folders) {
+      for await (const [name, handle] of folder.handle.entries()) {
+        if (handle.kind === 'file') paths.push(folder.path + name);
+        else folders.push({ path: `${folder.path}${name}/`, handle });
+      }
+    }
+    return paths;
+  });
