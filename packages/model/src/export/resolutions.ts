@@ -1,0 +1,11 @@
+import { shortSide } from '../geometry/shapes';
+import type { MediaInfo } from '../media';
+import { DEFAULT_EXPORT, RESOLUTIONS, type Resolution } from './job';
+import { planExport } from './plan';
+
+/** The resolutions that are worth offering: the original, and each cap that makes this source smaller. */
+export function resolutionsFor(source: MediaInfo): Resolution[] {
+  const sideAt = (resolution: Resolution): number =>
+    shortSide(planExport(source, { ...DEFAULT_EXPORT, resolution }).size);
+  return RESOLUTIONS.filter((resolution) => resolution === 'original' || sideAt(resolution) < sideAt('original'));
+}
