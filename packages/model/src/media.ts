@@ -15,8 +15,6 @@ export type VideoInfo = Facts & {
   codec: string;
   durationMs: number;
   frameRate: number;
-  /** Bits per second of the picture alone. */
-  bitrate: number;
-  audio: { codec: string; channels: number; bitrate: number } | null;
+  audio: { codec: string; channels: number } | null;
 };
 export type MediaInfo = ImageInfo | VideoInfo;

@@ -1,0 +1,58 @@
+import type { EngineCalls } from './api';
+import type { Context } from './context';
+import { loadFont } from './draw/fonts';
+import { toPicture } from './draw/picture';
+import { drawStampSprite } from './draw/stampSprite';
+import { imageFrame, inspectImage, renderImage } from './image';
+import { withBlockCache } from './probe/cachedFile';
+import { sniff } from './probe/sniff';
+import { inspectVideo } from './video/inspect';
+import { videoFrame } from './video/preview';
+import { renderVideo } from './video/render';
+
+const KINDS = {
+  image: { inspect: inspectImage, frame: imageFrame, render: renderImage },
+  video: { inspect: inspectVideo, frame: videoFrame, render: renderVideo },
+};
+
+async function open(uri: string, { io }: Context) {
+  const file = withBlockCache(await io.open(uri));
+  return { file, kind: KINDS[await sniff(file)] };
+}
+
+type Calls = {
+  [Name in keyof EngineCalls]: (
+    request: EngineCalls[Name]['request'],
+    context: Context,
+  ) => Promise<EngineCalls[Name]['result']>;
+};
+
+export const calls: Calls = {
+  async inspect(source, context) {
+    const { file, kind } = await open(source.uri, context);
+    return kind.inspect(source, file);
+  },
+
+  async frame(request, context) {
+    const { file, kind } = await open(request.uri, context);
+    return kind.frame(request, file, context);
+  },
+
+  async sprite({ text, style, frame }, { io }) {
+    await loadFont(style.font, io);
+    const { canvas, bleed } = drawStampSprite(text, style, frame);
+    return { ...(await toPicture(canvas, 'image/png')), bleed };
+  },
+
+  async render(job, context) {
+    const { file, kind } = await open(job.sources[0].uri, context);
+    try {
+      const result = await kind.render(job, file, context);
+      context.signal.throwIfAborted();
+      return { ...result, outputUri: job.output.uri };
+    } catch (error) {
+      await context.io.remove(job.output.uri);
+      throw error;
+    }
+  },
+};

@@ -1,0 +1,90 @@
+import { ProblemError, turnSize, type Rotation, type Size, type SourceMs } from '@video-stamp/model';
+import {
+  EncodedPacketSink,
+  IsobmffInputFormat,
+  type Input,
+  type InputAudioTrack,
+  type InputVideoTrack,
+} from 'mediabunny';
+import type { ReadableFile } from '../context';
+import { boxesIn } from '../probe/boxes';
+import { asDamage, openInput } from './input';
+import { endOf, placeTrack, type Placed } from './timeline';
+
+export type Clip = Disposable & {
+  input: Input;
+  video: Placed<InputVideoTrack>;
+  audio: Placed<InputAudioTrack> | null;
+  durationMs: SourceMs;
+  /** The picture as it is stored, before it is turned and its pixels are made square. */
+  stored: Size;
+  rotation: Rotation;
+  upright: Size;
+  frameRate: number;
+};
+
+// Sound comes in packets, so it often outlasts the picture a little. Beyond this, the last picture is held for it.
+const SOUND_OVERHANG_S = 0.1;
+
+/** Rounded to the microsecond, so that a frame which starts on the second is not a hair before it. */
+export const toSourceMs = (seconds: number): SourceMs => (Math.round(seconds * 1e6) / 1e3) as SourceMs;
+
+// The index of a file that was cut short still lists every frame, and the demuxer would just end early.
+async function assertWhole(file: ReadableFile): Promise<void> {
+  for await (const { type, end } of boxesIn(file)) {
+    if (type === 'moof') return;
+    if ((type === 'mdat' || type === 'moov') && end > file.size) throw new ProblemError('damaged-file');
+  }
+}
+
+// Mediabunny checks key frames against the bitstream. Where it accepts none, it would decode nothing and say nothing.
+async function trustIndexIfNeeded(track: InputVideoTrack): Promise<void> {
+  const first = await new EncodedPacketSink(track).getFirstKeyPacket();
+  if (!first) throw new ProblemError('damaged-file');
+  if ((await track.determinePacketType(first)) === 'delta') {
+    track.determinePacketType = (packet) => Promise.resolve(packet.type);
+  }
+}
+
+async function readClip(input: Input, file: ReadableFile): Promise<Clip> {
+  const isMovie = (await input.getFormat()) instanceof IsobmffInputFormat;
+  if (isMovie) await assertWhole(file);
+  const [videoTrack, audioTrack] = [await input.getPrimaryVideoTrack(), await input.getPrimaryAudioTrack()];
+  if (!videoTrack) throw new ProblemError(audioTrack ? 'not-media' : 'damaged-file');
+  if (!(await videoTrack.getCodec())) {
+    throw new ProblemError('unsupported-format', { format: String(await videoTrack.getInternalCodecId()) });
+  }
+  await trustIndexIfNeeded(videoTrack);
+
+  const origin = Math.max(0, await input.getFirstTimestamp(audioTrack ? [videoTrack, audioTrack] : [videoTrack]));
+  const video = await placeTrack(videoTrack, file, origin);
+  const audio = audioTrack && (await placeTrack(audioTrack, file, origin));
+  if (video.segments.length === 0) throw new ProblemError('damaged-file');
+  const duration = audio && endOf(audio) > endOf(video) + SOUND_OVERHANG_S ? endOf(audio) : endOf(video);
+
+  const rotation = await videoTrack.getRotation();
+  const square = { width: await videoTrack.getSquarePixelWidth(), height: await videoTrack.getSquarePixelHeight() };
+  const { bestGuessFrameRate } = await videoTrack.computeFrameRateMetrics();
+  return {
+    input,
+    video,
+    audio: audio?.segments.length ? audio : null,
+    durationMs: toSourceMs(duration),
+    stored: { width: await videoTrack.getCodedWidth(), height: await videoTrack.getCodedHeight() },
+    rotation,
+    upright: turnSize(square, rotation),
+    frameRate: Number.isFinite(bestGuessFrameRate) && bestGuessFrameRate > 0 ? bestGuessFrameRate : 1 / duration,
+    [Symbol.dispose]: () => input.dispose(),
+  };
+}
+
+/** Reads a clip's headers. It decodes nothing. */
+export async function openClip(file: ReadableFile): Promise<Clip> {
+  const input = openInput(file);
+  try {
+    return await readClip(input, file);
+  } catch (error) {
+    input.dispose();
+    throw asDamage(error);
+  }
+}

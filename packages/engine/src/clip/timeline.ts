@@ -1,0 +1,22 @@
+import { IsobmffInputFormat, type InputTrack } from 'mediabunny';
+import type { ReadableFile } from '../context';
+import { readEditList, type Segment } from './editList';
+
+/** A track, and the parts of it that are shown, in order. */
+export type Placed<Track extends InputTrack> = { track: Track; segments: Segment[] };
+
+export const endOf = ({ segments }: Placed<InputTrack>): number =>
+  segments.reduce((end, { from, to, at }) => Math.max(end, at + to - from), 0);
+
+/** `origin` is the timestamp at which the clip starts; a transport stream's is far from 0. */
+export async function placeTrack<Track extends InputTrack>(
+  track: Track,
+  file: ReadableFile,
+  origin: number,
+): Promise<Placed<Track>> {
+  const edits = (await track.input.getFormat()) instanceof IsobmffInputFormat ? await readEditList(file, track) : [];
+  const end = await track.computeDuration();
+  const shown = edits.length > 0 ? edits : [{ from: origin, to: end, at: origin }];
+  const segments = shown.map(({ from, to, at }) => ({ from, to: Math.min(to, end), at: at - origin }));
+  return { track, segments: segments.filter(({ from, to }) => to > from) };
+}

@@ -1,0 +1,70 @@
+import {
+  deviceZone,
+  place,
+  planStamps,
+  type CaptureTime,
+  type Notice,
+  type Rect,
+  type RenderJob,
+  type Size,
+  type SourceMs,
+  type StampClock,
+  type TimestampLayer,
+} from '@video-stamp/model';
+import type { Context } from '../context';
+import type { Context2d } from './canvas';
+import { loadFont } from './fonts';
+import { drawStampSprite } from './stampSprite';
+
+/** One overlay as it looks at one time, in pixels of the upright frame. It paints nothing outside `bounds`. */
+export type Drawing = { bounds: Rect; paint(context: Context2d): void };
+
+export type Overlays = {
+  notices: Notice[];
+  /** Bottom first. An overlay gives the same object for as long as it looks the same. */
+  drawingsAt(at: SourceMs): Drawing[];
+  nextTickAfter(at: SourceMs): SourceMs;
+  paint(context: Context2d, at?: SourceMs): void;
+};
+
+function drawStamp(text: string, layer: TimestampLayer, frame: Size): Drawing {
+  const { canvas, box, bleed } = drawStampSprite(text, layer.style, frame);
+  const corner = place(layer, box, frame);
+  const [x, y] = [Math.round(corner.x) - bleed, Math.round(corner.y) - bleed];
+  return {
+    bounds: { x, y, width: canvas.width, height: canvas.height },
+    paint(context) {
+      context.save();
+      context.globalAlpha = layer.opacity;
+      context.drawImage(canvas, x, y);
+      context.restore();
+    },
+  };
+}
+
+function stampOverlay(layer: TimestampLayer, clock: StampClock, frame: Size): (at: SourceMs) => Drawing {
+  let last: { text: string; drawing: Drawing } | undefined;
+  return (at) => {
+    const text = clock.textAt(at);
+    if (last?.text !== text) last = { text, drawing: drawStamp(text, layer, frame) };
+    return last.drawing;
+  };
+}
+
+export async function prepareOverlays(
+  job: RenderJob,
+  capture: CaptureTime | null,
+  frame: Size,
+  { io }: Context,
+): Promise<Overlays> {
+  const { stamps, notices } = planStamps(job, capture, deviceZone);
+  for (const { layer } of stamps) await loadFont(layer.style.font, io);
+  const overlays = stamps.map(({ layer, clock }) => stampOverlay(layer, clock, frame));
+  const drawingsAt = (at: SourceMs): Drawing[] => overlays.map((overlay) => overlay(at));
+  return {
+    notices,
+    drawingsAt,
+    nextTickAfter: (at) => Math.min(...stamps.map(({ clock }) => clock.nextTickAfter(at))) as SourceMs,
+    paint: (context, at = 0 as SourceMs) => drawingsAt(at).forEach((drawing) => drawing.paint(context)),
+  };
+}

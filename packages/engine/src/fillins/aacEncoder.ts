@@ -1,0 +1,3 @@
+import { registerAacEncoder } from '@mediabunny/aac-encoder';
+
+registerAacEncoder();

@@ -1,0 +1,72 @@
+import { fitInside, toEvenSize, type Size } from '@video-stamp/model';
+import type { VideoSample } from 'mediabunny';
+import type { Clip } from '../clip/openClip';
+import { createCanvas, type Context2d } from '../draw/canvas';
+import { BT709, completeColour, type Colour } from './yuv/colour';
+import { describePlanes, fillFromPlanes, isPacked, isYuv } from './yuv/fromPlanes';
+import { fillFromRgb } from './yuv/fromRgb';
+import { byteLengthOf, toVideoFrame, type YuvPicture, type YuvShape } from './yuv/picture';
+
+/** Turns whatever a decoder gives into pictures of one shape. Each picture is overwritten by the next. */
+export class PictureReader {
+  private picture: YuvPicture | undefined;
+  private decoded = new ArrayBuffer(0);
+  private canvas: Context2d | undefined;
+
+  private constructor(
+    private readonly size: Size,
+    private readonly colour: Colour,
+  ) {}
+
+  static async open({ video, stored }: Clip): Promise<PictureReader> {
+    return new PictureReader(toEvenSize(stored), completeColour(await video.track.getColorSpace(), stored));
+  }
+
+  async read(sample: VideoSample): Promise<YuvPicture> {
+    if (!isYuv(sample.format) || this.colour.matrix === 'rgb') {
+      // Some hardware decoders give frames whose planes cannot be read.
+      return this.throughCanvas(sample.toVideoFrame());
+    }
+    const shape: YuvShape = {
+      ...toEvenSize(sample.visibleRect),
+      format: sample.format === 'NV12' ? 'NV12' : 'I420',
+      // A decoder may convert the range, and then only the frame says so.
+      colour: { ...this.colour, fullRange: sample.colorSpace.fullRange ?? this.colour.fullRange },
+    };
+    const size = sample.allocationSize();
+    if (this.decoded.byteLength < size) this.decoded = new ArrayBuffer(size);
+    const raw = describePlanes(sample.format, this.decoded, await sample.copyTo(this.decoded));
+
+    const target = this.target(shape);
+    const fits = shape.width === target.width && shape.height === target.height;
+    if (fits && shape.colour.fullRange === target.colour.fullRange) {
+      if (isPacked(raw, target)) return { ...target, data: new Uint8Array(this.decoded, 0, target.data.length) };
+      fillFromPlanes(target, raw);
+      return target;
+    }
+    const changed = { ...shape, data: new Uint8Array(byteLengthOf(shape)) };
+    fillFromPlanes(changed, raw);
+    return this.throughCanvas(toVideoFrame(changed));
+  }
+
+  /** The first picture decides the format and colour of all. */
+  private target({ format, colour }: Pick<YuvShape, 'format' | 'colour'>): YuvPicture {
+    return (this.picture ??= { ...this.size, format, colour, data: new Uint8Array(byteLengthOf(this.size)) });
+  }
+
+  /** The slow way, for any frame that can be drawn. One of another shape is fitted on black. Closes the frame. */
+  private throughCanvas(frame: VideoFrame): YuvPicture {
+    const { size } = this;
+    const canvas = (this.canvas ??= createCanvas(size));
+    try {
+      const { width, height } = fitInside(toEvenSize(frame.visibleRect ?? size), size);
+      canvas.fillRect(0, 0, size.width, size.height);
+      canvas.drawImage(frame, (size.width - width) / 2, (size.height - height) / 2, width, height);
+    } finally {
+      frame.close();
+    }
+    const target = this.target({ format: 'I420', colour: BT709 });
+    fillFromRgb(target, canvas.getImageData(0, 0, size.width, size.height).data);
+    return target;
+  }
+}

@@ -1,0 +1,28 @@
+import { clamp, fitInside, ProblemError, turnMatrix, type SourceMs } from '@video-stamp/model';
+import type { FrameRequest, Picture } from '../api';
+import { openClip } from '../clip/openClip';
+import type { ReadableFile } from '../context';
+import { createCanvas } from '../draw/canvas';
+import { toPicture } from '../draw/picture';
+import { decodeClip } from './decode';
+import { PictureReader } from './pictureReader';
+import { toVideoFrame } from './yuv/picture';
+
+export async function videoFrame({ atMs, within }: FrameRequest, file: ReadableFile): Promise<Picture> {
+  using clip = await openClip(file);
+  const reader = await PictureReader.open(clip);
+  const fitted = fitInside(clip.upright, within);
+  const whole = (side: 'width' | 'height'): number => clamp(Math.round(fitted[side]), 1, clip.upright[side]);
+  const size = { width: whole('width'), height: whole('height') };
+
+  for await (const { sample } of decodeClip(clip, clamp(atMs, 0, clip.durationMs) as SourceMs)) {
+    const picture = await reader.read(sample);
+    const canvas = createCanvas(size);
+    const frame = toVideoFrame(picture);
+    canvas.transform(...turnMatrix(picture, clip.rotation, size));
+    canvas.drawImage(frame, 0, 0);
+    frame.close();
+    return toPicture(canvas.canvas, 'image/jpeg');
+  }
+  throw new ProblemError('damaged-file');
+}

@@ -1,0 +1,26 @@
+import { ProblemError, type Size } from '@video-stamp/model';
+import { openInput } from '../clip/input';
+import type { ReadableFile } from '../context';
+
+export type Expected = { size: Size; durationMs: number; frames: number; hasSound: boolean };
+
+const LENGTH_TOLERANCE_MS = 20;
+
+async function findFault(file: ReadableFile, { size, durationMs, frames, hasSound }: Expected): Promise<string | null> {
+  using input = openInput(file);
+  const [video, audio] = [await input.getPrimaryVideoTrack(), await input.getPrimaryAudioTrack()];
+  if (!video) return 'no picture';
+  if (Boolean(audio) !== hasSound) return hasSound ? 'no sound' : 'unwanted sound';
+  const [width, height] = [await video.getDisplayWidth(), await video.getDisplayHeight()];
+  if (width !== size.width || height !== size.height) return `${width} × ${height} pixels`;
+  const { packetCount } = await video.computePacketStats();
+  if (packetCount !== frames) return `${packetCount} of ${frames} frames`;
+  const length = (await video.computeDuration()) * 1000;
+  return Math.abs(length - durationMs) > LENGTH_TOLERANCE_MS ? `${Math.round(length)} ms long` : null;
+}
+
+/** Reopens an export, since an encoder can crop or drop frames without a word. */
+export async function verifyClip(file: ReadableFile, expected: Expected): Promise<void> {
+  const detail = await findFault(file, expected);
+  if (detail) throw new ProblemError('output-check-failed', { detail });
+}

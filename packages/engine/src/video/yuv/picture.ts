@@ -1,0 +1,26 @@
+import type { Size } from '@video-stamp/model';
+import type { Bytes } from '../../context';
+import type { Colour } from './colour';
+
+/** What the bytes of a picture mean. Width and height are even, and rows are packed with no padding. */
+export type YuvShape = Size & { format: 'I420' | 'NV12'; colour: Colour };
+
+/** An 8-bit 4:2:0 picture in the orientation in which it is stored. */
+export type YuvPicture = YuvShape & { data: Bytes };
+
+/** Sample (x, y) of a plane is at `offset + y * stride + x * step`. */
+export type Plane = { offset: number; stride: number; step: number };
+
+export const byteLengthOf = ({ width, height }: Size): number => (width * height * 3) / 2;
+
+export function planesOf({ width, height, format }: YuvShape): Record<'y' | 'u' | 'v', Plane> {
+  const area = width * height;
+  const y = { offset: 0, stride: width, step: 1 };
+  return format === 'NV12'
+    ? { y, u: { offset: area, stride: width, step: 2 }, v: { offset: area + 1, stride: width, step: 2 } }
+    : { y, u: { offset: area, stride: width / 2, step: 1 }, v: { offset: area * 1.25, stride: width / 2, step: 1 } };
+}
+
+/** A frame with its own copy of the picture. */
+export const toVideoFrame = ({ data, format, width, height, colour }: YuvPicture): VideoFrame =>
+  new VideoFrame(data, { format, codedWidth: width, codedHeight: height, colorSpace: colour, timestamp: 0 });
