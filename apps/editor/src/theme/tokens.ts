@@ -61,7 +61,7 @@ export const typography = {
   eyebrow: { fontSize: 12, lineHeight: 16, fontWeight: '600', letterSpacing: 1.2, textTransform: 'uppercase' },
 } as const;
 
-export const iconSize = { sm: 18, md: 22, lg: 28 } as const;
+export const iconSize = { xs: 12, sm: 18, md: 22, lg: 28, xl: 40 } as const;
 
 /** How wide content may grow on a tablet. */
 export const CONTENT_WIDTH = 640;

@@ -1,8 +1,11 @@
 export const common = {
+  appName: 'Video Stamp',
   back: 'Back',
   cancel: 'Cancel',
   retry: 'Retry',
   loading: 'Loading',
   openSettings: 'Open Settings',
+  crashed: 'Something went wrong',
+  tabs: { Home: 'Home', Templates: 'Templates', Projects: 'Projects', Settings: 'Settings' },
   zone: { recorded: 'As recorded', local: 'Local', gmt: 'GMT' },
 } as const;

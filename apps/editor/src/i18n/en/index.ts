@@ -1,6 +1,26 @@
 import { notices, problems } from '@video-stamp/model';
 import { common } from './common';
 import { editor } from './editor';
+import { exporting } from './exporting';
+import { home } from './home';
+import { importing } from './importing';
+import { projects } from './projects';
+import { settings } from './settings';
+import { templates } from './templates';
 import { timestamp } from './timestamp';
+import { tools } from './tools';
 
-export const en = { common, editor, notices, problems, timestamp };
+export const en = {
+  common,
+  editor,
+  exporting,
+  home,
+  importing,
+  notices,
+  problems,
+  projects,
+  settings,
+  templates,
+  timestamp,
+  tools,
+};

@@ -1,0 +1,81 @@
+import { outputFormatOf, planExport, QUALITIES, resolutionsFor } from '@video-stamp/model';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Choice } from '../../components/controls/Choice';
+import { Toggle } from '../../components/controls/Toggle';
+import { Text } from '../../components/Text';
+import { space } from '../../theme/tokens';
+import type { ExportStore } from './ExportStore';
+import { Panel } from './Panel';
+import { Warnings } from './Warnings';
+import { sizeText } from './words';
+
+function Group({ name, result, children }: { name: string; result: string; children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.group}>
+      <View style={styles.heading}>
+        <Text variant="eyebrow" tone="muted">
+          {name}
+        </Text>
+        <Text variant="label" aria-live="polite">
+          {result}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+export const OptionsPanel = observer(function OptionsPanel({ store }: { store: ExportStore }): ReactElement {
+  const { t } = useTranslation('exporting');
+  const { source, options } = store;
+  const resolutions = resolutionsFor(source);
+  const format = outputFormatOf(source);
+  const start = t(store.state.status === 'failed' ? 'retry' : 'start');
+  return (
+    <Panel
+      actions={<Button variant="primary" label={start} disabled={store.lacksTime} onPress={() => void store.start()} />}
+    >
+      <Warnings store={store} />
+      <Group name={t('resolution.label')} result={t('pixels', planExport(source, options).size)}>
+        {resolutions.length > 1 && (
+          <Choice
+            label={t('resolution.label')}
+            options={resolutions.map((value) => ({ value, label: t(`resolution.${value}`) }))}
+            value={options.resolution}
+            onChange={(resolution) => store.choose({ resolution })}
+          />
+        )}
+      </Group>
+      <Group
+        name={t(format === 'png' ? 'quality.lossless' : 'quality.label')}
+        result={t('estimate', { format: format.toUpperCase(), size: sizeText(t, store.estimatedBytes) })}
+      >
+        {format !== 'png' && (
+          <Choice
+            label={t('quality.label')}
+            options={QUALITIES.map((value) => ({ value, label: t(`quality.${value}`) }))}
+            value={options.quality}
+            onChange={(quality) => store.choose({ quality })}
+          />
+        )}
+      </Group>
+      {source.hasLocation && (
+        <Toggle
+          label={t('keepLocation')}
+          hint={t(options.keepLocation ? 'locationKept' : 'locationDropped')}
+          value={options.keepLocation}
+          onChange={(keepLocation) => store.choose({ keepLocation })}
+        />
+      )}
+    </Panel>
+  );
+});
+
+const styles = StyleSheet.create({
+  group: { gap: space.sm },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between' },
+});

@@ -1,0 +1,74 @@
+import Download from 'lucide-react-native/icons/download';
+import Film from 'lucide-react-native/icons/film';
+import Share from 'lucide-react-native/icons/share';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { EmptyState } from '../../components/EmptyState';
+import { Header } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
+import { BlankPrint } from '../../components/Print';
+import { Screen } from '../../components/Screen';
+import type { Project } from '../../data/projects.types';
+import type { ScreenProps } from '../../navigation';
+import { gallery } from '../../platform/gallery';
+import { nameOf } from '../../platform/pathParts';
+import { space } from '../../theme/tokens';
+import { usePalette } from '../../theme/usePalette';
+import { Delivery } from './Delivery';
+import { DeliveryTrouble } from './DeliveryTrouble';
+import { ExportedMedia } from './ExportedMedia';
+import { useProject } from './useProject';
+
+const Viewer = observer(function Viewer({ project, path }: { project: Project; path: string }): ReactElement {
+  const { t } = useTranslation('exporting');
+  const { stage } = usePalette();
+  const [delivery] = useState(() => new Delivery(project, path));
+  return (
+    <>
+      <Header title={nameOf(path)}>
+        {delivery.canShare && <IconButton icon={Share} label={t('share')} onPress={() => void delivery.share()} />}
+        <IconButton
+          icon={Download}
+          label={t('save')}
+          disabled={delivery.status === 'saving'}
+          onPress={() => void delivery.save()}
+        />
+      </Header>
+      <View style={[styles.stage, { backgroundColor: stage }]}>
+        <ExportedMedia path={path} kind={project.sources[0].info.kind} />
+        <View style={styles.news}>
+          {delivery.status === 'saved' && <Banner kind="info" text={t(`saved.${gallery.destination}`)} />}
+          <DeliveryTrouble delivery={delivery} />
+        </View>
+      </View>
+    </>
+  );
+});
+
+/** Shows the exported file itself, so that the user sees just what others will get. */
+export function ViewerScreen({ route }: ScreenProps<'Viewer'>): ReactElement {
+  const { t } = useTranslation('exporting');
+  const project = useProject(route.params.projectId);
+  return (
+    <Screen>
+      {typeof project === 'object' && project.state.status === 'done' ? (
+        <Viewer key={project.state.outputUri} project={project} path={project.state.outputUri} />
+      ) : (
+        <>
+          <Header />
+          {project !== 'loading' && (
+            <EmptyState picture={<BlankPrint icon={Film} />} title={t('gone.title')} text={t('gone.text')} />
+          )}
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1 },
+  news: { position: 'absolute', top: space.md, left: space.lg, right: space.lg, gap: space.sm },
+});

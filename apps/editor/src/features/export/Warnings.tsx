@@ -1,0 +1,42 @@
+import { stampNotices, type Notice } from '@video-stamp/model';
+import { observer } from 'mobx-react-lite';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { useOpenProject } from '../../components/projects/useOpenProject';
+import { noticeText, problemText } from '../../i18n';
+import { files } from '../../platform/files';
+import type { ExportStore } from './ExportStore';
+import { sizeText } from './words';
+
+/** A file is written once in the app and once more in the gallery. */
+const COPIES = 2;
+
+/** Each notice once, however many stamps gave it. */
+export const Notices = ({ notices }: { notices: readonly Notice[] }): ReactElement[] =>
+  [...new Set(notices.map(noticeText))].map((text) => <Banner key={text} kind="warning" text={text} />);
+
+/** All that the user should know before exporting. */
+export const Warnings = observer(function Warnings({ store }: { store: ExportStore }): ReactElement {
+  const { t } = useTranslation('exporting');
+  const open = useOpenProject();
+  const [freeBytes, setFreeBytes] = useState(Infinity);
+  useEffect(() => void files.freeBytes().then(setFreeBytes, console.warn), []);
+  const { state, project, source } = store;
+  return (
+    <>
+      {state.status === 'failed' && <Banner kind="error" text={t('failed', { reason: problemText(state.problem) })} />}
+      {store.lacksTime && (
+        <Banner
+          kind="error"
+          text={problemText({ code: 'no-capture-time' })}
+          action={{ label: t('edit'), onPress: () => open(project) }}
+        />
+      )}
+      <Notices notices={project.edit.overlays.flatMap(({ style }) => stampNotices(style, source.capture))} />
+      {freeBytes < COPIES * store.estimatedBytes && (
+        <Banner kind="warning" text={t('lowSpace', { size: sizeText(t, freeBytes) })} />
+      )}
+    </>
+  );
+});

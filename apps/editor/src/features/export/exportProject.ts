@@ -1,0 +1,52 @@
+import type { CallOptions } from '@video-stamp/engine/client';
+import {
+  outputFormatOf,
+  parseEdit,
+  toProblem,
+  type ExportOptions,
+  type JobSource,
+  type RenderJob,
+  type RenderResult,
+} from '@video-stamp/model';
+import { outputPath } from '../../data/paths';
+import { projects } from '../../data/projects';
+import type { Project, ProjectSource } from '../../data/projects.types';
+import { engine } from '../../platform/engine';
+import { files } from '../../platform/files';
+
+const toJobSource = ({ info, ...file }: ProjectSource): JobSource => ({ ...file, capture: info.capture });
+
+function jobFor({ id, sources: [first, ...rest], edit }: Project, options: ExportOptions): RenderJob {
+  const format = outputFormatOf(first.info);
+  return {
+    sources: [toJobSource(first), ...rest.map(toJobSource)],
+    output: { uri: outputPath(id, first.name, format), format },
+    edit: parseEdit(edit),
+    export: options,
+    allowModified: true,
+  };
+}
+
+/**
+ * Renders a project, whose stored status follows. An abort returns it to draft at once, and nothing is written after
+ * that, so a cancelled job cannot overwrite the status of the next.
+ */
+export async function exportProject(
+  project: Project,
+  options: ExportOptions,
+  { signal, onProgress }: Required<CallOptions>,
+): Promise<RenderResult> {
+  // If one of these writes fails, the next start-up returns the project to draft.
+  const leave = (state: Project['state']): void => void projects.setState(project.id, state).catch(console.warn);
+  signal.addEventListener('abort', () => leave({ status: 'draft' }));
+  try {
+    await projects.setState(project.id, { status: 'exporting' });
+    const result = await engine.render(jobFor(project, options), { signal, onProgress });
+    const { outputUri } = result;
+    await (signal.aborted ? files.remove(outputUri) : projects.setState(project.id, { status: 'done', outputUri }));
+    return result;
+  } catch (error) {
+    if (!signal.aborted) leave({ status: 'failed', problem: toProblem(error) });
+    throw error;
+  }
+}

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import FileX from 'lucide-react-native/icons/file-x';
+import Folder from 'lucide-react-native/icons/folder-open';
+import Images from 'lucide-react-native/icons/images';
+import Lock from 'lucide-react-native/icons/lock-keyhole';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { BlankPrint } from '../../components/Print';
+import { problemText } from '../../i18n';
+import { picker } from '../../platform/picker';
+import { onStage } from '../../theme/tokens';
+import type { ImportStore } from './ImportStore';
+
+export const ImportSteps = observer(function ImportSteps({ store }: { store: ImportStore }): ReactElement {
+  const { t } = useTranslation(['importing', 'common']);
+  const navigation = useNavigation();
+  const { state } = store;
+  const openLibrary = (): void => void store.fromLibrary();
+  const library = <Button variant="primary" icon={Images} label={t('fromLibrary')} onPress={openLibrary} />;
+  const files = <Button icon={Folder} label={t('fromFiles')} onPress={() => void store.fromFiles()} />;
+
+  switch (state.status) {
+    case 'choosing':
+      return (
+        <EmptyState
+          picture={<BlankPrint icon={Images} />}
+          title={t('title')}
+          text={t(picker.libraryHidesDetails ? 'textWhereLibraryHides' : 'text')}
+        >
+          {library}
+          {files}
+        </EmptyState>
+      );
+    case 'denied':
+      return (
+        <EmptyState picture={<BlankPrint icon={Lock} />} title={t('denied.title')} text={t('denied.text')}>
+          <Button variant="primary" label={t('common:openSettings')} onPress={() => void picker.openSettings()} />
+          {files}
+          <Button variant="quiet" label={t('denied.checkAgain')} onPress={openLibrary} />
+        </EmptyState>
+      );
+    case 'failed':
+      return (
+        <EmptyState picture={<BlankPrint icon={FileX} />} title={problemText(state.problem)} text={state.name}>
+          {library}
+          {files}
+        </EmptyState>
+      );
+    case 'copying':
+    case 'reading':
+      return (
+        <EmptyState
+          picture={
+            <BlankPrint>
+              <ActivityIndicator size="large" color={onStage.muted} aria-label={t(state.status)} />
+            </BlankPrint>
+          }
+          title={t(state.status)}
+          text={state.name}
+        >
+          <Button label={t('common:cancel')} onPress={() => navigation.goBack()} />
+        </EmptyState>
+      );
+  }
+});

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { toProblem, type Problem } from '@video-stamp/model';
+import Film from 'lucide-react-native/icons/film';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { EmptyState } from '../../components/EmptyState';
+import { PageTitle } from '../../components/PageTitle';
+import { BlankPrint } from '../../components/Print';
+import { useProjects } from '../../components/projects/useProjects';
+import { Screen } from '../../components/Screen';
+import { projects } from '../../data/projects';
+import type { Project } from '../../data/projects.types';
+import { problemText } from '../../i18n';
+import { space } from '../../theme/tokens';
+import { ProjectRow } from './ProjectRow';
+
+export function ProjectsScreen(): ReactElement {
+  const { t } = useTranslation(['projects', 'common']);
+  const navigation = useNavigation();
+  const all = useProjects();
+  const [doomed, setDoomed] = useState<Project | null>(null);
+  const [problem, setProblem] = useState<Problem | null>(null);
+
+  function remove({ id }: Project): void {
+    setDoomed(null);
+    setProblem(null);
+    projects.remove(id).catch((error: unknown) => setProblem(toProblem(error)));
+  }
+
+  return (
+    <Screen tab>
+      <PageTitle>{t('common:tabs.Projects')}</PageTitle>
+      {problem && (
+        <View style={styles.problem}>
+          <Banner kind="error" text={problemText(problem)} />
+        </View>
+      )}
+      {all?.length === 0 ? (
+        <EmptyState picture={<BlankPrint icon={Film} />} title={t('empty.title')} text={t('empty.text')}>
+          <Button
+            variant="primary"
+            label={t('empty.start')}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Home' })}
+          />
+        </EmptyState>
+      ) : (
+        <FlatList
+          role="list"
+          data={all}
+          windowSize={5}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <ProjectRow project={item} onDelete={() => setDoomed(item)} />}
+        />
+      )}
+      {doomed && (
+        <ConfirmDialog
+          title={t('remove.title')}
+          text={t('remove.text', { name: doomed.sources[0].name })}
+          confirmLabel={t('remove.confirm')}
+          onConfirm={() => remove(doomed)}
+          onCancel={() => setDoomed(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ problem: { paddingHorizontal: space.lg, paddingBottom: space.md } });

@@ -1,0 +1,39 @@
+import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ExportScreen } from '../features/export/ExportScreen';
+import { ViewerScreen } from '../features/export/ViewerScreen';
+import { ImportScreen } from '../features/import/ImportScreen';
+import { TimestampScreen } from '../features/timestamp/TimestampScreen';
+import type { StackParams } from '../navigation';
+import { palettes, type Palette } from '../theme/tokens';
+import { usePalette } from '../theme/usePalette';
+import { linking } from './linking';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+function navigationTheme(palette: Palette): Theme {
+  const base = palette === palettes.dark ? DarkTheme : DefaultTheme;
+  const { accentText: primary, ground, text, hairline: border } = palette;
+  return { ...base, colors: { ...base.colors, primary, background: ground, card: ground, text, border } };
+}
+
+export function Navigator(): ReactElement {
+  const { t } = useTranslation();
+  const theme = navigationTheme(usePalette());
+  return (
+    <NavigationContainer theme={theme} linking={linking} documentTitle={{ formatter: () => t('appName') }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {/* The system's picker slides in at once, over this screen. */}
+        <Stack.Screen name="Import" component={ImportScreen} options={{ animation: 'none' }} />
+        {/* A swipe anywhere would take the drags that are meant for the stamp and the sliders. */}
+        <Stack.Screen name="Timestamp" component={TimestampScreen} options={{ fullScreenGestureEnabled: false }} />
+        <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="Viewer" component={ViewerScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,25 @@
+import { DEFAULT_STYLE } from '@video-stamp/model';
+import { observable, runInAction } from 'mobx';
+import { settings, type Settings } from '../data/settings';
+
+const current = observable.box<Settings>(
+  { defaultFormat: DEFAULT_STYLE.format, defaultZone: DEFAULT_STYLE.zone },
+  { deep: false },
+);
+
+/** Always what is on disk, so a change that could not be saved never shows as made. */
+export const settingsStore = {
+  get values(): Settings {
+    return current.get();
+  },
+
+  async load(): Promise<void> {
+    const stored = await settings.load();
+    runInAction(() => current.set(stored));
+  },
+
+  async change(patch: Partial<Settings>): Promise<void> {
+    await settings.save(patch);
+    await settingsStore.load();
+  },
+};
