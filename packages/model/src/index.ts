@@ -1,6 +1,7 @@
 export * from './edit/defaults';
 export * from './edit/fonts';
 export * from './edit/history';
+export * from './edit/overlays';
 export * from './edit/schema';
 export * from './edit/types';
 export * from './export/estimate';
@@ -8,6 +9,7 @@ export * from './export/job';
 export * from './export/jobFile';
 export * from './export/plan';
 export * from './export/resolutions';
+export * from './geometry/nudge';
 export * from './geometry/placement';
 export * from './geometry/shapes';
 export * from './media';

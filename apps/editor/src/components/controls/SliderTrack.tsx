@@ -2,7 +2,7 @@ import { clamp } from '@video-stamp/model';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { radius, space, TARGET } from '../../theme/tokens';
+import { onStage, radius, space, TARGET } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { onKeys } from './keys';
 
@@ -16,8 +16,8 @@ export type SliderProps = {
   step?: number;
   /** How far an arrow key or a screen reader's swipe moves it. One `step` unless given. */
   keyStep?: number;
-  /** Where the lit part of the track starts. `min` unless given. */
-  origin?: number;
+  /** Whether it lies on the stage, which is dark in both schemes. */
+  staged?: boolean;
   /** Drawn in place of the plain track. */
   rail?: ReactNode;
   /** Called all through a move. */
@@ -31,8 +31,9 @@ const RAIL = 2;
 
 /** A slider with no words of its own. It is moved by a drag, a tap, the arrow keys or a screen reader. */
 export function SliderTrack(props: SliderProps): ReactElement {
-  const { label, value, valueText, min, max, step = 1, keyStep = step, origin = min, rail, onChange, onSettle } = props;
-  const palette = usePalette();
+  const { label, value, valueText, min, max, step = 1, keyStep = step, rail, staged, onChange, onSettle } = props;
+  const scheme = usePalette();
+  const palette = staged ? onStage : scheme;
   const [travel, setTravel] = useState(0);
   const [held, setHeld] = useState(false);
 
@@ -63,7 +64,6 @@ export function SliderTrack(props: SliderProps): ReactElement {
     });
 
   const along = (at: number): number => (max > min ? clamp((at - min) / (max - min), 0, 1) * travel : 0);
-  const lit = { left: along(Math.min(origin, value)), width: Math.abs(along(value) - along(origin)) };
   return (
     <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
       <View
@@ -93,7 +93,7 @@ export function SliderTrack(props: SliderProps): ReactElement {
         <View style={styles.rails}>
           {rail ?? (
             <View style={[styles.rail, { backgroundColor: palette.outline }]}>
-              <View style={[styles.lit, lit, { backgroundColor: palette.accentText }]} />
+              <View style={[styles.lit, { width: along(value), backgroundColor: palette.accentText }]} />
             </View>
           )}
         </View>
@@ -101,7 +101,7 @@ export function SliderTrack(props: SliderProps): ReactElement {
           style={[
             styles.thumb,
             {
-              borderColor: palette.ground,
+              borderColor: staged ? scheme.stage : scheme.ground,
               backgroundColor: held ? palette.accentText : palette.text,
               transform: [{ translateX: along(value) }, { scale: held ? 1.25 : 1 }],
             },

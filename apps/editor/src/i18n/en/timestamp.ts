@@ -1,5 +1,4 @@
 export const timestamp = {
-  title: 'Timestamp',
   tools: { time: 'Time', format: 'Format', font: 'Font', colour: 'Colour' },
   source: { label: 'Time source', fileTime: 'File time', now: 'Now', custom: 'Custom' },
   origin: {
@@ -20,11 +19,19 @@ export const timestamp = {
     skipped: 'The clocks skipped this time when they went forward.',
   },
   twice: 'The clocks showed this time twice that night. This is the first.',
-  waiting: 'Export waits for a time.',
+  formats: {
+    yearFirst: 'Year first',
+    dayFirst: 'Day first',
+    monthFirst: 'Month first',
+    monthName: 'Month name',
+    iso: 'ISO 8601',
+  },
+  formatOption: '{{name}}, {{sample}}',
+  fontSample: '12:34',
   size: 'Size',
   fonts: { sans: 'Sans', mono: 'Mono', slab: 'Slab', condensed: 'Condensed', camcorder: 'Camcorder', lcd: 'LCD' },
   textColour: 'Text colour',
   shadow: 'Shadow',
-  box: 'Box',
+  box: 'Background box',
   boxColour: 'Box colour',
 } as const;

@@ -1,0 +1,60 @@
+import { nudge, withOverlay, type Anchor, type Point } from '@video-stamp/model';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/Text';
+import { space } from '../../theme/tokens';
+import type { EditorStore } from '../EditorStore';
+import { Panel } from '../Panel';
+import { AnchorGrid } from './AnchorGrid';
+import { NudgePad } from './NudgePad';
+
+const signedPercent = (fraction: number): string => `${fraction < 0 ? '−' : '+'}${Math.abs(100 * fraction).toFixed(1)}`;
+
+type Props = { editor: EditorStore; index: number };
+
+/** Places the overlay at `index` without dragging it. */
+export const PositionPanel = observer(function PositionPanel({ editor, index }: Props): ReactElement | null {
+  const { t } = useTranslation('editor');
+  const layer = editor.edit.overlays[index];
+  if (!layer) return null;
+
+  const isOffset = layer.offsetX !== 0 || layer.offsetY !== 0;
+  const anchorAt = (anchor: Anchor): void => editor.place(index, { anchor, offsetX: 0, offsetY: 0 });
+  const nudgeBy = (steps: Point): void =>
+    editor.adjust(withOverlay(editor.edit, index, { ...layer, ...nudge(layer, steps, editor.info) }));
+  return (
+    <Panel>
+      <View style={styles.halves}>
+        <View style={styles.half}>
+          <Text variant="eyebrow" tone="muted">
+            {t('position.anchor')}
+          </Text>
+          <AnchorGrid value={layer.anchor} onChange={anchorAt} />
+          <Text variant="caption">{t(`position.anchors.${layer.anchor}`)}</Text>
+        </View>
+        <View style={styles.half}>
+          <Text variant="eyebrow" tone="muted">
+            {t('position.offset')}
+          </Text>
+          <NudgePad
+            onNudge={nudgeBy}
+            onSettle={editor.settle}
+            onReset={isOffset ? () => anchorAt(layer.anchor) : undefined}
+          />
+          <Text role="status" variant="caption" tone={isOffset ? 'text' : 'muted'}>
+            {isOffset
+              ? t('position.offsetValue', { x: signedPercent(layer.offsetX), y: signedPercent(layer.offsetY) })
+              : t('position.noOffset')}
+          </Text>
+        </View>
+      </View>
+    </Panel>
+  );
+});
+
+const styles = StyleSheet.create({
+  halves: { flexDirection: 'row' },
+  half: { flex: 1, alignItems: 'center', gap: space.sm },
+});

@@ -1,0 +1,81 @@
+import { fitInside, stampStart, type EditSpec, type Placement, type Size } from '@video-stamp/model';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { ProjectSource } from '../../data/projects.types';
+import { space } from '../../theme/tokens';
+import { usePalette } from '../../theme/usePalette';
+import { Clip } from './Clip';
+import { onPixel } from './pixels';
+import { Playhead } from './Playhead';
+import { Stamp } from './Stamp';
+import { Still } from './Still';
+import { Transport } from './Transport';
+
+type Props = {
+  source: ProjectSource;
+  edit: EditSpec;
+  /** Called when an overlay is dropped. Without it, nothing can be moved. */
+  onPlace?(index: number, placement: Placement): void;
+};
+
+/** The picture with its overlays, as large as its parent allows. */
+export const Stage = observer(function Stage({ source: { uri, info }, edit, onPlace }: Props): ReactElement {
+  const { t } = useTranslation('editor');
+  const palette = usePalette();
+  const isClip = info.kind === 'video';
+  const [playhead] = useState(() => new Playhead(isClip ? info.durationMs : 0));
+  const [room, setRoom] = useState<Size | null>(null);
+
+  const fitted = room && fitInside(info, room);
+  const frame = fitted && { width: onPixel(fitted.width), height: onPixel(fitted.height) };
+  return (
+    <View style={[styles.stage, { backgroundColor: palette.stage }]}>
+      <View
+        style={[styles.room, isClip && styles.aboveTransport]}
+        // A screen that is covered has no size on the web. The last one is kept, and with it the player.
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && layout.height > 0 && setRoom(layout)}
+      >
+        {room && frame && (
+          <View
+            role="group"
+            aria-label={t('stage.preview')}
+            style={[
+              styles.picture,
+              frame,
+              { left: onPixel((room.width - frame.width) / 2), top: onPixel((room.height - frame.height) / 2) },
+            ]}
+          >
+            {isClip && playhead.playable ? (
+              <Clip path={uri} playhead={playhead} />
+            ) : (
+              <Still path={uri} playhead={playhead} frame={frame} />
+            )}
+            {edit.overlays.map(
+              (layer, index) =>
+                stampStart(layer.style, info.capture) && (
+                  <Stamp
+                    key={index}
+                    layer={layer}
+                    capture={info.capture}
+                    playhead={playhead}
+                    frame={frame}
+                    onPlace={onPlace && ((placement) => onPlace(index, placement))}
+                  />
+                ),
+            )}
+          </View>
+        )}
+      </View>
+      {isClip && <Transport playhead={playhead} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, overflow: 'hidden' },
+  room: { flex: 1, margin: space.sm },
+  aboveTransport: { marginBottom: 0 },
+  picture: { position: 'absolute' },
+});

@@ -1,0 +1,60 @@
+import {
+  deviceZone,
+  stampClock,
+  type CaptureTime,
+  type Placement,
+  type Size,
+  type SourceMs,
+  type TimestampLayer,
+} from '@video-stamp/model';
+import { computed } from 'mobx';
+import { observer } from 'mobx-react-lite';
+import { useMemo, type ReactElement } from 'react';
+import { engine } from '../../platform/engine';
+import { useLatestAnswer } from '../useLatestAnswer';
+import { Overlay } from './Overlay';
+import { toDevicePixels } from './pixels';
+import type { Playhead } from './Playhead';
+import { StageProblem } from './StageProblem';
+
+type Props = {
+  layer: TimestampLayer;
+  capture: CaptureTime | null;
+  playhead: Playhead;
+  frame: Size;
+  onPlace?(placement: Placement): void;
+};
+
+/** A timestamp at the playhead. The next second is drawn ahead, so that the clock turns without waiting. */
+export const Stamp = observer(function Stamp({ layer, capture, playhead, frame, onPlace }: Props): ReactElement | null {
+  const { style } = layer;
+  // Computed, so that this renders when the text changes rather than at every frame of the clip.
+  const text = useMemo(() => {
+    const clock = stampClock(style, capture, deviceZone);
+    const second = computed(() => clock.nextTickAfter(playhead.atMs));
+    return {
+      now: computed(() => clock.textAt(playhead.atMs)),
+      next: computed(() => clock.textAt(second.get() <= playhead.durationMs ? second.get() : (0 as SourceMs))),
+    };
+  }, [style, capture, playhead]);
+
+  const pixels = toDevicePixels(frame);
+  const { answer, problem, retry } = useLatestAnswer(
+    engine.sprite,
+    { text: text.now.get(), style, frame: pixels },
+    { text: text.next.get(), style, frame: pixels },
+  );
+  if (problem) return <StageProblem problem={problem} onRetry={retry} />;
+  return (
+    answer && (
+      <Overlay
+        label={answer.request.text}
+        sprite={answer.result}
+        scale={frame.width / answer.request.frame.width}
+        layer={layer}
+        frame={frame}
+        onPlace={onPlace}
+      />
+    )
+  );
+});

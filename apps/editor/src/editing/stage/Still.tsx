@@ -1,0 +1,30 @@
+import type { Size } from '@video-stamp/model';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { engine } from '../../platform/engine';
+import { onStage } from '../../theme/tokens';
+import { Bitmap } from '../Bitmap';
+import { useLatestAnswer } from '../useLatestAnswer';
+import { toDevicePixels } from './pixels';
+import type { Playhead } from './Playhead';
+import { StageProblem } from './StageProblem';
+
+type Props = { path: string; playhead: Playhead; frame: Size };
+
+/** A photo, or a clip's frame at the playhead, as the engine decodes it. */
+export const Still = observer(function Still({ path, playhead, frame }: Props): ReactElement {
+  const { t } = useTranslation();
+  const request = { uri: path, atMs: playhead.atMs, within: toDevicePixels(frame) };
+  const { answer, problem, retry } = useLatestAnswer(engine.frame, request);
+  if (problem) return <StageProblem problem={problem} onRetry={retry} />;
+  if (!answer) return <ActivityIndicator aria-label={t('loading')} color={onStage.muted} style={styles.fill} />;
+  return (
+    <View style={styles.fill}>
+      <Bitmap uri={answer.result.uri} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,43 @@
+import { STAMP_ZONES, TIME_SOURCES } from '@video-stamp/model';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { Choice } from '../../components/controls/Choice';
+import { Toggle } from '../../components/controls/Toggle';
+import { Panel } from '../../editing/Panel';
+import { noticeText, problemText } from '../../i18n';
+import { CustomTime } from './CustomTime';
+import { TimeOrigin } from './TimeOrigin';
+import type { TimestampStore } from './TimestampStore';
+
+export const TimePanel = observer(function TimePanel({ stamp }: { stamp: TimestampStore }): ReactElement {
+  const { t } = useTranslation(['timestamp', 'common']);
+  const { capture, kind } = stamp.editor.info;
+  const { source, style } = stamp;
+  const sources = TIME_SOURCES.filter((each) => capture || each !== 'fileTime');
+  return (
+    <Panel>
+      {!capture && <Banner kind={stamp.start ? 'info' : 'warning'} text={problemText({ code: 'no-capture-time' })} />}
+      <Choice
+        label={t('source.label')}
+        options={sources.map((value) => ({ value, label: t(`source.${value}`) }))}
+        value={source}
+        onChange={stamp.setSource}
+      />
+      {source === 'custom' ? <CustomTime stamp={stamp} /> : <TimeOrigin stamp={stamp} />}
+      {stamp.notices.map((notice) => (
+        <Banner key={notice.code} kind="warning" text={noticeText(notice)} />
+      ))}
+      <Choice
+        label={t('zone')}
+        options={STAMP_ZONES.map((value) => ({ value, label: t(`common:zone.${value}`) }))}
+        value={style.zone}
+        onChange={stamp.setZone}
+      />
+      {kind === 'video' && (
+        <Toggle label={t('running')} value={style.running} onChange={(running) => stamp.setStyle({ running })} />
+      )}
+    </Panel>
+  );
+});

@@ -1,0 +1,41 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Clock from 'lucide-react-native/icons/clock';
+import Move from 'lucide-react-native/icons/move';
+import Palette from 'lucide-react-native/icons/palette';
+import Type from 'lucide-react-native/icons/type';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EditorFrame } from '../../editing/EditorFrame';
+import type { EditorStore } from '../../editing/EditorStore';
+import { OpenProject } from '../../editing/OpenProject';
+import { PositionPanel } from '../../editing/position/PositionPanel';
+import type { ScreenProps } from '../../navigation';
+import { ColourPanel } from './ColourPanel';
+import { FontPanel } from './FontPanel';
+import { FormatPanel } from './FormatPanel';
+import { TimePanel } from './TimePanel';
+import { TimestampStore } from './TimestampStore';
+
+const TimestampEditor = observer(function TimestampEditor({ editor }: { editor: EditorStore }): ReactElement {
+  const { t } = useTranslation(['timestamp', 'editor']);
+  const [stamp] = useState(() => new TimestampStore(editor));
+  const warns = !stamp.hasTime || stamp.notices.length > 0;
+  const tools = [
+    { label: t('tools.time'), icon: Clock, panel: <TimePanel stamp={stamp} />, warns },
+    { label: t('tools.format'), icon: CalendarDays, panel: <FormatPanel stamp={stamp} /> },
+    { label: t('tools.font'), icon: Type, panel: <FontPanel stamp={stamp} /> },
+    { label: t('tools.colour'), icon: Palette, panel: <ColourPanel stamp={stamp} /> },
+    { label: t('editor:position.title'), icon: Move, panel: <PositionPanel editor={editor} index={stamp.index} /> },
+  ];
+  return <EditorFrame editor={editor} tools={tools} canExport={stamp.hasTime} />;
+});
+
+export function TimestampScreen({ route }: ScreenProps<'Timestamp'>): ReactElement {
+  const { projectId } = route.params;
+  return (
+    <OpenProject key={projectId} projectId={projectId}>
+      {(editor) => <TimestampEditor editor={editor} />}
+    </OpenProject>
+  );
+}

@@ -1,0 +1,133 @@
+import {
+  DEFAULT_TIMESTAMP,
+  deviceZone,
+  readTypedTime,
+  stampNotices,
+  stampStart,
+  toTypedTime,
+  withOverlay,
+  type EditSpec,
+  type Moment,
+  type Notice,
+  type StampStyle,
+  type StampZone,
+  type TimeSource,
+  type TimestampLayer,
+  type TypedTime,
+  type TypedTimeReading,
+} from '@video-stamp/model';
+import { makeAutoObservable, observableRef } from 'mobx';
+import type { EditorStore } from '../../editing/EditorStore';
+
+const timeOf = ({ source, zone, customEpochMs }: StampStyle): string => `${source} ${zone} ${customEpochMs}`;
+
+/** The timestamp of an edit, and the time being typed for it, which reaches the edit only while it is valid. */
+export class TimestampStore {
+  /** `over` is the edit's time when this was typed. Once undo or another source changes that, the draft is past. */
+  private draft: { typed: TypedTime; over: string } | null = null;
+  /** What the user last typed, to come back to after trying another source. */
+  private lastTyped: TypedTime | null = null;
+
+  constructor(readonly editor: EditorStore) {
+    makeAutoObservable<this, 'draft' | 'lastTyped'>(
+      this,
+      { editor: false, draft: observableRef, lastTyped: false },
+      { autoBind: true },
+    );
+  }
+
+  /** Its place among the overlays. An edit with no timestamp gains one at the first change. */
+  get index(): number {
+    const { overlays } = this.editor.edit;
+    const found = overlays.findIndex(({ kind }) => kind === 'timestamp');
+    return found < 0 ? overlays.length : found;
+  }
+
+  get layer(): TimestampLayer {
+    return this.editor.edit.overlays[this.index] ?? DEFAULT_TIMESTAMP;
+  }
+
+  get style(): StampStyle {
+    return this.layer.style;
+  }
+
+  /** The time of the source's first frame, or null while there is none. */
+  get start(): Moment | null {
+    return stampStart(this.style, this.editor.info.capture);
+  }
+
+  get source(): TimeSource {
+    return this.liveDraft || !this.start ? 'custom' : this.style.source;
+  }
+
+  get typed(): TypedTime {
+    return (
+      this.liveDraft ?? (this.start ? toTypedTime(this.start, this.style.zone, deviceZone) : { date: '', time: '' })
+    );
+  }
+
+  /** What the typed time comes to, or null while another source is chosen. */
+  get reading(): TypedTimeReading | null {
+    return this.source === 'custom' ? this.read(this.typed, this.style.zone) : null;
+  }
+
+  get notices(): Notice[] {
+    return this.source === 'fileTime' ? stampNotices(this.style, this.editor.info.capture) : [];
+  }
+
+  get hasTime(): boolean {
+    return !(this.reading && 'fault' in this.reading);
+  }
+
+  /** One step to undo. */
+  setStyle(change: Partial<StampStyle>): void {
+    this.editor.apply(this.edited(change));
+  }
+
+  /** Part of a move, which the editor's `settle` ends. */
+  adjustStyle(change: Partial<StampStyle>): void {
+    this.editor.adjust(this.edited(change));
+  }
+
+  setSource(source: TimeSource): void {
+    if (source === 'custom') {
+      if (this.source !== 'custom') this.enter(this.lastTyped ?? this.typed, this.style.zone, this.setStyle);
+      return;
+    }
+    this.draft = null;
+    this.setStyle({ source, customEpochMs: source === 'now' ? Date.now() : undefined });
+  }
+
+  /** A typed time keeps its clock face, so it is read again in the new zone. Any other keeps its instant. */
+  setZone(zone: StampZone): void {
+    if (this.source === 'custom') this.enter(this.typed, zone, this.setStyle);
+    else this.setStyle({ zone });
+  }
+
+  type(typed: TypedTime): void {
+    this.lastTyped = typed;
+    this.enter(typed, this.style.zone, this.adjustStyle);
+  }
+
+  private get liveDraft(): TypedTime | null {
+    return this.draft?.over === timeOf(this.style) ? this.draft.typed : null;
+  }
+
+  private read(typed: TypedTime, zone: StampZone): TypedTimeReading {
+    return readTypedTime(typed, zone, deviceZone, Date.now());
+  }
+
+  private enter(typed: TypedTime, zone: StampZone, change: (style: Partial<StampStyle>) => void): void {
+    const reading = this.read(typed, zone);
+    change('fault' in reading ? { zone } : { zone, source: 'custom', customEpochMs: reading.epochMs });
+    this.draft = { typed, over: timeOf(this.style) };
+  }
+
+  private edited(change: Partial<StampStyle>): EditSpec {
+    const entries = Object.entries({ ...this.style, ...change }).filter(([, value]) => value !== undefined);
+    return withOverlay(this.editor.edit, this.index, {
+      ...this.layer,
+      style: Object.fromEntries(entries) as StampStyle,
+    });
+  }
+}
