@@ -12,7 +12,7 @@ const file = (font: StampFont, family: string, face: string): FontFile => ({
 export const FONT_FILES: readonly FontFile[] = [
   file('sans', 'ibm-plex-sans', '500-normal'),
   file('mono', 'jetbrains-mono', '500-normal'),
-  file('slab', 'roboto-slab', '500-normal'),
+  file('serif', 'ibm-plex-serif', '500-normal'),
   file('condensed', 'roboto-condensed', '700-normal'),
   file('camcorder', 'vt323', '400-normal'),
   file('lcd', 'dseg14-classic', '700-italic'),

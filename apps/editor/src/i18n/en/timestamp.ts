@@ -29,7 +29,7 @@ export const timestamp = {
   formatOption: '{{name}}, {{sample}}',
   fontSample: '12:34',
   size: 'Size',
-  fonts: { sans: 'Sans', mono: 'Mono', slab: 'Slab', condensed: 'Condensed', camcorder: 'Camcorder', lcd: 'LCD' },
+  fonts: { sans: 'Sans', mono: 'Mono', serif: 'Serif', condensed: 'Condensed', camcorder: 'Camcorder', lcd: 'LCD' },
   textColour: 'Text colour',
   shadow: 'Shadow',
   box: 'Background box',
