@@ -14,3 +14,10 @@ export function fitInside(size: Size, bounds: Size): Size {
   const scale = Math.min(bounds.width / size.width, bounds.height / size.height);
   return { width: size.width * scale, height: size.height * scale };
 }
+
+/** The same in whole pixels, and never larger than `size`. */
+export function shrinkToFit(size: Size, bounds: Size): Size {
+  const fitted = fitInside(size, bounds);
+  const whole = (side: keyof Size): number => clamp(Math.round(fitted[side]), 1, size[side]);
+  return { width: whole('width'), height: whole('height') };
+}

@@ -1,7 +1,14 @@
 import type { NoticeCode } from '../problem';
 import type { Moment } from './moment';
 
-export type CaptureSource = 'embedded' | 'name' | 'estimated' | 'library' | 'modified';
+export const CAPTURE_SOURCES = ['embedded', 'name', 'estimated', 'library', 'modified'] as const;
+export type CaptureSource = (typeof CAPTURE_SOURCES)[number];
 
 /** When a file was shot, where that came from, and each reason to doubt it. A video's is that of its first frame. */
 export type CaptureTime = { moment: Moment; source: CaptureSource; doubts: NoticeCode[] };
+
+export const embedded = (moment: Moment, ...doubts: NoticeCode[]): CaptureTime => ({
+  moment,
+  source: 'embedded',
+  doubts,
+});

@@ -1,6 +1,6 @@
 import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { format } from 'date-fns/format';
-import { epochOf, toIso, wallAt, type Moment, type ZoneRules } from './moment';
+import { epochOf, toIso, wallAt, wholeSecond, type Moment, type ZoneRules } from './moment';
 
 export const ISO_FORMAT = 'ISO 8601';
 export const STAMP_FORMATS = [
@@ -24,10 +24,12 @@ export function inZone(moment: Moment, zone: StampZone, rules: ZoneRules): Momen
   return { ...moment, wallMs: wallAt(epochMs, offset), zone: offset };
 }
 
+/** The parts of a pattern that would print digits which nobody knows. */
+const UNKNOWN_PARTS = { day: / ?[Hh]+:mm(:ss)?( a)?/, minute: /:ss/, second: '' };
+
 export function formatMoment(moment: Moment, pattern: string, zone: StampZone, rules: ZoneRules): string {
-  const shown = inZone(moment, zone, rules);
-  if (pattern === ISO_FORMAT)
-    return toIso({ ...shown, wallMs: (Math.floor(shown.wallMs / 1000) * 1000) as Moment['wallMs'] });
-  const text = format(new UTCDateMini(Math.floor(shown.wallMs)), pattern);
+  const shown = wholeSecond(inZone(moment, zone, rules));
+  if (pattern === ISO_FORMAT) return toIso(shown);
+  const text = format(new UTCDateMini(shown.wallMs), pattern.replace(UNKNOWN_PARTS[shown.precision], ''));
   return shown.zone === 'utc' ? `${text} GMT` : text;
 }

@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS, type WallMs } from '../units';
+import { DAY_MS, MINUTE_MS, SECOND_MS, type WallMs } from '../units';
 
 /** A time exactly as far as it is known. */
 export type Moment = {
@@ -25,6 +25,17 @@ export const advance = (moment: Moment, ms: number): Moment =>
 
 export const wallAt = (epochMs: number, offsetMinutes: number): WallMs =>
   (epochMs + offsetMinutes * MINUTE_MS) as WallMs;
+
+/** An instant as the clocks at this offset showed it. A moment that has a clock face already keeps it. */
+export const atOffset = (moment: Moment, offset: number | null): Moment =>
+  moment.zone === 'utc' && offset !== null
+    ? { ...moment, wallMs: wallAt(moment.wallMs, offset), zone: offset }
+    : moment;
+
+export const wholeSecond = (moment: Moment): Moment => ({
+  ...moment,
+  wallMs: (Math.floor(moment.wallMs / SECOND_MS) * SECOND_MS) as WallMs,
+});
 
 export type WallReading =
   | { kind: 'plain'; epochMs: number }

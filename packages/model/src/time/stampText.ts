@@ -2,7 +2,7 @@ import type { StampStyle } from '../edit/types';
 import { ProblemError, type Notice } from '../problem';
 import { SECOND_MS, type SourceMs } from '../units';
 import type { CaptureTime } from './capture';
-import { formatMoment } from './format';
+import { formatMoment, inZone } from './format';
 import { advance, instant, type Moment, type ZoneRules } from './moment';
 
 /** The time that a stamp gives to the start of the source, or null if it has none to give. */
@@ -25,8 +25,10 @@ export function stampClock(
   rules: ZoneRules,
   firstShown: SourceMs = 0 as SourceMs,
 ): StampClock {
-  const start = stampStart(style, capture);
-  if (!start) throw new ProblemError('no-capture-time');
+  const given = stampStart(style, capture);
+  if (!given) throw new ProblemError('no-capture-time');
+  // A clock face becomes GMT once, at the start, so that GMT does not jump when the device's clocks change.
+  const start = style.zone === 'gmt' ? inZone(given, 'gmt', rules) : given;
   const runs = style.running && start.precision !== 'day';
   const secondAt = (at: SourceMs): number => Math.floor((start.wallMs + (runs ? at : firstShown)) / SECOND_MS);
   let last = { second: NaN, text: '' };

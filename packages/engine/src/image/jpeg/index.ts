@@ -1,0 +1,65 @@
+import { ProblemError, type Size } from '@video-stamp/model';
+import type { Bytes } from '../../context';
+import { concat, u16, utf8 } from '../../metadata/bytes';
+import type { ImageReader, ImageWriter } from '../format';
+import { platformDecode } from '../platformDecode';
+import { completeness } from './completeness';
+import { END_OF_IMAGE, frameOf, MARKER, segmentsOf, START_OF_IMAGE, type Frame, type Segment } from './segments';
+
+const DECODABLE_FRAMES: number[] = [MARKER.baselineFrame, MARKER.extendedFrame, MARKER.progressiveFrame];
+
+/** The picture alone, without EXIF, XMP or whatever follows its end. */
+function bare(segments: Segment[]): Bytes[] {
+  const kept = segments.filter(({ marker }) => marker !== MARKER.app1 && marker !== MARKER.end);
+  return [START_OF_IMAGE, ...kept.map(({ whole }) => whole), END_OF_IMAGE];
+}
+
+/** Far more than the metadata of any photo within the size limit is split into. */
+const MAX_SEGMENTS = 20_000;
+
+/** The segments that make the picture. A sequential one is over once each component has had its scan. */
+function pictureIn(bytes: Bytes, frame: Frame): { segments: Segment[]; isClosed: boolean } {
+  const segments: Segment[] = [];
+  let unscanned = frame.marker === MARKER.progressiveFrame ? Infinity : frame.components.length;
+  for (const segment of segmentsOf(bytes)) {
+    if (segment.marker === MARKER.end) return { segments, isClosed: true };
+    if (unscanned <= 0) break;
+    if (segments.push(segment) > MAX_SEGMENTS) throw new ProblemError('damaged-file');
+    if (segment.marker === MARKER.scan) unscanned -= segment.body[0] ?? 0;
+  }
+  return { segments, isClosed: false };
+}
+
+async function decodeWhole(frame: Frame, segments: Segment[], size: Size): Promise<ImageBitmap> {
+  const decoding = platformDecode(bare(segments), 'image/jpeg', size);
+  const isBroken = completeness(frame, segments) === 'broken';
+  const bitmap = await decoding;
+  if (!isBroken) return bitmap;
+  bitmap.close();
+  throw new ProblemError('damaged-file');
+}
+
+export const readJpeg: ImageReader = (bytes) => {
+  const frame = frameOf(segmentsOf(bytes));
+  if (!frame) throw new ProblemError('damaged-file');
+  if (!DECODABLE_FRAMES.includes(frame.marker) || frame.precision !== 8)
+    throw new ProblemError('unsupported-format', { format: 'Lossless, arithmetic or 12-bit JPEG' });
+  const { segments, isClosed } = pictureIn(bytes, frame);
+  // A picture can be whole and lack only its end marker, so its blocks decide.
+  if (!isClosed && completeness(frame, segments) !== 'whole') throw new ProblemError('damaged-file');
+  const decode = (size: Size): Promise<ImageBitmap> => decodeWhole(frame, segments, size);
+  return { codec: 'jpeg', size: frame.size, mayBeTransparent: false, decode };
+};
+
+export const jpegWriter: ImageWriter = {
+  keepsTransparency: false,
+  withExif(encoded, exif) {
+    const body = concat(utf8('Exif\0\0'), exif);
+    // EXIF must come first, in the place of the JFIF header.
+    const parts = bare([...segmentsOf(encoded)].filter(({ marker }) => marker !== MARKER.app0));
+    parts.splice(1, 0, Uint8Array.of(0xff, MARKER.app1), u16(2 + body.length), body);
+    return concat(...parts);
+  },
+  sizeIn: (head) =>
+    START_OF_IMAGE.every((byte, i) => head[i] === byte) ? (frameOf(segmentsOf(head))?.size ?? null) : null,
+};

@@ -1,0 +1,22 @@
+import { turnMatrix, turnSize, type Rotation, type Size } from '@video-stamp/model';
+import type { Context2d } from '../draw/canvas';
+
+/** What sets the stored picture upright in EXIF's orientations 1 to 8: a mirror from left to right, and then a turn. */
+const ROTATIONS: Rotation[] = [0, 0, 180, 180, 270, 90, 90, 270];
+const MIRRORED = [2, 4, 5, 7];
+
+const rotationOf = (orientation: number): Rotation => ROTATIONS[orientation - 1] ?? 0;
+
+/** The upright size of a stored picture, and equally the stored size of an upright one. */
+export const turnedSize = (size: Size, orientation: number): Size => turnSize(size, rotationOf(orientation));
+
+/** Draws at the origin, under whatever transform the canvas has. */
+export function drawUpright(context: Context2d, stored: ImageBitmap, orientation: number): void {
+  context.save();
+  context.transform(...turnMatrix(stored, rotationOf(orientation), turnedSize(stored, orientation)));
+  if (MIRRORED.includes(orientation)) context.transform(-1, 0, 0, 1, stored.width, 0);
+  // Every pixel lands on a pixel, and smoothing would only cost time.
+  context.imageSmoothingEnabled = false;
+  context.drawImage(stored, 0, 0);
+  context.restore();
+}

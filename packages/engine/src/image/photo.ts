@@ -1,0 +1,44 @@
+import { checkPhotoLimits, type ImageInfo, type Size, type SourceFile } from '@video-stamp/model';
+import type { ReadableFile } from '../context';
+import type { Context2d } from '../draw/canvas';
+import { readPhotoMetadata, type PhotoMetadata } from '../metadata/photo';
+import { formatOf } from '../probe/sniff';
+import type { ImageReader, StoredImage } from './format';
+import { readJpeg } from './jpeg';
+import { drawUpright, turnedSize } from './orientation';
+import { readPng } from './png';
+
+/** One for each image format that `sniff` lets through. */
+const READERS: Record<string, ImageReader> = { jpg: readJpeg, png: readPng, apng: readPng };
+
+export type Photo = { info: ImageInfo; metadata: PhotoMetadata; stored: StoredImage };
+
+export async function openPhoto(source: SourceFile, file: ReadableFile): Promise<Photo> {
+  checkPhotoLimits({ bytes: file.size });
+  const read = READERS[await formatOf(file)]!;
+  const bytes = await file.read(0, file.size);
+  const stored = read(bytes);
+  checkPhotoLimits({ pixels: stored.size.width * stored.size.height });
+  const metadata = await readPhotoMetadata(source, bytes);
+  const info: ImageInfo = {
+    kind: 'image',
+    ...turnedSize(stored.size, metadata.orientation),
+    codec: stored.codec,
+    mayBeTransparent: stored.mayBeTransparent,
+    bytes: file.size,
+    capture: metadata.capture,
+    hasLocation: metadata.location !== null,
+  };
+  return { info, metadata, stored };
+}
+
+/** A decoded photo. */
+export type DecodedPhoto = Disposable & { paint(context: Context2d): void };
+
+export async function decodePhoto({ stored, metadata }: Photo, upright: Size): Promise<DecodedPhoto> {
+  const bitmap = await stored.decode(turnedSize(upright, metadata.orientation));
+  return {
+    paint: (context) => drawUpright(context, bitmap, metadata.orientation),
+    [Symbol.dispose]: () => bitmap.close(),
+  };
+}

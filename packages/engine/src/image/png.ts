@@ -1,0 +1,74 @@
+import { ProblemError, type Size } from '@video-stamp/model';
+import CRC32 from 'crc-32';
+import type { Bytes } from '../context';
+import { concat, textOf, u32, utf8 } from '../metadata/bytes';
+import { viewOf } from '../probe/boxes';
+import type { ImageReader, ImageWriter } from './format';
+import { platformDecode } from './platformDecode';
+
+const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
+const START = concat(SIGNATURE, u32(13), utf8('IHDR'));
+const HEADER_END = 33;
+const COLOUR_TYPE_AT = 25;
+const HAS_ALPHA = 4;
+
+/** `whole` runs from the length to the checksum. */
+type Chunk = { type: string; whole: Bytes };
+
+/** Every chunk up to IEND. What follows that is no part of the picture. */
+function* chunksOf(bytes: Bytes): Generator<Chunk> {
+  const view = viewOf(bytes);
+  for (let at = SIGNATURE.length, type = ''; type !== 'IEND';) {
+    const end = at + 12 <= bytes.length ? at + 12 + view.getUint32(at) : Infinity;
+    if (end > bytes.length) throw new ProblemError('damaged-file');
+    type = textOf(bytes.subarray(at + 4, at + 8));
+    yield { type, whole: bytes.subarray(at, end) };
+    at = end;
+  }
+}
+
+const isIntact = ({ whole }: Chunk): boolean =>
+  CRC32.buf(whole.subarray(4, -4)) === viewOf(whole).getInt32(whole.length - 4);
+
+function sizeIn(head: Bytes): Size | null {
+  if (head.length < HEADER_END || START.some((byte, i) => head[i] !== byte)) return null;
+  const [width, height] = [viewOf(head).getUint32(16), viewOf(head).getUint32(20)];
+  return width > 0 && height > 0 ? { width, height } : null;
+}
+
+/** What follows a PNG's header chunk, without its eXIf chunks. */
+function bodyWithoutExif(bytes: Bytes): Bytes[] {
+  const runs: Bytes[] = [];
+  let [start, end] = [HEADER_END, SIGNATURE.length];
+  for (const { type, whole } of chunksOf(bytes)) {
+    if (type === 'eXIf') {
+      runs.push(bytes.subarray(start, end));
+      start = end + whole.length;
+    }
+    end += whole.length;
+  }
+  return [...runs, bytes.subarray(start, end)];
+}
+
+export const readPng: ImageReader = (bytes) => {
+  const size = sizeIn(bytes);
+  if (!size) throw new ProblemError('damaged-file');
+  let mayBeTransparent = (bytes[COLOUR_TYPE_AT]! & HAS_ALPHA) !== 0;
+  for (const chunk of chunksOf(bytes)) {
+    if (chunk.type === 'IDAT' && !isIntact(chunk)) throw new ProblemError('damaged-file');
+    if (chunk.type === 'tRNS') mayBeTransparent = true;
+  }
+  const decode = (to: Size): Promise<ImageBitmap> =>
+    platformDecode([bytes.subarray(0, HEADER_END), ...bodyWithoutExif(bytes)], 'image/png', to);
+  return { codec: 'png', size, mayBeTransparent, decode };
+};
+
+export const pngWriter: ImageWriter = {
+  keepsTransparency: true,
+  withExif(encoded, exif) {
+    const body = concat(utf8('eXIf'), exif);
+    const chunk = concat(u32(exif.length), body, u32(CRC32.buf(body)));
+    return concat(encoded.subarray(0, HEADER_END), chunk, ...bodyWithoutExif(encoded));
+  },
+  sizeIn,
+};

@@ -1,0 +1,91 @@
+import { photoTime, type PhotoClues, type SourceFile } from '@video-stamp/model';
+import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
+import { createReader } from 'exifreader/core';
+import { jpeg, png } from 'exifreader/formats';
+import { gps, xmp } from 'exifreader/groups';
+import {
+  DateTimeDigitized,
+  DateTimeOriginal,
+  GPSDateStamp,
+  GPSTimeStamp,
+  Make,
+  Model,
+  OffsetTimeDigitized,
+  OffsetTimeOriginal,
+  Orientation,
+  SubSecTimeDigitized,
+  SubSecTimeOriginal,
+  UserComment,
+} from 'exifreader/tags/exif';
+import type { Bytes } from '../context';
+import { textOf } from './bytes';
+import { COMMENT_CHARSET } from './exifBlock';
+import { fieldText, locationAt, type FileMetadata } from './fileMetadata';
+
+/** `orientation` is EXIF's, from 1 to 8. */
+export type PhotoMetadata = FileMetadata & { orientation: number };
+
+const reader = createReader({
+  formats: [jpeg, png],
+  groups: [gps, xmp],
+  tags: [
+    DateTimeDigitized,
+    DateTimeOriginal,
+    GPSDateStamp,
+    GPSTimeStamp,
+    Make,
+    Model,
+    OffsetTimeDigitized,
+    OffsetTimeOriginal,
+    Orientation,
+    SubSecTimeDigitized,
+    SubSecTimeOriginal,
+    UserComment,
+  ],
+  // A worker has no DOMParser of its own.
+  domParser: new DOMParser({ onError: onErrorStopParsing }),
+});
+
+const load = (bytes: Bytes) => reader.load(bytes, { computed: true });
+
+/** A file may store any tag as any type, whatever the standard says. */
+type Tag = { value?: unknown; computed?: unknown } | undefined;
+
+function text(tag: Tag): string | undefined {
+  const [value] = [tag?.value].flat();
+  return typeof value === 'string' && value !== '<faulty value>' ? fieldText(value) : undefined;
+}
+
+const numbers = (value: unknown): number[] => [value].flat().map((item) => (typeof item === 'number' ? item : NaN));
+
+function cluesOf({ exif = {}, xmp, png }: Awaited<ReturnType<typeof load>>): PhotoClues {
+  const pngText = png as Record<string, Tag> | undefined;
+  return {
+    original: {
+      dateTime: text(exif.DateTimeOriginal),
+      subSec: text(exif.SubSecTimeOriginal),
+      offset: text(exif.OffsetTimeOriginal),
+    },
+    xmp: [xmp?.DateTimeOriginal, xmp?.DateCreated, xmp?.CreateDate].map(text),
+    digitized: {
+      dateTime: text(exif.DateTimeDigitized),
+      subSec: text(exif.SubSecTimeDigitized),
+      offset: text(exif.OffsetTimeDigitized),
+    },
+    pngCreationTime: text(pngText?.['Creation Time']),
+    gps: { date: text(exif.GPSDateStamp), clock: numbers((exif.GPSTimeStamp as Tag)?.computed) },
+    note: textOf(Uint8Array.from(numbers((exif.UserComment as Tag)?.value)).subarray(COMMENT_CHARSET.length)),
+  };
+}
+
+export async function readPhotoMetadata(source: SourceFile, bytes: Bytes): Promise<PhotoMetadata> {
+  const tags = await load(bytes);
+  const [orientation = 1] = numbers(tags.exif?.Orientation?.value).filter((value) => value >= 1 && value <= 8);
+  return {
+    capture: photoTime(cluesOf(tags), source),
+    location: locationAt(tags.gps?.Latitude, tags.gps?.Longitude, tags.gps?.Altitude),
+    make: text(tags.exif?.Make),
+    model: text(tags.exif?.Model),
+    orientation,
+  };
+}

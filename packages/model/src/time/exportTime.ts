@@ -1,0 +1,43 @@
+import type { CaptureTime } from './capture';
+import { captureNote } from './captureNote';
+import { advance, epochOf, formatOffset, toIso, wholeSecond } from './moment';
+import type { ExifDate } from './photoTime';
+
+/** Other programs take whatever is in a standard date field for a fact, so only a full time from the file goes there. */
+const isFact = ({ source, moment }: CaptureTime): boolean => source === 'embedded' && moment.precision === 'second';
+
+/** The date fields of an exported photo. `photoTime` reads them back as the same capture time. */
+export function photoTimeFields(capture: CaptureTime | null): { original?: ExifDate; note?: string } {
+  if (!capture) return {};
+  if (!isFact(capture)) return { note: captureNote(capture) };
+  const { zone } = capture.moment;
+  const [face = '', subSec] = toIso({ ...capture.moment, zone: 'unknown' }).split('.');
+  const offset = zone === 'unknown' ? undefined : formatOffset(zone === 'utc' ? 0 : zone);
+  const original = { dateTime: face.replace(/-/g, ':').replace('T', ' '), subSec, offset };
+  return zone === 'utc' || capture.doubts.length > 0 ? { original, note: captureNote(capture) } : { original };
+}
+
+export type VideoTimeFields = {
+  /** For the movie header, by which galleries sort. */
+  headerMs?: number;
+  /** For Apple's creationdate. */
+  date?: string;
+  note?: string;
+};
+
+/** The date fields of a clip that starts `startMs` into its source. `videoTime` reads them back as that time. */
+export function videoTimeFields(source: CaptureTime | null, startMs: number): VideoTimeFields {
+  if (!source) return {};
+  const capture = { ...source, moment: advance(source.moment, Math.floor(startMs)) };
+  const moment = wholeSecond(capture.moment);
+  // A clock face with no zone goes into the header unchanged, as the camera had it.
+  const epochMs = epochOf(moment, () => 0);
+  const sortsByHeader = !['library', 'modified'].includes(capture.source) && moment.precision === 'second';
+  const hasDate = isFact(capture) && moment.zone !== 'utc';
+  return {
+    headerMs: sortsByHeader && epochMs > 0 ? epochMs : undefined,
+    // iPhones write the offset without its colon.
+    date: hasDate ? toIso(moment).replace(/([+-]\d\d):(\d\d)$/, '$1$2') : undefined,
+    note: captureNote(capture),
+  };
+}
