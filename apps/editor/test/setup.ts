@@ -10,6 +10,9 @@ jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID 
 jest.mock('@react-native-documents/picker', () => require('./doubles/documentPicker'));
 jest.mock('@dr.pogodin/react-native-fs', () => ({ mkdir: jest.fn(async () => {}) }));
 jest.mock('react-native-webview', () => require('./doubles/webView'));
+jest.mock('expo-video', () => ({ VideoView: () => null, useVideoPlayer: jest.fn() }));
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 // SQLite is a native module, so WatermelonDB runs on its web store, in memory.
 jest.mock('../src/platform/store', () => ({
   store: { ...require('../src/platform/store.web').store, claim: async () => {} },

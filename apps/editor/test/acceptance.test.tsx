@@ -1,0 +1,66 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { stampClock } from '@video-stamp/model';
+import { Linking } from 'react-native';
+import { toUri } from '../src/platform/appFolder';
+import { engine } from '../src/platform/engine';
+import { hostFiles } from '../src/platform/hostFiles';
+import { App } from '../src/shell/App';
+import { disk } from './doubles/disk';
+import { phone } from './doubles/phone';
+
+jest.mock('../src/platform/engine', () => ({ engine: require('./doubles/engine').engine, EngineHost: () => null }));
+
+const tap = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+
+async function typeCustomTime(day, time) {
+  await tap('Custom', 'radio');
+  await tap('Date');
+  act(() => screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, new Date(`${day}T09:00`)));
+  const closeCalendar = screen.queryByRole('button', { name: 'Done' });
+  if (closeCalendar) fireEvent.press(closeCalendar);
+  fireEvent.changeText(screen.getByPlaceholderText('hh:mm:ss'), time);
+}
+
+test('11. Permission denied', async () => {
+  phone.answers.read = 'denied';
+  render(<App />);
+  await tap('Timestamp');
+
+  expect(await screen.findByText(/allow access to photos in Settings/)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Choose from Files' })).toBeEnabled();
+  expect(Linking.openSettings).not.toHaveBeenCalled();
+  await tap('Open Settings');
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('2. Custom timestamp', async () => {
+  phone.choice = [{ name: 'IMG_0042.HEIC', contents: 'the original', type: 'image' }];
+  engine.render.mockImplementation(async ({ output }) => {
+    await hostFiles.create(output.uri);
+    await hostFiles.append(output.uri, btoa('the stamped copy'));
+    return { outputUri: output.uri, bytes: 16, notices: [] };
+  });
+  render(<App />);
+  await tap('Timestamp');
+
+  await tap('GMT', 'radio');
+  await typeCustomTime('2024-03-05', '14:07:00');
+  await tap('Position', 'tab');
+  await tap('Top left', 'radio');
+  await tap('Export');
+  await screen.findByText('Resolution');
+  await tap('Export');
+  expect(await screen.findByText('Saved to your gallery')).toBeVisible();
+
+  expect(engine.render).toHaveBeenCalledTimes(1);
+  const [{ sources, edit, output }] = engine.render.mock.calls[0];
+  expect(disk.read(toUri(sources[0].uri))).toBe('the original');
+  expect(output.format).toBe('jpg');
+  expect(edit.overlays).toMatchObject([
+    { anchor: 0, style: { source: 'custom', customEpochMs: Date.UTC(2024, 2, 5, 14, 7), zone: 'gmt' } },
+  ]);
+  expect(stampClock(edit.overlays[0].style, null, () => 60).textAt(0)).toBe('2024-03-05 14:07:00 GMT');
+  expect(phone.asked).toEqual(['read', 'write']);
+  expect(phone.gallery).toEqual([{ name: 'IMG_0042-stamped.jpg', contents: 'the stamped copy' }]);
+});

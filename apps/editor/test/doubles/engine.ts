@@ -1,0 +1,20 @@
+import { embedded, instant } from '@video-stamp/model';
+
+const PICTURE = { uri: 'data:image/png;base64,', width: 400, height: 300 };
+
+/** Reads every file as one photo, shot in 2023. A test gives `render` its behaviour. */
+export const engine = {
+  inspect: async () => ({
+    kind: 'image',
+    codec: 'heic',
+    width: 4032,
+    height: 3024,
+    bytes: 2_000_000,
+    capture: embedded(instant(Date.UTC(2023, 4, 26, 19, 11, 14))),
+    hasLocation: false,
+    mayBeTransparent: false,
+  }),
+  frame: async () => PICTURE,
+  sprite: async () => ({ ...PICTURE, height: 50, bleed: 4 }),
+  render: jest.fn(),
+};
