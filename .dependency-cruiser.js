@@ -32,7 +32,7 @@ export default {
     forbid(
       'app-uses-engine-through-client',
       { path: '^apps/' },
-      { path: '^packages/', pathNot: '^packages/(model/|engine/(src/client|dist)/)' },
+      { path: '^packages/', pathNot: '^packages/(model/|engine/(src/client|dist|types)/)' },
     ),
 
     ...layerRules,
