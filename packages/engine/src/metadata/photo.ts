@@ -1,5 +1,6 @@
 import { photoTime, type PhotoClues, type SourceFile } from '@video-stamp/model';
 import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
+import type { ExpandedTags } from 'exifreader';
 import { createReader } from 'exifreader/core';
 import { jpeg, png } from 'exifreader/formats';
 import { gps, xmp } from 'exifreader/groups';
@@ -46,8 +47,6 @@ const reader = createReader({
   domParser: new DOMParser({ onError: onErrorStopParsing }),
 });
 
-const load = (bytes: Bytes) => reader.load(bytes, { computed: true });
-
 /** A file may store any tag as any type, whatever the standard says. */
 type Tag = { value?: unknown; computed?: unknown } | undefined;
 
@@ -58,7 +57,7 @@ function text(tag: Tag): string | undefined {
 
 const numbers = (value: unknown): number[] => [value].flat().map((item) => (typeof item === 'number' ? item : NaN));
 
-function cluesOf({ exif = {}, xmp, png }: Awaited<ReturnType<typeof load>>): PhotoClues {
+function cluesOf({ exif = {}, xmp, png }: Pick<ExpandedTags, 'exif' | 'xmp' | 'png'>): PhotoClues {
   const pngText = png as Record<string, Tag> | undefined;
   return {
     original: {
@@ -79,7 +78,7 @@ function cluesOf({ exif = {}, xmp, png }: Awaited<ReturnType<typeof load>>): Pho
 }
 
 export async function readPhotoMetadata(source: SourceFile, bytes: Bytes): Promise<PhotoMetadata> {
-  const tags = await load(bytes);
+  const tags = await reader.load(bytes, { computed: true });
   const [orientation = 1] = numbers(tags.exif?.Orientation?.value).filter((value) => value >= 1 && value <= 8);
   return {
     capture: photoTime(cluesOf(tags), source),

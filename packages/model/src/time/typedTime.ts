@@ -11,14 +11,13 @@ export type TypedTimeFault = 'no-date' | 'no-time' | 'too-early' | 'too-late' | 
 /** `twice` says that the clocks showed this face twice. `epochMs` is then the first. */
 export type TypedTimeReading = { epochMs: number; twice: boolean } | { fault: TypedTimeFault };
 
-/** Puts the colons into a time typed on a keypad that has none. */
+/** Puts the colons into a time typed on a keypad. It drops nothing: without its "pm", 2:07 would be a wrong time. */
 export const punctuateTime = (text: string): string =>
   text
+    .trimStart()
     .replace(/\./g, ':')
-    .replace(/[^\d:]/g, '')
     .replace(/^[3-9]$/, '0$&')
-    .replace(/(\d\d)(?=\d)/g, '$1:')
-    .slice(0, 'HH:mm:ss'.length);
+    .replace(/(\d\d)(?=\d)/g, '$1:');
 
 /** What a stamp in this zone shows for a moment. A bare day leaves the time empty. */
 export function toTypedTime(moment: Moment, zone: StampZone, rules: ZoneRules): TypedTime {

@@ -26,7 +26,7 @@ export const isRestart = (marker: number): boolean => marker >= 0xd0 && marker <
 function nextMarker(bytes: Bytes, from: number): number {
   for (let at = bytes.indexOf(0xff, from); at >= 0 && at + 1 < bytes.length; at = bytes.indexOf(0xff, at + 1)) {
     const marker = bytes[at + 1]!;
-    if (marker >= 0xc0 && marker !== 0xff && !isRestart(marker)) return at;
+    if (marker !== 0 && marker !== 0xff && !isRestart(marker)) return at;
   }
   return bytes.length;
 }
