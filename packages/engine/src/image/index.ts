@@ -22,8 +22,9 @@ export const inspectImage = async (source: SourceFile, file: ReadableFile): Prom
 /** The upright photo on a new canvas. Unless `keepsTransparency`, what shows through it is white. */
 async function drawPhoto(photo: Photo, size: Size, keepsTransparency: boolean): Promise<Context2d> {
   using decoded = await decodePhoto(photo, size);
-  const context = createCanvas(size);
-  if (photo.info.mayBeTransparent && !keepsTransparency) {
+  const { mayBeTransparent } = photo.info;
+  const context = createCanvas(size, { alpha: mayBeTransparent && keepsTransparency });
+  if (mayBeTransparent && !keepsTransparency) {
     context.fillStyle = '#ffffff';
     context.fillRect(0, 0, size.width, size.height);
   }
@@ -65,6 +66,8 @@ export async function renderImage(
   const location = job.export.keepLocation ? photo.metadata.location : null;
   const exif = exifBlock({ ...photo.metadata, capture, location }, size);
   const bytes = await saveCanvas(drawing.canvas, job.output, { exif, jpegQuality }, context);
+  // Frees the pixels now: in a batch, the next photo would otherwise be decoded before they are collected.
+  drawing.canvas.width = 0;
   context.onProgress(1);
   return { bytes, notices: overlays.notices };
 }

@@ -30,11 +30,15 @@ function pictureIn(bytes: Bytes, frame: Frame): { segments: Segment[]; isClosed:
   return { segments, isClosed: false };
 }
 
+/** The browser needs this thread for a moment to pass a file to its decoder's. Then the two can work side by side. */
+const HANDOVER_MS = 15;
+
 async function decodeWhole(frame: Frame, segments: Segment[], size: Size): Promise<ImageBitmap> {
-  const decoding = platformDecode(bare(segments), 'image/jpeg', size);
-  const isBroken = completeness(frame, segments) === 'broken';
-  const bitmap = await decoding;
-  if (!isBroken) return bitmap;
+  const [bitmap, verdict] = await Promise.all([
+    platformDecode(bare(segments), 'image/jpeg', size),
+    new Promise((resolve) => setTimeout(resolve, HANDOVER_MS)).then(() => completeness(frame, segments)),
+  ]);
+  if (verdict !== 'broken') return bitmap;
   bitmap.close();
   throw new ProblemError('damaged-file');
 }
