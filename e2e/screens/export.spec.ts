@@ -65,8 +65,8 @@ test('a location is left out unless it is kept', async ({ page }) => {
 });
 
 test('Cancel and leaving both stop an export, and leave a draft and no file', async ({ page }) => {
-  const args = ['-preset', 'ultrafast'];
-  await importFile(page, makeClip({ picture: 'color=c=navy', seconds: 300, audio: null, created, args }));
+  // Quick to make but long to export, since a running clock needs a frame for every second.
+  await importFile(page, makeClip({ picture: 'color=c=navy', seconds: 7200, fps: '1/30', audio: null, created }));
   await openExport(page);
   const progress = page.getByRole('progressbar', { name: 'Exporting' });
 

@@ -11,13 +11,14 @@ function fileOf(name: string, content: string | Buffer) {
 
 test('an unreadable file is refused with its cause, and leaves nothing behind', async ({ page }) => {
   await pickFile(page, 'Timestamp', fileOf('empty.mp4', ''));
-  await expect(page.getByText("This file can't be opened. It is empty.")).toBeVisible();
+  await expect(page.getByRole('heading', { name: "This file can't be opened" })).toBeVisible();
+  await expect(page.getByText('It is empty.')).toBeVisible();
 
   await pickFile(page, 'Choose from Files', fileOf('notes.jpg', 'These are notes, and no picture. '.repeat(40)));
-  await expect(page.getByText("This file can't be opened. It is not a photo or a video.")).toBeVisible();
+  await expect(page.getByText('It is not a photo or a video.')).toBeVisible();
 
   await pickFile(page, 'Choose from Files', fileOf('cut.mp4', readFileSync(makeClip()).subarray(0, 9000)));
-  await expect(page.getByText("This file can't be opened. It is damaged or cut short.")).toBeVisible();
+  await expect(page.getByText('It is damaged or cut short.')).toBeVisible();
   await expect(page.getByText('cut.mp4')).toBeVisible();
 
   expect(await storedFiles(page)).toEqual([]);

@@ -6,13 +6,15 @@ import { Text } from './Text';
 type Props = {
   title: string;
   text?: string;
+  /** Small print, such as a file's name. */
+  detail?: string;
   picture?: ReactNode;
   /** Buttons for what to do next. */
   children?: ReactNode;
 };
 
 /** Fills a screen that has nothing to show, and says why. */
-export function EmptyState({ title, text, picture, children }: Props): ReactElement {
+export function EmptyState({ title, text, detail, picture, children }: Props): ReactElement {
   return (
     <ScrollView contentContainerStyle={styles.state}>
       {picture}
@@ -23,6 +25,11 @@ export function EmptyState({ title, text, picture, children }: Props): ReactElem
         {text !== undefined && (
           <Text tone="muted" style={styles.centred}>
             {text}
+          </Text>
+        )}
+        {detail !== undefined && (
+          <Text variant="caption" tone="muted" numberOfLines={2} style={styles.centred}>
+            {detail}
           </Text>
         )}
       </View>

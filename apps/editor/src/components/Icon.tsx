@@ -14,7 +14,7 @@ export function Icon({ icon: Drawing, size = 'md', tone = 'text', color }: Props
   const palette = usePalette();
   return (
     <View aria-hidden>
-      <Drawing size={iconSize[size]} color={color ?? palette[tone]} strokeWidth={1.5} />
+      <Drawing size={iconSize[size]} color={color ?? palette[tone]} strokeWidth={1.5} absoluteStrokeWidth />
     </View>
   );
 }

@@ -29,4 +29,11 @@ const codeText = i18n.t as (key: string, options: { ns: string; replace: Problem
 
 export const problemText = ({ code, values }: Problem): string => codeText(code, { ns: 'problems', replace: values });
 
+/** A problem's first sentence, which says what happened, and the rest, for a headline and the text under it. */
+export function problemParts(problem: Problem): [what: string, why?: string] {
+  const text = problemText(problem);
+  const [, what = text, why] = /^(.+?)[.:] (.+)$/s.exec(text) ?? [];
+  return [what, why];
+}
+
 export const noticeText = ({ code, values }: Notice): string => codeText(code, { ns: 'notices', replace: values });

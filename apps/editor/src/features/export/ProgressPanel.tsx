@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +15,8 @@ type Props = { progress: number; leftMs: number | null; onCancel(): void };
 export function ProgressPanel({ progress, leftMs, onCancel }: Props): ReactElement {
   const { t } = useTranslation('exporting');
   const { t: common } = useTranslation();
+  // A phone that falls asleep suspends the engine. The lock may have been refused, and then cannot be released.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const percent = Math.floor(progress * 100);
   return (
     <Panel actions={<Button label={common('cancel')} onPress={onCancel} />}>

@@ -17,5 +17,7 @@ export function sizeText(t: Translate, bytes: number): string {
 export function timeLeftText(t: Translate, leftMs: number | null): string {
   if (leftMs === null) return t('left.unknown');
   if (leftMs > 1.5 * MINUTE_MS) return t('left.minutes', { count: Math.round(leftMs / MINUTE_MS) });
-  return t('left.seconds', { count: Math.max(1, Math.ceil(leftMs / SECOND_MS)) });
+  const seconds = Math.max(1, Math.ceil(leftMs / SECOND_MS));
+  // A long estimate wavers by a few seconds, which would only flicker.
+  return t('left.seconds', { count: seconds > 20 ? Math.round(seconds / 5) * 5 : seconds });
 }

@@ -33,7 +33,7 @@ export function ClockPrint(): ReactElement {
   return (
     <Print accessible role="img" aria-label={t('now', { time: format(now, 'HH:mm') })} style={styles.print}>
       <Landscape />
-      <DateBack text={format(now, "''yy MM dd")} height={16} />
+      <DateBack text={format(now, 'yyyy-MM-dd')} height={18} />
       <DateBack text={format(now, 'HH:mm:ss')} height={38} />
     </Print>
   );

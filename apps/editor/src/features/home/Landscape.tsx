@@ -7,7 +7,7 @@ import { usePalette } from '../../theme/usePalette';
 
 /** The foot of the print that is left dark for the date. */
 const FOOT = 96;
-const RIDGES = 11;
+const RIDGES = 14;
 const STEPS = 72;
 
 const hill = (x: number, centre: number, spread: number): number => Math.exp(-(((x - centre) / spread) ** 2));
@@ -23,8 +23,8 @@ const land = (x: number, near: number): number =>
 function Drawing({ width, height }: Size): ReactElement {
   const { stage } = usePalette();
   const depth = height - FOOT;
-  const horizon = depth * 0.66;
-  const relief = Math.min(depth * 0.42, width * 0.3);
+  const horizon = depth * 0.64;
+  const relief = Math.min(depth * 0.46, width * 0.5);
   const ridges = Math.min(RIDGES, Math.round(depth / 18));
   const ridge = (near: number): string => {
     const points = Array.from({ length: STEPS + 1 }, (_, step) => {
@@ -37,8 +37,8 @@ function Drawing({ width, height }: Size): ReactElement {
     <Svg width={width} height={height}>
       <Circle
         cx={width * 0.68}
-        cy={horizon - relief * 0.42}
-        r={relief * 0.46}
+        cy={horizon - relief * 0.36}
+        r={Math.min(relief * 0.46, width * 0.16)}
         stroke={onStage.accent}
         strokeWidth={1.5}
         fill="none"

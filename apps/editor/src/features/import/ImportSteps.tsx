@@ -10,7 +10,7 @@ import { ActivityIndicator } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { BlankPrint } from '../../components/Print';
-import { problemText } from '../../i18n';
+import { problemParts } from '../../i18n';
 import { picker } from '../../platform/picker';
 import { onStage } from '../../theme/tokens';
 import type { ImportStore } from './ImportStore';
@@ -43,13 +43,15 @@ export const ImportSteps = observer(function ImportSteps({ store }: { store: Imp
           <Button variant="quiet" label={t('denied.checkAgain')} onPress={openLibrary} />
         </EmptyState>
       );
-    case 'failed':
+    case 'failed': {
+      const [what, why] = problemParts(state.problem);
       return (
-        <EmptyState picture={<BlankPrint icon={FileX} />} title={problemText(state.problem)} text={state.name}>
+        <EmptyState picture={<BlankPrint icon={FileX} />} title={what} text={why} detail={state.name}>
           {library}
           {files}
         </EmptyState>
       );
+    }
     case 'copying':
     case 'reading':
       return (
@@ -60,7 +62,7 @@ export const ImportSteps = observer(function ImportSteps({ store }: { store: Imp
             </BlankPrint>
           }
           title={t(state.status)}
-          text={state.name}
+          detail={state.name}
         >
           <Button label={t('common:cancel')} onPress={() => navigation.goBack()} />
         </EmptyState>

@@ -5,7 +5,6 @@ export const common = {
   retry: 'Retry',
   loading: 'Loading',
   openSettings: 'Open Settings',
-  crashed: 'Something went wrong',
   tabs: { Home: 'Home', Templates: 'Templates', Projects: 'Projects', Settings: 'Settings' },
   zone: { recorded: 'As recorded', local: 'Local', gmt: 'GMT' },
 } as const;

@@ -31,7 +31,7 @@ export const exporting = {
   saving: 'Saving',
   saved: { gallery: 'Saved to your gallery', downloads: 'Saved to your downloads' },
   notSaved: 'Exported, but not saved',
-  denied: 'The app may not add to your gallery. Allow it in Settings, then save again. The export is kept in Projects.',
+  denied: 'Allow access to your gallery, then save again.',
   save: 'Save',
   saveAgain: 'Save again',
   share: 'Share',
