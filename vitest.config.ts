@@ -36,5 +36,5 @@ const slowProject = {
 };
 
 export default defineConfig(({ mode }) => ({
-  test: { projects: mode === 'slow' ? [slowProject] : quickProjects },
+  test: { globalSetup: 'e2e/support/ownTempFolder.ts', projects: mode === 'slow' ? [slowProject] : quickProjects },
 }));

@@ -1,4 +1,4 @@
-import { clamp, fitInside, ProblemError, turnMatrix, type SourceMs } from '@video-stamp/model';
+import { clamp, ProblemError, shrinkToFit, turnMatrix, type SourceMs } from '@video-stamp/model';
 import type { FrameRequest, Picture } from '../api';
 import { openClip } from '../clip/openClip';
 import type { ReadableFile } from '../context';
@@ -11,9 +11,7 @@ import { toVideoFrame } from './yuv/picture';
 export async function videoFrame({ atMs, within }: FrameRequest, file: ReadableFile): Promise<Picture> {
   using clip = await openClip(file);
   const reader = await PictureReader.open(clip);
-  const fitted = fitInside(clip.upright, within);
-  const whole = (side: 'width' | 'height'): number => clamp(Math.round(fitted[side]), 1, clip.upright[side]);
-  const size = { width: whole('width'), height: whole('height') };
+  const size = shrinkToFit(clip.upright, within);
 
   for await (const { sample } of decodeClip(clip, clamp(atMs, 0, clip.durationMs) as SourceMs)) {
     const picture = await reader.read(sample);
