@@ -1,18 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { clamp } from '@video-stamp/model';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../components/Button';
+import { useTrayHeight } from '../components/controls/useTrayHeight';
 import { Header } from '../components/Header';
 import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
 import { space } from '../theme/tokens';
 import type { EditorStore } from './EditorStore';
+import { PanelScroll } from './PanelScroll';
 import { Stage } from './stage/Stage';
 import { ToolRow, type Tool } from './ToolRow';
 import { Unsaved } from './Unsaved';
@@ -24,15 +25,12 @@ type Props = {
   canExport: boolean;
 };
 
-/** The least holds five targets, one above another. */
-const PANEL_HEIGHT = { min: 228, share: 0.31, max: 280 };
-
 /** What every editor looks like: undo, redo and Export above the stage, and one panel over a row of tools. */
 export const EditorFrame = observer(function EditorFrame({ editor, tools, canExport }: Props): ReactElement {
   const { t } = useTranslation('editor');
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const height = useTrayHeight();
   const [chosen, setChosen] = useState(0);
 
   const finishTyping = (): void => {
@@ -49,7 +47,6 @@ export const EditorFrame = observer(function EditorFrame({ editor, tools, canExp
     if (await editor.save()) navigation.navigate('Export', { projectId: editor.project.id });
   };
 
-  const panelHeight = Math.round(clamp(height * PANEL_HEIGHT.share, PANEL_HEIGHT.min, PANEL_HEIGHT.max));
   return (
     <Screen>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.fill}>
@@ -69,19 +66,12 @@ export const EditorFrame = observer(function EditorFrame({ editor, tools, canExp
           <Stage source={editor.project.sources[0]} edit={editor.edit} onPlace={editor.place} />
           <Unsaved editor={editor} />
         </View>
-        <ScrollView
-          key={chosen}
-          role="tabpanel"
-          aria-label={tools[chosen]?.label}
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          persistentScrollbar
-          style={[styles.panel, { height: panelHeight }]}
-          contentContainerStyle={styles.controls}
-        >
-          {tools[chosen]?.panel}
-        </ScrollView>
-        <ToolRow tools={tools} chosen={chosen} onChoose={choose} />
+        <View style={[styles.tray, { height }]}>
+          <PanelScroll key={chosen} label={tools[chosen]?.label}>
+            {tools[chosen]?.panel}
+          </PanelScroll>
+          <ToolRow tools={tools} chosen={chosen} onChoose={choose} />
+        </View>
       </KeyboardAvoidingView>
     </Screen>
   );
@@ -90,6 +80,6 @@ export const EditorFrame = observer(function EditorFrame({ editor, tools, canExp
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   export: { marginLeft: space.sm },
-  panel: { flexGrow: 0 },
-  controls: { flexGrow: 1, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  // It gives way only when a keyboard leaves the stage no room at all.
+  tray: { flexShrink: 1 },
 });

@@ -14,6 +14,8 @@ type Props<Value> = {
 
 /** Pills that share a row, and wrap when their words need more room. */
 export function Choice<Value extends string | number>({ label, options, value, onChange }: Props<Value>): ReactElement {
+  // Just under an equal share, so that short words give pills of one width.
+  const share = `${92 / options.length}%` as const;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
@@ -22,7 +24,7 @@ export function Choice<Value extends string | number>({ label, options, value, o
           label={option.label}
           chosen={option.value === value}
           onChoose={() => onChange(option.value)}
-          style={styles.pill}
+          style={[styles.pill, { minWidth: share }]}
         >
           <Text variant="label" tone={option.value === value ? 'accentText' : 'text'}>
             {option.label}
@@ -35,5 +37,5 @@ export function Choice<Value extends string | number>({ label, options, value, o
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  pill: { flexGrow: 1 },
+  pill: { flexGrow: 1, paddingHorizontal: space.sm },
 });

@@ -7,6 +7,7 @@ import { CONTENT_WIDTH, space } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { Button } from '../Button';
 import { Text } from '../Text';
+import { useTrayHeight } from './useTrayHeight';
 
 type Props = { title: string; onClose(): void; children: ReactNode };
 
@@ -15,7 +16,11 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
   const { t } = useTranslation('editor');
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
-  const surface = { backgroundColor: palette.ground, borderColor: palette.hairline, paddingBottom: bottom + space.md };
+  const surface = {
+    minHeight: useTrayHeight() + bottom,
+    backgroundColor: palette.ground,
+    paddingBottom: bottom + space.md,
+  };
   return (
     <Modal
       transparent
@@ -53,7 +58,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingTop: space.md,
     gap: space.md,
-    borderTopWidth: 1,
+    justifyContent: 'space-between',
   },
   head: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

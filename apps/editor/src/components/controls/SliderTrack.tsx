@@ -69,7 +69,8 @@ export function SliderTrack(props: SliderProps): ReactElement {
       <View
         accessible
         tabIndex={0}
-        role="slider"
+        // With `role="slider"`, iOS gives no adjustable trait, so VoiceOver could not move it.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={Math.round(min)}
         aria-valuemax={Math.round(max)}

@@ -75,7 +75,8 @@ export const Stage = observer(function Stage({ source: { uri, info }, edit, onPl
 
 const styles = StyleSheet.create({
   stage: { flex: 1, overflow: 'hidden' },
-  room: { flex: 1, margin: space.sm },
+  // Above the scrubber, which would otherwise take a touch meant for an overlay at the bottom edge.
+  room: { flex: 1, margin: space.sm, zIndex: 1 },
   aboveTransport: { marginBottom: 0 },
   picture: { position: 'absolute' },
 });

@@ -2,11 +2,13 @@ import { colord } from 'colord';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { INKS } from '../../components/controls/inks';
 import { Swatches } from '../../components/controls/Swatches';
 import { Toggle } from '../../components/controls/Toggle';
+import { Text } from '../../components/Text';
 import { Panel } from '../../editing/Panel';
+import { space } from '../../theme/tokens';
 import type { TimestampStore } from './TimestampStore';
 
 const TEXT_INKS = ['white', 'black', 'amber', 'yellow', 'red', 'green'] as const;
@@ -19,6 +21,9 @@ export const ColourPanel = observer(function ColourPanel({ stamp }: { stamp: Tim
   return (
     <Panel>
       <View>
+        <Text aria-hidden variant="eyebrow" tone="muted" style={styles.name}>
+          {t('textColour')}
+        </Text>
         <Swatches
           label={t('textColour')}
           inks={TEXT_INKS}
@@ -45,3 +50,5 @@ export const ColourPanel = observer(function ColourPanel({ stamp }: { stamp: Tim
     </Panel>
   );
 });
+
+const styles = StyleSheet.create({ name: { marginBottom: space.xs } });
