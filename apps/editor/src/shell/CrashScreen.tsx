@@ -1,4 +1,5 @@
 import { toProblem } from '@video-stamp/model';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,7 @@ export function CrashScreen({ error, resetErrorBoundary }: FallbackProps): React
   const [what, why] = problemParts(toProblem(error));
   return (
     <Screen>
-      <EmptyState picture={<BlankPrint />} title={what} text={why}>
+      <EmptyState picture={<BlankPrint icon={CircleAlert} />} title={what} text={why}>
         <Button variant="primary" label={t('retry')} onPress={() => resetErrorBoundary()} />
       </EmptyState>
     </Screen>
