@@ -11,7 +11,10 @@ import { phone } from './doubles/phone';
 
 jest.mock('../src/platform/engine', () => ({ engine: require('./doubles/engine').engine, EngineHost: () => null }));
 
-const tap = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+async function tap(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
 
 async function typeCustomTime(day, time) {
   await tap('Custom', 'radio');

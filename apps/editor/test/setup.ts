@@ -1,3 +1,4 @@
+import { configure } from '@testing-library/react-native';
 import { disk } from './doubles/disk';
 import { phone } from './doubles/phone';
 
@@ -10,6 +11,7 @@ jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID 
 jest.mock('@react-native-documents/picker', () => require('./doubles/documentPicker'));
 jest.mock('@dr.pogodin/react-native-fs', () => ({ mkdir: jest.fn(async () => {}) }));
 jest.mock('react-native-webview', () => require('./doubles/webView'));
+jest.mock('@react-native-community/datetimepicker', () => () => null);
 jest.mock('expo-video', () => ({ VideoView: () => null, useVideoPlayer: jest.fn() }));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
@@ -19,6 +21,9 @@ jest.mock('../src/platform/store', () => ({
 }));
 
 require('@nozbe/watermelondb/utils/common/logger').default.silence();
+
+// A screen's first render compiles its modules, which takes seconds on a cold cache.
+configure({ asyncUtilTimeout: 20_000 });
 
 beforeEach(() => {
   jest.clearAllMocks();

@@ -22,8 +22,7 @@ const IOS_USAGE_TEXTS = {
     'Expo Dev Launcher uses the local network to discover and connect to development servers running on your computer.',
 };
 
-const readManifest = async (path) =>
-  (await configPlugins.AndroidConfig.Manifest.readAndroidManifestAsync(path)).manifest;
+const readManifest = async (path) => (await configPlugins.XML.readXMLAsync({ path })).manifest;
 
 function autolinking(command, platform) {
   const args = [resolveModule('expo/bin/autolinking'), command, '--platform', platform, '--json'];
@@ -45,7 +44,7 @@ function libraryManifests() {
 export async function checkAndroid(project) {
   const app = await readManifest(join(project, 'android/app/src/main/AndroidManifest.xml'));
   const libraries = await Promise.all(libraryManifests().map(readManifest));
-  const entries = [...libraries, app].flatMap((manifest) => manifest['uses-permission'] ?? []);
+  const entries = [...libraries, app].flatMap((manifest) => manifest?.['uses-permission'] ?? []);
   const merged = new Map(entries.map(({ $ }) => [$['android:name'].replace('android.permission.', ''), $]));
   const permissions = [...merged]
     .filter(([, entry]) => entry['tools:node'] !== 'remove')

@@ -5,7 +5,7 @@ import { engine, EngineHost } from './engine';
 const SOURCE = { uri: 'projects/a/source.jpg', name: 'a.jpg' };
 
 const page = () => screen.UNSAFE_getByType(WebView).instance;
-const sayReady = () => act(async () => page().props.onMessage({ nativeEvent: { data: '{"type":"ready"}' } }));
+const say = (type) => act(async () => page().props.onMessage({ nativeEvent: { data: JSON.stringify({ type }) } }));
 
 test('the page has a secure origin, its own user agent, and nowhere to go', () => {
   render(<EngineHost />);
@@ -23,7 +23,7 @@ test.each(['onRenderProcessGone', 'onContentProcessDidTerminate'])(
     render(<EngineHost />);
     const first = page();
     const running = engine.inspect(SOURCE).catch(({ problem }) => problem.code);
-    await sayReady();
+    await say('ready');
     expect(first.posted.join()).toContain(SOURCE.uri);
 
     act(() => first.props[event]());
@@ -31,7 +31,20 @@ test.each(['onRenderProcessGone', 'onContentProcessDidTerminate'])(
     expect(page()).not.toBe(first);
 
     engine.inspect(SOURCE).catch(() => {});
-    await sayReady();
+    await say('ready');
     expect(page().posted.join()).toContain(SOURCE.uri);
   },
 );
+
+test('a worker that stops gets a fresh page, unless it never started', async () => {
+  render(<EngineHost />);
+  const first = page();
+  await say('ready');
+  await say('stopped');
+  const second = page();
+  expect(second).not.toBe(first);
+
+  await say('stopped');
+  expect(page()).toBe(second);
+  await expect(engine.inspect(SOURCE)).rejects.toMatchObject({ problem: { code: 'engine-stopped' } });
+});

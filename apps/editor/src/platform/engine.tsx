@@ -1,6 +1,6 @@
-import { createBridge, type Engine } from '@video-stamp/engine/client';
+import { createBridge, type Engine, type PageMessage } from '@video-stamp/engine/client';
 import { pageHtml } from '@video-stamp/engine/dist/page.js';
-import { createRef, useEffect, useReducer, type ReactElement } from 'react';
+import { createRef, useEffect, useReducer, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { hostFiles } from './hostFiles';
@@ -11,6 +11,9 @@ const OWN_PAGES = [SOURCE.baseUrl, 'about:blank'];
 // A URL outside this list would be opened in the browser. With all inside it, ours is the only decision.
 const EVERY_ORIGIN = ['*'];
 
+const READY = JSON.stringify({ type: 'ready' } satisfies PageMessage);
+const STOPPED = JSON.stringify({ type: 'stopped' } satisfies PageMessage);
+
 const webView = createRef<WebView>();
 const bridge = createBridge({ files: hostFiles, send: (message) => webView.current?.postMessage(message) });
 
@@ -19,11 +22,20 @@ export const engine: Engine = bridge.engine;
 /** The hidden page that runs the engine. Mount it once. */
 export function EngineHost(): ReactElement {
   const [life, remount] = useReducer((count: number) => count + 1, 0);
+  const started = useRef(false);
   useEffect(() => bridge.reset, []);
 
   const restart = (): void => {
+    started.current = false;
     bridge.reset();
     remount();
+  };
+
+  const receive = (message: string): void => {
+    bridge.receive(message);
+    if (message === READY) started.current = true;
+    // A worker that cannot even start would be restarted without end.
+    if (message === STOPPED && started.current) restart();
   };
 
   return (
@@ -35,7 +47,7 @@ export function EngineHost(): ReactElement {
         originWhitelist={EVERY_ORIGIN}
         onShouldStartLoadWithRequest={({ url }) => OWN_PAGES.includes(url)}
         setSupportMultipleWindows={false}
-        onMessage={({ nativeEvent }) => bridge.receive(nativeEvent.data)}
+        onMessage={({ nativeEvent }) => receive(nativeEvent.data)}
         onRenderProcessGone={restart}
         onContentProcessDidTerminate={restart}
       />

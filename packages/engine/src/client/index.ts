@@ -3,5 +3,6 @@ export * from './bridge';
 export * from './connectWorker';
 export type * from './hostFiles';
 export * from './loans';
-export type { WorkerFiles } from './protocol';
+export type { PageMessage, WorkerFiles } from './protocol';
+export * from './toEngine';
 export * from './toEngine';
