@@ -1,10 +1,18 @@
 import { spawnSync } from 'node:child_process';
-import { Launcher } from 'chrome-launcher';
+import { findBrowser } from '../packages/cli/src/browser/findBrowser';
 
 export type SystemTool = { name: string; apt: string; brew: string; isInstalled(): boolean };
 
 export const canRun = (command: string, ...args: string[]): boolean =>
   spawnSync(command, args, { stdio: 'ignore' }).error === undefined;
+
+function hasBrowser(): boolean {
+  try {
+    return Boolean(findBrowser());
+  } catch {
+    return false;
+  }
+}
 
 const hasFont = (family: string): boolean => spawnSync('fc-list', ['--quiet', family]).status === 0;
 
@@ -25,12 +33,7 @@ const font = (name: string, apt: string, brew: string): SystemTool => ({
 /** What the tests and the benchmark use to make files and to judge exports. The app itself needs none of them. */
 export const SYSTEM_TOOLS: SystemTool[] = [
   // Homebrew's Chromium is built without H.264.
-  {
-    name: 'Chrome or Chromium',
-    apt: 'chromium',
-    brew: 'google-chrome',
-    isInstalled: () => Launcher.getInstallations().length > 0,
-  },
+  { name: 'Chrome or Chromium', apt: 'chromium', brew: 'google-chrome', isInstalled: hasBrowser },
   // Other programs are called `convert` too, so its presence proves nothing.
   { name: 'ImageMagick', apt: 'imagemagick', brew: 'imagemagick', isInstalled: () => canRun('identify', '-version') },
   program('ffmpeg', '-version', 'ffmpeg', 'ffmpeg'),
