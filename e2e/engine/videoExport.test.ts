@@ -59,6 +59,11 @@ describe.each(['worker', 'webview'] as const)('on the %s host', (host) => {
     ['a text file', () => 'Notes from the site visit.\n'.repeat(40), 'not-media'],
     ['a clip cut off before its index', () => mostOf(whole()), 'damaged-file'],
     ['a clip cut off after its index', () => mostOf(whole('-movflags', 'faststart')), 'damaged-file'],
+    [
+      'a fragmented clip cut off',
+      () => mostOf(whole('-movflags', 'frag_keyframe+empty_moov', '-g', 10)),
+      'damaged-file',
+    ],
   ])('%s is refused with its cause', async (_, bytes, code) => {
     const job = { sources: [fileOf(bytes())], output: scratch('out.mp4') };
     await expect(app.render(job)).rejects.toMatchObject({ problem: { code } });

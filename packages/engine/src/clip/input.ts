@@ -1,4 +1,4 @@
-import { ProblemError } from '@video-stamp/model';
+import { describeError, ProblemError } from '@video-stamp/model';
 import { CustomSource, Input, MATROSKA, MP4, MPEG_TS, QTFF, WEBM } from 'mediabunny';
 import type { ReadableFile } from '../context';
 
@@ -17,4 +17,4 @@ export const openInput = (file: ReadableFile): Input =>
 
 /** What a demuxer or decoder throws is the file's fault. Our own problems, such as a cancel, pass unchanged. */
 export const asDamage = (error: unknown): ProblemError =>
-  error instanceof ProblemError ? error : new ProblemError('damaged-file', undefined, { cause: error });
+  error instanceof ProblemError ? error : new ProblemError('damaged-file', { detail: describeError(error) });

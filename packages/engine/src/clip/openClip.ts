@@ -19,6 +19,8 @@ export type Clip = Disposable & {
   /** The picture as it is stored, before it is turned and its pixels are made square. */
   stored: Size;
   rotation: Rotation;
+  /** Whether the turned picture is then mirrored left to right. */
+  mirrored: boolean;
   upright: Size;
   frameRate: number;
 };
@@ -32,8 +34,7 @@ export const toSourceMs = (seconds: number): SourceMs => (Math.round(seconds * 1
 // The index of a file that was cut short still lists every frame, and the demuxer would just end early.
 async function assertWhole(file: ReadableFile): Promise<void> {
   for await (const { type, end } of boxesIn(file)) {
-    if (type === 'moof') return;
-    if ((type === 'mdat' || type === 'moov') && end > file.size) throw new ProblemError('damaged-file');
+    if (['mdat', 'moov', 'moof'].includes(type) && end > file.size) throw new ProblemError('damaged-file');
   }
 }
 
@@ -72,6 +73,7 @@ async function readClip(input: Input, file: ReadableFile): Promise<Clip> {
     durationMs: toSourceMs(duration),
     stored: { width: await videoTrack.getCodedWidth(), height: await videoTrack.getCodedHeight() },
     rotation,
+    mirrored: await videoTrack.getFlip(),
     upright: turnSize(square, rotation),
     frameRate: Number.isFinite(bestGuessFrameRate) && bestGuessFrameRate > 0 ? bestGuessFrameRate : 1 / duration,
     [Symbol.dispose]: () => input.dispose(),

@@ -1,8 +1,9 @@
 import { ProblemError, type SourceMs, type Span } from '@video-stamp/model';
-import { VideoSampleSink, type VideoSample } from 'mediabunny';
+import type { VideoSample } from 'mediabunny';
 import { asDamage } from '../clip/input';
 import { toSourceMs, type Clip } from '../clip/openClip';
 import { endOf } from '../clip/timeline';
+import { sampleSinkOf } from './sampleSink';
 
 /** A decoded picture and when it is shown. The sample is closed when the next one is asked for. */
 export type Decoded = Span & { sample: VideoSample };
@@ -16,7 +17,7 @@ const SLIVER_S = 0.002;
 const MAX_MISSING_MS = 500;
 
 async function* startedSamples({ video }: Clip, fromMs: SourceMs): AsyncGenerator<Started> {
-  const sink = new VideoSampleSink(video.track);
+  const sink = sampleSinkOf(video.track);
   const wanted = Math.min(fromMs / 1000, endOf(video) - 2 * SLIVER_S);
   try {
     for (const { from, to, at } of video.segments) {

@@ -1,7 +1,16 @@
-import type { SourceFile, VideoInfo } from '@video-stamp/model';
-import { openClip, type Clip } from '../clip/openClip';
+import { withCuts, type Cut, type SourceFile, type VideoInfo } from '@video-stamp/model';
+import { openClip, toSourceMs, type Clip } from '../clip/openClip';
 import type { ReadableFile } from '../context';
 import { readVideoMetadata } from '../metadata/video';
+
+/** Writers split an edit list to bridge a dropped frame too, which is no cut. */
+const SHORTEST_CUT_MS = 100;
+
+function cutsIn({ video: { segments } }: Clip): Cut[] {
+  const firstLead = segments[0]!.from - segments[0]!.at;
+  const cuts = segments.map(({ from, at }) => ({ atMs: toSourceMs(at), aheadMs: toSourceMs(from - at - firstLead) }));
+  return cuts.some(({ aheadMs }) => Math.abs(aheadMs) >= SHORTEST_CUT_MS) ? cuts.slice(1) : [];
+}
 
 export async function describeClip(clip: Clip, source: SourceFile, file: ReadableFile) {
   const { input, video, audio, durationMs, upright, frameRate } = clip;
@@ -17,7 +26,7 @@ export async function describeClip(clip: Clip, source: SourceFile, file: Readabl
       codec: String((await audio.track.getCodec()) ?? (await audio.track.getInternalCodecId())),
       channels: await audio.track.getNumberOfChannels(),
     },
-    capture: metadata.capture,
+    capture: metadata.capture && withCuts(metadata.capture, cutsIn(clip)),
     hasLocation: Boolean(metadata.location),
   };
   return { info, metadata };

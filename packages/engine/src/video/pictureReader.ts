@@ -5,6 +5,7 @@ import { createCanvas, type Context2d } from '../draw/canvas';
 import { BT709, completeColour, type Colour } from './yuv/colour';
 import { describePlanes, fillFromPlanes, isPacked, isYuv } from './yuv/fromPlanes';
 import { fillFromRgb } from './yuv/fromRgb';
+import { mirror } from './yuv/mirror';
 import { byteLengthOf, toVideoFrame, type YuvPicture, type YuvShape } from './yuv/picture';
 
 /** Turns whatever a decoder gives into pictures of one shape. Each picture is overwritten by the next. */
@@ -16,13 +17,22 @@ export class PictureReader {
   private constructor(
     private readonly size: Size,
     private readonly colour: Colour,
+    private readonly mirrorAxis: 'across' | 'down' | null,
   ) {}
 
-  static async open({ video, stored }: Clip): Promise<PictureReader> {
-    return new PictureReader(toEvenSize(stored), completeColour(await video.track.getColorSpace(), stored));
+  static async open({ video, stored, mirrored, rotation }: Clip): Promise<PictureReader> {
+    const colour = completeColour(await video.track.getColorSpace(), stored);
+    return new PictureReader(toEvenSize(stored), colour, mirrored ? (rotation % 180 ? 'down' : 'across') : null);
   }
 
   async read(sample: VideoSample): Promise<YuvPicture> {
+    const picture = await this.readAsStored(sample);
+    // Many players ignore a mirror in the track's matrix, and would then show the stamp backwards.
+    if (this.mirrorAxis) mirror(picture, this.mirrorAxis);
+    return picture;
+  }
+
+  private async readAsStored(sample: VideoSample): Promise<YuvPicture> {
     if (!isYuv(sample.format) || this.colour.matrix === 'rgb') {
       // Some hardware decoders give frames whose planes cannot be read.
       return this.throughCanvas(sample.toVideoFrame());

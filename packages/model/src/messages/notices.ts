@@ -7,6 +7,7 @@ export const notices = {
   'time-estimated': 'This time is an estimate: when the recording ended, less its length. Check it.',
   'time-camera-clock': 'The camera names no time zone, so its clock is read as local time. Some use GMT, so check it.',
   'not-real-time': 'This clip is slow motion or a time-lapse, so a running clock will not show the true time.',
+  'clip-has-cuts': 'This clip was cut together, so check the time after each cut.',
   'zone-assumed': "The file does not say which time zone it was taken in, so this device's zone is assumed.",
   'scaled-to-encoder': 'This device cannot encode video that large, so it was scaled to {{width}} × {{height}}.',
 } as const;

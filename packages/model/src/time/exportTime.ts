@@ -30,9 +30,11 @@ export function videoTimeFields(source: CaptureTime | null, startMs: number): Vi
   if (!source) return {};
   const capture = { ...source, moment: advance(source.moment, Math.floor(startMs)) };
   const moment = wholeSecond(capture.moment);
-  // A clock face with no zone goes into the header unchanged, as the camera had it.
+  // A clock face with no zone goes into the header unchanged, as the camera had it. A guessed one would gain a zone.
   const epochMs = epochOf(moment, () => 0);
-  const sortsByHeader = !['library', 'modified'].includes(capture.source) && moment.precision === 'second';
+  const isFromFile =
+    capture.source === 'embedded' || (moment.zone !== 'unknown' && ['name', 'estimated'].includes(capture.source));
+  const sortsByHeader = isFromFile && moment.precision === 'second';
   const hasDate = isFact(capture) && moment.zone !== 'utc';
   return {
     headerMs: sortsByHeader && epochMs > 0 ? epochMs : undefined,

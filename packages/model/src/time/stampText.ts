@@ -30,7 +30,10 @@ export function stampClock(
   // A clock face becomes GMT once, at the start, so that GMT does not jump when the device's clocks change.
   const start = style.zone === 'gmt' ? inZone(given, 'gmt', rules) : given;
   const runs = style.running && start.precision !== 'day';
-  const secondAt = (at: SourceMs): number => Math.floor((start.wallMs + (runs ? at : firstShown)) / SECOND_MS);
+  const cuts = capture?.cuts ?? [];
+  const zeroAt = (at: SourceMs): number => start.wallMs + (cuts.filter(({ atMs }) => atMs <= at).pop()?.aheadMs ?? 0);
+  const secondOf = (at: SourceMs): number => Math.floor((zeroAt(at) + at) / SECOND_MS);
+  const secondAt = (at: SourceMs): number => secondOf(runs ? at : firstShown);
   let last = { second: NaN, text: '' };
   return {
     textAt(at) {
@@ -41,7 +44,10 @@ export function stampClock(
       }
       return last.text;
     },
-    nextTickAfter: (at) => (runs ? (secondAt(at) + 1) * SECOND_MS - start.wallMs : Infinity) as SourceMs,
+    nextTickAfter(at) {
+      const nextCut = cuts.find(({ atMs }) => atMs > at)?.atMs ?? Infinity;
+      return (runs ? Math.min((secondAt(at) + 1) * SECOND_MS - zeroAt(at), nextCut) : Infinity) as SourceMs;
+    },
   };
 }
 

@@ -2,6 +2,7 @@ import type { CallOptions } from '@video-stamp/engine/client';
 import {
   outputFormatOf,
   parseEdit,
+  ProblemError,
   toProblem,
   type ExportOptions,
   type JobSource,
@@ -28,7 +29,7 @@ function jobFor({ id, sources: [first, ...rest], edit }: Project, options: Expor
 }
 
 /**
- * Renders a project, whose stored status follows. An abort returns it to draft at once, and nothing is written after
+ * Renders a project, whose stored status follows. An abort returns it at once to draft, or to the export that it had, and nothing is written after
  * that, so a cancelled job cannot overwrite the status of the next.
  */
 export async function exportProject(
@@ -38,7 +39,9 @@ export async function exportProject(
 ): Promise<RenderResult> {
   // If one of these writes fails, the next start-up returns the project to draft.
   const leave = (state: Project['state']): void => void projects.setState(project.id, state).catch(console.warn);
-  signal.addEventListener('abort', () => leave({ status: 'draft' }));
+  const before = (await projects.find(project.id))?.state;
+  if (signal.aborted) throw new ProblemError('cancelled');
+  signal.addEventListener('abort', () => leave(before?.status === 'done' ? before : { status: 'draft' }));
   try {
     await projects.setState(project.id, { status: 'exporting' });
     const result = await engine.render(jobFor(project, options), { signal, onProgress });
