@@ -1,6 +1,7 @@
-import { rename } from 'node:fs/promises';
+import { rename, writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
+import { bundleFillIn } from '../../engine/scripts/bundle';
 
 const inPackage = (path: string): string => fileURLToPath(new URL(`../${path}`, import.meta.url));
 
@@ -20,3 +21,7 @@ await build({
   },
 });
 await rename(temporary, inPackage('dist/main.js'));
+
+// It holds the HEVC decoder, so it is bundled as that is.
+await writeFile(temporary, await bundleFillIn(inPackage('src/hosts/ios16/main.ts')));
+await rename(temporary, inPackage('dist/ios16.js'));

@@ -21,7 +21,7 @@ export function onText(socket: WebSocket, listener: (text: string) => void): voi
   socket.on('message', (data: Buffer) => listener(data.toString()));
 }
 
-export function readBuilt(name: string): Promise<string> {
-  const path = join(ENGINE_DIST, name);
+export function readBuilt(name: string, folder: string = ENGINE_DIST): Promise<string> {
+  const path = join(folder, name);
   return readFile(path, 'utf8').catch(() => Promise.reject(new CliError('not-built', { path })));
 }

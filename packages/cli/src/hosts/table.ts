@@ -1,8 +1,11 @@
 import type { Host } from './host';
-import { webviewHost } from './webview';
+import { ios16Host, webviewHost } from './webview';
 import { workerHost } from './worker';
 
-export const HOSTS = { worker: workerHost, webview: webviewHost } satisfies Record<string, () => Promise<Host>>;
+export const HOSTS = { worker: workerHost, webview: webviewHost, 'webview-ios16': ios16Host } satisfies Record<
+  string,
+  () => Promise<Host>
+>;
 
 export type HostName = keyof typeof HOSTS;
 

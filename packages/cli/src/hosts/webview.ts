@@ -1,14 +1,15 @@
 import { createBridge, type HostFiles } from '@video-stamp/engine/client';
 import { disk } from '../files/disk';
+import { CLI_DIST } from '../paths';
 import { onText, OPEN_SOCKET, readBuilt, type Host } from './host';
 
-// Stands in for react-native-webview on Android. It comes before the page's policy, which would bar the socket.
-const WEBVIEW_SHIM = `<script>
+/** Stands in for react-native-webview, which delivers to `document` on Android and to `window` on iOS. */
+const standIn = (target: 'document' | 'window'): string => `<script>
   {
     ${OPEN_SOCKET}
     const opened = new Promise((resolve) => (socket.onopen = resolve));
     window.ReactNativeWebView = { postMessage: (text) => void opened.then(() => socket.send(text)) };
-    socket.onmessage = ({ data }) => document.dispatchEvent(new MessageEvent('message', { data }));
+    socket.onmessage = ({ data }) => ${target}.dispatchEvent(new MessageEvent('message', { data }));
   }
 </script>`;
 
@@ -23,9 +24,10 @@ const files: HostFiles = {
 };
 
 /** The page and the bridge that a phone runs, with only strings between them. */
-export async function webviewHost(): Promise<Host> {
+async function phoneHost(scripts: string): Promise<Host> {
   return {
-    page: (await readBuilt('page.html')).replace('<head>', `<head>${WEBVIEW_SHIM}`),
+    // Our scripts come before the page's policy, which would bar them and the socket.
+    page: (await readBuilt('page.html')).replace('<head>', () => `<head>${scripts}`),
     connect(socket) {
       const bridge = createBridge({ files, send: (message) => socket.send(message) });
       onText(socket, bridge.receive);
@@ -34,3 +36,9 @@ export async function webviewHost(): Promise<Host> {
     },
   };
 }
+
+export const webviewHost = (): Promise<Host> => phoneHost(standIn('document'));
+
+/** The same within the limits of the oldest iPhone that we support. */
+export const ios16Host = async (): Promise<Host> =>
+  phoneHost(`<script>${await readBuilt('ios16.js', CLI_DIST)}</script>${standIn('window')}`);
