@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { builtinModules } from 'node:module';
 import { build, type BuildOptions, type Plugin } from 'esbuild';
 
@@ -37,10 +38,22 @@ const workersMediabunny: Plugin = {
   },
 };
 
+/** @hevcjs/core ships its WebAssembly and a CommonJS loader for it, but exports neither and calls the loader ESM. */
+const hevcWasm: Plugin = {
+  name: 'hevcjs-wasm',
+  setup(plugin) {
+    plugin.onResolve({ filter: /^hevcjs-wasm\// }, ({ path }) => ({ path: path.split('/')[1], namespace: 'hevcjs' }));
+    plugin.onLoad({ filter: /./, namespace: 'hevcjs' }, async ({ path }) => ({
+      contents: await readFile(new URL(`../wasm/${path}`, import.meta.resolve('@hevcjs/core'))),
+      loader: path.endsWith('.wasm') ? 'binary' : 'js',
+    }));
+  },
+};
+
 /** A script that leaves the entry's exports in `self.fillIn`. */
 export const bundleFillIn = (entry: string): Promise<string> =>
   bundle(entry, {
-    plugins: [workersMediabunny],
+    plugins: [workersMediabunny, hevcWasm],
     globalName: 'exported',
     banner: { js: '(()=>{' },
     footer: { js: 'self.fillIn=exported})();' },

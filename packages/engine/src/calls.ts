@@ -1,5 +1,5 @@
 import type { EngineCalls } from './api';
-import type { Context } from './context';
+import type { Context, ReadableFile } from './context';
 import { loadFont } from './draw/fonts';
 import { toPicture } from './draw/picture';
 import { drawStampSprite } from './draw/stampSprite';
@@ -15,7 +15,10 @@ const KINDS = {
   video: { inspect: inspectVideo, frame: videoFrame, render: renderVideo },
 };
 
-async function open(uri: string, { io }: Context) {
+async function open(
+  uri: string,
+  { io }: Context,
+): Promise<{ file: ReadableFile; kind: (typeof KINDS)[keyof typeof KINDS] }> {
   const file = withBlockCache(await io.open(uri));
   return { file, kind: KINDS[await sniff(file)] };
 }
@@ -30,7 +33,7 @@ type Calls = {
 export const calls: Calls = {
   async inspect(source, context) {
     const { file, kind } = await open(source.uri, context);
-    return kind.inspect(source, file);
+    return kind.inspect(source, file, context);
   },
 
   async frame(request, context) {

@@ -9,10 +9,11 @@ import {
   VideoSample,
 } from 'mediabunny';
 import type * as aacEncoder from './fillins/aacEncoder';
+import type * as hevc from './fillins/hevc';
 import type { Io } from './context';
 
 /** The codecs that we bring for platforms that lack them. Each is a bundle of its own, kept out of start-up. */
-type FillIns = { aacEncoder: typeof aacEncoder };
+type FillIns = { aacEncoder: typeof aacEncoder; hevc: typeof hevc };
 
 // A fill-in must register with this copy of Mediabunny. Naming what they use lets the bundler drop the rest.
 const mediabunnyForFillIns = {

@@ -30,3 +30,4 @@ export * from './units';
 export * from './export/frames';
 export * from './export/stamps';
 export * from './geometry/orientation';
+export * from './videoLimits';

@@ -1,4 +1,4 @@
-import { ProblemError, turnSize, type Rotation, type Size, type SourceMs } from '@video-stamp/model';
+import { checkVideoLimits, ProblemError, turnSize, type Rotation, type Size, type SourceMs } from '@video-stamp/model';
 import {
   EncodedPacketSink,
   IsobmffInputFormat,
@@ -6,8 +6,10 @@ import {
   type InputAudioTrack,
   type InputVideoTrack,
 } from 'mediabunny';
-import type { ReadableFile } from '../context';
+import type { Io, ReadableFile } from '../context';
 import { boxesIn } from '../probe/boxes';
+import { ensureDecoder } from './decoder';
+import { videoFormatName } from './formatName';
 import { asDamage, openInput } from './input';
 import { endOf, placeTrack, type Placed } from './timeline';
 
@@ -53,7 +55,7 @@ async function readClip(input: Input, file: ReadableFile): Promise<Clip> {
   const [videoTrack, audioTrack] = [await input.getPrimaryVideoTrack(), await input.getPrimaryAudioTrack()];
   if (!videoTrack) throw new ProblemError(audioTrack ? 'not-media' : 'damaged-file');
   if (!(await videoTrack.getCodec())) {
-    throw new ProblemError('unsupported-format', { format: String(await videoTrack.getInternalCodecId()) });
+    throw new ProblemError('unsupported-format', { format: await videoFormatName(videoTrack) });
   }
   await trustIndexIfNeeded(videoTrack);
 
@@ -65,13 +67,16 @@ async function readClip(input: Input, file: ReadableFile): Promise<Clip> {
 
   const rotation = await videoTrack.getRotation();
   const square = { width: await videoTrack.getSquarePixelWidth(), height: await videoTrack.getSquarePixelHeight() };
+  const stored = { width: await videoTrack.getCodedWidth(), height: await videoTrack.getCodedHeight() };
+  if (Math.min(stored.width, stored.height, square.width, square.height) < 1) throw new ProblemError('damaged-file');
+  for (const size of [stored, square]) checkVideoLimits(size, duration * 1000);
   const { bestGuessFrameRate } = await videoTrack.computeFrameRateMetrics();
   return {
     input,
     video,
     audio: audio?.segments.length ? audio : null,
     durationMs: toSourceMs(duration),
-    stored: { width: await videoTrack.getCodedWidth(), height: await videoTrack.getCodedHeight() },
+    stored,
     rotation,
     mirrored: await videoTrack.getFlip(),
     upright: turnSize(square, rotation),
@@ -80,11 +85,13 @@ async function readClip(input: Input, file: ReadableFile): Promise<Clip> {
   };
 }
 
-/** Reads a clip's headers. It decodes nothing. */
-export async function openClip(file: ReadableFile): Promise<Clip> {
+/** Reads a clip's headers and finds it a decoder. It decodes nothing. */
+export async function openClip(file: ReadableFile, io: Io): Promise<Clip> {
   const input = openInput(file);
   try {
-    return await readClip(input, file);
+    const clip = await readClip(input, file);
+    await ensureDecoder(clip.video.track, io);
+    return clip;
   } catch (error) {
     input.dispose();
     throw asDamage(error);

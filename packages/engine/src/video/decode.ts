@@ -34,9 +34,6 @@ async function* startedSamples({ video }: Clip, fromMs: SourceMs): AsyncGenerato
 
 /** The clip's pictures from `fromMs` to its end, each lasting until the next, with no gap at either end. */
 export async function* decodeClip(clip: Clip, fromMs: SourceMs): AsyncGenerator<Decoded> {
-  if (!(await clip.video.track.canDecode())) {
-    throw new ProblemError('unsupported-format', { format: String(await clip.video.track.getCodec()).toUpperCase() });
-  }
   let held: Started | undefined;
   let reached = 0;
   try {

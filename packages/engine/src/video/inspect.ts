@@ -1,7 +1,7 @@
 import { withCuts, type Cut, type SourceFile, type VideoInfo } from '@video-stamp/model';
 import { openClip, toSourceMs, type Clip } from '../clip/openClip';
-import type { ReadableFile } from '../context';
-import { readVideoMetadata } from '../metadata/video';
+import type { Context, ReadableFile } from '../context';
+import { readVideoMetadata, type FileMetadata } from '../metadata/video';
 
 /** Writers split an edit list to bridge a dropped frame too, which is no cut. */
 const SHORTEST_CUT_MS = 100;
@@ -12,7 +12,11 @@ function cutsIn({ video: { segments } }: Clip): Cut[] {
   return cuts.some(({ aheadMs }) => Math.abs(aheadMs) >= SHORTEST_CUT_MS) ? cuts.slice(1) : [];
 }
 
-export async function describeClip(clip: Clip, source: SourceFile, file: ReadableFile) {
+export async function describeClip(
+  clip: Clip,
+  source: SourceFile,
+  file: ReadableFile,
+): Promise<{ info: VideoInfo; metadata: FileMetadata }> {
   const { input, video, audio, durationMs, upright, frameRate } = clip;
   const metadata = await readVideoMetadata(source, file, input, durationMs);
   const info: VideoInfo = {
@@ -32,7 +36,7 @@ export async function describeClip(clip: Clip, source: SourceFile, file: Readabl
   return { info, metadata };
 }
 
-export async function inspectVideo(source: SourceFile, file: ReadableFile): Promise<VideoInfo> {
-  using clip = await openClip(file);
+export async function inspectVideo(source: SourceFile, file: ReadableFile, { io }: Context): Promise<VideoInfo> {
+  using clip = await openClip(file, io);
   return (await describeClip(clip, source, file)).info;
 }

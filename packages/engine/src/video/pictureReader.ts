@@ -2,16 +2,18 @@ import { fitInside, toEvenSize, type Size } from '@video-stamp/model';
 import type { VideoSample } from 'mediabunny';
 import type { Clip } from '../clip/openClip';
 import { createCanvas, type Context2d } from '../draw/canvas';
-import { BT709, completeColour, type Colour } from './yuv/colour';
+import { BT709, completeColour, hdrTransferOf, type Colour } from './yuv/colour';
 import { describePlanes, fillFromPlanes, isPacked, isYuv } from './yuv/fromPlanes';
 import { fillFromRgb } from './yuv/fromRgb';
 import { mirror } from './yuv/mirror';
 import { byteLengthOf, toVideoFrame, type YuvPicture, type YuvShape } from './yuv/picture';
+import { ToneMap } from './yuv/toneMap';
 
 /** Turns whatever a decoder gives into pictures of one shape. Each picture is overwritten by the next. */
 export class PictureReader {
   private picture: YuvPicture | undefined;
   private decoded = new ArrayBuffer(0);
+  private toneMap: ToneMap | undefined;
   private canvas: Context2d | undefined;
 
   private constructor(
@@ -37,26 +39,33 @@ export class PictureReader {
       // Some hardware decoders give frames whose planes cannot be read.
       return this.throughCanvas(sample.toVideoFrame());
     }
+    // A decoder may convert the range, and then only the frame says so. But only the file can say that it is HDR,
+    // since iPhones call every frame BT.709.
+    const fullRange = sample.colorSpace.fullRange ?? this.colour.fullRange;
+    const hdr = hdrTransferOf(this.colour);
+    const toneMap = hdr && (this.toneMap ??= new ToneMap(hdr, fullRange));
     const shape: YuvShape = {
       ...toEvenSize(sample.visibleRect),
       format: sample.format === 'NV12' ? 'NV12' : 'I420',
-      // A decoder may convert the range, and then only the frame says so.
-      colour: { ...this.colour, fullRange: sample.colorSpace.fullRange ?? this.colour.fullRange },
+      colour: toneMap ? BT709 : { ...this.colour, fullRange },
     };
     const size = sample.allocationSize();
     if (this.decoded.byteLength < size) this.decoded = new ArrayBuffer(size);
     const raw = describePlanes(sample.format, this.decoded, await sample.copyTo(this.decoded));
 
+    const filled = (picture: YuvPicture): YuvPicture => {
+      if (toneMap) toneMap.fill(picture, raw);
+      else fillFromPlanes(picture, raw);
+      return picture;
+    };
+
     const target = this.target(shape);
     const fits = shape.width === target.width && shape.height === target.height;
-    if (fits && shape.colour.fullRange === target.colour.fullRange) {
-      if (isPacked(raw, target)) return { ...target, data: new Uint8Array(this.decoded, 0, target.data.length) };
-      fillFromPlanes(target, raw);
-      return target;
+    if (!fits || shape.colour.fullRange !== target.colour.fullRange) {
+      return this.throughCanvas(toVideoFrame(filled({ ...shape, data: new Uint8Array(byteLengthOf(shape)) })));
     }
-    const changed = { ...shape, data: new Uint8Array(byteLengthOf(shape)) };
-    fillFromPlanes(changed, raw);
-    return this.throughCanvas(toVideoFrame(changed));
+    if (toneMap || !isPacked(raw, target)) return filled(target);
+    return { ...target, data: new Uint8Array(this.decoded, 0, target.data.length) };
   }
 
   /** The first picture decides the format and colour of all. */

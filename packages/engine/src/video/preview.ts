@@ -1,15 +1,19 @@
 import { clamp, ProblemError, shrinkToFit, turnMatrix, type SourceMs } from '@video-stamp/model';
 import type { FrameRequest, Picture } from '../api';
 import { openClip } from '../clip/openClip';
-import type { ReadableFile } from '../context';
+import type { Context, ReadableFile } from '../context';
 import { createCanvas } from '../draw/canvas';
 import { toPicture } from '../draw/picture';
 import { decodeClip } from './decode';
 import { PictureReader } from './pictureReader';
 import { toVideoFrame } from './yuv/picture';
 
-export async function videoFrame({ atMs, within }: FrameRequest, file: ReadableFile): Promise<Picture> {
-  using clip = await openClip(file);
+export async function videoFrame(
+  { atMs, within }: FrameRequest,
+  file: ReadableFile,
+  { io }: Context,
+): Promise<Picture> {
+  using clip = await openClip(file, io);
   const reader = await PictureReader.open(clip);
   const size = shrinkToFit(clip.upright, within);
 

@@ -21,7 +21,7 @@ export async function renderVideo(
   const [source] = job.sources;
   if (job.output.format !== 'mp4') throw new ProblemError('wrong-output-format', { format: job.output.format });
 
-  using clip = await openClip(file);
+  using clip = await openClip(file, io);
   const { info, metadata } = await describeClip(clip, source, file);
   const capture = source.capture === undefined ? info.capture : source.capture;
   const overlays = await prepareOverlays(job, capture, clip.upright, context);

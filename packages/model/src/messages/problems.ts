@@ -6,6 +6,9 @@ export const problems = {
   'damaged-file': "This file can't be opened. It is damaged or cut short.",
   'unsupported-format': "This file can't be opened. {{format}} is not supported.",
   'photo-too-large': "This file can't be opened. Photos can be up to {{megapixels}} megapixels and {{megabytes}} MB.",
+  'video-too-large':
+    "This file can't be opened. Videos can be up to {{side}} pixels a side, {{megapixels}} megapixels and {{hours}} hours.",
+  'no-decoder': "This file can't be opened. This device cannot decode its kind of {{format}} video ({{profile}}).",
   'source-missing': 'Original file missing.',
   'no-capture-time': 'This file does not say when it was taken. Enter the time yourself.',
   'modified-time-not-allowed':

@@ -1,4 +1,5 @@
 import type { Size } from '@video-stamp/model';
+import type { HdrTransfer } from './toneCurve';
 
 /** A video's colour tags, with none left open: an encoder would label an open one BT.601. */
 export type Colour = {
@@ -20,6 +21,9 @@ export function completeColour(tags: VideoColorSpaceInit, { width, height }: Siz
     fullRange: tags.fullRange ?? false,
   };
 }
+
+export const hdrTransferOf = ({ transfer }: Colour): HdrTransfer | undefined =>
+  (['hlg', 'pq'] as const).find((name) => name === (transfer as string));
 
 /** The shares of red and blue in luma. */
 const LUMA_SHARES: Record<string, [number, number]> = { bt709: [0.2126, 0.0722], 'bt2020-ncl': [0.2627, 0.0593] };
