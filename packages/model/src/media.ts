@@ -9,12 +9,20 @@ export type SourceFile = { uri: string; name: string; modifiedMs?: number; libra
 /** `width` and `height` are those of the upright picture, in square pixels. */
 type Facts = Size & { bytes: number; capture: CaptureTime | null; hasLocation: boolean };
 
-export type ImageInfo = Facts & { kind: 'image'; codec: string; mayBeTransparent: boolean };
+export type ImageInfo = Facts & {
+  kind: 'image';
+  codec: string;
+  mayBeTransparent: boolean;
+  /** As a PNG stores them, before compression. */
+  bitsPerPixel?: number;
+};
 export type VideoInfo = Facts & {
   kind: 'video';
   codec: string;
   durationMs: number;
   frameRate: number;
+  /** Set if the clip is mirrored or has cuts, which many players ignore. */
+  playersDiffer?: true;
   audio: { codec: string; channels: number } | null;
 };
 export type MediaInfo = ImageInfo | VideoInfo;

@@ -1,4 +1,4 @@
-import { problemText } from '../i18n';
+import { ProblemError } from '@video-stamp/model';
 
 // After a reload the page before this one may hold the lock a moment longer.
 const HANDOVER_MS = 2000;
@@ -12,7 +12,7 @@ export const claimSoleTab = (): Promise<void> =>
     const timer = setTimeout(() => {
       // What this tab loaded goes stale while it waits.
       onGranted = () => location.reload();
-      reject(new Error(problemText({ code: 'open-in-another-tab' })));
+      reject(new ProblemError('open-in-another-tab'));
     }, HANDOVER_MS);
     void navigator.locks.request('video-stamp', () => {
       clearTimeout(timer);

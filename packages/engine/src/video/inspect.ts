@@ -26,6 +26,7 @@ export async function describeClip(
     bytes: file.size,
     durationMs,
     frameRate,
+    ...((clip.mirrored || cutsIn(clip).length > 0) && { playersDiffer: true }),
     audio: audio && {
       codec: String((await audio.track.getCodec()) ?? (await audio.track.getInternalCodecId())),
       channels: await audio.track.getNumberOfChannels(),

@@ -1,23 +1,18 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { files } from '../../platform/files';
+import { useLentUri } from '../../components/useLentUri';
 import type { Playhead } from './Playhead';
 
 function Player({ uri, playhead }: { uri: string; playhead: Playhead }): ReactElement {
   const player = useVideoPlayer(uri);
   const view = useRef<VideoView>(null);
-  const focused = useIsFocused();
 
   useEffect(() => playhead.attach(player), [playhead, player]);
-  useEffect(() => {
-    if (!focused) playhead.pause();
-  }, [focused, playhead]);
 
   // A browser that lacks a clip's video codec reports no error: it plays the sound alone.
   const checkPicture = (): void => {
-    if (view.current?.nativeRef.current?.videoWidth === 0) playhead.giveUpPlaying();
+    if (view.current?.nativeRef.current?.videoWidth === 0) playhead.giveUpPlayer();
   };
 
   return (
@@ -38,17 +33,11 @@ function Player({ uri, playhead }: { uri: string; playhead: Playhead }): ReactEl
 
 /** A clip in the system's player. `path` is in the app's folder. */
 export function Clip({ path, playhead }: { path: string; playhead: Playhead }): ReactElement | null {
-  const [uri, setUri] = useState<string | null>(null);
+  const { uri, problem } = useLentUri(path);
   useEffect(() => {
-    const loan = files.lend(path);
-    loan.then((lent) => setUri(lent.uri), playhead.giveUpPlaying);
-    return () =>
-      void loan.then(
-        (lent) => lent.release(),
-        () => undefined,
-      );
-  }, [path, playhead]);
-  return uri === null ? null : <Player uri={uri} playhead={playhead} />;
+    if (problem) playhead.giveUpPlayer();
+  }, [problem, playhead]);
+  return uri === undefined ? null : <Player uri={uri} playhead={playhead} />;
 }
 
 const styles = StyleSheet.create({ fill: { width: '100%', height: '100%' } });

@@ -1,6 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { fitInside, stampStart, type EditSpec, type Placement, type Size } from '@video-stamp/model';
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ProjectSource } from '../../data/projects.types';
@@ -25,7 +26,11 @@ export const Stage = observer(function Stage({ source: { uri, info }, edit, onPl
   const { t } = useTranslation('editor');
   const palette = usePalette();
   const isClip = info.kind === 'video';
-  const [playhead] = useState(() => new Playhead(isClip ? info.durationMs : 0));
+  const [playhead] = useState(() =>
+    isClip ? new Playhead(info.durationMs, !info.playersDiffer) : new Playhead(0, false),
+  );
+  const focused = useIsFocused();
+  useEffect(() => (focused ? playhead.pause : undefined), [focused, playhead]);
   const [room, setRoom] = useState<Size | null>(null);
 
   const fitted = room && fitInside(info, room);
@@ -47,7 +52,7 @@ export const Stage = observer(function Stage({ source: { uri, info }, edit, onPl
               { left: onPixel((room.width - frame.width) / 2), top: onPixel((room.height - frame.height) / 2) },
             ]}
           >
-            {isClip && playhead.playable ? (
+            {playhead.usesPlayer ? (
               <Clip path={uri} playhead={playhead} />
             ) : (
               <Still path={uri} playhead={playhead} frame={frame} />
@@ -68,7 +73,7 @@ export const Stage = observer(function Stage({ source: { uri, info }, edit, onPl
           </View>
         )}
       </View>
-      {isClip && <Transport playhead={playhead} />}
+      {isClip && <Transport playhead={playhead} hasSound={info.audio !== null} />}
     </View>
   );
 });

@@ -31,9 +31,9 @@ export const Stamp = observer(function Stamp({ layer, capture, playhead, frame, 
   // Computed, so that this renders when the text changes rather than at every frame of the clip.
   const text = useMemo(() => {
     const clock = stampClock(style, capture, deviceZone);
-    const second = computed(() => clock.nextTickAfter(playhead.atMs));
+    const second = computed(() => clock.nextTickAfter(playhead.shownMs));
     return {
-      now: computed(() => clock.textAt(playhead.atMs)),
+      now: computed(() => clock.textAt(playhead.shownMs)),
       next: computed(() => clock.textAt(second.get() <= playhead.durationMs ? second.get() : (0 as SourceMs))),
     };
   }, [style, capture, playhead]);

@@ -1,6 +1,6 @@
 import type { Size } from '@video-stamp/model';
 import { observer } from 'mobx-react-lite';
-import type { ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { engine } from '../../platform/engine';
@@ -18,6 +18,10 @@ export const Still = observer(function Still({ path, playhead, frame }: Props): 
   const { t } = useTranslation();
   const request = { uri: path, atMs: playhead.atMs, within: toDevicePixels(frame) };
   const { answer, problem, retry } = useLatestAnswer(engine.frame, request);
+  useLayoutEffect(() => {
+    if (problem) playhead.pause();
+    else if (answer) playhead.frameShown(answer.request.atMs);
+  }, [answer, problem, playhead]);
   if (problem) return <StageProblem problem={problem} onRetry={retry} />;
   if (!answer) return <ActivityIndicator aria-label={t('loading')} color={onStage.muted} style={styles.fill} />;
   return (

@@ -11,20 +11,22 @@ import { Text } from '../../components/Text';
 import { onStage, space } from '../../theme/tokens';
 import type { Playhead } from './Playhead';
 
+type Props = { playhead: Playhead; hasSound: boolean };
+
 function minutesAndSeconds(ms: number): string {
   const seconds = Math.floor(ms / SECOND_MS);
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
-export const Transport = observer(function Transport({ playhead }: { playhead: Playhead }): ReactElement {
+export const Transport = observer(function Transport({ playhead, hasSound }: Props): ReactElement {
   const { t } = useTranslation('editor');
-  const { atMs, durationMs, playing, playable } = playhead;
+  const { atMs, durationMs, playing, usesPlayer } = playhead;
   const times = { at: minutesAndSeconds(atMs), length: minutesAndSeconds(durationMs) };
   return (
     <View>
-      {!playable && (
+      {hasSound && !usesPlayer && (
         <Text variant="caption" style={[styles.note, styles.muted]}>
-          {t('stage.stillsOnly')}
+          {t('stage.silent')}
         </Text>
       )}
       <View style={styles.row}>
@@ -32,7 +34,6 @@ export const Transport = observer(function Transport({ playhead }: { playhead: P
           staged
           icon={playing ? Pause : Play}
           label={playing ? t('stage.pause') : t('stage.play')}
-          disabled={!playable}
           onPress={playing ? playhead.pause : playhead.play}
         />
         <SliderTrack

@@ -24,7 +24,7 @@ export const editor = {
     playhead: 'Playback position',
     playheadValue: '{{at}} of {{length}}',
     playheadReadout: '{{at}} / {{length}}',
-    stillsOnly: "This device can't play this clip. Slide to see its frames.",
+    silent: 'This preview has no sound. The export keeps it.',
   },
   position: {
     title: 'Position',

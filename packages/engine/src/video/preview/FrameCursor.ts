@@ -1,0 +1,67 @@
+import { clamp, ProblemError, shrinkToFit, turnMatrix, type Size, type SourceMs } from '@video-stamp/model';
+import { EncodedPacketSink } from 'mediabunny';
+import type { Picture } from '../../api';
+import { asDamage } from '../../clip/input';
+import type { Clip } from '../../clip/openClip';
+import { createCanvas } from '../../draw/canvas';
+import { toPicture } from '../../draw/picture';
+import { decodeClip, type Decoded } from '../decode';
+import { PictureReader } from '../pictureReader';
+import { toVideoFrame } from '../yuv/picture';
+
+/** A decoder has worked about this far ahead, so a new one for a key frame that is nearer would gain nothing. */
+const DECODED_AHEAD_MS = 250;
+
+/** A place in a clip, with the decoder that reached it. Moving forward decodes only what lies between. */
+export class FrameCursor {
+  private frames: AsyncGenerator<Decoded> | undefined;
+  private current: (Decoded & { drawn?: Picture }) | undefined;
+  private reader: PictureReader | undefined;
+
+  constructor(private readonly clip: Clip) {}
+
+  async pictureAt(atMs: SourceMs, within: Size): Promise<Picture> {
+    const { clip } = this;
+    const frame = await this.moveTo(clamp(atMs, 0, clip.durationMs) as SourceMs);
+    const size = shrinkToFit(clip.upright, within);
+    if (frame.drawn?.width === size.width && frame.drawn.height === size.height) return frame.drawn;
+
+    const picture = await (this.reader ??= await PictureReader.open(clip)).read(frame.sample);
+    const canvas = createCanvas(size);
+    const drawable = toVideoFrame(picture);
+    canvas.transform(...turnMatrix(picture, clip.rotation, size));
+    canvas.drawImage(drawable, 0, 0);
+    drawable.close();
+    return (frame.drawn = await toPicture(canvas.canvas, 'image/jpeg'));
+  }
+
+  close(): void {
+    void this.frames?.return(undefined).catch(() => undefined);
+    this.clip[Symbol.dispose]();
+  }
+
+  private async moveTo(atMs: SourceMs): Promise<Decoded & { drawn?: Picture }> {
+    if (!this.frames || !(await this.isWorthGoingOn(atMs))) {
+      await this.frames?.return(undefined);
+      this.frames = decodeClip(this.clip, atMs);
+      this.current = undefined;
+    }
+    while (!this.current || (this.current.end <= atMs && this.current.end < this.clip.durationMs)) {
+      const next = await this.frames.next();
+      if (next.done) throw new ProblemError('damaged-file');
+      this.current = next.value;
+    }
+    return this.current;
+  }
+
+  private async isWorthGoingOn(atMs: SourceMs): Promise<boolean> {
+    if (!this.current || atMs < this.current.start) return false;
+    const { track, segments } = this.clip.video;
+    const { from, at } = segments.filter((segment) => segment.at * 1000 <= atMs).at(-1) ?? segments[0]!;
+    const key = await new EncodedPacketSink(track)
+      .getKeyPacket(from + atMs / 1000 - at, { metadataOnly: true })
+      .catch((error: unknown) => Promise.reject(asDamage(error)));
+    const keyMs = (at + Math.max(0, (key?.timestamp ?? from) - from)) * 1000;
+    return keyMs <= this.current.end + DECODED_AHEAD_MS;
+  }
+}
