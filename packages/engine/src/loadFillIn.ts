@@ -10,10 +10,12 @@ import {
 } from 'mediabunny';
 import type * as aacEncoder from './fillins/aacEncoder';
 import type * as hevc from './fillins/hevc';
+import type * as heic from './fillins/heic';
+import type * as jpegEncoder from './fillins/jpegEncoder';
 import type { Io } from './context';
 
 /** The codecs that we bring for platforms that lack them. Each is a bundle of its own, kept out of start-up. */
-type FillIns = { aacEncoder: typeof aacEncoder; hevc: typeof hevc };
+type FillIns = { aacEncoder: typeof aacEncoder; heic: typeof heic; jpegEncoder: typeof jpegEncoder; hevc: typeof hevc };
 
 // A fill-in must register with this copy of Mediabunny. Naming what they use lets the bundler drop the rest.
 const mediabunnyForFillIns = {

@@ -1,22 +1,34 @@
 import type { Size } from '@video-stamp/model';
-import type { Bytes } from '../context';
+import type { Bytes, Io } from '../context';
 
-/** A photo file that has been looked through but not decoded. Its size is as stored, before any orientation. */
+/** A photo file that has been looked through but not decoded. Its size is as stored, before EXIF's orientation. */
 export type StoredImage = {
   codec: string;
   size: Size;
   mayBeTransparent: boolean;
+  bitsPerPixel?: number;
+  isAnimated?: boolean;
+  /** The format has turns and mirrors of its own, which `size` and `decode` follow. EXIF only repeats them. */
+  isUpright?: boolean;
   /** The picture as stored, scaled to `size`. Rejects with `damaged-file` rather than give part of it. */
-  decode(size: Size): Promise<ImageBitmap>;
+  decode(size: Size, io: Io): Promise<ImageBitmap>;
 };
 
 /** Throws `damaged-file` if the file is cut short. */
-export type ImageReader = (bytes: Bytes) => StoredImage;
+export type ImageReader = (bytes: Bytes) => StoredImage | Promise<StoredImage>;
+
+/** `jpegQuality` runs from 0 to 1. */
+export type Encoding = { size: Size; exif: Bytes; jpegQuality: number; hasAlpha: boolean };
+
+/** Whole rows of a picture, as RGB or, with `hasAlpha`, as RGBA. */
+export type Strip = { rows: number; samples: Bytes };
 
 export type ImageWriter = {
   keepsTransparency: boolean;
   /** What the canvas encoded, with this EXIF in place of any of the platform's. */
   withExif(encoded: Bytes, exif: Bytes): Bytes;
+  /** The file, piece by piece. All strips but the last have the same number of rows, a multiple of 16. */
+  encodeStrips(strips: AsyncIterable<Strip>, encoding: Encoding, io: Io): AsyncIterable<Bytes>;
   /** The size that the start of a file states, or null if the file is not of this format. */
   sizeIn(head: Bytes): Size | null;
 };

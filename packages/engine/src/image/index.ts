@@ -1,4 +1,4 @@
-import {
+import { jobCapture,
   planImage,
   shrinkToFit,
   type ImageInfo,
@@ -8,28 +8,43 @@ import {
   type SourceFile,
 } from '@video-stamp/model';
 import type { FrameRequest, Picture } from '../api';
-import type { Context, ReadableFile } from '../context';
-import { createCanvas, type Context2d } from '../draw/canvas';
-import { prepareOverlays } from '../draw/overlays';
+import type { Context, Io, ReadableFile } from '../context';
+import { prepareOverlays, type Overlays } from '../draw/overlays';
 import { toPicture } from '../draw/picture';
 import { exifBlock } from '../metadata/exifBlock';
 import { decodePhoto, openPhoto, type Photo } from './photo';
-import { saveCanvas, writerFor } from './save';
+import { saveScene, writerFor } from './save';
+import { drawScene, LARGEST_CANVAS, type Scene } from './strips';
 
 export const inspectImage = async (source: SourceFile, file: ReadableFile): Promise<ImageInfo> =>
   (await openPhoto(source, file)).info;
 
-/** The upright photo on a new canvas. Unless `keepsTransparency`, what shows through it is white. */
-async function drawPhoto(photo: Photo, size: Size, keepsTransparency: boolean): Promise<Context2d> {
-  using decoded = await decodePhoto(photo, size);
+type Look = { size: Size; keepsTransparency: boolean; overlays?: Overlays };
+
+/**
+ * The one place where a photo is drawn, for previews and exports, whole or tile by tile. Unless `keepsTransparency`,
+ * what shows through it is white.
+ */
+async function photoScene(
+  photo: Photo,
+  { size, keepsTransparency, overlays }: Look,
+  io: Io,
+): Promise<Scene & Disposable> {
+  const decoded = await decodePhoto(photo, size, io);
   const { mayBeTransparent } = photo.info;
-  const context = createCanvas(size, { alpha: mayBeTransparent && keepsTransparency });
-  if (mayBeTransparent && !keepsTransparency) {
-    context.fillStyle = '#ffffff';
-    context.fillRect(0, 0, size.width, size.height);
-  }
-  decoded.paint(context);
-  return context;
+  return {
+    size,
+    hasAlpha: mayBeTransparent && keepsTransparency,
+    paint(context) {
+      if (mayBeTransparent && !keepsTransparency) {
+        context.fillStyle = '#ffffff';
+        context.fillRect(0, 0, size.width, size.height);
+      }
+      decoded.paint(context);
+      overlays?.paint(context);
+    },
+    [Symbol.dispose]: decoded[Symbol.dispose],
+  };
 }
 
 export async function imageFrame(
@@ -38,10 +53,10 @@ export async function imageFrame(
   context: Context,
 ): Promise<Picture> {
   const photo = await openPhoto({ uri, name: '' }, file);
-  const { info } = photo;
   context.signal.throwIfAborted();
-  const { canvas } = await drawPhoto(photo, shrinkToFit(info, within), true);
-  return toPicture(canvas, info.mayBeTransparent ? 'image/png' : 'image/jpeg');
+  const size = shrinkToFit(shrinkToFit(photo.info, within), LARGEST_CANVAS);
+  using scene = await photoScene(photo, { size, keepsTransparency: true }, context.io);
+  return await toPicture(drawScene(scene).canvas, scene.hasAlpha ? 'image/png' : 'image/jpeg');
 }
 
 export async function renderImage(
@@ -52,22 +67,21 @@ export async function renderImage(
   const { keepsTransparency } = writerFor(job.output);
   const [source] = job.sources;
   const photo = await openPhoto(source, file);
-  const capture = source.capture === undefined ? photo.info.capture : source.capture;
+  const capture = jobCapture(job, photo.info.capture, Date.now());
   const { size, jpegQuality } = planImage(photo.info, job.export);
   const overlays = await prepareOverlays(job, capture, size, context);
   context.signal.throwIfAborted();
   context.onProgress(0.1);
 
-  const drawing = await drawPhoto(photo, size, keepsTransparency);
-  overlays.paint(drawing);
+  using scene = await photoScene(photo, { size, keepsTransparency, overlays }, context.io);
   context.signal.throwIfAborted();
-  context.onProgress(0.5);
+  context.onProgress(0.4);
 
   const location = job.export.keepLocation ? photo.metadata.location : null;
   const exif = exifBlock({ ...photo.metadata, capture, location }, size);
-  const bytes = await saveCanvas(drawing.canvas, job.output, { exif, jpegQuality }, context);
-  // Frees the pixels now: in a batch, the next photo would otherwise be decoded before they are collected.
-  drawing.canvas.width = 0;
+  const onProgress = (fraction: number): void => context.onProgress(0.4 + 0.55 * fraction);
+  const bytes = await saveScene(scene, job.output, { exif, jpegQuality }, { ...context, onProgress });
   context.onProgress(1);
-  return { bytes, notices: overlays.notices };
+  const animation: Notice[] = photo.stored.isAnimated ? [{ code: 'first-frame-only' }] : [];
+  return { bytes, notices: [...overlays.notices, ...animation] };
 }

@@ -1,15 +1,24 @@
 import { checkPhotoLimits, type ImageInfo, type Size, type SourceFile } from '@video-stamp/model';
-import type { ReadableFile } from '../context';
+import type { Io, ReadableFile } from '../context';
 import type { Context2d } from '../draw/canvas';
 import { readPhotoMetadata, type PhotoMetadata } from '../metadata/photo';
 import { formatOf } from '../probe/sniff';
 import type { ImageReader, StoredImage } from './format';
+import { readHeif } from './heif';
 import { readJpeg } from './jpeg';
 import { drawUpright, turnedSize } from './orientation';
 import { readPng } from './png';
+import { readWebp } from './webp';
 
 /** One for each image format that `sniff` lets through. */
-const READERS: Record<string, ImageReader> = { jpg: readJpeg, png: readPng, apng: readPng };
+const READERS: Record<string, ImageReader> = {
+  jpg: readJpeg,
+  png: readPng,
+  apng: readPng,
+  webp: readWebp,
+  heic: readHeif,
+  avif: readHeif,
+};
 
 export type Photo = { info: ImageInfo; metadata: PhotoMetadata; stored: StoredImage };
 
@@ -17,14 +26,16 @@ export async function openPhoto(source: SourceFile, file: ReadableFile): Promise
   checkPhotoLimits({ bytes: file.size });
   const read = READERS[await formatOf(file)]!;
   const bytes = await file.read(0, file.size);
-  const stored = read(bytes);
+  const stored = await read(bytes);
   checkPhotoLimits({ pixels: stored.size.width * stored.size.height });
-  const metadata = await readPhotoMetadata(source, bytes);
+  const tagged = await readPhotoMetadata(source, bytes);
+  const metadata = stored.isUpright ? { ...tagged, orientation: 1 } : tagged;
   const info: ImageInfo = {
     kind: 'image',
     ...turnedSize(stored.size, metadata.orientation),
     codec: stored.codec,
     mayBeTransparent: stored.mayBeTransparent,
+    bitsPerPixel: stored.bitsPerPixel,
     bytes: file.size,
     capture: metadata.capture,
     hasLocation: metadata.location !== null,
@@ -35,8 +46,8 @@ export async function openPhoto(source: SourceFile, file: ReadableFile): Promise
 /** A decoded photo. */
 export type DecodedPhoto = Disposable & { paint(context: Context2d): void };
 
-export async function decodePhoto({ stored, metadata }: Photo, upright: Size): Promise<DecodedPhoto> {
-  const bitmap = await stored.decode(turnedSize(upright, metadata.orientation));
+export async function decodePhoto({ stored, metadata }: Photo, upright: Size, io: Io): Promise<DecodedPhoto> {
+  const bitmap = await stored.decode(turnedSize(upright, metadata.orientation), io);
   return {
     paint: (context) => drawUpright(context, bitmap, metadata.orientation),
     [Symbol.dispose]: () => bitmap.close(),

@@ -1,8 +1,9 @@
 import { OUTPUT_TYPES, ProblemError, type RenderJob, type Size } from '@video-stamp/model';
 import type { Bytes, Context, Io } from '../context';
-import type { ImageWriter } from './format';
-import { jpegWriter } from './jpeg';
-import { pngWriter } from './png';
+import type { Encoding, ImageWriter } from './format';
+import { jpegWriter } from './jpeg/write';
+import { pngWriter } from './png/write';
+import { drawScene, fitsOneCanvas, stripsOf, type Scene } from './strips';
 
 type Output = RenderJob['output'];
 
@@ -23,20 +24,35 @@ async function checkOutput(output: Output, bytes: number, { width, height }: Siz
     throw new ProblemError('output-check-failed', { detail: `not a ${width} × ${height} ${output.format}` });
 }
 
-/** Encodes the canvas, writes it and opens it again to check it. Gives the file's length. */
-export async function saveCanvas(
-  canvas: OffscreenCanvas,
-  output: Output,
-  { exif, jpegQuality }: { exif: Bytes; jpegQuality: number },
-  { io, signal }: Context,
-): Promise<number> {
+async function* encodeOnCanvas(scene: Scene, output: Output, { exif, jpegQuality }: Encoding): AsyncGenerator<Bytes> {
+  const { canvas } = drawScene(scene);
   const blob = await canvas.convertToBlob({ type: OUTPUT_TYPES[output.format], quality: jpegQuality });
-  const bytes = writerFor(output).withExif(new Uint8Array(await blob.arrayBuffer()), exif);
-  const { length } = bytes;
-  signal.throwIfAborted();
+  // Frees the pixels now: in a batch, the next photo would otherwise be decoded before they are collected.
+  canvas.width = 0;
+  yield writerFor(output).withExif(new Uint8Array(await blob.arrayBuffer()), exif);
+}
+
+/** Encodes the scene, writes it and opens it again to check it. Gives the file's length. */
+export async function saveScene(
+  scene: Scene,
+  output: Output,
+  options: Pick<Encoding, 'exif' | 'jpegQuality'>,
+  context: Context,
+): Promise<number> {
+  const { io, signal } = context;
+  const encoding = { ...options, size: scene.size, hasAlpha: scene.hasAlpha };
+  const pieces = fitsOneCanvas(scene.size)
+    ? encodeOnCanvas(scene, output, encoding)
+    : writerFor(output).encodeStrips(stripsOf(scene, context), encoding, io);
   const file = await io.create(output.uri);
-  await file.write(0, bytes);
+  let length = 0;
+  for await (const piece of pieces) {
+    signal.throwIfAborted();
+    const position = length;
+    length += piece.length;
+    await file.write(position, piece);
+  }
   await file.close();
-  await checkOutput(output, length, canvas, io);
+  await checkOutput(output, length, scene.size, io);
   return length;
 }

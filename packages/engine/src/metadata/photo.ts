@@ -2,7 +2,7 @@ import { photoTime, type PhotoClues, type SourceFile } from '@video-stamp/model'
 import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
 import type { ExpandedTags } from 'exifreader';
 import { createReader } from 'exifreader/core';
-import { jpeg, png } from 'exifreader/formats';
+import { avif, heic, jpeg, png, webp } from 'exifreader/formats';
 import { gps, xmp } from 'exifreader/groups';
 import {
   DateTimeDigitized,
@@ -19,7 +19,7 @@ import {
   UserComment,
 } from 'exifreader/tags/exif';
 import type { Bytes } from '../context';
-import { textOf } from './bytes';
+import { concat, textOf, utf8 } from './bytes';
 import { COMMENT_CHARSET } from './exifBlock';
 import { fieldText, locationAt, type FileMetadata } from './fileMetadata';
 
@@ -27,7 +27,7 @@ import { fieldText, locationAt, type FileMetadata } from './fileMetadata';
 export type PhotoMetadata = FileMetadata & { orientation: number };
 
 const reader = createReader({
-  formats: [jpeg, png],
+  formats: [avif, heic, jpeg, png, webp],
   groups: [gps, xmp],
   tags: [
     DateTimeDigitized,
@@ -77,8 +77,14 @@ function cluesOf({ exif = {}, xmp, png }: Pick<ExpandedTags, 'exif' | 'xmp' | 'p
   };
 }
 
+/** exifreader turns away a HEIF sequence by its brand, though it keeps its metadata as a still does. */
+const asStill = (bytes: Bytes): Bytes =>
+  ['ftypavis', 'ftypmsf1'].includes(textOf(bytes.subarray(4, 12)))
+    ? concat(bytes.subarray(0, 8), utf8('mif1'), bytes.subarray(12))
+    : bytes;
+
 export async function readPhotoMetadata(source: SourceFile, bytes: Bytes): Promise<PhotoMetadata> {
-  const tags = await reader.load(bytes, { computed: true });
+  const tags = await reader.load(asStill(bytes), { computed: true });
   const [orientation = 1] = numbers(tags.exif?.Orientation?.value).filter((value) => value >= 1 && value <= 8);
   return {
     capture: photoTime(cluesOf(tags), source),

@@ -5,19 +5,22 @@ import type { ReadableFile } from '../context';
 /** As much as `file-type` asks for. */
 const HEAD_BYTES = 4100;
 
-const IMAGES = ['jpg', 'png', 'apng'];
+const IMAGES = ['jpg', 'png', 'apng', 'webp', 'heic', 'avif'];
 const VIDEOS = ['mp4', 'mov', 'm4v', 'f4v', '3gp', '3g2', 'mkv', 'webm', 'mts'];
 
-// `file-type` knows a TIFF by its directory, which is often at the end of the file.
-const startsAsTiff = (head: Uint8Array): boolean =>
-  ['II*\0', 'MM\0*'].includes(String.fromCharCode(...head.subarray(0, 4)));
-const TIFF = { ext: 'tif', mime: 'image/tiff' };
+// `file-type` knows a TIFF by its directory, which is often at the end of the file, and does not know DV.
+const OTHERS = [
+  { ext: 'tif', mime: 'image/tiff', starts: ['II*\0', 'MM\0*'] },
+  { ext: 'dv', mime: 'video/dv', starts: ['\x1f\x07\0\x3f', '\x1f\x07\0\xbf'] },
+];
 
 /** A file's format by its usual extension, from its first bytes. */
 export async function formatOf(file: ReadableFile): Promise<string> {
   if (file.size === 0) throw new ProblemError('empty-file');
   const head = await file.read(0, Math.min(file.size, HEAD_BYTES));
-  const type = (await fileTypeFromBuffer(head)) ?? (startsAsTiff(head) ? TIFF : undefined);
+  const type =
+    (await fileTypeFromBuffer(head)) ??
+    OTHERS.find(({ starts }) => starts.includes(String.fromCharCode(...head.subarray(0, 4))));
   if (!type || !/^(image|video)\//.test(type.mime)) throw new ProblemError('not-media');
   if (![...IMAGES, ...VIDEOS].includes(type.ext))
     throw new ProblemError('unsupported-format', { format: type.ext.toUpperCase() });

@@ -1,7 +1,6 @@
 import { ProblemError, type Size } from '@video-stamp/model';
 import type { Bytes } from '../../context';
-import { concat, u16, utf8 } from '../../metadata/bytes';
-import type { ImageReader, ImageWriter } from '../format';
+import type { ImageReader } from '../format';
 import { platformDecode } from '../platformDecode';
 import { completeness } from './completeness';
 import { END_OF_IMAGE, frameOf, MARKER, segmentsOf, START_OF_IMAGE, type Frame, type Segment } from './segments';
@@ -53,17 +52,4 @@ export const readJpeg: ImageReader = (bytes) => {
   if (!isClosed && completeness(frame, segments) !== 'whole') throw new ProblemError('damaged-file');
   const decode = (size: Size): Promise<ImageBitmap> => decodeWhole(frame, segments, size);
   return { codec: 'jpeg', size: frame.size, mayBeTransparent: false, decode };
-};
-
-export const jpegWriter: ImageWriter = {
-  keepsTransparency: false,
-  withExif(encoded, exif) {
-    const body = concat(utf8('Exif\0\0'), exif);
-    // EXIF must come first, in the place of the JFIF header.
-    const parts = bare([...segmentsOf(encoded)].filter(({ marker }) => marker !== MARKER.app0));
-    parts.splice(1, 0, Uint8Array.of(0xff, MARKER.app1), u16(2 + body.length), body);
-    return concat(...parts);
-  },
-  sizeIn: (head) =>
-    START_OF_IMAGE.every((byte, i) => head[i] === byte) ? (frameOf(segmentsOf(head))?.size ?? null) : null,
 };

@@ -7,6 +7,7 @@ export const MARKER = {
   extendedFrame: 0xc1,
   progressiveFrame: 0xc2,
   huffmanTables: 0xc4,
+  firstRestart: 0xd0,
   end: 0xd9,
   scan: 0xda,
   restartInterval: 0xdd,
