@@ -1,21 +1,19 @@
 import { expect, test } from 'vitest';
 import { setEditList, setMatrix } from '../support/boxes';
 import { makeClip, plainStamp } from '../support/fixtures';
-import { frameOf, frameTimes, meanDifference, pixels, probe, readStamp } from '../support/readers';
+import { frameOf, frameTimes, differenceBelowStamp, probe, readStamp } from '../support/readers';
 import { ffmpeg, scratch } from '../support/tools';
 import { useEngine } from '../support/useEngine';
 
 const app = useEngine();
 const dim = ['-vf', 'lutyuv=y=val/2'];
-const lowerHalf = (png) => pixels(png, '-gravity', 'South', '-crop', '100%x50%+0+0', '-scale', '64x64!');
-const difference = (a, b) => meanDifference(lowerHalf(a), lowerHalf(b));
 
 test.each([[[-1, 0, 0, 1]], [[1, 0, 0, -1]], [[0, 1, 1, 0]], [[0, -1, -1, 0]]])(
   'a clip mirrored by the matrix %j looks the same, with a stamp that reads forwards',
   async (matrix) => {
     const source = setMatrix(makeClip({ size: '640x480', seconds: 0.1, audio: null, args: dim }), matrix);
     const exported = frameOf(await app.stamp(source, [plainStamp()]));
-    expect(difference(exported, frameOf(source))).toBeLessThan(2);
+    expect(differenceBelowStamp(exported, frameOf(source))).toBeLessThan(2);
     expect(readStamp(exported)).toBe('2024-03-05 14:07:00 GMT');
   },
 );
@@ -26,8 +24,8 @@ test('footage that an edit list hides at either end stays out', async () => {
   const output = await app.stamp(setEditList(source, [[1, 2]]), []);
   expect(frameTimes(output)).toHaveLength(30);
   expect(Number(probe(output).audio.nb_frames)).toBeLessThan(51);
-  expect(difference(frameOf(output), first)).toBeLessThan(1);
-  expect(difference(frameOf(output, 'last'), last)).toBeLessThan(1);
+  expect(differenceBelowStamp(frameOf(output), first)).toBeLessThan(1);
+  expect(differenceBelowStamp(frameOf(output, 'last'), last)).toBeLessThan(1);
 });
 
 test('the clock jumps with a cut in the middle of a clip', async () => {
@@ -41,7 +39,7 @@ test('the clock jumps with a cut in the middle of a clip', async () => {
   expect(probe(output).seconds).toBeCloseTo(2, 1);
   expect(readStamp(frameOf(output, 29))).toBe('2024-03-05 10:00:00 GMT');
   expect(readStamp(frameOf(output, 30))).toBe('2024-03-05 10:00:03 GMT');
-  expect(difference(frameOf(output, 30), afterCut)).toBeLessThan(1);
+  expect(differenceBelowStamp(frameOf(output, 30), afterCut)).toBeLessThan(1);
 });
 
 test('a clip that starts inside an open group of pictures plays from its key frame', async () => {
@@ -54,5 +52,5 @@ test('a clip that starts inside an open group of pictures plays from its key fra
   ffmpeg('-ss', 0.9, '-i', whole, '-c', 'copy', source);
   const output = await app.stamp(source, []);
   expect(frameTimes(output)).toEqual(frameTimes(source).map((time) => expect.closeTo(time, 2)));
-  expect(difference(frameOf(output, 'last'), frameOf(whole, 'last'))).toBeLessThan(1);
+  expect(differenceBelowStamp(frameOf(output, 'last'), frameOf(whole, 'last'))).toBeLessThan(1);
 });

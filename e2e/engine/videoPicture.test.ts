@@ -1,13 +1,12 @@
 import { describe, expect, test } from 'vitest';
 import { BT709, makeClip, plainStamp } from '../support/fixtures';
-import { frameOf, maxDifference, meanDifference, pixels, probe, readStamp } from '../support/readers';
+import { frameOf, maxDifference, differenceBelowStamp, pixels, probe, readStamp } from '../support/readers';
 import { ffmpeg, scratch } from '../support/tools';
 import { useEngine } from '../support/useEngine';
 
 const app = useEngine();
 
 const colourAt = (png, x, y) => pixels(png, '-crop', `12x12+${x - 6}+${y - 6}`, '-scale', '1x1');
-const lowerHalf = (png) => pixels(png, '-gravity', 'South', '-crop', '100%x50%+0+0', '-scale', '64x64!');
 
 describe('colour', () => {
   const bars = (png) => Buffer.concat([80, 228, 366, 503, 640, 777, 914, 1051].map((x) => colourAt(png, x, 300)));
@@ -51,7 +50,7 @@ test.each([0, 90, 180, 270])('a clip turned by %i degrees has an upright stamp a
   const { width, height } = probe(source);
   expect(probe(output)).toMatchObject({ width, height });
   expect(readStamp(frameOf(output), 2)).toBe('2024-03-05 14:07:00 GMT');
-  expect(meanDifference(lowerHalf(frameOf(output)), lowerHalf(frameOf(source)))).toBeLessThan(2);
+  expect(differenceBelowStamp(frameOf(output), frameOf(source))).toBeLessThan(2);
 });
 
 test.each([
@@ -62,7 +61,7 @@ test.each([
   const output = await app.stamp(source, [plainStamp()], { export: { resolution: '720p' } });
   expect(probe(output)).toMatchObject({ width, height });
   expect(readStamp(frameOf(output))).toBe('2024-03-05 14:07:00 GMT');
-  expect(meanDifference(lowerHalf(frameOf(output)), lowerHalf(frameOf(source)))).toBeLessThan(2);
+  expect(differenceBelowStamp(frameOf(output), frameOf(source))).toBeLessThan(2);
 });
 
 test('frames that are not YUV are stamped through a canvas', async () => {
@@ -70,5 +69,5 @@ test('frames that are not YUV are stamped through a canvas', async () => {
   ffmpeg('-f', 'lavfi', '-i', 'smptebars=s=640x360:d=0.2', '-c:v', 'libx264rgb', '-crf', 10, source);
   const output = await app.stamp(source, [plainStamp()]);
   expect(readStamp(frameOf(output), 0, '70%x13%')).toContain('2024-03-05 14:07:00 GMT');
-  expect(meanDifference(lowerHalf(frameOf(output)), lowerHalf(frameOf(source)))).toBeLessThan(3);
+  expect(differenceBelowStamp(frameOf(output), frameOf(source))).toBeLessThan(3);
 });

@@ -56,3 +56,9 @@ export function soundOf(file: string) {
   const bytes = ffmpeg('-i', file, '-map', '0:a:0', '-ac', 1, '-ar', 48000, '-f', 'f32le', '-');
   return new Float32Array(new Uint8Array(bytes).buffer);
 }
+
+/** How far two pictures' lower halves differ, from 0 to 255. A stamp at the top is left out that way. */
+export const differenceBelowStamp = (a: string, b: string) => {
+  const lowerHalf = (image: string) => pixels(image, '-gravity', 'South', '-crop', '100%x50%+0+0', '-scale', '64x64!');
+  return meanDifference(lowerHalf(a), lowerHalf(b));
+};

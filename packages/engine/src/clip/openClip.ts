@@ -9,7 +9,7 @@ import {
 import type { Io, ReadableFile } from '../context';
 import { boxesIn } from '../probe/boxes';
 import { ensureDecoder } from './decoder';
-import { videoFormatName } from './formatName';
+import { holdsMpeg2, videoFormatName } from './formatName';
 import { asDamage, openInput } from './input';
 import { endOf, placeTrack, type Placed } from './timeline';
 
@@ -68,7 +68,6 @@ async function readClip(input: Input, file: ReadableFile): Promise<Clip> {
   const rotation = await videoTrack.getRotation();
   const square = { width: await videoTrack.getSquarePixelWidth(), height: await videoTrack.getSquarePixelHeight() };
   const stored = { width: await videoTrack.getCodedWidth(), height: await videoTrack.getCodedHeight() };
-  if (Math.min(stored.width, stored.height, square.width, square.height) < 1) throw new ProblemError('damaged-file');
   for (const size of [stored, square]) checkVideoLimits(size, duration * 1000);
   const { bestGuessFrameRate } = await videoTrack.computeFrameRateMetrics();
   return {
@@ -94,6 +93,6 @@ export async function openClip(file: ReadableFile, io: Io): Promise<Clip> {
     return clip;
   } catch (error) {
     input.dispose();
-    throw asDamage(error);
+    throw (await holdsMpeg2(file)) ? new ProblemError('unsupported-format', { format: 'MPEG-2' }) : asDamage(error);
   }
 }

@@ -1,4 +1,4 @@
-import { IsobmffInputFormat, type InputTrack } from 'mediabunny';
+import { EncodedPacketSink, IsobmffInputFormat, type InputTrack } from 'mediabunny';
 import type { ReadableFile } from '../context';
 import { readEditList, type Segment } from './editList';
 
@@ -8,6 +8,14 @@ export type Placed<Track extends InputTrack> = { track: Track; segments: Segment
 export const endOf = ({ segments }: Placed<InputTrack>): number =>
   segments.reduce((end, { from, to, at }) => Math.max(end, at + to - from), 0);
 
+const USUAL_FRAME_S = 1 / 30;
+
+/** A recording from a browser gives its last frame no length. That frame is still shown. */
+async function trackEnd(track: InputTrack): Promise<number> {
+  const last = await new EncodedPacketSink(track).getPacket(Infinity, { metadataOnly: true });
+  return last ? last.timestamp + (last.duration || USUAL_FRAME_S) : 0;
+}
+
 /** `origin` is the timestamp at which the clip starts; a transport stream's is far from 0. */
 export async function placeTrack<Track extends InputTrack>(
   track: Track,
@@ -15,7 +23,7 @@ export async function placeTrack<Track extends InputTrack>(
   origin: number,
 ): Promise<Placed<Track>> {
   const edits = (await track.input.getFormat()) instanceof IsobmffInputFormat ? await readEditList(file, track) : [];
-  const end = await track.computeDuration();
+  const end = await trackEnd(track);
   const shown = edits.length > 0 ? edits : [{ from: origin, to: end, at: origin }];
   const segments = shown.map(({ from, to, at }) => ({ from, to: Math.min(to, end), at: at - origin }));
   return { track, segments: segments.filter(({ from, to }) => to > from) };

@@ -7,6 +7,7 @@ import { describePlanes, fillFromPlanes, isPacked, isYuv } from './yuv/fromPlane
 import { fillFromRgb } from './yuv/fromRgb';
 import { mirror } from './yuv/mirror';
 import { byteLengthOf, toVideoFrame, type YuvPicture, type YuvShape } from './yuv/picture';
+import { fillStretched } from './yuv/stretch';
 import { ToneMap } from './yuv/toneMap';
 
 /** Turns whatever a decoder gives into pictures of one shape. Each picture is overwritten by the next. */
@@ -53,8 +54,10 @@ export class PictureReader {
     if (this.decoded.byteLength < size) this.decoded = new ArrayBuffer(size);
     const raw = describePlanes(sample.format, this.decoded, await sample.copyTo(this.decoded));
 
+    const isOdd = shape.width !== sample.visibleRect.width || shape.height !== sample.visibleRect.height;
     const filled = (picture: YuvPicture): YuvPicture => {
       if (toneMap) toneMap.fill(picture, raw);
+      else if (isOdd) fillStretched(picture, raw, sample.visibleRect);
       else fillFromPlanes(picture, raw);
       return picture;
     };

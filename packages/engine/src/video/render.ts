@@ -1,4 +1,4 @@
-import { planVideo, ProblemError, turnSize, type Notice, type RenderJob } from '@video-stamp/model';
+import { jobCapture, planVideo, ProblemError, turnSize, type Notice, type RenderJob } from '@video-stamp/model';
 import { soundOf } from '../audio';
 import { pace } from '../audio/sound';
 import { openClip } from '../clip/openClip';
@@ -23,12 +23,13 @@ export async function renderVideo(
 
   using clip = await openClip(file, io);
   const { info, metadata } = await describeClip(clip, source, file);
-  const capture = source.capture === undefined ? info.capture : source.capture;
+  const capture = jobCapture(job, info.capture, Date.now());
   const overlays = await prepareOverlays(job, capture, clip.upright, context);
   const plan = planVideo(info, job.export);
   const stored = await encodableSize(turnSize(plan.size, clip.rotation), plan.bitrate);
   const size = turnSize(stored, clip.rotation);
   const scaled: Notice[] = size.width < plan.size.width ? [{ code: 'scaled-to-encoder', values: size }] : [];
+  const otherTracks: Notice[] = (await clip.input.getVideoTracks()).length > 1 ? [{ code: 'other-video-tracks' }] : [];
 
   const encoder = createEncoder({ ...plan, size: stored });
   const sound = await soundOf(clip, io);
@@ -58,5 +59,5 @@ export async function renderVideo(
 
   const written = await io.open(job.output.uri);
   await verifyClip(written, { size, durationMs: plan.durationMs, frames, hasSound: sound !== null });
-  return { bytes: written.size, notices: [...overlays.notices, ...scaled] };
+  return { bytes: written.size, notices: [...overlays.notices, ...scaled, ...otherTracks] };
 }

@@ -22,7 +22,7 @@ const BITRATE_AT_1080P30: Record<Quality, number> = { low: 4e6, medium: 7e6, hig
 export function videoBitrate({ width, height }: Size, frameRate: number, quality: Quality): number {
   const area = ((width * height) / (1920 * 1080)) ** 0.8;
   const pace = (clamp(frameRate, 10, MAX_FRAME_RATE) / 30) ** 0.6;
-  return Math.round(Math.max(200e3, BITRATE_AT_1080P30[quality] * area * pace));
+  return Math.round(Math.max(400e3, BITRATE_AT_1080P30[quality] * area * pace));
 }
 
 export const aacBitrate = (channels: number): number => (channels === 1 ? 96e3 : 192e3);

@@ -12,8 +12,10 @@ export const notices = {
   'clock-zone-changed': "The time zone of the camera's clock was set by hand.",
   'shift-rounded': 'The file gives only a day or a minute, so the shift was rounded to match.',
   'time-in-gap': "The file has no time zone, and this device's clocks skipped its time. GMT may be an hour out.",
-  'time-in-first-repeat': "The file has no time zone, and this device's clocks showed its time twice. This is the first.",
-  'time-in-second-repeat': "The file has no time zone, and this device's clocks showed its time twice. This is the second.",
+  'time-in-first-repeat':
+    "The file has no time zone, and this device's clocks showed its time twice. This is the first.",
+  'time-in-second-repeat':
+    "The file has no time zone, and this device's clocks showed its time twice. This is the second.",
   'zone-assumed': "The file does not say which time zone it was taken in, so this device's zone is assumed.",
   'other-video-tracks': 'This file has more than one video track. Only the main one was exported.',
   'scaled-to-encoder': 'This device cannot encode video that large, so it was scaled to {{width}} × {{height}}.',

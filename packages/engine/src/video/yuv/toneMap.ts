@@ -16,7 +16,8 @@ const weigh = ([r, g, b, base]: Weights, rgb: Float32Array): number =>
  * out when a picture first has that colour: real footage has few of them.
  */
 export class ToneMap {
-  private readonly luma = new Uint8ClampedArray(GRID * GRID * LUMA_STEPS);
+  /** In sixteenths. */
+  private readonly luma = new Uint16Array(GRID * GRID * LUMA_STEPS);
   /** Both colour values in quarters, 16 bits apart, so that one multiplication weighs the two. */
   private readonly chroma = new Int32Array(GRID * GRID * CHROMA_STEPS);
   private readonly hasColumn = new Uint8Array(GRID * GRID);
@@ -32,7 +33,8 @@ export class ToneMap {
 
   /** Fills `target` from the top left of the planes. */
   fill(target: YuvPicture, { samples, bits, chroma: [across, down], y, u, v }: RawPlanes): void {
-    const { data, width, height } = target;
+    const { width, height } = target;
+    const data = new Uint8ClampedArray(target.data.buffer, target.data.byteOffset, target.data.length);
     const { u: outU, v: outV } = planesOf(target);
     const { luma, chroma, hasCell } = this;
     // `(sample << up) >> 6` has 10 bits, whatever the depth. The masks keep a damaged sample inside the table.
@@ -55,20 +57,29 @@ export class ToneMap {
         const b = ((samples[atY + 1]! << up) >> 7) & 511;
         const c = ((samples[atY + lumaStride]! << up) >> 7) & 511;
         const d = ((samples[atY + lumaStride + 1]! << up) >> 7) & 511;
-        const nearest = (((cb + 4) >> 3) * GRID + ((cr + 4) >> 3)) * LUMA_STEPS;
-        data[toY] = luma[nearest + a]!;
-        data[toY + 1] = luma[nearest + b]!;
-        data[toY + width] = luma[nearest + c]!;
-        data[toY + width + 1] = luma[nearest + d]!;
+        const mean = (a + b + c + d) >> 2;
+        const pastU = cb & 7;
+        const pastV = cr & 7;
 
-        const at = cell * CHROMA_STEPS + ((a + b + c + d) >> 4);
+        // The four pixels share a colour, and so how far it takes them from the cell's first column.
+        const column = cell * LUMA_STEPS;
+        const corner = luma[column + mean]!;
+        const towardsU = luma[column + GRID * LUMA_STEPS + mean]! - corner;
+        const towardsV = luma[column + LUMA_STEPS + mean]! - corner;
+        const twist = luma[column + (GRID + 1) * LUMA_STEPS + mean]! - corner - towardsU - towardsV;
+        const lift = ((8 * (towardsU * pastU + towardsV * pastV) + twist * pastU * pastV) >> 6) + 8;
+        data[toY] = (luma[column + a]! + lift) >> 4;
+        data[toY + 1] = (luma[column + b]! + lift) >> 4;
+        data[toY + width] = (luma[column + c]! + lift) >> 4;
+        data[toY + width + 1] = (luma[column + d]! + lift) >> 4;
+
+        const at = cell * CHROMA_STEPS + (mean >> 2);
         const far = at + GRID * CHROMA_STEPS;
-        const [pastU, pastV] = [cb & 7, cr & 7];
         const low = chroma[at]! * (8 - pastV) + chroma[at + CHROMA_STEPS]! * pastV;
         const high = chroma[far]! * (8 - pastV) + chroma[far + CHROMA_STEPS]! * pastV;
         const both = (Math.imul(low, 8 - pastU) + Math.imul(high, pastU) + 0x800080) | 0;
-        data[toU] = both >> 24;
-        data[toV] = both >> 8;
+        data[toU] = both >>> 24;
+        data[toV] = (both >> 8) & 255;
 
         atY += 2;
         toY += 2;
@@ -100,7 +111,7 @@ export class ToneMap {
       rgb[1] = level - 0.16455 * cb - 0.57135 * cr;
       rgb[2] = level + 1.8814 * cb;
       this.curve(rgb);
-      this.luma[column * LUMA_STEPS + step] = weigh(weights.y, rgb);
+      this.luma[column * LUMA_STEPS + step] = Math.round(16 * weigh(weights.y, rgb));
       if (step % 4 === 2) {
         const [u, v] = [Math.round(4 * weigh(weights.u, rgb)), Math.round(4 * weigh(weights.v, rgb))];
         this.chroma[column * CHROMA_STEPS + (step >> 2)] = (u << 16) | v;
