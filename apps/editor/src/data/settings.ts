@@ -1,4 +1,4 @@
-import { DEFAULT_STYLE, STAMP_FORMATS, STAMP_ZONES, type StampZone } from '@video-stamp/model';
+import { DEFAULT_STYLE, formatProblem, STAMP_ZONES, type StampZone } from '@video-stamp/model';
 import { table, write } from './database';
 
 export type Settings = Readonly<{ defaultFormat: string; defaultZone: StampZone }>;
@@ -10,8 +10,9 @@ export const settings = {
   /** A value that was never set, or is not on offer, reads as its default. */
   async load(): Promise<Settings> {
     const stored = (await rows.find(ID))?.columns;
+    const format = stored?.default_format ?? '';
     return {
-      defaultFormat: STAMP_FORMATS.find((format) => format === stored?.default_format) ?? DEFAULT_STYLE.format,
+      defaultFormat: formatProblem(format) ? DEFAULT_STYLE.format : format,
       defaultZone: STAMP_ZONES.find((zone) => zone === stored?.default_zone) ?? DEFAULT_STYLE.zone,
     };
   },

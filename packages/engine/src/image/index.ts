@@ -1,4 +1,5 @@
-import { jobCapture,
+import {
+  jobCapture,
   planImage,
   shrinkToFit,
   type ImageInfo,

@@ -1,3 +1,4 @@
+import { NO_CLOCK_FIX } from '../time/clockFix';
 import { STAMP_FORMATS } from '../time/format';
 import { EDIT_VERSION, type EditSpec, type StampStyle, type TimestampLayer } from './types';
 
@@ -21,4 +22,4 @@ export const DEFAULT_TIMESTAMP: TimestampLayer = {
   style: DEFAULT_STYLE,
 };
 
-export const EMPTY_EDIT: EditSpec = { version: EDIT_VERSION, overlays: [] };
+export const EMPTY_EDIT: EditSpec = { version: EDIT_VERSION, clock: NO_CLOCK_FIX, overlays: [] };

@@ -1,6 +1,8 @@
 import Joi from 'joi';
+import { problems } from '../messages/problems';
+import { CLOCK_ZONES, MAX_SHIFT_MS, NO_CLOCK_FIX, REPEATS } from '../time/clockFix';
 import { customTimeFault } from '../time/customTime';
-import { STAMP_FORMATS, STAMP_ZONES } from '../time/format';
+import { formatProblem, STAMP_ZONES } from '../time/format';
 import { validate } from '../validate';
 import { DEFAULT_STYLE, DEFAULT_TIMESTAMP } from './defaults';
 import { STAMP_FONTS } from './fonts';
@@ -19,13 +21,21 @@ const customEpochMs = Joi.number().custom((value: number, helpers) =>
     : value,
 );
 
+const format = Joi.string().custom((value: string, helpers) => {
+  const problem = formatProblem(value);
+  if (!problem) return value;
+  // Joi fills in the values, so that the user's text is never read as a template.
+  const custom = `{{#label}}: ${problems[problem.code].replace(/{{/g, '{{#')}`;
+  return helpers.message({ custom }, problem.values);
+});
+
 const style = Joi.object({
   font: Joi.valid(...STAMP_FONTS).default(DEFAULT_STYLE.font),
   sizePt: Joi.number().min(SIZE_PT_RANGE.min).max(SIZE_PT_RANGE.max).default(DEFAULT_STYLE.sizePt),
   color: colour.default(DEFAULT_STYLE.color),
   shadow: Joi.boolean().default(DEFAULT_STYLE.shadow),
   boxColor: colour.empty(null),
-  format: Joi.valid(...STAMP_FORMATS).default(DEFAULT_STYLE.format),
+  format: format.default(DEFAULT_STYLE.format),
   zone: Joi.valid(...STAMP_ZONES).default(DEFAULT_STYLE.zone),
   source: Joi.valid(...TIME_SOURCES).default(DEFAULT_STYLE.source),
   customEpochMs: customEpochMs.empty(null).when('source', {
@@ -48,8 +58,15 @@ const timestamp = Joi.object({
   style,
 });
 
+const clock = Joi.object({
+  shiftMs: Joi.number().integer().min(-MAX_SHIFT_MS).max(MAX_SHIFT_MS).default(NO_CLOCK_FIX.shiftMs),
+  zone: Joi.valid(...CLOCK_ZONES),
+  repeat: Joi.valid(...REPEATS),
+}).default();
+
 export const editSchema = Joi.object<EditSpec>({
   version: Joi.valid(EDIT_VERSION).default(EDIT_VERSION),
+  clock,
   overlays: Joi.array().items(timestamp).max(32).default([]),
 });
 

@@ -1,4 +1,5 @@
 import type { Placement } from '../geometry/placement';
+import type { ClockFix } from '../time/clockFix';
 import type { StampZone } from '../time/format';
 import type { StampFont } from './fonts';
 
@@ -30,4 +31,4 @@ export type TimestampLayer = Placement & Readonly<{ kind: 'timestamp'; opacity: 
 export type OverlayLayer = TimestampLayer;
 
 /** A whole edit. It is never changed in place: undo is a stack of these. */
-export type EditSpec = Readonly<{ version: typeof EDIT_VERSION; overlays: readonly OverlayLayer[] }>;
+export type EditSpec = Readonly<{ version: typeof EDIT_VERSION; clock: ClockFix; overlays: readonly OverlayLayer[] }>;

@@ -1,11 +1,23 @@
 import type { TimestampLayer } from '../edit/types';
 import { ProblemError, type Notice } from '../problem';
 import type { CaptureTime } from '../time/capture';
+import { fixClock, shiftFault } from '../time/clockFix';
 import type { ZoneRules } from '../time/moment';
 import { stampClock, stampNotices, type StampClock } from '../time/stampText';
 import type { RenderJob } from './job';
 
 export type StampPlan = { stamps: { layer: TimestampLayer; clock: StampClock }[]; notices: Notice[] };
+
+/** The time that a job stamps and writes back. `inFile` counts only if the job brings none from its import. */
+export function jobCapture(
+  { sources: [source], edit }: Pick<RenderJob, 'sources' | 'edit'>,
+  inFile: CaptureTime | null,
+  nowMs: number,
+): CaptureTime | null {
+  const capture = source.capture === undefined ? inFile : source.capture;
+  if (capture && shiftFault(capture.moment, edit.clock.shiftMs, nowMs)) throw new ProblemError('shift-out-of-range');
+  return fixClock(capture, edit.clock);
+}
 
 /** What each stamp of a job will read. It refuses a job that has no time to show, or only one it may not use. */
 export function planStamps(
@@ -18,7 +30,7 @@ export function planStamps(
   if (usesFileTime && capture?.source === 'modified' && !allowModified) {
     throw new ProblemError('modified-time-not-allowed');
   }
-  const notices = layers.flatMap(({ style }) => stampNotices(style, capture));
+  const notices = layers.flatMap(({ style }) => stampNotices(style, capture, rules));
   return {
     stamps: layers.map((layer) => ({ layer, clock: stampClock(layer.style, capture, rules) })),
     notices: [...new Map(notices.map((notice) => [notice.code, notice])).values()],

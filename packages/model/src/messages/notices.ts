@@ -18,6 +18,9 @@ export const notices = {
     "The file has no time zone, and this device's clocks showed its time twice. This is the second.",
   'zone-assumed': "The file does not say which time zone it was taken in, so this device's zone is assumed.",
   'other-video-tracks': 'This file has more than one video track. Only the main one was exported.',
+  'sound-track-left-out': 'This file has more than one sound track. One was kept, and the rest ({{format}}) left out.',
+  'sound-unsupported': "This file's sound ({{format}}) is not supported, so the export is silent.",
+  'sound-damaged': "Some of this file's sound is damaged. Those moments are silent in the export.",
   'scaled-to-encoder': 'This device cannot encode video that large, so it was scaled to {{width}} × {{height}}.',
   'first-frame-only': 'This picture is animated. Only its first frame was saved.',
 } as const;

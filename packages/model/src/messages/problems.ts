@@ -9,6 +9,7 @@ export const problems = {
   'video-past-limits':
     "This file can't be opened. Videos can be {{least}} to {{side}} pixels a side, and up to {{megapixels}} megapixels and {{hours}} hours.",
   'no-decoder': "This file can't be opened. This device cannot decode its kind of {{format}} video ({{profile}}).",
+  'sound-undecodable': "This file's {{format}} sound is damaged, or of a kind that this device cannot decode.",
   'source-missing': 'Original file missing.',
   'no-capture-time': 'This file does not say when it was taken. Enter the time yourself.',
   'modified-time-not-allowed':

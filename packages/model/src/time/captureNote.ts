@@ -8,8 +8,10 @@ import { toIso, wholeSecond, type Moment } from './moment';
  * The standard date fields cannot say that a time is a guess, so an export says it in a line of its own.
  * Exported files hold these lines, so the layout and the notice codes in it must stay readable.
  */
-export const captureNote = ({ moment, source, doubts }: CaptureTime): string =>
-  `capture-time=${toIso(moment)}; source=${source}; doubts=${doubts.join(',')}`;
+export const captureNote = ({ moment, source, doubts, shiftedMs }: CaptureTime): string =>
+  `capture-time=${toIso(moment)}; source=${source}; doubts=${doubts.join(',')}` +
+  (shiftedMs === undefined ? '' : `; shifted-ms=${shiftedMs}`) +
+  (moment.later ? '; repeat=second' : '');
 
 const isNoticeCode = (code: string): code is NoticeCode => Object.keys(notices).includes(code);
 
@@ -17,7 +19,14 @@ function parseCaptureNote(note: string): CaptureTime | null {
   const [, time, sourceName, doubts = ''] = /^capture-time=(\S+); source=(\w+); doubts=([\w,-]*)/.exec(note) ?? [];
   const moment = parseDateText(time);
   const source = CAPTURE_SOURCES.find((known) => known === sourceName);
-  return moment && source ? { moment, source, doubts: doubts.split(',').filter(isNoticeCode) } : null;
+  if (!moment || !source) return null;
+  const [, shifted] = /; shifted-ms=(-?\d{1,15})/.exec(note) ?? [];
+  return {
+    moment: note.includes('; repeat=second') ? { ...moment, later: true } : moment,
+    source,
+    doubts: doubts.split(',').filter(isNoticeCode),
+    ...(shifted && { shiftedMs: Number(shifted) }),
+  };
 }
 
 /** A date field and an export's note, read together. If they differ, someone has since corrected the field. */

@@ -3,18 +3,22 @@ import { captureNote } from './captureNote';
 import { advance, epochOf, formatOffset, toIso, wholeSecond } from './moment';
 import type { ExifDate } from './photoTime';
 
-/** Other programs take whatever is in a standard date field for a fact, so only a full time from the file goes there. */
-const isFact = ({ source, moment }: CaptureTime): boolean => source === 'embedded' && moment.precision === 'second';
+/**
+ * Other programs take whatever is in a standard date field for a fact, so only a full time from the file goes there.
+ * A corrected one does too, since galleries would sort it wrongly otherwise. Its doubts put a note beside it.
+ */
+const isFact = ({ source, moment }: CaptureTime): boolean =>
+  (source === 'embedded' || source === 'corrected') && moment.precision === 'second';
 
 /** The date fields of an exported photo. `photoTime` reads them back as the same capture time. */
 export function photoTimeFields(capture: CaptureTime | null): { original?: ExifDate; note?: string } {
   if (!capture) return {};
   if (!isFact(capture)) return { note: captureNote(capture) };
-  const { zone } = capture.moment;
+  const { zone, later } = capture.moment;
   const [face = '', subSec] = toIso({ ...capture.moment, zone: 'unknown' }).split('.');
   const offset = zone === 'unknown' ? undefined : formatOffset(zone === 'utc' ? 0 : zone);
   const original = { dateTime: face.replace(/-/g, ':').replace('T', ' '), subSec, offset };
-  return zone === 'utc' || capture.doubts.length > 0 ? { original, note: captureNote(capture) } : { original };
+  return zone === 'utc' || later || capture.doubts.length > 0 ? { original, note: captureNote(capture) } : { original };
 }
 
 export type VideoTimeFields = {
@@ -32,8 +36,7 @@ export function videoTimeFields(source: CaptureTime | null, startMs: number): Vi
   const moment = wholeSecond(capture.moment);
   // A clock face with no zone goes into the header unchanged, as the camera had it. A guessed one would gain a zone.
   const epochMs = epochOf(moment, () => 0);
-  const isFromFile =
-    capture.source === 'embedded' || (moment.zone !== 'unknown' && ['name', 'estimated'].includes(capture.source));
+  const isFromFile = isFact(capture) || (moment.zone !== 'unknown' && ['name', 'estimated'].includes(capture.source));
   const sortsByHeader = isFromFile && moment.precision === 'second';
   const hasDate = isFact(capture) && moment.zone !== 'utc';
   return {

@@ -1,6 +1,7 @@
-import { UTCDateMini } from '@date-fns/utc/date/mini';
-import { format } from 'date-fns/format';
+import { ProblemError, type Problem } from '../problem';
 import { epochOf, toIso, wallAt, wholeSecond, type Moment, type ZoneRules } from './moment';
+import { parsePattern } from './pattern/parse';
+import { printPattern } from './pattern/print';
 
 export const ISO_FORMAT = 'ISO 8601';
 export const STAMP_FORMATS = [
@@ -10,26 +11,38 @@ export const STAMP_FORMATS = [
   'd MMM yyyy HH:mm',
   ISO_FORMAT,
 ] as const;
+export const DATE_FORMATS = ['yyyy-MM-dd', 'dd/MM/yyyy', 'MM/dd/yyyy', 'd MMM yyyy'] as const;
+export const PRESET_FORMATS = [...STAMP_FORMATS, ...DATE_FORMATS] as const;
+
+export const isPreset = (format: string): boolean => PRESET_FORMATS.some((preset) => preset === format);
 
 export const STAMP_ZONES = ['recorded', 'local', 'gmt'] as const;
 export type StampZone = (typeof STAMP_ZONES)[number];
 
-/** The same moment on the clock that a stamp shows. A clock face with no zone is changed only for GMT. */
+/** Whether a stamp shows a moment's own clock face. One with no zone is changed only for GMT. */
+export const keepsFace = (moment: Moment, zone: StampZone): boolean =>
+  zone !== 'gmt' && (moment.zone === 'unknown' || (zone === 'recorded' && moment.zone !== 'utc'));
+
+/** The same moment on the clock that a stamp shows. */
 export function inZone(moment: Moment, zone: StampZone, rules: ZoneRules): Moment {
-  if (moment.precision === 'day') return moment;
+  if (moment.precision === 'day' || keepsFace(moment, zone)) return moment;
   const epochMs = epochOf(moment, rules);
   if (zone === 'gmt') return { ...moment, wallMs: wallAt(epochMs, 0), zone: 'utc' };
-  if (moment.zone === 'unknown' || (zone === 'recorded' && moment.zone !== 'utc')) return moment;
   const offset = rules(epochMs);
   return { ...moment, wallMs: wallAt(epochMs, offset), zone: offset };
 }
 
-/** The parts of a pattern that would print digits which nobody knows. */
-const UNKNOWN_PARTS = { day: / ?[Hh]+:mm(:ss)?( a)?/, minute: /:ss/, second: '' };
+/** Why a stamp cannot have this format, or null if it can. */
+export function formatProblem(format: string): Problem | null {
+  if (format === ISO_FORMAT) return null;
+  const pattern = parsePattern(format);
+  return 'code' in pattern ? pattern : null;
+}
 
-export function formatMoment(moment: Moment, pattern: string, zone: StampZone, rules: ZoneRules): string {
+export function formatMoment(moment: Moment, format: string, zone: StampZone, rules: ZoneRules): string {
   const shown = wholeSecond(inZone(moment, zone, rules));
-  if (pattern === ISO_FORMAT) return toIso(shown);
-  const text = format(new UTCDateMini(shown.wallMs), pattern.replace(UNKNOWN_PARTS[shown.precision], ''));
-  return shown.zone === 'utc' ? `${text} GMT` : text;
+  if (format === ISO_FORMAT) return toIso(shown);
+  const pattern = parsePattern(format);
+  if ('code' in pattern) throw new ProblemError(pattern.code, pattern.values);
+  return printPattern(pattern, shown);
 }

@@ -9,6 +9,8 @@ export type Moment = {
    */
   zone: number | 'utc' | 'unknown';
   precision: 'day' | 'minute' | 'second';
+  /** For a face with no zone: if the clocks showed it twice, the second is meant. */
+  later?: true;
 };
 
 /** The offset from UTC, in minutes east, that a place has at an instant. */
@@ -58,9 +60,10 @@ export function readWall(wallMs: WallMs, rules: ZoneRules): WallReading {
 }
 
 /** The instant of a moment. One with no zone is read in `rules`. */
-export function epochOf({ wallMs, zone }: Moment, rules: ZoneRules): number {
-  if (zone === 'unknown') return readWall(wallMs, rules).epochMs;
-  return zone === 'utc' ? wallMs : wallMs - zone * MINUTE_MS;
+export function epochOf({ wallMs, zone, later }: Moment, rules: ZoneRules): number {
+  if (zone !== 'unknown') return zone === 'utc' ? wallMs : wallMs - zone * MINUTE_MS;
+  const reading = readWall(wallMs, rules);
+  return later && reading.kind === 'repeat' ? reading.laterEpochMs : reading.epochMs;
 }
 
 const twoDigits = (value: number): string => String(value).padStart(2, '0');

@@ -45,7 +45,7 @@ test('a file with no time is not stamped', () => {
 
 test('an assumed zone is pointed out only where it changes the text', () => {
   const capture = embedded(at('2024-03-05T14:07:00'), 'time-camera-clock');
-  const codes = (style) => stampNotices({ ...DEFAULT_STYLE, ...style }, capture).map(({ code }) => code);
+  const codes = (style) => stampNotices({ ...DEFAULT_STYLE, ...style }, capture, berlin).map(({ code }) => code);
   expect(codes({})).toEqual(['time-camera-clock']);
   expect(codes({ zone: 'gmt' })).toEqual(['time-camera-clock', 'zone-assumed']);
   expect(codes({ zone: 'gmt', source: 'custom' })).toEqual([]);

@@ -1,9 +1,9 @@
 import type { StampStyle } from '../edit/types';
-import { ProblemError, type Notice } from '../problem';
+import { ProblemError, type Notice, type NoticeCode } from '../problem';
 import { SECOND_MS, type SourceMs } from '../units';
 import type { CaptureTime } from './capture';
 import { formatMoment, inZone } from './format';
-import { advance, instant, type Moment, type ZoneRules } from './moment';
+import { advance, instant, readWall, type Moment, type ZoneRules } from './moment';
 
 /** The time that a stamp gives to the start of the source, or null if it has none to give. */
 export function stampStart(style: StampStyle, capture: CaptureTime | null): Moment | null {
@@ -51,10 +51,19 @@ export function stampClock(
   };
 }
 
+/** What is in doubt when a clock face with no zone is turned into GMT by the device's rules. */
+function zoneDoubts({ wallMs, zone, precision, later }: Moment, rules: ZoneRules): NoticeCode[] {
+  if (zone !== 'unknown' || precision === 'day') return [];
+  const { kind } = readWall(wallMs, rules);
+  if (kind === 'plain') return ['zone-assumed'];
+  if (kind === 'gap') return ['time-in-gap'];
+  return [later ? 'time-in-second-repeat' : 'time-in-first-repeat'];
+}
+
 /** Each reason to doubt what this stamp shows. */
-export function stampNotices(style: StampStyle, capture: CaptureTime | null): Notice[] {
+export function stampNotices(style: StampStyle, capture: CaptureTime | null, rules: ZoneRules): Notice[] {
   if (style.source !== 'fileTime' || !capture) return [];
-  const { zone, precision } = capture.moment;
-  const zoneAssumed = style.zone === 'gmt' && zone === 'unknown' && precision !== 'day';
-  return [...capture.doubts, ...(zoneAssumed ? (['zone-assumed'] as const) : [])].map((code) => ({ code }));
+  return [...capture.doubts, ...(style.zone === 'gmt' ? zoneDoubts(capture.moment, rules) : [])].map((code) => ({
+    code,
+  }));
 }

@@ -38,7 +38,7 @@ export const moments = fc
 export const captures = fc
   .record({
     moment: moments,
-    source: fc.constantFrom('embedded', ...CAPTURE_SOURCES),
+    source: fc.constantFrom('embedded', ...CAPTURE_SOURCES.filter((source) => source !== 'corrected')),
     doubts: fc.subarray(['time-header-only', 'not-real-time']),
   })
   .map((capture) => ({ ...capture }) as CaptureTime);

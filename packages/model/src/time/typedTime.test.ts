@@ -20,9 +20,14 @@ test('a face that is accepted is shown as it was typed', () => {
 });
 
 test.each([
-  ['2024-03-05', '14:07', 'gmt', { epochMs: 1709647620000, twice: false }],
-  ['2024-03-05', '9:07', 'local', { epochMs: 1709647620000, twice: false }],
-  ['2024-11-03', '01:30', 'local', { epochMs: Date.UTC(2024, 10, 3, 5, 30), twice: true }],
+  ['2024-03-05', '14:07', 'gmt', { epochMs: 1709647620000 }],
+  ['2024-03-05', '9:07', 'local', { epochMs: 1709647620000 }],
+  [
+    '2024-11-03',
+    '01:30',
+    'local',
+    { epochMs: Date.UTC(2024, 10, 3, 5, 30), laterEpochMs: Date.UTC(2024, 10, 3, 6, 30) },
+  ],
   ['2024-03-10', '02:30', 'local', { fault: 'skipped' }],
   ['2023-02-29', '12:00', 'gmt', { fault: 'no-date' }],
   ['', '12:00', 'gmt', { fault: 'no-date' }],

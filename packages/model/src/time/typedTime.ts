@@ -8,8 +8,8 @@ export type TypedTime = Readonly<{ date: string; time: string }>;
 
 export type TypedTimeFault = 'no-date' | 'no-time' | 'too-early' | 'too-late' | 'skipped';
 
-/** `twice` says that the clocks showed this face twice. `epochMs` is then the first. */
-export type TypedTimeReading = { epochMs: number; twice: boolean } | { fault: TypedTimeFault };
+/** If the clocks showed this face twice, `epochMs` is the first time and `laterEpochMs` the second. */
+export type TypedTimeReading = { epochMs: number; laterEpochMs?: number } | { fault: TypedTimeFault };
 
 /** Puts the colons into a time typed on a keypad. It drops nothing: without its "pm", 2:07 would be a wrong time. */
 export const punctuateTime = (text: string): string =>
@@ -34,8 +34,8 @@ export function readTypedTime(typed: TypedTime, zone: StampZone, rules: ZoneRule
   const [, hours, minutes, seconds = '00'] = /^([01]?\d|2[0-3]):([0-5]\d)(?::([0-5]\d))?$/.exec(typed.time) ?? [];
   if (!hours) return { fault: 'no-time' };
   const wallMs = Date.parse(`${typed.date}T${hours.padStart(2, '0')}:${minutes}:${seconds}Z`) as WallMs;
-  const { kind, epochMs } = readWall(wallMs, zone === 'gmt' ? () => 0 : rules);
-  const fault = wallMs < 0 ? 'too-early' : customTimeFault(epochMs, nowMs);
+  const { kind, ...reading } = readWall(wallMs, zone === 'gmt' ? () => 0 : rules);
+  const fault = wallMs < 0 ? 'too-early' : customTimeFault(reading.epochMs, nowMs);
   if (fault) return { fault };
-  return kind === 'gap' ? { fault: 'skipped' } : { epochMs, twice: kind === 'repeat' };
+  return kind === 'gap' ? { fault: 'skipped' } : reading;
 }

@@ -52,6 +52,7 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   tray: {
+    flexShrink: 1,
     width: '100%',
     maxWidth: CONTENT_WIDTH,
     alignSelf: 'center',

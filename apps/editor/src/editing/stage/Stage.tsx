@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { fitInside, stampStart, type EditSpec, type Placement, type Size } from '@video-stamp/model';
+import { fitInside, fixClock, stampStart, type EditSpec, type Placement, type Size } from '@video-stamp/model';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ProjectSource } from '../../data/projects.types';
@@ -32,6 +32,7 @@ export const Stage = observer(function Stage({ source: { uri, info }, edit, onPl
   const focused = useIsFocused();
   useEffect(() => (focused ? playhead.pause : undefined), [focused, playhead]);
   const [room, setRoom] = useState<Size | null>(null);
+  const capture = useMemo(() => fixClock(info.capture, edit.clock), [info.capture, edit.clock]);
 
   const fitted = room && fitInside(info, room);
   const frame = fitted && { width: onPixel(fitted.width), height: onPixel(fitted.height) };
@@ -59,11 +60,11 @@ export const Stage = observer(function Stage({ source: { uri, info }, edit, onPl
             )}
             {edit.overlays.map(
               (layer, index) =>
-                stampStart(layer.style, info.capture) && (
+                stampStart(layer.style, capture) && (
                   <Stamp
                     key={index}
                     layer={layer}
-                    capture={info.capture}
+                    capture={capture}
                     playhead={playhead}
                     frame={frame}
                     onPlace={onPlace && ((placement) => onPlace(index, placement))}

@@ -1,4 +1,4 @@
-import { stampNotices, type Notice } from '@video-stamp/model';
+import { deviceZone, fixClock, stampNotices, type Notice } from '@video-stamp/model';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,6 +23,7 @@ export const Warnings = observer(function Warnings({ store }: { store: ExportSto
   const [freeBytes, setFreeBytes] = useState(Infinity);
   useEffect(() => void files.freeBytes().then(setFreeBytes, console.warn), []);
   const { state, project, source } = store;
+  const capture = fixClock(source.capture, project.edit.clock);
   return (
     <>
       {state.status === 'failed' && <Banner kind="error" text={t('failed', { reason: problemText(state.problem) })} />}
@@ -33,7 +34,7 @@ export const Warnings = observer(function Warnings({ store }: { store: ExportSto
           action={{ label: t('edit'), onPress: () => open(project) }}
         />
       )}
-      <Notices notices={project.edit.overlays.flatMap(({ style }) => stampNotices(style, source.capture))} />
+      <Notices notices={project.edit.overlays.flatMap(({ style }) => stampNotices(style, capture, deviceZone))} />
       {freeBytes < COPIES * store.estimatedBytes && (
         <Banner kind="warning" text={t('lowSpace', { size: sizeText(t, freeBytes) })} />
       )}

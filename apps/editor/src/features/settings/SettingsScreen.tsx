@@ -2,7 +2,8 @@ import {
   deviceZone,
   formatMoment,
   instant,
-  STAMP_FORMATS,
+  isPreset,
+  PRESET_FORMATS,
   STAMP_ZONES,
   toProblem,
   type Problem,
@@ -12,6 +13,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
+import { PatternSheet } from '../../components/controls/PatternSheet';
 import { PageTitle } from '../../components/PageTitle';
 import { Screen } from '../../components/Screen';
 import type { Settings } from '../../data/settings';
@@ -20,11 +22,17 @@ import { settingsStore } from '../../stores/settings';
 import { space } from '../../theme/tokens';
 import { RuledChoice } from './RuledChoice';
 
+const OWN = 'own';
+
 export const SettingsScreen = observer(function SettingsScreen(): ReactElement {
-  const { t } = useTranslation(['settings', 'common']);
+  const { t } = useTranslation(['settings', 'common', 'timestamp']);
   const [example] = useState(() => instant(Date.now()));
   const [problem, setProblem] = useState<Problem | null>(null);
   const { defaultFormat, defaultZone } = settingsStore.values;
+  /** The pattern being written. It is saved when its sheet closes. */
+  const [draft, setDraft] = useState<string | null>(null);
+  const isOwn = !isPreset(defaultFormat);
+  const sampleOf = (format: string): string => formatMoment(example, format, defaultZone, deviceZone);
 
   function change(patch: Partial<Settings>): void {
     setProblem(null);
@@ -42,13 +50,16 @@ export const SettingsScreen = observer(function SettingsScreen(): ReactElement {
       <ScrollView contentContainerStyle={styles.groups}>
         <RuledChoice
           label={t('format')}
-          value={defaultFormat}
-          onChange={(format) => change({ defaultFormat: format })}
-          options={STAMP_FORMATS.map((value) => ({
-            value,
-            label: formatMoment(example, value, defaultZone, deviceZone),
-            hint: value,
-          }))}
+          value={isOwn ? OWN : defaultFormat}
+          onChange={(format) => (format === OWN ? setDraft(defaultFormat) : change({ defaultFormat: format }))}
+          options={[
+            ...PRESET_FORMATS.map((value) => ({ value, label: sampleOf(value), hint: value })),
+            {
+              value: OWN,
+              label: isOwn ? sampleOf(defaultFormat) : t('timestamp:pattern.title'),
+              hint: isOwn ? defaultFormat : t('patternHint'),
+            },
+          ]}
         />
         <RuledChoice
           label={t('zone')}
@@ -61,6 +72,18 @@ export const SettingsScreen = observer(function SettingsScreen(): ReactElement {
           }))}
         />
       </ScrollView>
+      {draft !== null && (
+        <PatternSheet
+          format={defaultFormat}
+          example={example}
+          zone={defaultZone}
+          onChange={setDraft}
+          onClose={() => {
+            change({ defaultFormat: draft });
+            setDraft(null);
+          }}
+        />
+      )}
     </Screen>
   );
 });

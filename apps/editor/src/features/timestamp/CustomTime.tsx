@@ -1,25 +1,24 @@
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { DateTimeField } from '../../components/controls/DateTimeField';
 import type { TimestampStore } from './TimestampStore';
+import { useTimeError } from './useTimeError';
 
 export const CustomTime = observer(function CustomTime({ stamp }: { stamp: TimestampStore }): ReactElement {
   const { t } = useTranslation('timestamp');
-  const [typing, setTyping] = useState(false);
-  const { typed, reading } = stamp;
+  const { typed, reading, repeat } = stamp;
   const fault = reading && 'fault' in reading ? reading.fault : null;
 
-  // Half a time is no mistake while it is being typed, and neither are fields that were never filled.
-  const unfinished = fault === 'no-date' || (fault === 'no-time' && typed.time.length < 'HH:mm:ss'.length);
+  // Fields that were never filled are no mistake.
   const untouched = !stamp.start && typed.date === '' && typed.time === '';
-  const field = fault === 'no-time' || fault === 'skipped' ? 'time' : 'date';
+  const { error, setTyping } = useTimeError(typed, untouched ? null : fault);
   return (
     <>
       <DateTimeField
         value={typed}
-        error={fault && !untouched && !(typing && unfinished) ? { field, text: t(`fault.${fault}`) } : undefined}
+        error={error}
         onChange={(next) => {
           setTyping(true);
           stamp.type(next);
@@ -29,7 +28,13 @@ export const CustomTime = observer(function CustomTime({ stamp }: { stamp: Times
           stamp.editor.settle();
         }}
       />
-      {reading && 'twice' in reading && reading.twice && <Banner kind="info" text={t('twice')} />}
+      {repeat && (
+        <Banner
+          kind="info"
+          text={t(`twice.${repeat}`)}
+          action={{ label: t(`switchFrom.${repeat}`), onPress: stamp.switchRepeat }}
+        />
+      )}
     </>
   );
 });

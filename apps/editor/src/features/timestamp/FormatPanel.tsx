@@ -1,9 +1,10 @@
-import { deviceZone, formatMoment, ISO_FORMAT, STAMP_FORMATS } from '@video-stamp/model';
+import { deviceZone, formatMoment, ISO_FORMAT, isPreset, PRESET_FORMATS } from '@video-stamp/model';
 import { observer } from 'mobx-react-lite';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Option } from '../../components/controls/Option';
+import { PatternSheet } from '../../components/controls/PatternSheet';
 import { Text } from '../../components/Text';
 import { space } from '../../theme/tokens';
 import type { TimestampStore } from './TimestampStore';
@@ -15,35 +16,63 @@ const NAMES = {
   'MM/dd/yyyy hh:mm a': 'monthFirst',
   'd MMM yyyy HH:mm': 'monthName',
   [ISO_FORMAT]: 'iso',
+  'yyyy-MM-dd': 'dateYearFirst',
+  'dd/MM/yyyy': 'dateDayFirst',
+  'MM/dd/yyyy': 'dateMonthFirst',
+  'd MMM yyyy': 'dateMonthName',
 } as const;
+
+type RowProps = { name: string; sample: string; chosen: boolean; onChoose(): void };
+
+function FormatRow({ name, sample, chosen, onChoose }: RowProps): ReactElement {
+  const { t } = useTranslation('timestamp');
+  return (
+    <Option bare label={t('formatOption', { name, sample })} chosen={chosen} onChoose={onChoose} style={styles.row}>
+      <Text tone={chosen ? 'accentText' : 'text'} style={styles.sample}>
+        {sample}
+      </Text>
+      <Text variant="caption" tone={chosen ? 'accentText' : 'muted'}>
+        {name}
+      </Text>
+    </Option>
+  );
+}
 
 export const FormatPanel = observer(function FormatPanel({ stamp }: { stamp: TimestampStore }): ReactElement {
   const { t } = useTranslation('timestamp');
+  const [writing, setWriting] = useState(false);
   const { start, style } = stamp;
+  const sampleOf = (format: string): string => (start ? formatMoment(start, format, style.zone, deviceZone) : format);
+  const isOwn = !isPreset(style.format);
   return (
     <View role="radiogroup" aria-label={t('tools.format')} style={styles.list}>
-      {STAMP_FORMATS.map((format) => {
-        const chosen = format === style.format;
-        const sample = start ? formatMoment(start, format, style.zone, deviceZone) : format;
-        const name = t(`formats.${NAMES[format]}`);
-        return (
-          <Option
-            key={format}
-            bare
-            label={t('formatOption', { name, sample })}
-            chosen={chosen}
-            onChoose={() => stamp.setStyle({ format })}
-            style={styles.row}
-          >
-            <Text tone={chosen ? 'accentText' : 'text'} style={styles.sample}>
-              {sample}
-            </Text>
-            <Text variant="caption" tone={chosen ? 'accentText' : 'muted'}>
-              {name}
-            </Text>
-          </Option>
-        );
-      })}
+      {PRESET_FORMATS.map((format) => (
+        <FormatRow
+          key={format}
+          name={t(`formats.${NAMES[format]}`)}
+          sample={sampleOf(format)}
+          chosen={format === style.format}
+          onChoose={() => stamp.setStyle({ format })}
+        />
+      ))}
+      <FormatRow
+        name={t('pattern.title')}
+        sample={isOwn ? sampleOf(style.format) : t('pattern.write')}
+        chosen={isOwn}
+        onChoose={() => setWriting(true)}
+      />
+      {writing && (
+        <PatternSheet
+          format={style.format}
+          example={start}
+          zone={style.zone}
+          onChange={(format) => stamp.adjustStyle({ format })}
+          onClose={() => {
+            stamp.editor.settle();
+            setWriting(false);
+          }}
+        />
+      )}
     </View>
   );
 });

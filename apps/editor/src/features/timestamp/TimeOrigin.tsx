@@ -1,27 +1,60 @@
-import { deviceZone, formatMoment } from '@video-stamp/model';
+import {
+  deviceZone,
+  formatMoment,
+  ISO_FORMAT,
+  SHIFT_UNITS,
+  STAMP_FORMATS,
+  toTypedShift,
+  type CaptureTime,
+} from '@video-stamp/model';
+import type { TFunction } from 'i18next';
 import { observer } from 'mobx-react-lite';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
-import { TARGET } from '../../theme/tokens';
+import { space, TARGET } from '../../theme/tokens';
+import { ClockSheet } from './ClockSheet';
 import type { TimestampStore } from './TimestampStore';
 
-/** The stamp's time, large enough to check, and where it came from. */
+function originText(t: TFunction<'timestamp'>, { source, doubts, shiftedMs }: CaptureTime): string {
+  const origin = t(`origin.${source === 'embedded' && doubts.includes('time-header-only') ? 'header' : source}`);
+  if (!shiftedMs) return origin;
+  const shift = toTypedShift(shiftedMs);
+  const parts = SHIFT_UNITS.filter((unit) => shift[unit]).map((unit) => shift[unit] + t(`clock.symbols.${unit}`));
+  const amount = (shiftedMs < 0 ? '−' : '+') + parts.join(' ');
+  return t(source === 'corrected' ? 'shifted' : 'guessShifted', { origin, amount });
+}
+
+/** The stamp's time, large enough to check, where it came from, and the way to correct it. */
 export const TimeOrigin = observer(function TimeOrigin({ stamp }: { stamp: TimestampStore }): ReactElement | null {
   const { t } = useTranslation('timestamp');
+  const [correcting, setCorrecting] = useState(false);
   const { start, style } = stamp;
-  const origin = style.source === 'now' ? 'now' : stamp.editor.info.capture?.source;
-  if (!start || !origin) return null;
+  const capture = style.source === 'fileTime' ? stamp.capture : null;
+  const { capture: asRead } = stamp.editor.info;
+  if (!start) return null;
+  // Other formats hide the hour or are too long for this row.
+  const format = STAMP_FORMATS.find((preset) => preset === style.format && preset !== ISO_FORMAT) ?? STAMP_FORMATS[0];
   return (
-    <View accessible style={styles.origin}>
-      <Text variant="title">{formatMoment(start, style.format, style.zone, deviceZone)}</Text>
-      <Text variant="caption" tone={stamp.notices.length > 0 ? 'accentText' : 'muted'}>
-        {t(`origin.${origin}`)}
-      </Text>
+    <View style={styles.row}>
+      <View accessible style={[styles.words, !capture && styles.centred]}>
+        <Text variant="title">{formatMoment(start, format, style.zone, deviceZone)}</Text>
+        <Text variant="caption" tone={stamp.notices.length > 0 ? 'accentText' : 'muted'}>
+          {capture ? originText(t, capture) : t('origin.now')}
+        </Text>
+      </View>
+      {capture && <Button compact label={t('clock.open')} onPress={() => setCorrecting(true)} style={styles.open} />}
+      {correcting && asRead && <ClockSheet stamp={stamp} capture={asRead} onClose={() => setCorrecting(false)} />}
     </View>
   );
 });
 
-// As tall as the fields that take its place, so that the rows around it stay still.
-const styles = StyleSheet.create({ origin: { minHeight: TARGET + 2, alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  // As tall as the fields that take its place, so that the rows around it stay still.
+  row: { minHeight: TARGET + 2, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  words: { flex: 1 },
+  centred: { alignItems: 'center' },
+  open: { paddingHorizontal: space.md },
+});

@@ -1,4 +1,4 @@
-import { STAMP_ZONES, TIME_SOURCES } from '@video-stamp/model';
+import { CORRECTIONS, STAMP_ZONES, TIME_SOURCES } from '@video-stamp/model';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,11 @@ import type { TimestampStore } from './TimestampStore';
 export const TimePanel = observer(function TimePanel({ stamp }: { stamp: TimestampStore }): ReactElement {
   const { t } = useTranslation(['timestamp', 'common']);
   const { capture, kind } = stamp.editor.info;
-  const { source, style } = stamp;
+  const { source, style, repeat } = stamp;
+  // The line under the time already says that it was corrected.
+  const notices = stamp.notices.filter(({ code }) => !CORRECTIONS.includes(code));
+  const ofFile = notices.filter(({ code }) => stamp.capture?.doubts.includes(code));
+  const ofZone = notices.filter((notice) => !ofFile.includes(notice));
   const sources = TIME_SOURCES.filter((each) => capture || each !== 'fileTime');
   return (
     <Panel>
@@ -26,7 +30,7 @@ export const TimePanel = observer(function TimePanel({ stamp }: { stamp: Timesta
         onChange={stamp.setSource}
       />
       {source === 'custom' ? <CustomTime stamp={stamp} /> : <TimeOrigin stamp={stamp} />}
-      {stamp.notices.map((notice) => (
+      {ofFile.map((notice) => (
         <Banner key={notice.code} kind="warning" text={noticeText(notice)} />
       ))}
       <Choice
@@ -35,6 +39,14 @@ export const TimePanel = observer(function TimePanel({ stamp }: { stamp: Timesta
         value={style.zone}
         onChange={stamp.setZone}
       />
+      {ofZone.map((notice) => (
+        <Banner
+          key={notice.code}
+          kind="warning"
+          text={noticeText(notice)}
+          action={repeat && { label: t(`switchFrom.${repeat}`), onPress: stamp.switchRepeat }}
+        />
+      ))}
       {kind === 'video' && (
         <Toggle label={t('running')} value={style.running} onChange={(running) => stamp.setStyle({ running })} />
       )}

@@ -1,11 +1,15 @@
 import {
   DEFAULT_TIMESTAMP,
   deviceZone,
+  fixClock,
   readTypedTime,
+  REPEATS,
   stampNotices,
   stampStart,
   toTypedTime,
   withOverlay,
+  type CaptureTime,
+  type ClockFix,
   type EditSpec,
   type Moment,
   type Notice,
@@ -51,9 +55,14 @@ export class TimestampStore {
     return this.layer.style;
   }
 
+  /** The file's time, with the user's corrections. */
+  get capture(): CaptureTime | null {
+    return fixClock(this.editor.info.capture, this.editor.edit.clock);
+  }
+
   /** The time of the source's first frame, or null while there is none. */
   get start(): Moment | null {
-    return stampStart(this.style, this.editor.info.capture);
+    return stampStart(this.style, this.capture);
   }
 
   get source(): TimeSource {
@@ -72,11 +81,26 @@ export class TimestampStore {
   }
 
   get notices(): Notice[] {
-    return this.source === 'fileTime' ? stampNotices(this.style, this.editor.info.capture) : [];
+    return this.source === 'fileTime' ? stampNotices(this.style, this.capture, deviceZone) : [];
   }
 
   get hasTime(): boolean {
     return !(this.reading && 'fault' in this.reading);
+  }
+
+  /** Which of the two the stamp shows, if the clocks showed its time twice. */
+  get repeat(): ClockFix['repeat'] {
+    const { reading, notices, style } = this;
+    if (reading && 'laterEpochMs' in reading) return style.customEpochMs === reading.laterEpochMs ? 'second' : 'first';
+    return REPEATS.find((repeat) => notices.some(({ code }) => code === `time-in-${repeat}-repeat`));
+  }
+
+  switchRepeat(): void {
+    const { reading, editor } = this;
+    const repeat = this.repeat === 'first' ? 'second' : 'first';
+    if (reading && 'epochMs' in reading)
+      this.setStyle({ customEpochMs: repeat === 'first' ? reading.epochMs : reading.laterEpochMs });
+    else editor.apply({ ...editor.edit, clock: { ...editor.edit.clock, repeat } });
   }
 
   /** One step to undo. */
@@ -119,7 +143,11 @@ export class TimestampStore {
 
   private enter(typed: TypedTime, zone: StampZone, change: (style: Partial<StampStyle>) => void): void {
     const reading = this.read(typed, zone);
-    change('fault' in reading ? { zone } : { zone, source: 'custom', customEpochMs: reading.epochMs });
+    if ('fault' in reading) change({ zone });
+    else {
+      const keptSecond = reading.laterEpochMs === this.style.customEpochMs ? reading.laterEpochMs : undefined;
+      change({ zone, source: 'custom', customEpochMs: keptSecond ?? reading.epochMs });
+    }
     this.draft = { typed, over: timeOf(this.style) };
   }
 

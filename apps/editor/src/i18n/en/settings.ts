@@ -1,5 +1,6 @@
 export const settings = {
   format: 'Default format',
+  patternHint: 'Such as DD.MM.YYYY',
   zone: 'Default time zone',
   zoneHint: {
     recorded: 'The time on the clock where it was shot',
