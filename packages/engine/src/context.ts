@@ -21,6 +21,8 @@ export type Io = {
   remove(uri: string): Promise<void>;
   /** One of the files in `dist/assets/`: a font or a codec fill-in. */
   asset(name: string): Promise<Bytes>;
+  /** Decodes a short sound file into its channels with Web Audio, where the host has a page that will. */
+  decodeSoundFile?: (file: ArrayBuffer, sampleRate: number) => Promise<Float32Array[]>;
 };
 
 /** What one call into the engine works with. */

@@ -1,25 +1,52 @@
 import type { SourceMs } from '@video-stamp/model';
-import { EncodedAudioPacketSource, EncodedPacketSink, type InputAudioTrack } from 'mediabunny';
+import { EncodedAudioPacketSource, EncodedPacketSink, type EncodedPacket, type InputAudioTrack } from 'mediabunny';
 import type { Segment } from '../clip/editList';
 import { toSourceMs } from '../clip/openClip';
 import type { Sound } from './sound';
 
-/** Copies AAC packets as they are. Of what was cut away it keeps only what the decoder needs to start. */
-export function copySound(track: InputAudioTrack, { from, to, at }: Segment, durationMs: SourceMs): Sound {
-  const source = new EncodedAudioPacketSource('aac');
-  const end = Math.min(to, from + durationMs / 1000 - at);
+/** Just under a frame at 60 frames a second. */
+const MAX_STRAY_S = 0.016;
 
-  async function* write(): AsyncGenerator<SourceMs, void> {
-    const sink = new EncodedPacketSink(track);
+/**
+ * How long each packet is, if they keep to their timestamps when played back to back, as many players play them.
+ * After a gap, or with a drifting clock, they do not.
+ */
+async function steadyStep(track: InputAudioTrack, first: EncodedPacket, end: number): Promise<number | null> {
+  const sampleRate = await track.getSampleRate();
+  // HE-AAC's packets are twice as long.
+  let steps = [1024 / sampleRate, 2048 / sampleRate];
+  let count = 0;
+  for await (const { timestamp } of new EncodedPacketSink(track).packets(first, undefined, { metadataOnly: true })) {
+    steps = steps.filter((step) => Math.abs(first.timestamp + count * step - timestamp) <= MAX_STRAY_S);
+    if (steps.length === 0 || timestamp >= end) break;
+    count++;
+  }
+  return steps[0] ?? null;
+}
+
+/** Copies AAC packets as they are, if it can. Of what was cut away it keeps only what the decoder needs to start. */
+export async function copySound(
+  track: InputAudioTrack,
+  { from, to, at }: Segment,
+): Promise<Pick<Sound, 'source' | 'writing'> | null> {
+  if ((await track.getCodec()) !== 'aac') return null;
+  const sink = new EncodedPacketSink(track);
+  const start = at > 0 ? from : from - ((await track.getPreRollDuration()) ?? 0);
+  const first = (await sink.getPacket(start)) ?? (await sink.getFirstPacket());
+  const step = first && first.timestamp < to && (await steadyStep(track, first, to));
+  if (!step) return null;
+  const source = new EncodedAudioPacketSource('aac');
+
+  async function* write(first: EncodedPacket, duration: number): AsyncGenerator<SourceMs, void> {
     const decoderConfig = (await track.getDecoderConfig()) ?? undefined;
-    const first = await sink.getPacket(at > 0 ? from : from - ((await track.getPreRollDuration()) ?? 0));
-    for await (const packet of sink.packets(first ?? undefined)) {
-      if (packet.timestamp >= end) return;
-      const timestamp = packet.timestamp - from + at;
-      const duration = Math.min(packet.duration, end - packet.timestamp);
-      await source.add(packet.clone({ timestamp, duration }), { decoderConfig });
-      yield toSourceMs(timestamp + duration);
+    let count = 0;
+    for await (const packet of sink.packets(first)) {
+      const time = first.timestamp + count++ * duration;
+      if (toSourceMs(time) >= toSourceMs(to)) return;
+      const timing = { timestamp: time - from + at, duration: Math.min(duration, to - time) };
+      await source.add(packet.clone(timing), { decoderConfig });
+      yield toSourceMs(timing.timestamp + timing.duration);
     }
   }
-  return { source, writing: write() };
+  return { source, writing: write(first, step) };
 }

@@ -1,8 +1,15 @@
-import type { SourceMs } from '@video-stamp/model';
+import type { Notice, SourceMs } from '@video-stamp/model';
 import type { AudioSource } from 'mediabunny';
 
-/** An export's sound. Each step of `writing` adds a little more, and gives the time that it has reached. */
-export type Sound = { source: AudioSource; writing: AsyncGenerator<SourceMs, void> };
+/** An export's sound. */
+export type Sound = {
+  source: AudioSource;
+  /** Each step adds a little more, and gives the time that it has reached. */
+  writing: AsyncGenerator<SourceMs, void>;
+  endMs: SourceMs;
+  /** Complete once all is written. */
+  notices(): Notice[];
+};
 
 /** Writes the sound alongside the picture, so that the muxer holds back neither. */
 export function pace({ writing }: Sound): (until: number) => Promise<void> {

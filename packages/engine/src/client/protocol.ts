@@ -28,3 +28,7 @@ export type FileCalls = {
   /** One chunk of the asset's base64 text, and how many it has. */
   asset: { request: { name: string; chunk: number }; result: { base64: string; chunks: number } };
 };
+
+/** What the worker asks of the phone's page, on the port that came with its start. The reply is null on failure. */
+export type SoundFileRequest = { file: ArrayBuffer; sampleRate: number };
+export type SoundFileReply = Float32Array<ArrayBuffer>[] | null;

@@ -6,6 +6,7 @@ import { bridgeIo } from './bridgeIo';
 import { engineHandlers } from './engineHandlers';
 import { httpIo } from './httpIo';
 import { opfsIo } from './opfsIo';
+import { decodeOnPage } from './soundFiles';
 
 function openIo(files: StartMessage['files'], callApp: Calls<FileCalls>): Io {
   switch (files.kind) {
@@ -18,9 +19,9 @@ function openIo(files: StartMessage['files'], callApp: Calls<FileCalls>): Io {
   }
 }
 
-function start({ data }: MessageEvent<string>): void {
+function start({ data, ports: [page] }: MessageEvent<string>): void {
   const { files } = JSON.parse(data) as StartMessage;
-  const io = openIo(files, (...call) => peer.call(...call));
+  const io: Io = { ...openIo(files, (...call) => peer.call(...call)), decodeSoundFile: page && decodeOnPage(page) };
   const peer: Peer<FileCalls> = createPeer<FileCalls, EngineCalls>(engineHandlers(io), (text) => postMessage(text));
   addEventListener('message', (event: MessageEvent<string>) => peer.receive(JSON.parse(event.data) as PeerMessage));
   if (files.kind === 'bridge') postMessage(JSON.stringify({ type: 'ready' } satisfies PageMessage));

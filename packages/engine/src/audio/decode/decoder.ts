@@ -1,0 +1,35 @@
+import type { AudioSample, EncodedPacket } from 'mediabunny';
+import { emptyBlock, framesIn, sliceBlock, type Pcm } from '../block';
+
+/**
+ * Decodes a run of packets into one stretch of sound for each, or rejects if any is damaged. A run owes nothing to
+ * the one before, so its first packets only warm the decoder up.
+ */
+export type RunDecoder = { decode(packets: EncodedPacket[]): Promise<Pcm[]>; needsNoWarmUp?: true; close?(): unknown };
+
+export const NO_SOUND: Pcm = { channels: [], sampleRate: 48000 };
+
+/** Copies a sample's sound, and closes it. */
+export function takePcm(sample: AudioSample | AudioData): Pcm {
+  const channels = emptyBlock(sample.numberOfChannels, sample.numberOfFrames);
+  channels.forEach((channel, planeIndex) => sample.copyTo(channel, { planeIndex, format: 'f32-planar' }));
+  const { sampleRate } = sample;
+  sample.close();
+  return { channels, sampleRate };
+}
+
+/** Shares a run's sound among its packets, which are all of one length. */
+export function splitEvenly({ channels, sampleRate }: Pcm, count: number): Pcm[] {
+  const frames = framesIn(channels) / count;
+  return Array.from({ length: count }, (_, i) => ({
+    channels: sliceBlock(channels, i * frames, (i + 1) * frames),
+    sampleRate,
+  }));
+}
+
+/** A codec's set-up bytes, as a copy. */
+export function descriptionOf({ description = new ArrayBuffer(0) }: AudioDecoderConfig): Uint8Array {
+  return ArrayBuffer.isView(description)
+    ? new Uint8Array(description.buffer, description.byteOffset, description.byteLength).slice()
+    : new Uint8Array(description).slice();
+}
