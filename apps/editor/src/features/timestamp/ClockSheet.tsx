@@ -45,7 +45,7 @@ export const ClockSheet = observer(function ClockSheet({ stamp, capture, onClose
     <Sheet title={t('clock.title')} onClose={close}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.groups}>
         {precision !== 'day' && (
-          <Group name={t('clock.trueTime')}>
+          <Group name={t(`clock.trueTime.${stamp.style.zone}`)}>
             <DateTimeField
               value={time}
               error={error}

@@ -16,7 +16,7 @@ export const timestamp = {
   clock: {
     title: 'Camera clock',
     open: 'Adjust',
-    trueTime: 'The true time',
+    trueTime: { recorded: 'The true time', local: 'The true local time', gmt: 'The true time in GMT' },
     shift: 'Or shift it',
     shiftDay: 'Shift the day',
     direction: { later: 'Later', earlier: 'Earlier' },
