@@ -1,12 +1,24 @@
-import { checkVideoLimits, ProblemError, turnSize, type Rotation, type Size, type SourceMs } from '@video-stamp/model';
+import {
+  checkVideoLimits,
+  ProblemError,
+  turnSize,
+  type Notice,
+  type Rotation,
+  type Size,
+  type SourceMs,
+} from '@video-stamp/model';
 import {
   EncodedPacketSink,
   IsobmffInputFormat,
+  MPEG_TS,
   type Input,
   type InputAudioTrack,
   type InputVideoTrack,
 } from 'mediabunny';
+import { chooseSoundTrack } from '../audio/chooseTrack';
 import type { Io, ReadableFile } from '../context';
+import { pairFields } from '../h264/fieldPairs';
+import { tidyTransportStream } from '../h264/transportStream';
 import { boxesIn } from '../probe/boxes';
 import { ensureDecoder } from './decoder';
 import { holdsMpeg2, videoFormatName } from './formatName';
@@ -17,6 +29,8 @@ export type Clip = Disposable & {
   input: Input;
   video: Placed<InputVideoTrack>;
   audio: Placed<InputAudioTrack> | null;
+  /** About the file's sound that is not in `audio`. */
+  soundNotices: Notice[];
   durationMs: SourceMs;
   /** The picture as it is stored, before it is turned and its pixels are made square. */
   stored: Size;
@@ -25,6 +39,9 @@ export type Clip = Disposable & {
   mirrored: boolean;
   upright: Size;
   frameRate: number;
+  interlaced: boolean;
+  /** How much was left off the start of a stream that begins between key frames. */
+  skippedMs: number;
 };
 
 // Sound comes in packets, so it often outlasts the picture a little. Beyond this, the last picture is held for it.
@@ -52,14 +69,20 @@ async function trustIndexIfNeeded(track: InputVideoTrack): Promise<void> {
 async function readClip(input: Input, file: ReadableFile): Promise<Clip> {
   const isMovie = (await input.getFormat()) instanceof IsobmffInputFormat;
   if (isMovie) await assertWhole(file);
-  const [videoTrack, audioTrack] = [await input.getPrimaryVideoTrack(), await input.getPrimaryAudioTrack()];
+  const videoTrack = await input.getPrimaryVideoTrack();
+  const { track: audioTrack, notices: soundNotices } = await chooseSoundTrack(input, file);
   if (!videoTrack) throw new ProblemError(audioTrack ? 'not-media' : 'damaged-file');
   if (!(await videoTrack.getCodec())) {
     throw new ProblemError('unsupported-format', { format: await videoFormatName(videoTrack) });
   }
+  const isStream = (await input.getFormat()) === MPEG_TS;
+  const skipped = isStream ? await tidyTransportStream(videoTrack, file) : 0;
+  const interlaced = await pairFields(videoTrack);
   await trustIndexIfNeeded(videoTrack);
 
-  const origin = Math.max(0, await input.getFirstTimestamp(audioTrack ? [videoTrack, audioTrack] : [videoTrack]));
+  const first = await input.getFirstTimestamp(audioTrack && !skipped ? [videoTrack, audioTrack] : [videoTrack]);
+  // A stream's timestamps are negative just before they wrap. Elsewhere, negative ones are hidden.
+  const origin = isStream ? first : Math.max(0, first);
   const video = await placeTrack(videoTrack, file, origin);
   const audio = audioTrack && (await placeTrack(audioTrack, file, origin));
   if (video.segments.length === 0) throw new ProblemError('damaged-file');
@@ -74,12 +97,15 @@ async function readClip(input: Input, file: ReadableFile): Promise<Clip> {
     input,
     video,
     audio: audio?.segments.length ? audio : null,
+    soundNotices,
     durationMs: toSourceMs(duration),
     stored,
     rotation,
     mirrored: await videoTrack.getFlip(),
     upright: turnSize(square, rotation),
     frameRate: Number.isFinite(bestGuessFrameRate) && bestGuessFrameRate > 0 ? bestGuessFrameRate : 1 / duration,
+    interlaced,
+    skippedMs: Math.round(skipped * 1000),
     [Symbol.dispose]: () => input.dispose(),
   };
 }

@@ -1,10 +1,12 @@
 import { videoTime, videoTimeFields, type CaptureTime, type SourceFile, type VideoClues } from '@video-stamp/model';
-import type { Input, MetadataTags } from 'mediabunny';
+import { MatroskaInputFormat, type Input, type MetadataTags } from 'mediabunny';
+import type { Clip } from '../clip/openClip';
 import type { ReadableFile } from '../context';
 import { viewOf } from '../probe/boxes';
 import { textOf, utf8 } from './bytes';
 import { fieldText, type FileMetadata } from './fileMetadata';
 import { keysBox } from './keysBox';
+import { cameraCluesIn, keyFrameClues, xmpDatesIn } from './videoCamera';
 import { parseIso6709, parseLoci, toIso6709 } from './videoLocation';
 import { makeFromTraces } from './videoMaker';
 
@@ -43,26 +45,42 @@ async function ratesOf(raw: RawTags, input: Input): Promise<VideoClues['rates']>
 export async function readVideoMetadata(
   source: SourceFile,
   file: ReadableFile,
-  input: Input,
-  durationMs: number,
+  { input, video, durationMs, skippedMs }: Clip,
 ): Promise<FileMetadata> {
   const { raw = {}, creationTime } = await input.getMetadataTags();
   const names = Object.keys(raw);
-  const make = textIn(raw, KEY.make, 'com.android.manufacturer', '©mak', 'make') ?? (await makeFromTraces(file, names));
+  const [camera, xmp, keyFrame] = [await cameraCluesIn(file), await xmpDatesIn(file), await keyFrameClues(video)];
+  // Matroska's date is when the file was muxed, whichever camera its tags name.
+  const isMuxingDate = (await input.getFormat()) instanceof MatroskaInputFormat;
+  const make =
+    textIn(raw, KEY.make, 'com.android.manufacturer', '©mak', 'make') ??
+    camera.make ??
+    keyFrame.make ??
+    (await makeFromTraces(file, names));
   const clues: VideoClues = {
-    dates: [KEY.date, 'date', '©day', 'date_recorded'].map((name) => textIn(raw, name)),
+    dates: [
+      textIn(raw, KEY.date),
+      textIn(raw, 'date'),
+      ...xmp.shot,
+      camera.date,
+      textIn(raw, '©day'),
+      textIn(raw, 'date_recorded'),
+    ],
+    keyFrame,
+    editorDate: xmp.created,
+    skippedMs,
     note: textIn(raw, KEY.note),
     headerMs: creationTime?.getTime(),
-    utcOffset: textIn(raw, 'com.samsung.android.utc_offset'),
+    utcOffset: isMuxingDate ? undefined : textIn(raw, 'com.samsung.android.utc_offset'),
     isAndroid: names.some((name) => /^com\.android\./i.test(name)),
     rates: await ratesOf(raw, input),
-    make,
+    make: isMuxingDate ? undefined : make,
     durationMs,
   };
   const location =
     parseIso6709(textIn(raw, KEY.location, '©xyz', 'location')) ??
     (raw.loci instanceof Uint8Array ? parseLoci(raw.loci) : null);
-  const model = textIn(raw, KEY.model, 'com.android.model', '©mod', '©mdl', 'model');
+  const model = textIn(raw, KEY.model, 'com.android.model', '©mod', '©mdl', 'model') ?? camera.model;
   return { capture: videoTime(clues, source), location, make, model };
 }
 

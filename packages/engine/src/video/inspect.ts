@@ -17,8 +17,8 @@ export async function describeClip(
   source: SourceFile,
   file: ReadableFile,
 ): Promise<{ info: VideoInfo; metadata: FileMetadata }> {
-  const { input, video, audio, durationMs, upright, frameRate } = clip;
-  const metadata = await readVideoMetadata(source, file, input, durationMs);
+  const { video, audio, durationMs, upright, frameRate } = clip;
+  const metadata = await readVideoMetadata(source, file, clip);
   const info: VideoInfo = {
     kind: 'video',
     codec: String(await video.track.getCodec()),

@@ -3,6 +3,7 @@ import type { VideoSample } from 'mediabunny';
 import type { Clip } from '../clip/openClip';
 import { createCanvas, type Context2d } from '../draw/canvas';
 import { BT709, completeColour, hdrTransferOf, type Colour } from './yuv/colour';
+import { Deinterlacer } from './yuv/deinterlace';
 import { describePlanes, fillFromPlanes, isPacked, isYuv } from './yuv/fromPlanes';
 import { fillFromRgb } from './yuv/fromRgb';
 import { mirror } from './yuv/mirror';
@@ -21,15 +22,18 @@ export class PictureReader {
     private readonly size: Size,
     private readonly colour: Colour,
     private readonly mirrorAxis: 'across' | 'down' | null,
+    private readonly deinterlacer: Deinterlacer | null,
   ) {}
 
-  static async open({ video, stored, mirrored, rotation }: Clip): Promise<PictureReader> {
+  static async open({ video, stored, mirrored, rotation, interlaced }: Clip): Promise<PictureReader> {
     const colour = completeColour(await video.track.getColorSpace(), stored);
-    return new PictureReader(toEvenSize(stored), colour, mirrored ? (rotation % 180 ? 'down' : 'across') : null);
+    const mirrorAxis = mirrored ? (rotation % 180 ? 'down' : 'across') : null;
+    return new PictureReader(toEvenSize(stored), colour, mirrorAxis, interlaced ? new Deinterlacer() : null);
   }
 
   async read(sample: VideoSample): Promise<YuvPicture> {
     const picture = await this.readAsStored(sample);
+    this.deinterlacer?.apply(picture, sample.timestamp);
     // Many players ignore a mirror in the track's matrix, and would then show the stamp backwards.
     if (this.mirrorAxis) mirror(picture, this.mirrorAxis);
     return picture;

@@ -43,7 +43,9 @@ function lastResort({ editorDate, skippedMs }: VideoClues, file: FileClues): Cap
   const edited = timed(parseDateText(editorDate));
   if (edited) return embedded(edited, 'time-header-only');
   const capture = fallbackTime(file);
-  return capture?.source === 'name' ? { ...capture, moment: timed(capture.moment, skippedMs) ?? capture.moment } : capture;
+  return capture?.source === 'name'
+    ? { ...capture, moment: timed(capture.moment, skippedMs) ?? capture.moment }
+    : capture;
 }
 
 /** When a clip's first frame was shot. */
@@ -51,7 +53,9 @@ export function videoTime(clues: VideoClues, file: FileClues): CaptureTime | nul
   const offset = parseOffset(clues.utcOffset);
   const pace = paceOf(clues.rates);
   // A bare day or year in these fields is a release date.
-  const dated = clues.dates?.map(parseDateText).find((moment) => moment && moment.precision !== 'day') ?? timed(parseDateText(clues.keyFrame?.date), -(clues.keyFrame?.atMs ?? 0));
+  const dated =
+    clues.dates?.map(parseDateText).find((moment) => moment && moment.precision !== 'day') ??
+    timed(parseDateText(clues.keyFrame?.date), -(clues.keyFrame?.atMs ?? 0));
   const capture =
     taggedTime(dated ? atOffset(dated, offset) : null, clues.note) ??
     headerTime({ ...clues, offset, recordedMs: clues.durationMs * pace }, file.name) ??
