@@ -1,9 +1,17 @@
-import type { MediaInfo } from '../media';
+import type { ImageInfo, MediaInfo } from '../media';
 import type { ExportOptions, Quality } from './job';
 import { aacBitrate, outputFormatOf, planImage, planVideo } from './plan';
 
 const JPEG_BYTES_PER_PIXEL: Record<Quality, number> = { low: 0.09, medium: 0.15, high: 0.22 };
 const PNG_BYTES_PER_PIXEL = 1.5;
+const RGBA_BYTES_PER_PIXEL = 4;
+
+/** An export is lightly packed 8-bit colour, so a palette or a grey PNG grows, and a 16-bit one shrinks. */
+function pngBytesPerPixel({ bitsPerPixel, bytes, width, height }: ImageInfo): number {
+  if (bitsPerPixel === undefined) return PNG_BYTES_PER_PIXEL;
+  const growth = bitsPerPixel <= 8 ? 3.8 : bitsPerPixel <= 32 ? 1.4 : 0.45;
+  return Math.min(RGBA_BYTES_PER_PIXEL, (growth * bytes) / (width * height));
+}
 
 /** About how large the export will be. */
 export function estimateBytes(source: MediaInfo, options: ExportOptions): number {
@@ -13,7 +21,6 @@ export function estimateBytes(source: MediaInfo, options: ExportOptions): number
     return Math.round(((bitrate + sound) / 8) * (durationMs / 1000));
   }
   const { width, height } = planImage(source, options).size;
-  const pngDensity = source.codec === 'png' ? source.bytes / (source.width * source.height) : PNG_BYTES_PER_PIXEL;
-  const density = outputFormatOf(source) === 'png' ? pngDensity : JPEG_BYTES_PER_PIXEL[options.quality];
+  const density = outputFormatOf(source) === 'png' ? pngBytesPerPixel(source) : JPEG_BYTES_PER_PIXEL[options.quality];
   return Math.round(width * height * density);
 }

@@ -2,6 +2,7 @@ import { checkPhotoLimits, ProblemError, type Size } from '@video-stamp/model';
 import type { Bytes, Io } from '../../context';
 import { loadFillIn } from '../../loadFillIn';
 import { textOf, utf8 } from '../../metadata/bytes';
+import { viewOf } from '../../probe/boxes';
 import type { ImageReader, StoredImage } from '../format';
 import { platformDecode, scaledTo } from '../platformDecode';
 import { toBitmap } from './colour';
@@ -18,10 +19,14 @@ const ALPHA_URN = /auxiliary:alpha|hevc:2015:auxid:1/;
 const isAlpha = ({ properties }: Item): boolean =>
   properties.some(({ type, body }) => type === 'auxC' && ALPHA_URN.test(textOf(body)));
 
-/** A copy whose EXIF item has a type that decoders skip. */
-function withoutExif(bytes: Bytes, { all }: Items): Bytes {
+/** A copy in which decoders find no EXIF and no animation. Chromium gets the colours of an animated AVIF wrong. */
+function bareStill(bytes: Bytes, { all, sequence }: Items): Bytes {
   const copy = bytes.slice();
   for (const { type, typeAt } of all) if (type === 'Exif') copy.set(utf8('skip'), typeAt);
+  if (!sequence) return copy;
+  copy.set(utf8('free'), sequence.start - 4);
+  for (let at = 8; at < Math.min(viewOf(copy).getUint32(0), sequence.start); at += 4)
+    if (textOf(copy.subarray(at, at + 4)) === 'avis') copy.set(utf8('avif'), at);
   return copy;
 }
 
@@ -40,7 +45,7 @@ async function onPlatform(bytes: Bytes, codec: string, { whole, shown }: Layout,
 }
 
 function storedImage(bytes: Bytes, items: Items): StoredImage {
-  const { primary, parts, auxiliaries, hasSequence } = items;
+  const { primary, parts, auxiliaries, sequence } = items;
   const coded = parts[0] ?? primary;
   const codec = CODECS.get(coded.type);
   if (!codec) throw new ProblemError('unsupported-format', { format: 'HEIF without HEVC or AV1' });
@@ -51,7 +56,7 @@ function storedImage(bytes: Bytes, items: Items): StoredImage {
 
   async function decode(size: Size, io: Io): Promise<ImageBitmap> {
     try {
-      return await onPlatform(withoutExif(bytes, items), codec!, layout, size);
+      return await onPlatform(bareStill(bytes, items), codec!, layout, size);
     } catch (error) {
       if (codec !== 'heic') throw error;
       const pixels = (await loadFillIn('heic', io)).decodeHeic(bytes);
@@ -64,7 +69,7 @@ function storedImage(bytes: Bytes, items: Items): StoredImage {
     codec,
     size: full,
     mayBeTransparent: auxiliaries.some(isAlpha),
-    isAnimated: hasSequence,
+    isAnimated: sequence !== undefined,
     isUpright: true,
     decode: (size, io) => throughLastDecoded(bytes, full, size, (to) => decode(to, io)),
   };

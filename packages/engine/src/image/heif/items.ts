@@ -16,7 +16,8 @@ export type Items = {
   parts: Item[];
   /** The planes that go with the primary item: alpha, depth, a gain map. */
   auxiliaries: Item[];
-  hasSequence: boolean;
+  /** The tracks of an animation, whose first frame the primary item is. */
+  sequence: Box | undefined;
 };
 
 type Reference = { type: string; from: number; to: number[] };
@@ -104,6 +105,6 @@ export async function readItems(bytes: Bytes): Promise<Items> {
     auxiliaries: itemsOf(
       references.filter(({ type, to }) => type === 'auxl' && to.includes(primary.id)).map(({ from }) => from),
     ),
-    hasSequence: top.some(({ type }) => type === 'moov'),
+    sequence: top.find(({ type }) => type === 'moov'),
   };
 }

@@ -34,12 +34,12 @@ export function sizeIn(head: Bytes): Size | null {
   return width > 0 && height > 0 ? { width, height } : null;
 }
 
-/** What follows a PNG's header chunk, without its eXIf chunks. */
-export function bodyWithoutExif(bytes: Bytes): Bytes[] {
+/** What follows a PNG's header chunk, without the chunks of these types. */
+export function bodyWithout(bytes: Bytes, types: string[]): Bytes[] {
   const runs: Bytes[] = [];
   let [start, end] = [HEADER_END, SIGNATURE.length];
   for (const { type, whole } of chunksOf(bytes)) {
-    if (type === 'eXIf') {
+    if (types.includes(type)) {
       runs.push(bytes.subarray(start, end));
       start = end + whole.length;
     }

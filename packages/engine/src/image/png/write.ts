@@ -2,7 +2,7 @@ import CRC32 from 'crc-32';
 import type { Bytes } from '../../context';
 import { concat, u32, utf8 } from '../../metadata/bytes';
 import type { ImageWriter, Strip } from '../format';
-import { bodyWithoutExif, COLOUR_TYPE, HEADER_END, SIGNATURE, sizeIn } from './chunks';
+import { bodyWithout, COLOUR_TYPE, HEADER_END, SIGNATURE, sizeIn } from './chunks';
 
 /** Each sample less the one to its left. */
 const SUB_FILTER = 1;
@@ -51,7 +51,7 @@ async function* deflated(strips: AsyncIterable<Strip>, channels: number): AsyncG
 export const pngWriter: ImageWriter = {
   keepsTransparency: true,
   withExif: (encoded, exif) =>
-    concat(encoded.subarray(0, HEADER_END), chunk('eXIf', exif), ...bodyWithoutExif(encoded)),
+    concat(encoded.subarray(0, HEADER_END), chunk('eXIf', exif), ...bodyWithout(encoded, ['eXIf'])),
   async *encodeStrips(strips, { size, exif, hasAlpha }) {
     const colourType = COLOUR_TYPE.rgb | (hasAlpha ? COLOUR_TYPE.alpha : 0);
     const header = concat(u32(size.width), u32(size.height), Uint8Array.of(8, colourType, 0, 0, 0));
