@@ -18,8 +18,11 @@ test.each([[[-1, 0, 0, 1]], [[1, 0, 0, -1]], [[0, 1, 1, 0]], [[0, -1, -1, 0]]])(
   },
 );
 
-test('footage that an edit list hides at either end stays out', async () => {
-  const source = makeClip({ seconds: 3 });
+test('footage that an edit list hides at either end stays out, whatever the tracks are numbered', async () => {
+  const source = makeClip({
+    seconds: 3,
+    args: ['-streamid', '0:7', '-streamid', '1:1', '-use_stream_ids_as_track_ids', 1],
+  });
   const [first, last] = [frameOf(source, 30), frameOf(source, 59)];
   const output = await app.stamp(setEditList(source, [[1, 2]]), []);
   expect(frameTimes(output)).toHaveLength(30);

@@ -70,7 +70,7 @@ describe('shapes', () => {
   const app = useEngine();
 
   test.each([
-    ['an odd size', () => clip('a.webm', [...VP9, '-vf', 'scale=161:121,setsar=1']), 160, 120],
+    ['an odd size', () => clip('a.webm', [...VP9, '-vf', 'hue=s=0.2,scale=161:121,setsar=1']), 160, 120],
     ['wide pixels', () => clip('a.mp4', ['-vf', 'setsar=4/3'], { size: '240x180' }), 320, 180],
     ['one frame', () => clip('a.mp4', ['-frames:v', 1]), 320, 180],
     ['a tiny picture', () => clip('a.mp4', [], { picture: 'color=c=teal', size: '16x16' }), 16, 16],

@@ -10,8 +10,7 @@ type Edit = { duration: number; mediaTime: number; rate: number };
 
 const MAX_EDIT_LIST_BYTES = 64 * 1024;
 
-/** The number after the two dates of a header box: a movie's timescale, or a track's id. */
-async function fieldAfterDates(file: ReadableFile, box: Box | null): Promise<number | undefined> {
+async function timescaleIn(file: ReadableFile, box: Box | null): Promise<number | undefined> {
   const view = box && viewOf(await readBox(file, box, 24));
   return view?.getUint32(view.getUint8(0) === 1 ? 20 : 12);
 }
@@ -30,9 +29,17 @@ function parseEdits(view: DataView): Edit[] {
   });
 }
 
-async function findEdits(file: ReadableFile, movie: Box, trackId: number): Promise<Edit[]> {
+async function handlerOf(file: ReadableFile, track: Box): Promise<string | null> {
+  const handler = await findBox(file, ['mdia', 'hdlr'], track);
+  return handler && String.fromCharCode(...(await readBox(file, handler, 12)).subarray(8));
+}
+
+// Mediabunny does not tell a track's id in the file, only its place among the tracks of its type.
+async function findEdits(file: ReadableFile, movie: Box, track: InputTrack): Promise<Edit[]> {
+  let number = 0;
   for await (const box of boxesIn(file, movie)) {
-    if (box.type !== 'trak' || (await fieldAfterDates(file, await findBox(file, ['tkhd'], box))) !== trackId) continue;
+    const isOfType = box.type === 'trak' && (await handlerOf(file, box)) === (track.isVideoTrack() ? 'vide' : 'soun');
+    if (!isOfType || ++number !== track.number) continue;
     const list = await findBox(file, ['edts', 'elst'], box);
     if (list) return parseEdits(viewOf(await readBox(file, list, MAX_EDIT_LIST_BYTES)));
   }
@@ -47,14 +54,14 @@ export async function readEditList(file: ReadableFile, track: InputTrack): Promi
   const movie = await findBox(file, ['moov']);
   // In a fragmented file the list is written before the length is known.
   if (!movie || (await findBox(file, ['mvex'], movie))) return [];
-  const movieScale = await fieldAfterDates(file, await findBox(file, ['mvhd'], movie));
+  const movieScale = await timescaleIn(file, await findBox(file, ['mvhd'], movie));
   if (!movieScale) return [];
   const trackScale = await track.getTimeResolution();
 
   const segments: Segment[] = [];
   let at = 0;
   let shift: number | undefined;
-  for (const { duration, mediaTime, rate } of await findEdits(file, movie, track.id)) {
+  for (const { duration, mediaTime, rate } of await findEdits(file, movie, track)) {
     if (mediaTime !== -1) {
       if (rate !== 1) throw new ProblemError('unsupported-format', { format: 'An edit list that changes speed' });
       shift ??= at - mediaTime / trackScale;
