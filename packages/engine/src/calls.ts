@@ -7,7 +7,7 @@ import { imageFrame, inspectImage, renderImage } from './image';
 import { withBlockCache } from './probe/cachedFile';
 import { sniff } from './probe/sniff';
 import { inspectVideo } from './video/inspect';
-import { videoFrame, yieldToExport } from './video/preview';
+import { videoFrame, withoutPreview } from './video/preview';
 import { renderVideo } from './video/render';
 
 const KINDS = {
@@ -48,10 +48,9 @@ export const calls: Calls = {
   },
 
   async render(job, context) {
-    using _ = yieldToExport();
     const { file, kind } = await open(job.sources[0].uri, context);
     try {
-      const result = await kind.render(job, file, context);
+      const result = await withoutPreview(() => kind.render(job, file, context));
       context.signal.throwIfAborted();
       return { ...result, outputUri: job.output.uri };
     } catch (error) {

@@ -31,11 +31,11 @@ function keep(preview: Preview): void {
   idleTimer = setTimeout(() => close(take()), IDLE_MS);
 }
 
-/** No decoder is kept between frames until the result is disposed of: a phone has only a few. */
-export function yieldToExport(): Disposable {
+/** No decoder is kept between frames while `runExport` runs: a phone has only a few. */
+export function withoutPreview<Result>(runExport: () => Promise<Result>): Promise<Result> {
   close(take());
   runningExports++;
-  return { [Symbol.dispose]: () => void runningExports-- };
+  return runExport().finally(() => runningExports--);
 }
 
 export async function videoFrame(

@@ -1,0 +1,3 @@
+import { testMutations } from '../support/mutation';
+
+testMutations({ runs: 10, seed: 1 });
