@@ -12,10 +12,25 @@ import type * as aacEncoder from './fillins/aacEncoder';
 import type * as hevc from './fillins/hevc';
 import type * as heic from './fillins/heic';
 import type * as jpegEncoder from './fillins/jpegEncoder';
+import type * as ac3 from './fillins/ac3';
+import type * as flac from './fillins/flac';
+import type * as mp3 from './fillins/mp3';
+import type * as opus from './fillins/opus';
+import type * as vorbis from './fillins/vorbis';
 import type { Io } from './context';
 
 /** The codecs that we bring for platforms that lack them. Each is a bundle of its own, kept out of start-up. */
-type FillIns = { aacEncoder: typeof aacEncoder; heic: typeof heic; jpegEncoder: typeof jpegEncoder; hevc: typeof hevc };
+type FillIns = {
+  aacEncoder: typeof aacEncoder;
+  ac3: typeof ac3;
+  flac: typeof flac;
+  mp3: typeof mp3;
+  opus: typeof opus;
+  vorbis: typeof vorbis;
+  heic: typeof heic;
+  jpegEncoder: typeof jpegEncoder;
+  hevc: typeof hevc;
+};
 
 // A fill-in must register with this copy of Mediabunny. Naming what they use lets the bundler drop the rest.
 const mediabunnyForFillIns = {

@@ -58,6 +58,7 @@ export async function renderVideo(
   await target.close();
 
   const written = await io.open(job.output.uri);
-  await verifyClip(written, { size, durationMs: plan.durationMs, frames, hasSound: sound !== null });
-  return { bytes: written.size, notices: [...overlays.notices, ...scaled, ...otherTracks] };
+  await verifyClip(written, { size, durationMs: plan.durationMs, frames, soundEndMs: sound?.endMs ?? null });
+  const soundNotices = [...clip.soundNotices, ...(sound?.notices() ?? [])];
+  return { bytes: written.size, notices: [...overlays.notices, ...soundNotices, ...scaled, ...otherTracks] };
 }
