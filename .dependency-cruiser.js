@@ -17,7 +17,8 @@ const layerRules = APP_LAYERS.slice(1).map((layer, index) =>
 export default {
   forbidden: [
     forbid('no-cycles', {}, { circular: true }),
-    forbid('no-unresolved-imports', {}, { couldNotResolve: true }),
+    // The engine's build gives meaning to the one name that no package has.
+    forbid('no-unresolved-imports', {}, { couldNotResolve: true, pathNot: '^hevcjs-wasm/' }),
     forbid('source-imports-no-tests', { path: '/src/', pathNot: TESTS }, { path: `${TESTS}|^(e2e|bench|scripts)/` }),
 
     forbid('model-imports-no-workspace', { path: '^packages/model/' }, { path: '^(apps|packages/(?!model/))' }),
