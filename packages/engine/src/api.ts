@@ -1,10 +1,25 @@
-import type { MediaInfo, RenderJob, RenderResult, Size, SourceFile, SourceMs, StampStyle } from '@video-stamp/model';
+import type {
+  Design,
+  EditSpec,
+  MediaInfo,
+  Rect,
+  WatermarkLayer,
+  RenderJob,
+  RenderResult,
+  Size,
+  SourceFile,
+  SourceMs,
+  StampStyle,
+} from '@video-stamp/model';
 
 /** An image that an `<Image>` can show. Its size is in pixels. */
 export type Picture = Size & { uri: string };
 
-/** The upright picture at `atMs`, scaled down to fit in `within`. */
-export type FrameRequest = { uri: string; atMs: SourceMs; within: Size };
+/**
+ * The upright picture at `atMs`, scaled down to fit in `within`. With `edit`, it is the picture as the overlays' sprites
+ * will find it: all else that the edit does to it is done.
+ */
+export type FrameRequest = { uri: string; atMs: SourceMs; within: Size; edit?: EditSpec };
 
 /** A stamp as it is drawn on a frame of `frame` pixels. */
 export type SpriteRequest = { text: string; style: StampStyle; frame: Size };
@@ -12,11 +27,28 @@ export type SpriteRequest = { text: string; style: StampStyle; frame: Size };
 /** The picture reaches `bleed` pixels past the overlay's box on every side, to hold its shadow. */
 export type Sprite = Picture & { bleed: number };
 
+/** A watermark on a frame of `frame` pixels. */
+export type MarkRequest = { layer: WatermarkLayer; frame: Size };
+
+/**
+ * `tile` is one mark, not turned, and `size` what it measures on the frame. `grid` is there if the layer is one, and
+ * covers the frame. Both are opaque: whoever shows them applies the layer's opacity.
+ */
+export type MarkSprites = { tile: Picture; size: Size; grid?: Picture };
+
+/** A design by itself, as large as fits in `within`. */
+export type DesignRequest = { design: Design; within: Size };
+
+/** `extent` is the part of the design's canvas that the picture shows. */
+export type DesignPicture = Picture & { extent: Rect };
+
 /** Everything the engine does. Requests and results are plain JSON, since a phone's bridge carries only strings. */
 export type EngineCalls = {
   inspect: { request: SourceFile; result: MediaInfo };
   frame: { request: FrameRequest; result: Picture };
   sprite: { request: SpriteRequest; result: Sprite };
+  mark: { request: MarkRequest; result: MarkSprites };
+  design: { request: DesignRequest; result: DesignPicture };
   render: { request: RenderJob; result: RenderResult };
 };
 

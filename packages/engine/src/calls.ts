@@ -1,6 +1,7 @@
 import type { EngineCalls } from './api';
 import type { Context, ReadableFile } from './context';
 import { loadFont } from './draw/fonts';
+import { designPicture, markSprites } from './draw/mark/sprites';
 import { toPicture } from './draw/picture';
 import { drawStampSprite } from './draw/stampSprite';
 import { imageFrame, inspectImage, renderImage } from './image';
@@ -46,6 +47,9 @@ export const calls: Calls = {
     const { canvas, bleed } = drawStampSprite(text, style, frame);
     return { ...(await toPicture(canvas, 'image/png')), bleed };
   },
+
+  mark: markSprites,
+  design: designPicture,
 
   async render(job, context) {
     const { file, kind } = await open(job.sources[0].uri, context);

@@ -33,3 +33,8 @@ export * from './export/frames';
 export * from './export/stamps';
 export * from './geometry/orientation';
 export * from './videoLimits';
+export * from './mark/design';
+export * from './mark/lines';
+export * from './mark/schema';
+export * from './mark/watermark';
+export * from './mark/template';

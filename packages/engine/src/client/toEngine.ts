@@ -5,5 +5,7 @@ export const toEngine = (call: Calls<EngineCalls>): Engine => ({
   inspect: (request, options) => call('inspect', request, options),
   frame: (request, options) => call('frame', request, options),
   sprite: (request, options) => call('sprite', request, options),
+  mark: (request, options) => call('mark', request, options),
+  design: (request, options) => call('design', request, options),
   render: (request, options) => call('render', request, options),
 });

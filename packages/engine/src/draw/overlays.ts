@@ -4,7 +4,6 @@ import {
   planStamps,
   type CaptureTime,
   type Notice,
-  type Rect,
   type RenderJob,
   type Size,
   type SourceMs,
@@ -13,11 +12,10 @@ import {
 } from '@video-stamp/model';
 import type { Context } from '../context';
 import type { Context2d } from './canvas';
+import type { Drawing } from './drawing';
 import { loadFont } from './fonts';
+import { drawMark } from './mark';
 import { drawStampSprite } from './stampSprite';
-
-/** One overlay as it looks at one time, in pixels of the upright frame. It paints nothing outside `bounds`. */
-export type Drawing = { bounds: Rect; paint(context: Context2d): void };
 
 export type Overlays = {
   notices: Notice[];
@@ -57,14 +55,22 @@ export async function prepareOverlays(
   frame: Size,
   { io }: Context,
 ): Promise<Overlays> {
-  const { stamps, notices } = planStamps(job, capture, deviceZone);
-  for (const { layer } of stamps) await loadFont(layer.style.font, io);
-  const overlays = stamps.map(({ layer, clock }) => stampOverlay(layer, clock, frame));
+  const { clocks, notices } = planStamps(job, capture, deviceZone);
+  const overlays: ((at: SourceMs) => Drawing)[] = [];
+  for (const layer of job.edit.overlays) {
+    if (layer.kind === 'timestamp') {
+      await loadFont(layer.style.font, io);
+      overlays.push(stampOverlay(layer, clocks.get(layer)!, frame));
+    } else {
+      const mark = await drawMark(layer, frame, io);
+      overlays.push(() => mark);
+    }
+  }
   const drawingsAt = (at: SourceMs): Drawing[] => overlays.map((overlay) => overlay(at));
   return {
     notices,
     drawingsAt,
-    nextTickAfter: (at) => Math.min(...stamps.map(({ clock }) => clock.nextTickAfter(at))) as SourceMs,
+    nextTickAfter: (at) => Math.min(...[...clocks.values()].map((clock) => clock.nextTickAfter(at))) as SourceMs,
     paint: (context, at = 0 as SourceMs) => drawingsAt(at).forEach((drawing) => drawing.paint(context)),
   };
 }

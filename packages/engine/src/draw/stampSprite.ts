@@ -1,6 +1,7 @@
 import { lengthScale, marginOf, type Size, type StampStyle } from '@video-stamp/model';
-import { createCanvas, type Context2d } from './canvas';
-import { cssFont } from './fonts';
+import { createCanvas } from './canvas';
+import { cssFont, LAYOUT_SIZE } from './fonts';
+import { castShadows } from './shadow';
 
 /** An overlay's pixels. The canvas reaches `bleed` pixels past `box` on every side. */
 export type CanvasSprite = { canvas: OffscreenCanvas; box: Size; bleed: number };
@@ -8,33 +9,11 @@ export type CanvasSprite = { canvas: OffscreenCanvas; box: Size; bleed: number }
 /** In multiples of the text's size. */
 const EM = { padding: 0.35, height: 1.4, digitHeight: 0.7, corner: 0.14, bleed: 0.3 };
 
-// The tight one keeps light text readable on a light picture, and the wide one calms a busy picture.
-const SHADOWS = [
-  { blur: 0.2, drop: 0.04 },
-  { blur: 0.06, drop: 0.02 },
-];
-
-// Text is laid out at one size and then scaled, so that a small preview and a large export have the same proportions.
-const LAYOUT_SIZE = 200;
-
 const ruler = createCanvas({ width: 1, height: 1 });
-
-/** Only the shadows land on the canvas. The text is drawn above it, so that its own edges are not painted twice. */
-function castShadows(context: Context2d, text: string, size: number): void {
-  const away = 2 * context.canvas.height;
-  context.save();
-  context.shadowColor = '#000000';
-  for (const { blur, drop } of SHADOWS) {
-    context.shadowBlur = blur * size;
-    context.shadowOffsetY = away + drop * size;
-    context.fillText(text, 0, (-away * LAYOUT_SIZE) / size);
-  }
-  context.restore();
-}
 
 /** Draws a stamp for a frame of this size, smaller than asked only where it would not fit. Its font must be loaded. */
 export function drawStampSprite(text: string, style: StampStyle, frame: Size): CanvasSprite {
-  const font = cssFont(style.font, LAYOUT_SIZE);
+  const font = cssFont(style.font);
   ruler.font = font;
   const widthEm = ruler.measureText(text).width / LAYOUT_SIZE + 2 * EM.padding;
   const size = Math.min(style.sizePt * lengthScale(frame), (frame.width - 2 * marginOf(frame)) / widthEm);
@@ -52,7 +31,8 @@ export function drawStampSprite(text: string, style: StampStyle, frame: Size): C
   context.scale(size / LAYOUT_SIZE, size / LAYOUT_SIZE);
   context.font = font;
   context.fillStyle = style.color;
-  if (style.shadow) castShadows(context, text, size);
-  context.fillText(text, 0, 0);
+  const fill = (): void => context.fillText(text, 0, 0);
+  if (style.shadow) castShadows(context, fill);
+  fill();
   return { canvas: context.canvas, box, bleed };
 }

@@ -1,7 +1,9 @@
 import {
+  EMPTY_EDIT,
   jobCapture,
   planImage,
   shrinkToFit,
+  type EditSpec,
   type ImageInfo,
   type Notice,
   type RenderJob,
@@ -10,17 +12,20 @@ import {
 } from '@video-stamp/model';
 import type { FrameRequest, Picture } from '../api';
 import type { Context, Io, ReadableFile } from '../context';
+import { LARGEST_CANVAS, type Context2d } from '../draw/canvas';
+import { backdropsOf } from '../draw/mark';
 import { prepareOverlays, type Overlays } from '../draw/overlays';
 import { toPicture } from '../draw/picture';
 import { exifBlock } from '../metadata/exifBlock';
+import { withBlur } from './blur';
 import { decodePhoto, openPhoto, type Photo } from './photo';
 import { saveScene, writerFor } from './save';
-import { drawScene, LARGEST_CANVAS, type Scene } from './strips';
+import { drawScene, type Scene } from './strips';
 
 export const inspectImage = async (source: SourceFile, file: ReadableFile): Promise<ImageInfo> =>
   (await openPhoto(source, file)).info;
 
-type Look = { size: Size; keepsTransparency: boolean; overlays?: Overlays };
+type Look = { size: Size; edit: EditSpec; keepsTransparency: boolean; overlays?: Overlays };
 
 /**
  * The one place where a photo is drawn, for previews and exports, whole or tile by tile. Unless `keepsTransparency`,
@@ -28,20 +33,25 @@ type Look = { size: Size; keepsTransparency: boolean; overlays?: Overlays };
  */
 async function photoScene(
   photo: Photo,
-  { size, keepsTransparency, overlays }: Look,
+  { size, edit, keepsTransparency, overlays }: Look,
   io: Io,
 ): Promise<Scene & Disposable> {
+  const blurs = await backdropsOf(edit, size, io);
   const decoded = await decodePhoto(photo, size, io);
   const { mayBeTransparent } = photo.info;
+  function paintPlain(context: Context2d): void {
+    if (mayBeTransparent && !keepsTransparency) {
+      context.fillStyle = '#ffffff';
+      context.fillRect(0, 0, size.width, size.height);
+    }
+    decoded.paint(context);
+  }
+  const paintBlurred = blurs.reduce((paint, blur) => withBlur(paint, size, blur), paintPlain);
   return {
     size,
     hasAlpha: mayBeTransparent && keepsTransparency,
     paint(context) {
-      if (mayBeTransparent && !keepsTransparency) {
-        context.fillStyle = '#ffffff';
-        context.fillRect(0, 0, size.width, size.height);
-      }
-      decoded.paint(context);
+      paintBlurred(context);
       overlays?.paint(context);
     },
     [Symbol.dispose]: decoded[Symbol.dispose],
@@ -49,14 +59,14 @@ async function photoScene(
 }
 
 export async function imageFrame(
-  { uri, within }: FrameRequest,
+  { uri, within, edit = EMPTY_EDIT }: FrameRequest,
   file: ReadableFile,
   context: Context,
 ): Promise<Picture> {
   const photo = await openPhoto({ uri, name: '' }, file);
   context.signal.throwIfAborted();
   const size = shrinkToFit(shrinkToFit(photo.info, within), LARGEST_CANVAS);
-  using scene = await photoScene(photo, { size, keepsTransparency: true }, context.io);
+  using scene = await photoScene(photo, { size, edit, keepsTransparency: true }, context.io);
   return await toPicture(drawScene(scene).canvas, scene.hasAlpha ? 'image/png' : 'image/jpeg');
 }
 
@@ -74,7 +84,7 @@ export async function renderImage(
   context.signal.throwIfAborted();
   context.onProgress(0.1);
 
-  using scene = await photoScene(photo, { size, keepsTransparency, overlays }, context.io);
+  using scene = await photoScene(photo, { size, edit: job.edit, keepsTransparency, overlays }, context.io);
   context.signal.throwIfAborted();
   context.onProgress(0.4);
 

@@ -1,14 +1,11 @@
 import type { Rect, Size } from '@video-stamp/model';
 import type { Bytes, Context } from '../context';
-import { createCanvas, type Context2d } from '../draw/canvas';
+import { createCanvas, MAX_CANVAS_SIDE, type Context2d } from '../draw/canvas';
 import type { Strip } from './format';
 
 /** A finished picture that can paint any part of itself, in its own pixels, under the transform that a canvas has. */
 export type Scene = { size: Size; hasAlpha: boolean; paint(context: Context2d): void };
 
-/** An iPhone gives no larger canvas. */
-const MAX_CANVAS_SIDE = 4096;
-export const LARGEST_CANVAS: Size = { width: MAX_CANVAS_SIDE, height: MAX_CANVAS_SIDE };
 const STRIP_PIXELS = 2_000_000;
 
 export const fitsOneCanvas = ({ width, height }: Size): boolean => Math.max(width, height) <= MAX_CANVAS_SIDE;

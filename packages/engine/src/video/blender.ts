@@ -1,40 +1,74 @@
-import { clamp, mapRect, turnBack, turnMatrix, type Rect, type Rotation, type Size } from '@video-stamp/model';
+import {
+  mapRect,
+  outset,
+  overlap,
+  turnBack,
+  turnMatrix,
+  type Matrix,
+  type Rect,
+  type Rotation,
+  type Size,
+} from '@video-stamp/model';
 import { createCanvas } from '../draw/canvas';
-import type { Drawing } from '../draw/overlays';
-import { applyPatch, makePatch, type Patch } from './yuv/patch';
-import type { YuvPicture, YuvShape } from './yuv/picture';
+import type { Blur, Drawing } from '../draw/drawing';
+import { blurMargin, blurPlane } from '../pixels/blur';
+import { applyPatch, makePatch, mixThrough, type Patch } from './yuv/patch';
+import { planesOf, type YuvPicture, type YuvShape } from './yuv/picture';
 
-/** The part of the picture under a rectangle, grown to whole 2x2 blocks. */
-function blocksUnder({ x, y, width, height }: Rect, picture: Size): Rect {
-  const [left, top] = [clamp(Math.floor(x / 2) * 2, 0, picture.width), clamp(Math.floor(y / 2) * 2, 0, picture.height)];
-  const right = clamp(Math.ceil((x + width) / 2) * 2, left, picture.width);
-  const bottom = clamp(Math.ceil((y + height) / 2) * 2, top, picture.height);
-  return { x: left, y: top, width: right - left, height: bottom - top };
-}
+/** A large drawing is read in strips, since an iPhone has no canvas for a whole 8K frame. */
+const STRIP_ROWS = 512;
 
 /**
  * Blends drawings, made for the upright frame, into pictures as they are stored. The drawing is turned rather than
  * the picture, and only its own bytes are touched, so the rest keeps its exact colour and costs nothing.
  */
-export function createBlender(upright: Size, rotation: Rotation): (picture: YuvPicture, drawings: Drawing[]) => void {
-  const patches = new WeakMap<Drawing, Patch | null>();
+export class Blender {
+  private readonly patches = new WeakMap<Drawing, Patch[]>();
+  private blurred: Uint8Array | undefined;
 
-  function patchFor(drawing: Drawing, shape: YuvShape): Patch | null {
-    const toStored = turnMatrix(upright, turnBack(rotation), shape);
-    const area = blocksUnder(mapRect(toStored, drawing.bounds), shape);
-    if (area.width === 0 || area.height === 0) return null;
-    const canvas = createCanvas(area);
-    canvas.translate(-area.x, -area.y);
-    canvas.transform(...toStored);
-    drawing.paint(canvas);
-    return makePatch(canvas.getImageData(0, 0, area.width, area.height).data, area, shape);
+  constructor(
+    private readonly upright: Size,
+    private readonly rotation: Rotation,
+  ) {}
+
+  draw(picture: YuvPicture, drawing: Drawing): void {
+    for (const patch of this.patchesOf(drawing, picture)) applyPatch(picture.data, patch);
   }
 
-  return (picture, drawings) => {
-    for (const drawing of drawings) {
-      if (!patches.has(drawing)) patches.set(drawing, patchFor(drawing, picture));
-      const patch = patches.get(drawing);
-      if (patch) applyPatch(picture.data, patch);
+  blur(picture: YuvPicture, { mask, radius }: Blur): void {
+    const blurred = (this.blurred ??= new Uint8Array(picture.data.length));
+    blurred.set(picture.data);
+    const area = this.blocksUnder(outset(mask.bounds, blurMargin(radius)), picture);
+    for (const [name, { offset, stride, step }] of Object.entries(planesOf(picture))) {
+      const share = name === 'y' ? 1 : 0.5;
+      const plane = { offset: offset + share * (area.y * stride + area.x * step), stride, step };
+      blurPlane(blurred, plane, { width: area.width * share, height: area.height * share }, radius * share);
     }
-  };
+    for (const patch of this.patchesOf(mask, picture)) mixThrough(picture.data, blurred, patch);
+  }
+
+  private toStored(shape: YuvShape): Matrix {
+    return turnMatrix(this.upright, turnBack(this.rotation), shape);
+  }
+
+  /** The stored picture's whole 2x2 blocks under a rectangle of the upright frame. */
+  private blocksUnder(bounds: Rect, shape: YuvShape): Rect {
+    return overlap(mapRect(this.toStored(shape), bounds), shape, 2);
+  }
+
+  private patchesOf(drawing: Drawing, shape: YuvShape): Patch[] {
+    let patches = this.patches.get(drawing);
+    if (patches) return patches;
+    this.patches.set(drawing, (patches = []));
+    const { x, y, width, height } = this.blocksUnder(drawing.bounds, shape);
+    for (let top = y; top < y + height && width > 0; top += STRIP_ROWS) {
+      const strip = { x, y: top, width, height: Math.min(STRIP_ROWS, y + height - top) };
+      const canvas = createCanvas(strip);
+      canvas.translate(-x, -top);
+      canvas.transform(...this.toStored(shape));
+      drawing.paint(canvas);
+      patches.push(makePatch(canvas.getImageData(0, 0, width, strip.height).data, strip, shape));
+    }
+    return patches;
+  }
 }

@@ -5,6 +5,7 @@ import { openClip } from '../clip/openClip';
 import type { Context, ReadableFile } from '../context';
 import { prepareOverlays } from '../draw/overlays';
 import { videoTags } from '../metadata/video';
+import { pictureEditor } from './pictureEditor';
 import { createEncoder } from './encode';
 import { encodableSize } from './encoderCeiling';
 import { describeClip } from './inspect';
@@ -25,6 +26,7 @@ export async function renderVideo(
   const { info, metadata } = await describeClip(clip, source, file);
   const capture = jobCapture(job, info.capture, Date.now());
   const overlays = await prepareOverlays(job, capture, clip.upright, context);
+  const editPicture = await pictureEditor(clip, job.edit, io);
   const plan = planVideo(info, job.export);
   const stored = await encodableSize(turnSize(plan.size, clip.rotation), plan.bitrate);
   const size = turnSize(stored, clip.rotation);
@@ -42,7 +44,7 @@ export async function renderVideo(
   let frames = 0;
   try {
     await output.start();
-    for await (const frame of stampedFrames(clip, overlays)) {
+    for await (const frame of stampedFrames(clip, editPicture, overlays)) {
       signal.throwIfAborted();
       await encoder.add(frame.picture, frame);
       await writeSoundUntil?.(frame.end);

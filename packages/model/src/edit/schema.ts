@@ -1,16 +1,14 @@
 import Joi from 'joi';
+import { watermarkSchema } from '../mark/schema';
 import { problems } from '../messages/problems';
 import { CLOCK_ZONES, MAX_SHIFT_MS, NO_CLOCK_FIX, REPEATS } from '../time/clockFix';
 import { customTimeFault } from '../time/customTime';
 import { formatProblem, STAMP_ZONES } from '../time/format';
 import { validate } from '../validate';
 import { DEFAULT_STYLE, DEFAULT_TIMESTAMP } from './defaults';
+import { colour, ignored, placementKeys } from './fields';
 import { STAMP_FONTS } from './fonts';
-import { EDIT_VERSION, SIZE_PT_RANGE, TIME_SOURCES, type EditSpec } from './types';
-
-const colour = Joi.string()
-  .pattern(/^#([\da-f]{3}|[\da-f]{6}|[\da-f]{8})$/i)
-  .messages({ 'string.pattern.base': '{{#label}} must be a colour such as #ffffff' });
+import { EDIT_VERSION, MAX_OVERLAYS, SIZE_PT_RANGE, TIME_SOURCES, type EditSpec } from './types';
 
 const nowOf = (helpers: Joi.CustomHelpers): number | undefined => helpers.prefs.context?.nowMs as number | undefined;
 
@@ -47,15 +45,19 @@ const style = Joi.object({
   running: Joi.boolean().default(DEFAULT_STYLE.running),
 }).default();
 
-const offset = Joi.number().min(-1).max(1).default(0);
-
 const timestamp = Joi.object({
   kind: Joi.valid('timestamp').required(),
-  anchor: Joi.number().integer().min(0).max(8).default(DEFAULT_TIMESTAMP.anchor),
-  offsetX: offset,
-  offsetY: offset,
-  opacity: Joi.number().min(0).max(1).default(DEFAULT_TIMESTAMP.opacity),
+  ...placementKeys(DEFAULT_TIMESTAMP),
   style,
+  ...ignored('scale', 'rotationDeg', 'repeat', 'gridSpacing', 'stagger', 'templateId', 'text'),
+});
+
+const overlay = Joi.alternatives().conditional('.kind', {
+  switch: [
+    { is: 'timestamp', then: timestamp },
+    { is: 'watermark', then: watermarkSchema },
+  ],
+  otherwise: Joi.object({ kind: Joi.valid('timestamp', 'watermark').required() }).unknown(),
 });
 
 const clock = Joi.object({
@@ -67,7 +69,7 @@ const clock = Joi.object({
 export const editSchema = Joi.object<EditSpec>({
   version: Joi.valid(EDIT_VERSION).default(EDIT_VERSION),
   clock,
-  overlays: Joi.array().items(timestamp).max(32).default([]),
+  overlays: Joi.array().items(overlay).max(MAX_OVERLAYS).default([]),
 });
 
 /** Checks an edit and fills in its defaults. With `nowMs` it also freezes "now" and holds typed times to their limit. */

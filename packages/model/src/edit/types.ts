@@ -1,4 +1,5 @@
 import type { Placement } from '../geometry/placement';
+import type { WatermarkLayer } from '../mark/watermark';
 import type { ClockFix } from '../time/clockFix';
 import type { StampZone } from '../time/format';
 import type { StampFont } from './fonts';
@@ -28,7 +29,9 @@ export type StampStyle = Readonly<{
 
 export type TimestampLayer = Placement & Readonly<{ kind: 'timestamp'; opacity: number; style: StampStyle }>;
 
-export type OverlayLayer = TimestampLayer;
+export type OverlayLayer = TimestampLayer | WatermarkLayer;
+
+export const MAX_OVERLAYS = 32;
 
 /** A whole edit. It is never changed in place: undo is a stack of these. */
 export type EditSpec = Readonly<{ version: typeof EDIT_VERSION; clock: ClockFix; overlays: readonly OverlayLayer[] }>;

@@ -1,3 +1,4 @@
+import { stampsOf } from '../edit/overlays';
 import type { TimestampLayer } from '../edit/types';
 import { ProblemError, type Notice } from '../problem';
 import type { CaptureTime } from '../time/capture';
@@ -6,7 +7,7 @@ import type { ZoneRules } from '../time/moment';
 import { stampClock, stampNotices, type StampClock } from '../time/stampText';
 import type { RenderJob } from './job';
 
-export type StampPlan = { stamps: { layer: TimestampLayer; clock: StampClock }[]; notices: Notice[] };
+export type StampPlan = { clocks: Map<TimestampLayer, StampClock>; notices: Notice[] };
 
 /** The time that a job stamps and writes back. `inFile` counts only if the job brings none from its import. */
 export function jobCapture(
@@ -25,14 +26,14 @@ export function planStamps(
   capture: CaptureTime | null,
   rules: ZoneRules,
 ): StampPlan {
-  const layers = edit.overlays;
+  const layers = stampsOf(edit);
   const usesFileTime = layers.some(({ style }) => style.source === 'fileTime');
   if (usesFileTime && capture?.source === 'modified' && !allowModified) {
     throw new ProblemError('modified-time-not-allowed');
   }
   const notices = layers.flatMap(({ style }) => stampNotices(style, capture, rules));
   return {
-    stamps: layers.map((layer) => ({ layer, clock: stampClock(layer.style, capture, rules) })),
+    clocks: new Map(layers.map((layer) => [layer, stampClock(layer.style, capture, rules)])),
     notices: [...new Map(notices.map((notice) => [notice.code, notice])).values()],
   };
 }

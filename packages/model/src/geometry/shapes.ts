@@ -21,3 +21,34 @@ export function shrinkToFit(size: Size, bounds: Size): Size {
   const whole = (side: keyof Size): number => clamp(Math.round(fitted[side]), 1, size[side]);
   return { width: whole('width'), height: whole('height') };
 }
+
+/** The upright box around a box that is turned by any angle. */
+export function turnedBounds({ width, height }: Size, degrees: number): Size {
+  if (degrees % 90 === 0) return degrees % 180 === 0 ? { width, height } : { width: height, height: width };
+  const [cos, sin] = [Math.abs(Math.cos((degrees * Math.PI) / 180)), Math.abs(Math.sin((degrees * Math.PI) / 180))];
+  return { width: width * cos + height * sin, height: width * sin + height * cos };
+}
+
+/** The box around one or more rectangles. */
+export function boundsOf(rects: readonly Rect[]): Rect {
+  const [x, y] = [Math.min(...rects.map((rect) => rect.x)), Math.min(...rects.map((rect) => rect.y))];
+  const right = Math.max(...rects.map((rect) => rect.x + rect.width));
+  const bottom = Math.max(...rects.map((rect) => rect.y + rect.height));
+  return { x, y, width: right - x, height: bottom - y };
+}
+
+export const outset = ({ x, y, width, height }: Rect, by: number): Rect => ({
+  x: x - by,
+  y: y - by,
+  width: width + 2 * by,
+  height: height + 2 * by,
+});
+
+/** The part of a picture under a rectangle, grown to whole blocks of `block` pixels. It may be empty. */
+export function overlap({ x, y, width, height }: Rect, picture: Size, block: number = 1): Rect {
+  const left = clamp(Math.floor(x / block) * block, 0, picture.width);
+  const top = clamp(Math.floor(y / block) * block, 0, picture.height);
+  const right = clamp(Math.ceil((x + width) / block) * block, left, picture.width);
+  const bottom = clamp(Math.ceil((y + height) / block) * block, top, picture.height);
+  return { x: left, y: top, width: right - left, height: bottom - top };
+}

@@ -11,6 +11,8 @@ export const problems = {
   'no-decoder': "This file can't be opened. This device cannot decode its kind of {{format}} video ({{profile}}).",
   'sound-undecodable': "This file's {{format}} sound is damaged, or of a kind that this device cannot decode.",
   'source-missing': 'Original file missing.',
+  'mark-image-missing': "The watermark's image is missing. Choose it again.",
+  'mark-image-unreadable': "The watermark's image can't be opened. Choose a JPEG, PNG, HEIC, WebP or AVIF picture.",
   'no-capture-time': 'This file does not say when it was taken. Enter the time yourself.',
   'modified-time-not-allowed':
     "This file has no capture time, only a modified time. Give a custom time, or pass --allow-modified to stamp the file's modified time.",

@@ -1,6 +1,7 @@
 import {
   DEFAULT_EXPORT,
   estimateBytes,
+  stampsOf,
   stampStart,
   toProblem,
   type ExportOptions,
@@ -39,7 +40,7 @@ export class ExportStore {
 
   /** Whether a stamp has no time to show. */
   get lacksTime(): boolean {
-    return this.project.edit.overlays.some(({ style }) => !stampStart(style, this.source.capture));
+    return stampsOf(this.project.edit).some(({ style }) => !stampStart(style, this.source.capture));
   }
 
   choose(patch: Partial<ExportOptions>): void {

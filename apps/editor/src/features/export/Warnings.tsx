@@ -1,4 +1,4 @@
-import { deviceZone, fixClock, stampNotices, type Notice } from '@video-stamp/model';
+import { deviceZone, fixClock, stampNotices, stampsOf, type Notice } from '@video-stamp/model';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,7 +34,7 @@ export const Warnings = observer(function Warnings({ store }: { store: ExportSto
           action={{ label: t('edit'), onPress: () => open(project) }}
         />
       )}
-      <Notices notices={project.edit.overlays.flatMap(({ style }) => stampNotices(style, capture, deviceZone))} />
+      <Notices notices={stampsOf(project.edit).flatMap(({ style }) => stampNotices(style, capture, deviceZone))} />
       {freeBytes < COPIES * store.estimatedBytes && (
         <Banner kind="warning" text={t('lowSpace', { size: sizeText(t, freeBytes) })} />
       )}

@@ -52,6 +52,8 @@ export function engineHandlers(hostIo: Io): Handlers<EngineCalls> {
     inspect: handler(calls.inspect),
     frame: handler(calls.frame),
     sprite: handler(calls.sprite),
+    mark: handler(calls.mark),
+    design: handler(calls.design),
     render: handler(calls.render),
   };
 }

@@ -1,12 +1,13 @@
-import { clamp, ProblemError, shrinkToFit, turnMatrix, type Size, type SourceMs } from '@video-stamp/model';
+import { clamp, EMPTY_EDIT, ProblemError, shrinkToFit, turnMatrix, type SourceMs } from '@video-stamp/model';
 import { EncodedPacketSink } from 'mediabunny';
-import type { Picture } from '../../api';
+import type { FrameRequest, Picture } from '../../api';
 import { asDamage } from '../../clip/input';
 import type { Clip } from '../../clip/openClip';
+import type { Io } from '../../context';
 import { createCanvas } from '../../draw/canvas';
 import { toPicture } from '../../draw/picture';
 import { decodeClip, type Decoded } from '../decode';
-import { PictureReader } from '../pictureReader';
+import { pictureEditor, type EditPicture } from '../pictureEditor';
 import { toVideoFrame } from '../yuv/picture';
 
 /** A decoder has worked about this far ahead, so a new one for a key frame that is nearer would gain nothing. */
@@ -16,17 +17,22 @@ const DECODED_AHEAD_MS = 250;
 export class FrameCursor {
   private frames: AsyncGenerator<Decoded> | undefined;
   private current: (Decoded & { drawn?: Picture }) | undefined;
-  private reader: PictureReader | undefined;
+  private editor: { key: string; editPicture: EditPicture } | undefined;
 
   constructor(private readonly clip: Clip) {}
 
-  async pictureAt(atMs: SourceMs, within: Size): Promise<Picture> {
+  async pictureAt({ atMs, within, edit = EMPTY_EDIT }: FrameRequest, io: Io): Promise<Picture> {
     const { clip } = this;
     const frame = await this.moveTo(clamp(atMs, 0, clip.durationMs) as SourceMs);
     const size = shrinkToFit(clip.upright, within);
+    const key = JSON.stringify(edit);
+    if (this.editor?.key !== key) {
+      this.editor = { key, editPicture: await pictureEditor(clip, edit, io) };
+      frame.drawn = undefined;
+    }
     if (frame.drawn?.width === size.width && frame.drawn.height === size.height) return frame.drawn;
 
-    const picture = await (this.reader ??= await PictureReader.open(clip)).read(frame.sample);
+    const picture = await this.editor.editPicture(frame.sample);
     const canvas = createCanvas(size);
     const drawable = toVideoFrame(picture);
     canvas.transform(...turnMatrix(picture, clip.rotation, size));

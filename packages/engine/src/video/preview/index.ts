@@ -38,17 +38,14 @@ export function withoutPreview<Result>(runExport: () => Promise<Result>): Promis
   return runExport().finally(() => runningExports--);
 }
 
-export async function videoFrame(
-  { uri, atMs, within }: FrameRequest,
-  file: ReadableFile,
-  { io, signal }: Context,
-): Promise<Picture> {
+export async function videoFrame(request: FrameRequest, file: ReadableFile, { io, signal }: Context): Promise<Picture> {
+  const { uri } = request;
   if (kept?.uri !== uri || kept.file.size !== file.size) close(take());
   const preview = take() ?? { uri, file: new LentFile(file.size) };
   try {
     const picture = await preview.file.during(file, async () => {
       preview.cursor ??= new FrameCursor(await openClip(preview.file, io));
-      return preview.cursor.pictureAt(atMs, within);
+      return preview.cursor.pictureAt(request, io);
     });
     // An abort ends the loan at once, so a read may have been refused.
     signal.throwIfAborted();

@@ -1,4 +1,5 @@
-import { planesOf, type Plane, type YuvPicture } from './picture';
+import type { Plane } from '../../pixels/plane';
+import { planesOf, type YuvPicture } from './picture';
 
 /** A decoder's planes as it gave them: any padding, bit depth and subsampling. Offsets and strides count samples. */
 export type RawPlanes = Record<'y' | 'u' | 'v', Plane> & {

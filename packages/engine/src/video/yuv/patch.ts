@@ -88,3 +88,12 @@ export function applyPatch(data: Uint8Array, { runs, keep, add }: Patch): void {
     }
   }
 }
+
+/** Lets `other` show wherever the patch covers, and as far as it does. The patch's own colours are not used. */
+export function mixThrough(data: Uint8Array, other: Uint8Array, { runs, keep }: Patch): void {
+  for (let run = 0, i = 0; run < runs.length; run += 2) {
+    for (let at = runs[run]!, end = runs[run + 1]!; at < end; at++, i++) {
+      data[at] = (data[at]! * keep[i]! + other[at]! * (256 - keep[i]!) + 128) >> 8;
+    }
+  }
+}

@@ -1,5 +1,6 @@
 import type { Size } from '@video-stamp/model';
 import type { Bytes } from '../../context';
+import type { Plane } from '../../pixels/plane';
 import type { Colour } from './colour';
 
 /** What the bytes of a picture mean. Width and height are even, and rows are packed with no padding. */
@@ -7,9 +8,6 @@ export type YuvShape = Size & { format: 'I420' | 'NV12'; colour: Colour };
 
 /** An 8-bit 4:2:0 picture in the orientation in which it is stored. */
 export type YuvPicture = YuvShape & { data: Bytes };
-
-/** Sample (x, y) of a plane is at `offset + y * stride + x * step`. */
-export type Plane = { offset: number; stride: number; step: number };
 
 export const byteLengthOf = ({ width, height }: Size): number => (width * height * 3) / 2;
 

@@ -1,0 +1,16 @@
+import type { Template, TemplateDraft, WatermarkLayer } from '@video-stamp/model';
+
+/** Each write is on disk when its promise resolves. One that fails changes nothing. */
+export type Templates = {
+  /** Makes a template, or replaces the one with `id`. It takes its own copies of the design's images. */
+  save(draft: TemplateDraft, id?: string): Promise<Template>;
+  find(id: string): Promise<Template | null>;
+  /** Rejects with `template-in-use` while an export that uses it runs. */
+  remove(id: string): Promise<void>;
+  /** Calls back with all templates, newest first, now and after each change. Returns how to stop. */
+  watch(listener: (templates: Template[]) => void): () => void;
+  /** The template as an overlay of a project, which gets its own copies of the images. */
+  applyTo(projectId: string, template: Template): Promise<WatermarkLayer>;
+  /** Run at start-up: clears images that no template owns. */
+  recover(): Promise<void>;
+};

@@ -1,0 +1,44 @@
+import {
+  backdropRadius,
+  blurringMarksOf,
+  designOf,
+  markSize,
+  type EditSpec,
+  type Size,
+  type WatermarkLayer,
+} from '@video-stamp/model';
+import type { Io } from '../../context';
+import { canvasSizeFor } from '../canvas';
+import type { Blur, Drawing } from '../drawing';
+import { openDesign } from './design';
+import { layMark } from './lay';
+
+/** One tile of a mark at full opacity and not turned, and its size on the frame. */
+export async function drawTile(
+  layer: WatermarkLayer,
+  frame: Size,
+  io: Io,
+): Promise<{ tile: OffscreenCanvas; size: Size }> {
+  const design = await openDesign(designOf(layer), io);
+  const size = markSize(layer, design.extent, frame);
+  return { tile: await design.draw(canvasSizeFor(size)), size };
+}
+
+export async function drawMark(layer: WatermarkLayer, frame: Size, io: Io): Promise<Drawing> {
+  const { tile, size } = await drawTile(layer, frame, io);
+  return layMark(tile, size, layer, frame);
+}
+
+/** The blurs behind an edit's marks. They are made before any overlay is drawn, so they blur only the picture. */
+export function backdropsOf(edit: EditSpec, frame: Size, io: Io): Promise<Blur[]> {
+  return Promise.all(
+    blurringMarksOf(edit).map(async (layer) => {
+      const design = await openDesign(designOf(layer), io);
+      const size = markSize(layer, design.extent, frame);
+      return {
+        mask: layMark(design.silhouette(canvasSizeFor(size)), size, layer, frame),
+        radius: backdropRadius(frame),
+      };
+    }),
+  );
+}

@@ -1,0 +1,61 @@
+import { overlap, outset, type Rect, type Size } from '@video-stamp/model';
+import { canvasSizeFor, createCanvas, type Context2d } from '../draw/canvas';
+import type { Blur } from '../draw/drawing';
+import { blurMargin, blurPlane } from '../pixels/blur';
+
+type Paint = (context: Context2d) => void;
+
+/** A blurred picture has no fine detail, so it is made on a copy in which the radius is about this many pixels. */
+const WORKING_RADIUS = 3;
+
+function weighByAlpha(data: Uint8ClampedArray, power: 1 | -1): void {
+  for (let at = 0; at < data.length; at += 4) {
+    if (data[at + 3] === 255 || data[at + 3] === 0) continue;
+    const weight = (data[at + 3]! / 255) ** power;
+    for (let channel = at; channel < at + 3; channel++) data[channel] = data[channel]! * weight;
+  }
+}
+
+function blurredCopy(picture: Paint, area: Rect, radius: number): OffscreenCanvas {
+  const shrink = Math.min(1, WORKING_RADIUS / radius);
+  const size = canvasSizeFor({ width: area.width * shrink, height: area.height * shrink });
+  const context = createCanvas(size);
+  context.scale(size.width / area.width, size.height / area.height);
+  context.translate(-area.x, -area.y);
+  picture(context);
+  const image = context.getImageData(0, 0, size.width, size.height);
+  // Or the black of transparent pixels would seep into their neighbours.
+  weighByAlpha(image.data, 1);
+  for (let offset = 0; offset < 4; offset++) {
+    blurPlane(image.data, { offset, stride: 4 * size.width, step: 4 }, size, (radius * size.width) / area.width);
+  }
+  weighByAlpha(image.data, -1);
+  context.putImageData(image, 0, 0);
+  return context.canvas;
+}
+
+/** `picture` with a blur in it. iPhones have no `context.filter`. */
+export function withBlur(picture: Paint, size: Size, { mask, radius }: Blur): Paint {
+  const area = overlap(outset(mask.bounds, blurMargin(radius)), size);
+  if (area.width === 0 || area.height === 0) return picture;
+  const blurred = blurredCopy(picture, area, radius);
+  return (context) => {
+    picture(context);
+    const patch = createCanvas(context.canvas);
+    patch.setTransform(context.getTransform());
+    mask.paint(patch);
+    patch.globalCompositeOperation = 'source-in';
+    patch.imageSmoothingQuality = 'low';
+    patch.drawImage(blurred, area.x, area.y, area.width, area.height);
+
+    // Taken out and added, not painted over: what is sharp would show through wherever the blur is transparent.
+    context.save();
+    context.globalCompositeOperation = 'destination-out';
+    mask.paint(context);
+    context.resetTransform();
+    context.globalCompositeOperation = 'lighter';
+    context.drawImage(patch.canvas, 0, 0);
+    context.restore();
+    patch.canvas.width = 0;
+  };
+}

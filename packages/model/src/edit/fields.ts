@@ -1,0 +1,20 @@
+import Joi from 'joi';
+import type { Placement } from '../geometry/placement';
+
+export const colour = Joi.string()
+  .pattern(/^#([\da-f]{3}|[\da-f]{6}|[\da-f]{8})$/i)
+  .messages({ 'string.pattern.base': '{{#label}} must be a colour such as #ffffff' });
+
+const offset = Joi.number().min(-1).max(1).default(0);
+
+/** What every overlay has. */
+export const placementKeys = ({ anchor, opacity }: Placement & { opacity: number }): Joi.PartialSchemaMap => ({
+  anchor: Joi.number().integer().min(0).max(8).default(anchor),
+  offsetX: offset,
+  offsetY: offset,
+  opacity: Joi.number().min(0).max(1).default(opacity),
+});
+
+/** Fields that belong to another kind of overlay. They are dropped, while a misspelt one is refused. */
+export const ignored = (...names: string[]): Joi.PartialSchemaMap =>
+  Object.fromEntries(names.map((name) => [name, Joi.any().strip()]));

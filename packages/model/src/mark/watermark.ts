@@ -1,0 +1,82 @@
+import { place, type Placement } from '../geometry/placement';
+import { lengthScale, turnedBounds, type Point, type Size } from '../geometry/shapes';
+import { CENTRED, designOfLayer, type Design, type TextStyle } from './design';
+
+export const REPEAT_MODES = ['once', 'grid'] as const;
+
+export const SCALE_RANGE = { min: 0.05, max: 1 } as const;
+export const GRID_SPACING_RANGE = { min: 0, max: 200 } as const;
+
+/** How a mark lies on a picture. A template remembers all of it. */
+export type MarkPlacement = Placement &
+  Readonly<{
+    /** The mark's width before it is turned, as a fraction of the frame's. */
+    scale: number;
+    opacity: number;
+    /** Clockwise, from -180 to 180. A grid turns as a whole. */
+    rotationDeg: number;
+    repeat: (typeof REPEAT_MODES)[number];
+    /** Pixels on a frame whose short side is 1080. */
+    gridSpacing: number;
+    /** Whether every other row is moved by half a step. */
+    stagger: boolean;
+  }>;
+
+export const DEFAULT_MARK_PLACEMENT: MarkPlacement = {
+  anchor: 4,
+  offsetX: 0,
+  offsetY: 0,
+  scale: 0.3,
+  opacity: 0.8,
+  rotationDeg: 0,
+  repeat: 'once',
+  gridSpacing: 80,
+  stagger: true,
+};
+
+/** A template's design is copied into the edit, so that a later change to the template leaves the project alone. */
+export type MarkContent = Readonly<
+  { text: string; style: TextStyle } | { imageUri: string } | { design: Design; templateId?: string }
+>;
+
+export type WatermarkLayer = Readonly<{ kind: 'watermark' }> & MarkPlacement & MarkContent;
+
+export function markPlacementOf(layer: MarkPlacement): MarkPlacement {
+  const { anchor, offsetX, offsetY, scale, opacity, rotationDeg, repeat, gridSpacing, stagger } = layer;
+  return { anchor, offsetX, offsetY, scale, opacity, rotationDeg, repeat, gridSpacing, stagger };
+}
+
+export function designOf(content: MarkContent): Design {
+  if ('design' in content) return content.design;
+  return designOfLayer(
+    'text' in content
+      ? { kind: 'text', ...CENTRED, size: 0.1, text: content.text, style: content.style }
+      : { kind: 'image', ...CENTRED, size: 0.5, imageUri: content.imageUri },
+  );
+}
+
+/** The mark's size before it is turned. A single mark with text in it shrinks until all of it is inside the frame. */
+export function markSize(layer: WatermarkLayer, shape: Size, frame: Size): Size {
+  const width = layer.scale * frame.width;
+  const asked = { width, height: (width * shape.height) / shape.width };
+  if (layer.repeat === 'grid' || designOf(layer).layers.every(({ kind }) => kind === 'image')) return asked;
+  const bounds = turnedBounds(asked, layer.rotationDeg);
+  const fit = Math.min(1, frame.width / bounds.width, frame.height / bounds.height);
+  return { width: asked.width * fit, height: asked.height * fit };
+}
+
+/** Where the centre of a mark of this size lies. A grid has one of its tiles there. */
+export function markCentre(layer: MarkPlacement, size: Size, frame: Size): Point {
+  const bounds = turnedBounds(size, layer.rotationDeg);
+  const { x, y } = place(layer, bounds, frame);
+  return { x: x + bounds.width / 2, y: y + bounds.height / 2 };
+}
+
+/** From one tile of a grid to the next, along its rows and across them. */
+export function gridPitch({ gridSpacing }: MarkPlacement, size: Size, frame: Size): Size {
+  const gap = gridSpacing * lengthScale(frame);
+  return { width: size.width + gap, height: size.height + gap };
+}
+
+/** How far the picture behind a "blur" background is blurred, in pixels of the frame. */
+export const backdropRadius = (frame: Size): number => 16 * lengthScale(frame);
