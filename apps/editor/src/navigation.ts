@@ -10,6 +10,8 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Import: { tool: ToolId };
   Timestamp: { projectId: string };
+  /** With `forProjectId`, the saved template is applied to that project. */
+  Designer: { templateId?: string; forProjectId?: string } | undefined;
   Export: { projectId: string };
   Viewer: { projectId: string };
 };

@@ -11,3 +11,5 @@ export const INKS = {
 } as const;
 
 export type InkName = keyof typeof INKS;
+
+export const TEXT_INKS = ['white', 'black', 'amber', 'yellow', 'red', 'green'] as const;

@@ -3,7 +3,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { INKS } from '../../components/controls/inks';
+import { INKS, TEXT_INKS } from '../../components/controls/inks';
 import { Swatches } from '../../components/controls/Swatches';
 import { Toggle } from '../../components/controls/Toggle';
 import { Text } from '../../components/Text';
@@ -11,7 +11,6 @@ import { Panel } from '../../editing/Panel';
 import { space } from '../../theme/tokens';
 import type { TimestampStore } from './TimestampStore';
 
-const TEXT_INKS = ['white', 'black', 'amber', 'yellow', 'red', 'green'] as const;
 const BOX_INKS = ['smoke', 'black', 'white', 'yellow', 'red', 'blue'] as const;
 
 export const ColourPanel = observer(function ColourPanel({ stamp }: { stamp: TimestampStore }): ReactElement {

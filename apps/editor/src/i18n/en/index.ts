@@ -1,5 +1,6 @@
 import { notices, problems } from '@video-stamp/model';
 import { common } from './common';
+import { designer } from './designer';
 import { editor } from './editor';
 import { exporting } from './exporting';
 import { home } from './home';
@@ -12,6 +13,7 @@ import { tools } from './tools';
 
 export const en = {
   common,
+  designer,
   editor,
   exporting,
   home,

@@ -74,7 +74,6 @@ export const timestamp = {
   formatOption: '{{name}}, {{sample}}',
   fontSample: '12:34',
   size: 'Size',
-  fonts: { sans: 'Sans', mono: 'Mono', serif: 'Serif', condensed: 'Condensed', camcorder: 'Camcorder', lcd: 'LCD' },
   textColour: 'Text colour',
   shadow: 'Shadow',
   box: 'Background box',
