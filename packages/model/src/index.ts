@@ -11,6 +11,7 @@ export * from './export/plan';
 export * from './export/resolutions';
 export * from './geometry/nudge';
 export * from './geometry/placement';
+export * from './geometry/pose';
 export * from './geometry/shapes';
 export * from './media';
 export * from './photoLimits';

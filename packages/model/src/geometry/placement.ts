@@ -12,18 +12,22 @@ const MARGIN = 32;
 /** The gap between an anchored overlay and the frame's edge, in pixels of `frame`. */
 export const marginOf = (frame: Size): number => MARGIN * lengthScale(frame);
 
-function anchored(anchor: Anchor, box: Size, frame: Size): Point {
-  const along = (step: number, free: number): number => {
-    const margin = Math.min(marginOf(frame), free / 2);
-    return margin + (step / 2) * (free - 2 * margin);
-  };
-  return {
-    x: along(anchor % 3, frame.width - box.width),
-    y: along(Math.floor(anchor / 3), frame.height - box.height),
-  };
+/** Where a box starts at the first, middle or last anchor (`step` 0 to 2) of a side that leaves `free` beside it. */
+export function anchorStop(step: number, free: number, margin: number): number {
+  'worklet';
+  const gap = Math.min(margin, free / 2);
+  return gap + (step / 2) * (free - 2 * gap);
 }
 
-const keepInside = (start: number, free: number): number => (free < 0 ? free / 2 : clamp(start, 0, free));
+const anchored = (anchor: Anchor, box: Size, frame: Size): Point => ({
+  x: anchorStop(anchor % 3, frame.width - box.width, marginOf(frame)),
+  y: anchorStop(Math.floor(anchor / 3), frame.height - box.height, marginOf(frame)),
+});
+
+export function keepInside(start: number, free: number): number {
+  'worklet';
+  return free < 0 ? free / 2 : clamp(start, 0, free);
+}
 
 /** The top left corner of an overlay's box, which never leaves the frame. */
 export function place({ anchor, offsetX, offsetY }: Placement, box: Size, frame: Size): Point {

@@ -4,7 +4,10 @@ export type Rect = Point & Size;
 
 export const shortSide = ({ width, height }: Size): number => Math.min(width, height);
 
-export const clamp = (value: number, min: number, max: number): number => Math.min(Math.max(value, min), max);
+export function clamp(value: number, min: number, max: number): number {
+  'worklet';
+  return Math.min(Math.max(value, min), max);
+}
 
 /** Lengths in an edit are pixels on a frame whose short side is 1080. This turns them into pixels of `frame`. */
 export const lengthScale = (frame: Size): number => shortSide(frame) / 1080;
@@ -24,6 +27,7 @@ export function shrinkToFit(size: Size, bounds: Size): Size {
 
 /** The upright box around a box that is turned by any angle. */
 export function turnedBounds({ width, height }: Size, degrees: number): Size {
+  'worklet';
   if (degrees % 90 === 0) return degrees % 180 === 0 ? { width, height } : { width: height, height: width };
   const [cos, sin] = [Math.abs(Math.cos((degrees * Math.PI) / 180)), Math.abs(Math.sin((degrees * Math.PI) / 180))];
   return { width: width * cos + height * sin, height: width * sin + height * cos };

@@ -1,10 +1,10 @@
 import type { Sprite } from '@video-stamp/engine/client';
-import { place, type Placement, type Size } from '@video-stamp/model';
+import { place, placementOfPose, type Placement, type Size } from '@video-stamp/model';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Bitmap } from '../Bitmap';
-import { Draggable } from './Draggable';
-import { onPixel } from './pixels';
+import { Posed } from './Posed';
+import { Transformable } from './Transformable';
 
 type Props = {
   label: string;
@@ -20,22 +20,18 @@ type Props = {
 export function Overlay({ label, sprite, scale, layer, frame, onPlace }: Props): ReactElement {
   const bleed = sprite.bleed * scale;
   const whole = { width: sprite.width * scale, height: sprite.height * scale };
-  const box = { width: whole.width - 2 * bleed, height: whole.height - 2 * bleed };
-  const exact = place(layer, box, frame);
-  const corner = { x: onPixel(exact.x), y: onPixel(exact.y) };
+  const size = { width: whole.width - 2 * bleed, height: whole.height - 2 * bleed };
+  const { x, y } = place(layer, size, frame);
+  const pose = { centre: { x: x + size.width / 2, y: y + size.height / 2 }, size, rotationDeg: 0 };
 
-  const picture = (
+  const children = (
     <View style={[styles.loose, whole, { left: -bleed, top: -bleed, opacity: layer.opacity }]}>
       <Bitmap uri={sprite.uri} />
     </View>
   );
-  const resting = (
-    <View accessible role="img" aria-label={label} style={[styles.loose, box, { left: corner.x, top: corner.y }]}>
-      {picture}
-    </View>
-  );
-  if (!onPlace) return resting;
-  return <Draggable corner={corner} box={box} frame={frame} resting={resting} carried={picture} onDrop={onPlace} />;
+  const posed = { label, pose, children };
+  if (!onPlace) return <Posed {...posed} />;
+  return <Transformable {...posed} anchored frame={frame} onChange={(end) => onPlace(placementOfPose(end, frame))} />;
 }
 
 const styles = StyleSheet.create({ loose: { position: 'absolute', pointerEvents: 'none' } });
