@@ -62,3 +62,11 @@ export const differenceBelowStamp = (a: string, b: string) => {
   const lowerHalf = (image: string) => pixels(image, '-gravity', 'South', '-crop', '100%x50%+0+0', '-scale', '64x64!');
   return meanDifference(lowerHalf(a), lowerHalf(b));
 };
+
+/** The box around everything that is not dark. */
+export function inkBox(image: string) {
+  const steps = ['-alpha', 'off', '-separate', '-evaluate-sequence', 'max', '-threshold', '50%'];
+  const box = run('convert', image, ...steps, '-bordercolor', 'black', '-border', 1, '-format', '%@', 'info:');
+  const [width, height, x, y] = box.toString().split(/[x+]/).map(Number);
+  return { x: x - 1, y: y - 1, width, height };
+}

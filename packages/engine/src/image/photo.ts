@@ -1,4 +1,4 @@
-import { checkPhotoLimits, type ImageInfo, type Size, type SourceFile } from '@video-stamp/model';
+import { checkPhotoLimits, ProblemError, type ImageInfo, type Size, type SourceFile } from '@video-stamp/model';
 import type { Io, ReadableFile } from '../context';
 import type { Context2d } from '../draw/canvas';
 import { readPhotoMetadata, type PhotoMetadata } from '../metadata/photo';
@@ -24,7 +24,8 @@ export type Photo = { info: ImageInfo; metadata: PhotoMetadata; stored: StoredIm
 
 export async function openPhoto(source: SourceFile, file: ReadableFile): Promise<Photo> {
   checkPhotoLimits({ bytes: file.size });
-  const read = READERS[await formatOf(file)]!;
+  const read = READERS[await formatOf(file)];
+  if (!read) throw new ProblemError('not-media');
   const bytes = await file.read(0, file.size);
   const stored = await read(bytes);
   checkPhotoLimits({ pixels: stored.size.width * stored.size.height });

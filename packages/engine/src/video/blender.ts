@@ -12,7 +12,8 @@ import {
 import { createCanvas } from '../draw/canvas';
 import type { Blur, Drawing } from '../draw/drawing';
 import { blurMargin, blurPlane } from '../pixels/blur';
-import { applyPatch, makePatch, mixThrough, type Patch } from './yuv/patch';
+import { makePatch } from './yuv/makePatch';
+import { applyPatch, mixThrough, type Patch } from './yuv/patch';
 import { planesOf, type YuvPicture, type YuvShape } from './yuv/picture';
 
 /** A large drawing is read in strips, since an iPhone has no canvas for a whole 8K frame. */

@@ -3,7 +3,8 @@ import { expect, test } from 'vitest';
 import { BT709 } from './colour';
 import { describePlanes, fillFromPlanes } from './fromPlanes';
 import { fillFromRgb } from './fromRgb';
-import { applyPatch, makePatch } from './patch';
+import { makePatch } from './makePatch';
+import { applyPatch, PatchBuilder } from './patch';
 
 const [width, height] = [8, 6];
 const byte = fc.nat(255);
@@ -42,6 +43,23 @@ test('blending in YUV gives what blending in RGB would, within rounding', () => 
       expect(Math.max(...picture.data.map((value, i) => Math.abs(value - wanted.data[i])))).toBeLessThanOrEqual(2);
     }),
     { seed: 1, numRuns: 300 },
+  );
+});
+
+test('four bytes at a time give exactly what one at a time would, up to the last byte', () => {
+  const covers = fc.array(fc.tuple(byte, fc.integer({ min: 1, max: 12 })), { minLength: 1 });
+  fc.assert(
+    fc.property(covers, fc.infiniteStream(byte), (stretches, noise) => {
+      const cover = stretches.flatMap(([value, length]) => Array(length).fill(value));
+      const colour = cover.map((value) => Math.round((value * noise.next().value) / 255));
+      const data = Uint8Array.from(cover, () => noise.next().value);
+      const wanted = data.map((value, i) => Math.round((value * (255 - cover[i])) / 255) + colour[i]);
+      const patch = new PatchBuilder(cover.length);
+      cover.forEach((value, i) => value > 0 && patch.put(i, value, colour[i]));
+      applyPatch(data, patch.finish());
+      expect(data).toEqual(wanted);
+    }),
+    { seed: 1, numRuns: 500 },
   );
 });
 

@@ -1,99 +1,93 @@
-import type { Rect } from '@video-stamp/model';
-import { rgbToYuv, type Weights } from './colour';
-import { planesOf, type YuvShape } from './picture';
-
 /**
- * An overlay made ready for pictures of one shape. It lists only the bytes that it changes, as runs, and for each the
- * share of the picture to keep and the amount to add, in 256ths.
+ * An overlay made ready for pictures of one shape. It lists only the words of four bytes that it changes, so that a
+ * stamp costs next to nothing, and a grid over the whole frame is blended four bytes at a time.
  */
-export type Patch = { runs: Int32Array; keep: Uint16Array; add: Uint16Array };
+export type Patch = {
+  /** Threes: the first word, the word after the last, and how far all their bytes are covered (of 255), or `MIXED`. */
+  runs: Int32Array;
+  /** For each word, how far each of its bytes is covered. */
+  covers: Int32Array;
+  /** For each word, its bytes' colour, already multiplied by their cover. */
+  colours: Int32Array;
+};
 
-class PatchBuilder {
+const MIXED = -1;
+
+/** Takes the bytes of a patch in the order in which they lie. */
+export class PatchBuilder {
   private readonly runs: number[] = [];
-  private readonly keep: Uint16Array;
-  private readonly add: Uint16Array;
+  private readonly covers: Int32Array;
+  private readonly colours: Int32Array;
   private count = 0;
-  private next = -1;
+  private word = -1;
 
-  constructor(capacity: number) {
-    this.keep = new Uint16Array(capacity);
-    this.add = new Uint16Array(capacity);
+  constructor(mostWords: number) {
+    this.covers = new Int32Array(mostWords);
+    this.colours = new Int32Array(mostWords);
   }
 
-  /** `r`, `g` and `b` are already multiplied by `alpha`, which runs from 0 to 1. */
-  put(at: number, weights: Weights, r: number, g: number, b: number, alpha: number): void {
-    const cover = Math.round(alpha * 256);
-    if (cover === 0) return;
-    const value = (weights[0] * r + weights[1] * g + weights[2] * b) / alpha + weights[3];
-    this.keep[this.count] = 256 - cover;
-    this.add[this.count++] = Math.min(value, 255) * cover + 128;
-    if (at === this.next) this.runs[this.runs.length - 1] = at + 1;
-    else this.runs.push(at, at + 1);
-    this.next = at + 1;
+  put(at: number, cover: number, colour: number): void {
+    if (at >> 2 !== this.word) this.moveTo(at >> 2);
+    this.covers[this.count]! |= cover << (8 * (at & 3));
+    this.colours[this.count]! |= colour << (8 * (at & 3));
   }
 
   finish(): Patch {
-    const { runs, keep, add, count } = this;
-    return { runs: Int32Array.from(runs), keep: keep.subarray(0, count), add: add.subarray(0, count) };
+    this.moveTo(-1);
+    const { runs, covers, colours, count } = this;
+    return { runs: Int32Array.from(runs), covers: covers.slice(0, count), colours: colours.slice(0, count) };
+  }
+
+  private moveTo(next: number): void {
+    const { runs, word } = this;
+    this.word = next;
+    if (word === -1) return;
+    const four = this.covers[this.count++]!;
+    const cover = Math.imul(four & 255, 0x01010101) === four ? four & 255 : MIXED;
+    const last = runs.length - 3;
+    if (last >= 0 && runs[last + 1] === word && runs[last + 2] === cover) runs[last + 1] = word + 1;
+    else runs.push(word, word + 1, cover);
   }
 }
 
-/** `rgba` holds the overlay's pixels for `area`, whose edges are even and inside the picture. */
-export function makePatch(rgba: Uint8ClampedArray, area: Rect, shape: YuvShape): Patch {
-  const { width, height } = area;
-  const planes = planesOf(shape);
-  const weights = rgbToYuv(shape.colour);
-  const patch = new PatchBuilder((width * height * 3) / 2);
+/** `value / 255`, rounded. */
+const over255 = (value: number): number => (value + 128 + ((value + 128) >> 8)) >> 8;
 
-  for (let row = 0, i = 0; row < height; row++) {
-    const start = (area.y + row) * planes.y.stride + area.x;
-    for (let x = 0; x < width; x++, i += 4) {
-      const alpha = rgba[i + 3]! / 255;
-      if (alpha > 0)
-        patch.put(start + x, weights.y, rgba[i]! * alpha, rgba[i + 1]! * alpha, rgba[i + 2]! * alpha, alpha);
-    }
-  }
+const EVEN_BYTES = 0x00ff00ff;
 
-  const block = [0, 4, width * 4, width * 4 + 4];
-  // Bytes are listed in the order in which they lie, so that runs are long.
-  const passes = shape.format === 'NV12' ? ([['u', 'v']] as const) : ([['u'], ['v']] as const);
-  for (const names of passes) {
-    for (let row = 0; row < height; row += 2) {
-      for (let x = 0; x < width; x += 2) {
-        let [r, g, b, alpha] = [0, 0, 0, 0];
-        for (const offset of block) {
-          const i = (row * width + x) * 4 + offset;
-          const share = rgba[i + 3]! / (4 * 255);
-          r += rgba[i]! * share;
-          g += rgba[i + 1]! * share;
-          b += rgba[i + 2]! * share;
-          alpha += share;
-        }
-        if (alpha === 0) continue;
-        for (const name of names) {
-          const { offset, stride, step } = planes[name];
-          const at = offset + ((area.y + row) / 2) * stride + ((area.x + x) / 2) * step;
-          patch.put(at, weights[name], r, g, b, alpha);
-        }
+export function applyPatch(data: Uint8Array, { runs, covers, colours }: Patch): void {
+  const words = new Int32Array(data.buffer, data.byteOffset, data.length >> 2);
+  const coverBytes = new Uint8Array(covers.buffer);
+  const colourBytes = new Uint8Array(colours.buffer);
+  for (let run = 0, i = 0; run < runs.length; run += 3) {
+    const start = runs[run]!;
+    const end = runs[run + 1]!;
+    if (runs[run + 2] === MIXED) {
+      for (let at = 4 * start, from = 4 * i, stop = Math.min(4 * end, data.length); at < stop; at++, from++) {
+        data[at] = over255(data[at]! * (255 - coverBytes[from]!)) + colourBytes[from]!;
       }
+      i += end - start;
+      continue;
     }
-  }
-  return patch.finish();
-}
-
-export function applyPatch(data: Uint8Array, { runs, keep, add }: Patch): void {
-  for (let run = 0, i = 0; run < runs.length; run += 2) {
-    for (let at = runs[run]!, end = runs[run + 1]!; at < end; at++, i++) {
-      data[at] = (data[at]! * keep[i]! + add[i]!) >> 8;
+    const keep = 255 - runs[run + 2]!;
+    for (let at = start; at < end; at++, i++) {
+      // `over255` on two bytes at once, each with a spare byte above it.
+      const word = words[at]!;
+      const even = (Math.imul(word & EVEN_BYTES, keep) + 0x00800080) | 0;
+      const odd = (Math.imul((word >> 8) & EVEN_BYTES, keep) + 0x00800080) | 0;
+      const kept =
+        (((even + ((even >> 8) & EVEN_BYTES)) >> 8) & EVEN_BYTES) | ((odd + ((odd >> 8) & EVEN_BYTES)) & ~EVEN_BYTES);
+      words[at] = kept + colours[i]!;
     }
   }
 }
 
 /** Lets `other` show wherever the patch covers, and as far as it does. The patch's own colours are not used. */
-export function mixThrough(data: Uint8Array, other: Uint8Array, { runs, keep }: Patch): void {
-  for (let run = 0, i = 0; run < runs.length; run += 2) {
-    for (let at = runs[run]!, end = runs[run + 1]!; at < end; at++, i++) {
-      data[at] = (data[at]! * keep[i]! + other[at]! * (256 - keep[i]!) + 128) >> 8;
+export function mixThrough(data: Uint8Array, other: Uint8Array, { runs, covers }: Patch): void {
+  const coverBytes = new Uint8Array(covers.buffer);
+  for (let run = 0, i = 0; run < runs.length; run += 3) {
+    for (let at = 4 * runs[run]!, stop = Math.min(4 * runs[run + 1]!, data.length); at < stop; at++, i++) {
+      data[at] = over255(data[at]! * (255 - coverBytes[i]!) + other[at]! * coverBytes[i]!);
     }
   }
 }
