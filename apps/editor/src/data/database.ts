@@ -30,20 +30,25 @@ export type Table<C extends Columns> = {
   find(id: string): Promise<Row<C> | undefined>;
   /** Only inside `write`. */
   insert(id: string, columns: Partial<C>): Promise<Row<C>>;
+  /** For `batch`. */
+  prepareInsert(id: string, columns: Partial<C>): Row<C>;
   /** Calls back now and after each change. Returns how to stop. */
   watch(listener: (rows: Row<C>[]) => void): () => void;
 };
 
 export function table<C extends Columns>(name: string): Table<C> {
   const collection = database.get<Row<C>>(name);
+  const filling =
+    (id: string, columns: Partial<C>) =>
+    (row: Row<C>): void => {
+      row._raw.id = id;
+      row.assign(columns);
+    };
   return {
     all: () => collection.query().fetch(),
     find: async (id) => (await collection.query(Q.where('id', id)).fetch())[0],
-    insert: (id, columns) =>
-      collection.create((row) => {
-        row._raw.id = id;
-        row.assign(columns);
-      }),
+    insert: (id, columns) => collection.create(filling(id, columns)),
+    prepareInsert: (id, columns) => collection.prepareCreate(filling(id, columns)),
     watch: (listener) =>
       collection.query().experimentalSubscribeWithColumns(Object.keys(collection.schema.columns), listener),
   };
@@ -55,3 +60,6 @@ export async function write<T>(work: () => Promise<T>): Promise<T> {
   await store.flush(database);
   return result;
 }
+
+/** Makes all of the prepared changes, or none. Only inside `write`. */
+export const batch = (prepared: Model[]): Promise<void> => database.batch(prepared);

@@ -2,6 +2,11 @@ import type { OutputFormat } from '@video-stamp/model';
 import { randomUUID } from 'expo-crypto';
 
 export const PROJECTS_FOLDER = 'projects';
+export const TEMPLATES_FOLDER = 'templates';
+/** Holds what nothing owns yet, and is emptied at start-up. */
+export const SCRATCH_FOLDER = 'scratch';
+/** For the images of a design that has not been saved. */
+export const DRAFT_IMAGES_FOLDER = `${SCRATCH_FOLDER}/images`;
 
 // File systems allow 255 bytes, and a character takes up to 4.
 const MAX_STEM_CHARACTERS = 56;
@@ -24,9 +29,17 @@ export const projectFolder = (id: string): string => `${PROJECTS_FOLDER}/${id}`;
 
 export const exportsFolder = (id: string): string => `${projectFolder(id)}/exports`;
 
+export const projectImagesFolder = (id: string): string => `${projectFolder(id)}/images`;
+
+export const templateFolder = (id: string): string => `${TEMPLATES_FOLDER}/${id}`;
+
+const extensionOf = (name: string): string => EXTENSION.exec(name)?.[0].toLowerCase() ?? '';
+
 /** Keeps only the extension of `name`, which players go by. */
-export const sourcePath = (id: string, name: string): string =>
-  `${projectFolder(id)}/source${EXTENSION.exec(name)?.[0].toLowerCase() ?? ''}`;
+export const sourcePath = (id: string, name: string): string => `${projectFolder(id)}/source${extensionOf(name)}`;
+
+/** A path that was never used, so whatever has been drawn from a path stays true. */
+export const newPathIn = (folder: string, name = ''): string => `${folder}/${randomUUID()}${extensionOf(name)}`;
 
 /** A new path at each call, so that an export never writes over the one before it. */
 export const outputPath = (id: string, sourceName: string, format: OutputFormat): string =>

@@ -2,6 +2,7 @@ import { files } from '../platform/files';
 import { folderOf } from '../platform/pathParts';
 import { store } from '../platform/store';
 import { table, write, type Row } from './database';
+import { emptyExcept } from './emptyExcept';
 import { exportsFolder, projectFolder, PROJECTS_FOLDER } from './paths';
 import { editColumns, readProject, sourceColumns, stateColumns, type ProjectColumns } from './projectColumns';
 import type { Project, Projects } from './projects.types';
@@ -22,11 +23,6 @@ function readable({ columns }: Row<ProjectColumns>): Project[] {
 /** Does nothing to a project that has been deleted meanwhile. */
 async function update(id: string, columns: Partial<ProjectColumns>): Promise<void> {
   await write(async () => (await rows.find(id))?.update((row) => row.assign({ ...columns, updated_at: Date.now() })));
-}
-
-async function emptyExcept(folder: string, kept: string[]): Promise<void> {
-  const paths = (await files.list(folder)).map((name) => `${folder}/${name}`);
-  await Promise.all(paths.filter((path) => !kept.includes(path)).map((path) => files.remove(path)));
 }
 
 const keepOneExport = (id: string, outputUri: string | null): Promise<void> =>
@@ -57,6 +53,8 @@ export const projects: Projects = {
     await write(async () => (await rows.find(id))?.destroyPermanently());
     await files.remove(projectFolder(id));
   },
+
+  exporting: async () => (await rows.all()).filter(({ columns }) => columns.status === 'exporting').flatMap(readable),
 
   watch: (listener) => rows.watch((all) => listener(all.flatMap(readable).sort((a, b) => b.updatedAt - a.updatedAt))),
 

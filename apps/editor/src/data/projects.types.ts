@@ -30,6 +30,8 @@ export type Projects = {
   setState(id: string, state: ProjectState): Promise<void>;
   /** Also removes the project's folder. */
   remove(id: string): Promise<void>;
+  /** Those whose export is running. */
+  exporting(): Promise<Project[]>;
   /** Calls back with all projects, newest first, now and after each change. Returns how to stop. */
   watch(listener: (projects: Project[]) => void): () => void;
   /** Run at start-up: an export that was cut off returns to draft, and its partial file goes. */

@@ -24,6 +24,29 @@ export const schema = appSchema({
       ],
     }),
     tableSchema({
+      name: 'watermark_templates',
+      columns: [
+        { name: 'name', type: 'string' },
+        { name: 'layers_json', type: 'string' },
+        { name: 'background', type: 'string' },
+        // A JSON array of two colours.
+        { name: 'bg_colors', type: 'string' },
+        { name: 'placement_json', type: 'string' },
+        { name: 'preview_uri', type: 'string' },
+        { name: 'created_at', type: 'number' },
+        { name: 'updated_at', type: 'number' },
+      ],
+    }),
+    tableSchema({
+      name: 'template_assets',
+      columns: [
+        { name: 'template_id', type: 'string' },
+        { name: 'local_uri', type: 'string' },
+        { name: 'width', type: 'number' },
+        { name: 'height', type: 'number' },
+      ],
+    }),
+    tableSchema({
       name: 'settings',
       columns: [
         { name: 'default_format', type: 'string', isOptional: true },

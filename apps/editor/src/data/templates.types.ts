@@ -4,6 +4,8 @@ import type { Template, TemplateDraft, WatermarkLayer } from '@video-stamp/model
 export type Templates = {
   /** Makes a template, or replaces the one with `id`. It takes its own copies of the design's images. */
   save(draft: TemplateDraft, id?: string): Promise<Template>;
+  /** Changes nothing else, so the template keeps its place in the list. */
+  rename(id: string, name: string): Promise<void>;
   find(id: string): Promise<Template | null>;
   /** Rejects with `template-in-use` while an export that uses it runs. */
   remove(id: string): Promise<void>;
@@ -11,6 +13,6 @@ export type Templates = {
   watch(listener: (templates: Template[]) => void): () => void;
   /** The template as an overlay of a project, which gets its own copies of the images. */
   applyTo(projectId: string, template: Template): Promise<WatermarkLayer>;
-  /** Run at start-up: clears images that no template owns. */
+  /** Run at start-up: clears images that no template owns, and the scratch folder. */
   recover(): Promise<void>;
 };

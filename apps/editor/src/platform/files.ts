@@ -1,6 +1,6 @@
 import { ProblemError } from '@video-stamp/model';
 import { Directory, File, Paths } from 'expo-file-system';
-import { deleteAsync } from 'expo-file-system/legacy';
+import { deleteAsync, writeAsStringAsync } from 'expo-file-system/legacy';
 import { makeFolderFor, reportingFullDisk, toUri } from './appFolder';
 import type { Files } from './files.types';
 
@@ -11,6 +11,26 @@ export const files: Files = {
       await makeFolderFor(path);
       await new File(picked.uri).move(new File(toUri(path)), { overwrite: true });
     }),
+
+  copy: (from, to) =>
+    reportingFullDisk(async () => {
+      await makeFolderFor(to);
+      await new File(toUri(from)).copy(new File(toUri(to)), { overwrite: true });
+    }),
+
+  write: (path, text, encoding) =>
+    reportingFullDisk(async () => {
+      await makeFolderFor(path);
+      await writeAsStringAsync(toUri(path), text, { encoding });
+    }),
+
+  // `File.text` guesses the encoding on iOS, and throws if it cannot.
+  readText: async (path) => new TextDecoder().decode(await new File(toUri(path)).bytes()),
+
+  async size(path) {
+    const file = new File(toUri(path));
+    return file.exists ? file.size : null;
+  },
 
   exists: async (path) => new File(toUri(path)).exists,
 

@@ -7,6 +7,13 @@ import type { PickedFile } from './picker.types';
 export type Files = {
   /** Takes a picked file in at `path`. The user's original is never touched. */
   adopt(picked: PickedFile, path: string): Promise<void>;
+  copy(from: string, to: string): Promise<void>;
+  /** With `base64`, the file gets the bytes that `text` spells. */
+  write(path: string, text: string, encoding: 'utf8' | 'base64'): Promise<void>;
+  /** Reads UTF-8. Other bytes become U+FFFD. */
+  readText(path: string): Promise<string>;
+  /** Null if the file is not there. */
+  size(path: string): Promise<number | null>;
   exists(path: string): Promise<boolean>;
   /** The names in a folder; none if it is not there. */
   list(folder: string): Promise<string[]>;

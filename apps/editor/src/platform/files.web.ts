@@ -3,21 +3,35 @@ import type { Files } from './files.types';
 import { isDomError, openFile, openFolder, readFile, unlessMissing } from './opfs.web';
 import { folderOf, nameOf } from './pathParts';
 
+async function put(path: string, contents: Response): Promise<void> {
+  // Not awaited: Firefox leaves this pending until the user answers its question.
+  void navigator.storage.persist();
+  try {
+    const file = await openFile(path, { create: true });
+    await contents.body?.pipeTo(await file.createWritable());
+  } catch (error) {
+    await files.remove(path);
+    throw isDomError(error, 'QuotaExceededError') ? new ProblemError('no-space') : error;
+  }
+}
+
 export const files: Files = {
   async adopt(picked, path) {
-    // Not awaited: Firefox leaves this pending until the user answers its question.
-    void navigator.storage.persist();
     try {
-      const { body } = await fetch(picked.uri);
-      const file = await openFile(path, { create: true });
-      await body?.pipeTo(await file.createWritable());
-    } catch (error) {
-      await files.remove(path);
-      throw isDomError(error, 'QuotaExceededError') ? new ProblemError('no-space') : error;
+      await put(path, await fetch(picked.uri));
     } finally {
       URL.revokeObjectURL(picked.uri);
     }
   },
+
+  copy: async (from, to) => put(to, new Response(await readFile(from))),
+
+  write: async (path, text, encoding) =>
+    put(path, new Response(encoding === 'utf8' ? text : Uint8Array.from(atob(text), (byte) => byte.charCodeAt(0)))),
+
+  readText: async (path) => (await readFile(path)).text(),
+
+  size: async (path) => (await unlessMissing(openFile(path).then((file) => file.getFile())))?.size ?? null,
 
   exists: async (path) => (await unlessMissing(openFile(path))) !== null,
 

@@ -4,7 +4,7 @@ import { Asset } from 'expo-asset';
 import { randomUUID } from 'expo-crypto';
 import { File, FileMode, Paths, type FileHandle } from 'expo-file-system';
 import { readAsStringAsync, writeAsStringAsync } from 'expo-file-system/legacy';
-import { makeFolderFor, reportingFullDisk, toUri } from './appFolder';
+import { reportingFullDisk, toUri } from './appFolder';
 import { files } from './files';
 
 // The legacy calls are the only ones that take a range, work off the JavaScript thread and keep base64 native.
@@ -36,21 +36,14 @@ async function readFar(uri: string, position: number, length: number): Promise<s
 }
 
 export const hostFiles: HostFiles = {
-  async size(path) {
-    const file = new File(toUri(path));
-    return file.exists ? file.size : null;
-  },
+  size: files.size,
 
   read: async (path, position, length) =>
     position > MAX_READ_POSITION
       ? readFar(toUri(path), position, length)
       : readAsStringAsync(toUri(path), { ...BASE64, position, length }),
 
-  create: (path) =>
-    reportingFullDisk(async () => {
-      await makeFolderFor(path);
-      await writeAsStringAsync(toUri(path), '');
-    }),
+  create: (path) => files.write(path, '', 'utf8'),
 
   append: (path, base64) =>
     reportingFullDisk(() => writeAsStringAsync(toUri(path), base64, { ...BASE64, append: true })),

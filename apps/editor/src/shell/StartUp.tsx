@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { projects } from '../data/projects';
+import { templates } from '../data/templates';
 import { settingsStore } from '../stores/settings';
 
 /** Holds the screens back until recovery is over, because it clears files that an import or export would be writing. */
@@ -8,7 +9,10 @@ export function StartUp({ children }: { children: ReactNode }): ReactNode {
   const [ready, setReady] = useState(false);
   const { showBoundary } = useErrorBoundary();
   useEffect(() => {
-    Promise.all([projects.recover(), settingsStore.load()]).then(() => setReady(true), showBoundary);
+    Promise.all([projects.recover().then(templates.recover), settingsStore.load()]).then(
+      () => setReady(true),
+      showBoundary,
+    );
   }, [showBoundary]);
   return ready ? children : null;
 }

@@ -66,6 +66,9 @@ export const iconSize = { xs: 12, sm: 18, md: 22, lg: 28, xl: 40 } as const;
 /** How wide content may grow on a tablet. */
 export const CONTENT_WIDTH = 640;
 
+/** The squares behind a mark that is shown by itself: mid greys, on which both white and black show. */
+export const markGround = ['#7b756e', '#847e77'] as const;
+
 export const DISABLED_OPACITY = 0.4;
 
 /** Whatever lies on the stage takes these colours, since the stage is dark in both schemes. */

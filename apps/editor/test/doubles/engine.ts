@@ -17,5 +17,7 @@ export const engine = {
   frame: async () => PICTURE,
   sprite: async () => ({ ...PICTURE, height: 50, bleed: 4 }),
   design: async () => ({ ...PICTURE, extent: { x: 0.3, y: 0.35, width: 0.4, height: 0.3 } }),
+  mark: async () => ({ tile: PICTURE, size: { width: 120, height: 90 } }),
+  design: async () => ({ ...PICTURE, extent: { x: 0.3, y: 0.35, width: 0.4, height: 0.3 } }),
   render: jest.fn(),
 };

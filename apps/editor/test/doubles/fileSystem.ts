@@ -55,6 +55,11 @@ export class File extends Entry {
   write = (bytes) => fs.writeFileSync(this.path, bytes);
   base64 = async () => fs.readFileSync(this.path, 'base64');
   delete = () => fs.unlinkSync(this.path);
+  bytes = async () => fs.readFileSync(this.path);
+  async copy(to) {
+    disk.claim(this.size);
+    fs.copyFileSync(this.path, to.path);
+  }
   move = async (to) => fs.renameSync(this.path, to.path);
 
   open(mode) {

@@ -1,9 +1,44 @@
+import Joi from 'joi';
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { ProblemError, type Problem } from '../problem';
+import { validate } from '../validate';
 import type { Design } from './design';
+import { designSchema, markPlacementSchema } from './schema';
 import type { MarkPlacement } from './watermark';
 
 export const MAX_TEMPLATE_NAME_LENGTH = 40;
 
+/** One character can carry any number of accents. The longest emoji takes 15 units. */
+const MAX_NAME_UNITS = 16 * MAX_TEMPLATE_NAME_LENGTH;
+
 /** What is designed, saved and shared. */
 export type TemplateDraft = Readonly<{ name: string; design: Design; placement: MarkPlacement }>;
 
-export type Template = TemplateDraft & Readonly<{ id: string; createdAt: number; updatedAt: number }>;
+export type Template = TemplateDraft &
+  Readonly<{ id: string; previewUri: string; createdAt: number; updatedAt: number }>;
+
+/** A name is one line, with no space around it. */
+export const tidyTemplateName = (typed: string): string => typed.replace(/[\p{Cc}\u2028\u2029]+/gu, ' ').trim();
+
+/** Characters are counted as people see them, so a flag or a family emoji is one. */
+export function templateNameProblem(typed: string): Problem | null {
+  const name = tidyTemplateName(typed);
+  if (!/[^\s\p{Cf}]/u.test(name)) return { code: 'template-name-empty' };
+  if (name.length > MAX_NAME_UNITS || countGraphemes(name) > MAX_TEMPLATE_NAME_LENGTH)
+    return { code: 'template-name-too-long', values: { most: MAX_TEMPLATE_NAME_LENGTH } };
+  return null;
+}
+
+export const templateDraftKeys = {
+  name: Joi.string().allow('').required(),
+  design: designSchema.required(),
+  placement: markPlacementSchema.default(),
+};
+
+/** Takes anything with a draft's fields, such as a saved template, and gives only those. */
+export function parseTemplateDraft({ name, design, placement }: Record<keyof TemplateDraft, unknown>): TemplateDraft {
+  const draft = validate(Joi.object<TemplateDraft>(templateDraftKeys), { name, design, placement });
+  const problem = templateNameProblem(draft.name);
+  if (problem) throw new ProblemError(problem.code, problem.values);
+  return { ...draft, name: tidyTemplateName(draft.name) };
+}

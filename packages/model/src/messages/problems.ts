@@ -13,6 +13,21 @@ export const problems = {
   'source-missing': 'Original file missing.',
   'mark-image-missing': "The watermark's image is missing. Choose it again.",
   'mark-image-unreadable': "The watermark's image can't be opened. Choose a JPEG, PNG, HEIC, WebP or AVIF picture.",
+  'photos-denied': 'The app may not see your photos. Allow access to photos in Settings.',
+  'template-name-empty': 'Give the template a name.',
+  'template-name-too-long': "A template's name can have up to {{most}} characters.",
+  'template-in-use': "This template can't be deleted now. An export is using it, so try again when that has finished.",
+  'template-file-too-large': "This template can't be imported. Template files can be up to {{megabytes}} MB.",
+  'template-file-empty': "This template can't be imported. The file is empty.",
+  'not-a-template': "This file can't be imported. It is not a Video Stamp template.",
+  'template-file-damaged': "This template can't be imported. The file is cut short, or its JSON is broken.",
+  'template-file-encoding': "This template can't be imported. The file is not saved as UTF-8. Save it again as UTF-8.",
+  'template-file-version':
+    "This template can't be imported. The file has version {{found}}, and this app reads version {{known}}. Update the app.",
+  'template-file-invalid': "This template can't be imported. A field is wrong: {{detail}}.",
+  'template-image-broken': "This template can't be imported. Its image {{name}} is damaged or not a picture.",
+  'template-too-large-to-export':
+    "This template can't be exported. Its images would make a file of more than {{megabytes}} MB.",
   'no-capture-time': 'This file does not say when it was taken. Enter the time yourself.',
   'modified-time-not-allowed':
     "This file has no capture time, only a modified time. Give a custom time, or pass --allow-modified to stamp the file's modified time.",

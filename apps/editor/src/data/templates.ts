@@ -1,0 +1,131 @@
+import {
+  imagesOf,
+  parseTemplateDraft,
+  ProblemError,
+  type Design,
+  type Template,
+  type TemplateDraft,
+} from '@video-stamp/model';
+import { randomUUID } from 'expo-crypto';
+import { engine } from '../platform/engine';
+import { files } from '../platform/files';
+import { folderOf, nameOf } from '../platform/pathParts';
+import { batch, table, write, type Row } from './database';
+import { copyImages, drawDesign } from './designImages';
+import { emptyExcept } from './emptyExcept';
+import { newPathIn, projectImagesFolder, SCRATCH_FOLDER, templateFolder, TEMPLATES_FOLDER } from './paths';
+import { projects } from './projects';
+import { draftColumns, readTemplate, type AssetColumns, type TemplateColumns } from './templateColumns';
+import type { Templates } from './templates.types';
+
+const rows = table<TemplateColumns>('watermark_templates');
+const assets = table<AssetColumns>('template_assets');
+
+const PREVIEW_SIZE = { width: 480, height: 480 };
+
+/** An unreadable row is left out, and stays in the database with its files. */
+function readable({ columns }: Row<TemplateColumns>): Template[] {
+  try {
+    return [readTemplate(columns)];
+  } catch (error) {
+    console.warn('A stored template could not be read', columns.id, error);
+    return [];
+  }
+}
+
+const assetsOf = async (id: string): Promise<Row<AssetColumns>[]> =>
+  (await assets.all()).filter(({ columns }) => columns.template_id === id);
+
+const describeImages = (id: string, design: Design): Promise<AssetColumns[]> =>
+  Promise.all(
+    imagesOf(design).map(async (uri) => {
+      const { width, height } = await engine.inspect({ uri, name: '' });
+      return { template_id: id, local_uri: uri, width, height };
+    }),
+  );
+
+/** Every template is added here, whether it was designed, duplicated or imported. */
+function prepareNew(id: string, columns: Partial<TemplateColumns>): Row<TemplateColumns> {
+  return rows.prepareInsert(id, { ...columns, created_at: columns.updated_at });
+}
+
+function writeRows(id: string, draft: TemplateDraft, previewUri: string, images: AssetColumns[]): Promise<Template> {
+  return write(async () => {
+    const [old, oldImages] = [await rows.find(id), await assetsOf(id)];
+    const columns = { ...draftColumns(draft), preview_uri: previewUri, updated_at: Date.now() };
+    const row = old ? old.prepareUpdate(() => old.assign(columns)) : prepareNew(id, columns);
+    await batch([
+      row,
+      ...oldImages.map((image) => image.prepareDestroyPermanently()),
+      ...images.map((image) => assets.prepareInsert(randomUUID(), image)),
+    ]);
+    return readTemplate(row.columns);
+  });
+}
+
+const isExporting = async (id: string): Promise<boolean> =>
+  (await projects.exporting()).some(({ edit }) =>
+    edit.overlays.some((layer) => 'templateId' in layer && layer.templateId === id),
+  );
+
+export const templates: Templates = {
+  // Images that a new design drops stay until `recover`, since an undo in the designer may bring them back.
+  async save(given, id = randomUUID()) {
+    const draft = parseTemplateDraft(given);
+    const preview = await drawDesign(draft.design, PREVIEW_SIZE);
+    const folder = templateFolder(id);
+    const before = (await files.list(folder)).map((name) => `${folder}/${name}`);
+    try {
+      const design = await copyImages(draft.design, (uri) => (folderOf(uri) === folder ? uri : newPathIn(folder, uri)));
+      const previewUri = newPathIn(folder, '.png');
+      await files.write(previewUri, preview, 'base64');
+      return await writeRows(id, { ...draft, design }, previewUri, await describeImages(id, design));
+    } catch (error) {
+      await emptyExcept(folder, before);
+      throw error;
+    }
+  },
+
+  rename: (id, typed) =>
+    write(async () => {
+      const row = await rows.find(id);
+      if (!row) return;
+      const { name } = parseTemplateDraft({ ...readTemplate(row.columns), name: typed });
+      await row.update(() => row.assign({ name, updated_at: Date.now() }));
+    }),
+
+  async find(id) {
+    const row = await rows.find(id);
+    return (row && readable(row)[0]) ?? null;
+  },
+
+  async remove(id) {
+    // The rows go first: a folder without a row is cleared by `recover`.
+    await write(async () => {
+      if (await isExporting(id)) throw new ProblemError('template-in-use');
+      const [row, images] = [await rows.find(id), await assetsOf(id)];
+      await batch([...(row ? [row] : []), ...images].map((each) => each.prepareDestroyPermanently()));
+    });
+    await files.remove(templateFolder(id));
+  },
+
+  watch: (listener) => rows.watch((all) => listener(all.flatMap(readable).sort((a, b) => b.createdAt - a.createdAt))),
+
+  applyTo: async (projectId, { id, design, placement }) => ({
+    kind: 'watermark',
+    ...placement,
+    design: await copyImages(design, (uri) => `${projectImagesFolder(projectId)}/${nameOf(uri)}`),
+    templateId: id,
+  }),
+
+  async recover() {
+    const all = (await rows.all()).map((row) => row.columns);
+    const images = (await assets.all()).map(({ columns }) => columns.local_uri);
+    for (const { id, preview_uri } of all) await emptyExcept(templateFolder(id), [preview_uri, ...images]);
+    await emptyExcept(
+      TEMPLATES_FOLDER,
+      all.map(({ id }) => templateFolder(id)),
+    );
+    await files.remove(SCRATCH_FOLDER);
+  },
+};
