@@ -30,6 +30,8 @@ test.each([
   ['jpg', { DateTimeOriginal, GPSDateStamp: '2024:03:05', GPSTimeStamp: '17:21:30' }, '2024-03-05T23:07:00+05:45'],
   ['jpg', { 'XMP-photoshop:DateCreated': '2024:03:05 23:07:00Z' }, '2024-03-05T23:07:00Z'],
   ['jpg', { 'ExifIFD:CreateDate': DateTimeOriginal, OffsetTimeDigitized: '-03:30' }, '2024-03-05T23:07:00-03:30'],
+  ['jpg', { 'IPTC:DateCreated': '2024:03:05', 'IPTC:TimeCreated': '19:00:00+09:00' }, '2024-03-05T19:00:00+09:00'],
+  ['jpg', { 'IPTC:DateCreated': '2024:03:05' }, '2024-03-05'],
   ['png', { 'ExifIFD:DateTimeOriginal': DateTimeOriginal }, '2024-03-05T23:07:00'],
   ['png', { 'XMP-exif:DateTimeOriginal': `${DateTimeOriginal}+09:00` }, '2024-03-05T23:07:00+09:00'],
   ['png', { 'PNG:CreationTime#': 'Tue, 05 Mar 2024 23:07:00 +0900' }, '2024-03-05T23:07:00+09:00'],

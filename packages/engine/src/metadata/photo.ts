@@ -18,6 +18,7 @@ import {
   SubSecTimeOriginal,
   UserComment,
 } from 'exifreader/tags/exif';
+import { DateCreated, TimeCreated } from 'exifreader/tags/iptc';
 import type { Bytes } from '../context';
 import { concat, textOf, utf8 } from './bytes';
 import { COMMENT_CHARSET } from './exifBlock';
@@ -30,6 +31,7 @@ const reader = createReader({
   formats: [avif, heic, jpeg, png, webp],
   groups: [gps, xmp],
   tags: [
+    DateCreated,
     DateTimeDigitized,
     DateTimeOriginal,
     GPSDateStamp,
@@ -41,6 +43,7 @@ const reader = createReader({
     Orientation,
     SubSecTimeDigitized,
     SubSecTimeOriginal,
+    TimeCreated,
     UserComment,
   ],
   // A worker has no DOMParser of its own.
@@ -57,7 +60,13 @@ function text(tag: Tag): string | undefined {
 
 const numbers = (value: unknown): number[] => [value].flat().map((item) => (typeof item === 'number' ? item : NaN));
 
-function cluesOf({ exif = {}, xmp, png }: Pick<ExpandedTags, 'exif' | 'xmp' | 'png'>): PhotoClues {
+const byteText = (tag: Tag, from: number = 0): string => textOf(Uint8Array.from(numbers(tag?.value)).subarray(from));
+
+type Tags = Pick<ExpandedTags, 'exif' | 'xmp' | 'png'> & {
+  iptc?: Partial<Record<'Date Created' | 'Time Created', Tag>>;
+};
+
+function cluesOf({ exif = {}, xmp, iptc, png }: Tags): PhotoClues {
   const pngText = png as Record<string, Tag> | undefined;
   return {
     original: {
@@ -66,6 +75,7 @@ function cluesOf({ exif = {}, xmp, png }: Pick<ExpandedTags, 'exif' | 'xmp' | 'p
       offset: text(exif.OffsetTimeOriginal),
     },
     xmp: [xmp?.DateTimeOriginal, xmp?.DateCreated, xmp?.CreateDate].map(text),
+    iptc: { date: byteText(iptc?.['Date Created']), time: byteText(iptc?.['Time Created']) },
     digitized: {
       dateTime: text(exif.DateTimeDigitized),
       subSec: text(exif.SubSecTimeDigitized),
@@ -73,7 +83,7 @@ function cluesOf({ exif = {}, xmp, png }: Pick<ExpandedTags, 'exif' | 'xmp' | 'p
     },
     pngCreationTime: text(pngText?.['Creation Time']),
     gps: { date: text(exif.GPSDateStamp), clock: numbers((exif.GPSTimeStamp as Tag)?.computed) },
-    note: textOf(Uint8Array.from(numbers((exif.UserComment as Tag)?.value)).subarray(COMMENT_CHARSET.length)),
+    note: byteText(exif.UserComment as Tag, COMMENT_CHARSET.length),
   };
 }
 

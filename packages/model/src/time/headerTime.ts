@@ -2,7 +2,7 @@ import { DAY_MS, MINUTE_MS, SECOND_MS } from '../units';
 import { embedded, type CaptureTime } from './capture';
 import { fromName } from './fallbackTime';
 import { atOffset, instant, type Moment } from './moment';
-import { timeInName } from './nameTime';
+import { cameraTimeInName } from './nameTime';
 import { offsetBetween } from './zoneOffset';
 
 export type HeaderClues = {
@@ -18,6 +18,7 @@ export type HeaderClues = {
 };
 
 const SECONDS_1904_TO_1970 = 2_082_844_800;
+const EASTMOST_OFFSET = 14 * 60;
 const LATEST_MS = Date.UTC(9999, 0, 1);
 
 /** A phone takes a moment to start its encoder and to close its file. */
@@ -32,9 +33,18 @@ function headerEpochMs(headerMs: number = NaN): number | null {
   return epochMs >= DAY_MS && epochMs < LATEST_MS ? epochMs : null;
 }
 
+function offsetOf({ zone }: Moment, fileOffset: number | null): number | null {
+  if (zone === 'unknown') return fileOffset;
+  return zone === 'utc' ? 0 : zone;
+}
+
+/** Whether the name is later than the header in every zone that it could be in, as that of a saved copy is. */
+const isAfter = (named: Moment, epochMs: number, fileOffset: number | null): boolean =>
+  named.wallMs - (offsetOf(named, fileOffset) ?? EASTMOST_OFFSET) * MINUTE_MS > epochMs + NAME_TOLERANCE_MS;
+
 /** The start of the recording, if the time in the name fits the header as its start or as its end. */
 function confirmedStart(named: Moment, epochMs: number, clues: HeaderClues, isPhone: boolean): Moment | null {
-  const knownOffset = named.zone === 'utc' ? 0 : clues.offset;
+  const knownOffset = offsetOf(named, clues.offset);
   const fits = [epochMs - clues.recordedMs, epochMs].flatMap((startMs) => {
     const offset = offsetBetween(named.wallMs, startMs, NAME_TOLERANCE_MS);
     if (offset === null || (knownOffset !== null && offset !== knownOffset)) return [];
@@ -42,7 +52,7 @@ function confirmedStart(named: Moment, epochMs: number, clues: HeaderClues, isPh
   });
   const [best, other] = fits.sort((a, b) => a.errorMs - b.errorMs);
   if (!best) return null;
-  if (named.zone === 'utc') return atOffset(named, clues.offset);
+  if (named.zone !== 'unknown') return atOffset(named, clues.offset);
   // A clip half an hour long fits two zones; and a dashcam writes one local time in both places, which fits UTC.
   if (other && other.offset !== best.offset) return named;
   if (best.offset === 0 && !isPhone && knownOffset === null) return named;
@@ -56,15 +66,15 @@ export function headerTime(clues: HeaderClues, name: string): CaptureTime | null
   if (epochMs === null) return null;
   const isPhone = isAndroid || offset !== null || PHONE_MAKES.test(make ?? '');
 
-  const inName = timeInName(name);
-  const named = inName?.precision === 'second' ? inName : null;
+  const inName = cameraTimeInName(name);
+  const named = inName && !isAfter(inName, epochMs, offset) ? inName : null;
   const confirmed = named && confirmedStart(named, epochMs, clues, isPhone);
   if (confirmed) return embedded(confirmed);
 
   if (isAndroid) {
     // After a pause or an edit, the header less the length is no longer the start, while the name still is.
     if (named)
-      return fromName(named.zone === 'utc' ? atOffset(named, offset) : { ...named, zone: offset ?? 'unknown' });
+      return fromName(named.zone !== 'unknown' ? atOffset(named, offset) : { ...named, zone: offset ?? 'unknown' });
     const start = instant(Math.round(epochMs - clues.recordedMs));
     return { moment: atOffset(start, offset), source: 'estimated', doubts: ['time-estimated'] };
   }

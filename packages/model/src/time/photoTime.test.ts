@@ -20,6 +20,13 @@ test.each([
   ],
   ['the hour of a bare day', { xmp: ['2024-03-05'], digitized: { dateTime } }, '2024-03-05T23:07:00'],
   ['a bare day before a later scan', { xmp: ['1984-03-05'], digitized: { dateTime } }, '1984-03-05'],
+  ['XMP before IPTC', { xmp: ['2020-01-01T10:00:00'], iptc: { date: '20240305' } }, '2020-01-01T10:00:00'],
+  [
+    'IPTC before CreateDate',
+    { iptc: { date: '20200101', time: '100000-0330' }, digitized: { dateTime } },
+    '2020-01-01T10:00:00-03:30',
+  ],
+  ['IPTC with a bad time', { iptc: { date: '20200101', time: '990000' } }, '2020-01-01'],
   ['PNG', { pngCreationTime: 'Tue, 05 Mar 2024 14:07:00 GMT' }, '2024-03-05T14:07:00Z'],
   ['GPS on the next day', gps('2024:03:06', 2, 36, 0), '2024-03-05T23:07:00-03:30'],
   ['GPS three minutes old', gps('2024:03:05', 14, 4, 0), '2024-03-05T23:07:00'],

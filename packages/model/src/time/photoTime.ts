@@ -14,6 +14,8 @@ export type PhotoClues = {
   original?: ExifDate;
   /** exif:DateTimeOriginal, photoshop:DateCreated and xmp:CreateDate, in that order. */
   xmp?: (string | undefined)[];
+  /** DateCreated as `20240305`, and TimeCreated as `190000+0900`. */
+  iptc?: { date?: string; time?: string };
   digitized?: ExifDate;
   pngCreationTime?: string;
   /** UTC. `clock` is hours, minutes and seconds. */
@@ -31,6 +33,11 @@ function exifMoment({ dateTime, subSec = '', offset }: ExifDate = {}): Moment | 
   return { ...moment, wallMs, zone: parseOffset(offset) ?? moment.zone };
 }
 
+function iptcMoment({ date = '', time = '' }: PhotoClues['iptc'] = {}): Moment | null {
+  const day = date.replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
+  return parseDateText(`${day} ${time.replace(/^(\d\d)(\d\d)(\d\d)/, '$1:$2:$3')}`) ?? parseDateText(day);
+}
+
 function withGpsZone(moment: Moment, { date, clock = [] }: PhotoClues['gps'] = {}): Moment {
   const day = parseDateText(date);
   if (!day || moment.zone !== 'unknown' || moment.precision === 'day') return moment;
@@ -45,6 +52,7 @@ function embeddedMoment(clues: PhotoClues): Moment | null {
   const moments = [
     exifMoment(clues.original),
     ...(clues.xmp ?? []).map(parseDateText),
+    iptcMoment(clues.iptc),
     exifMoment(clues.digitized),
     parseDateText(clues.pngCreationTime),
   ].filter((moment) => moment !== null);

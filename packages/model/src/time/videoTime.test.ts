@@ -38,6 +38,24 @@ test.each([
   ['a dashcam', {}, '20240305_140800.mp4', '2024-03-05T14:08:00 embedded'],
   ['two zones fit', { ...android, durationMs: 1_800_000 }, 'VID_20240305_230800.mp4', '2024-03-05T23:08:00 embedded'],
   ['an unrelated name', {}, 'copy 20250101_101010.mp4', '2024-03-05T14:08:00Z embedded time-header-only'],
+  ['saved by Signal', android, 'signal-2024-03-09-181122.mp4', '2024-03-05T14:07:00Z estimated time-estimated'],
+  ['saved by Telegram', android, 'video_2024-03-05_17-08-05.mp4', '2024-03-05T14:07:00Z estimated time-estimated'],
+  [
+    'saved by Telegram on Android',
+    android,
+    'VID_20240305_170805_123.mp4',
+    '2024-03-05T14:07:00Z estimated time-estimated',
+  ],
+  ['later in every zone', android, 'VID_20240306_042000.mp4', '2024-03-05T14:07:00Z estimated time-estimated'],
+  ['later in UTC', android, 'PXL_20240305_150000000.mp4', '2024-03-05T14:07:00Z estimated time-estimated'],
+  ['later in its own zone', samsung, '20240305_233000.mp4', '2024-03-05T23:07:00+09:00 estimated time-estimated'],
+  [
+    'saved by WhatsApp',
+    {},
+    'WhatsApp Video 2024-03-05 at 19.08.04.mp4',
+    '2024-03-05T14:08:00Z embedded time-header-only',
+  ],
+  ['Zoom', {}, 'GMT20240305-140800_Recording.mp4', '2024-03-05T14:08:00Z embedded time-header-only'],
   ['no header', { headerMs: undefined }, 'VID-20240203-WA0001.mp4', '2024-02-03 name time-from-name'],
 ])('with a time in the name: %s', (_, clues, name, expected) => {
   expect(read(clues, name)).toBe(expected);
