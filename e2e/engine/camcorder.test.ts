@@ -109,6 +109,21 @@ test('a cut in the middle of a compressed picture leaves a clip that ends just b
 
 const STREAM = { name: 'clip.ts', size: '160x90', seconds: 3, fps: 25 };
 
+test.each([
+  ['clip.ts', 1],
+  ['clip.ts', 100],
+  ['clip.m2ts', 5],
+  ['clip.m2ts', 192 * 20 + 77],
+])('%s with %i bytes cut off its start plays, with its sound', async (name, bytes) => {
+  const [source, output] = [scratch(name), scratch('out.mp4')];
+  const whole = readFileSync(makeClip({ ...STREAM, name, args: ['-g', 25, '-sc_threshold', 0] }));
+  writeFileSync(source, whole.subarray(bytes));
+  expect((await app.render({ sources: [source], output })).notices).toEqual([]);
+  const seconds = bytes < 188 ? 3 : 2;
+  expect(frameTimes(output)).toHaveLength(25 * seconds);
+  expect(soundOf(output).length / 48_000).toBeCloseTo(seconds, 0);
+});
+
 test('a stream of one reordered frame a second keeps its length', async () => {
   const args = ['-x264-params', 'bframes=7:b-adapt=0:scenecut=0'];
   const source = makeClip({ ...STREAM, seconds: 41, fps: 1, audio: null, args });

@@ -35,6 +35,10 @@ const KINDS = [
   ['mp2.ts', '-c:a mp2', 48000],
   ['mp2.mkv', '-c:a mp2', 32000],
   ['ac3.m2ts', '-c:a ac3', 48000],
+  ['aac.m2ts', '-c:a aac', 48000],
+  ['mp2.m2ts', '-c:a mp2', 48000],
+  ['mp3.m2ts', '-c:a libmp3lame', 44100],
+  ['eac3.m2ts', '-c:a eac3', 48000],
   ['eac3.mp4', '-c:a eac3', 48000],
   ['opus.webm', '-c:a libopus', 48000],
   ['opus.mp4', '-c:a libopus -ac 1', 48000],
@@ -60,10 +64,12 @@ function expectTone(output, slack = 0.002) {
 describe.each(['worker', 'webview-ios16'] as const)('on %s', (host) => {
   const app = useEngine({ host });
 
-  test.each(KINDS)('%s keeps its pitch, loudness and onset', async (name, args, rate) => {
+  test.each(KINDS)('%s keeps its pitch, loudness and onset, with no notice', async (name, args, rate) => {
     const source = makeSoundClip(name, args, { rate, sound: args.includes('-ac 1') ? TONE : STEREO });
+    const output = scratch('out.mp4');
+    expect((await app.render({ sources: [source], output })).notices).toEqual([]);
     // ffmpeg before version 6 takes Opus's delay off twice in WebM, which makes the source 6.5 ms early.
-    expectTone(await app.stamp(source, []), name === 'opus.webm' ? 0.009 : undefined);
+    expectTone(output, name === 'opus.webm' ? 0.009 : undefined);
   });
 
   test.each([48000, 16000])('AAC at %i Hz is decoded across an edit list', async (rate) => {

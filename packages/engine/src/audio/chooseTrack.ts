@@ -1,15 +1,15 @@
 import type { Notice } from '@video-stamp/model';
 import { MPEG_TS, type Input, type InputAudioTrack } from 'mediabunny';
 import type { ReadableFile } from '../context';
+import { pidOf } from '../h264/packets';
 import { readableCodec, soundFormatName } from './codec';
-import { soundStreamsIn } from './transportStream';
+import { readHead, soundStreamsIn } from './transportStream';
 
 /** Mediabunny lists no track for a transport stream's sound that it does not know. */
 async function unlistedFormats(input: Input, file: ReadableFile): Promise<string[]> {
   if ((await input.getFormat()) !== MPEG_TS) return [];
-  const streams = soundStreamsIn(await file.read(0, Math.min(file.size, 4 * 1024 * 1024)));
-  for (const { id } of await input.getTracks()) streams.delete(id);
-  return [...streams.values()];
+  const listed = (await input.getTracks()).map(pidOf);
+  return [...soundStreamsIn(await readHead(file))].filter(([pid]) => !listed.includes(pid)).map(([, name]) => name);
 }
 
 /** Of the tracks that we can read, the one that a player would take, and a notice for all other sound. */

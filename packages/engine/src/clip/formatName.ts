@@ -1,5 +1,6 @@
 import type { InputVideoTrack } from 'mediabunny';
 import type { ReadableFile } from '../context';
+import { isTransportStream } from '../probe/transportStream';
 
 /** What people call a codec, by Mediabunny's name for it or the container's. */
 const NAMES: [RegExp, string][] = [
@@ -17,12 +18,11 @@ export async function videoFormatName(track: InputVideoTrack): Promise<string> {
   return NAMES.find(([pattern]) => pattern.test(id))?.[1] ?? id.replace(/^V_/, '').toUpperCase();
 }
 
-const TRANSPORT_SYNC = 0x47;
 const MPEG2_SEQUENCE_START = [0, 0, 1, 0xb3];
 
 /** Older camcorders put MPEG-2 in a transport stream, where Mediabunny lists no track for it. */
 export async function holdsMpeg2(file: ReadableFile): Promise<boolean> {
   const head = await file.read(0, Math.min(file.size, 1024 * 1024));
-  if (head[0] !== TRANSPORT_SYNC && head[4] !== TRANSPORT_SYNC) return false;
+  if (!isTransportStream(head)) return false;
   return head.some((_, at) => MPEG2_SEQUENCE_START.every((byte, i) => head[at + i] === byte));
 }

@@ -16,6 +16,7 @@ import {
   type InputVideoTrack,
 } from 'mediabunny';
 import { chooseSoundTrack } from '../audio/chooseTrack';
+import { withSoundLabelled } from '../audio/labelSound';
 import type { Io, ReadableFile } from '../context';
 import { pairFields } from '../h264/fieldPairs';
 import { tidyTransportStream } from '../h264/transportStream';
@@ -112,7 +113,7 @@ async function readClip(input: Input, file: ReadableFile): Promise<Clip> {
 
 /** Reads a clip's headers and finds it a decoder. It decodes nothing. */
 export async function openClip(file: ReadableFile, io: Io): Promise<Clip> {
-  const input = openInput(file);
+  const input = openInput(await withSoundLabelled(file));
   try {
     const clip = await readClip(input, file);
     await ensureDecoder(clip.video.track, io);

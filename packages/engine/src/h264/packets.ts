@@ -1,4 +1,4 @@
-import type { EncodedPacket, InputVideoTrack, PacketRetrievalOptions } from 'mediabunny';
+import type { EncodedPacket, InputTrack, InputVideoTrack, PacketRetrievalOptions } from 'mediabunny';
 
 export type Found = Promise<EncodedPacket | null>;
 
@@ -14,10 +14,10 @@ export type Packets = {
 // Mediabunny has no public way to correct what a container hands out.
 type Backing = Packets & { elementaryStream?: { pid: number } };
 
-const backingOf = (track: InputVideoTrack): Backing => (track as unknown as { _backing: Backing })._backing;
+const backingOf = (track: InputTrack): Backing => (track as unknown as { _backing: Backing })._backing;
 
 /** The number that marks a track's packets in a transport stream. */
-export const pidOf = (track: InputVideoTrack): number | undefined => backingOf(track).elementaryStream?.pid;
+export const pidOf = (track: InputTrack): number | undefined => backingOf(track).elementaryStream?.pid;
 
 /** The track's answers as they are now, whatever is overridden later. */
 export function packetsOf(track: InputVideoTrack): Packets {

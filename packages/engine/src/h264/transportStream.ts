@@ -1,13 +1,11 @@
 import { ProblemError } from '@video-stamp/model';
 import type { EncodedPacket, InputVideoTrack } from 'mediabunny';
 import type { ReadableFile } from '../context';
+import { PACKET_BYTES, STRIDES, SYNC } from '../probe/transportStream';
 import { firstKeyPacket, overridePackets, packetsOf, pidOf, type Found, type Packets } from './packets';
 import { lengthSizeOf } from './stream';
 import { messagesIn } from './units';
 
-const [SYNC, PACKET_BYTES] = [0x47, 188];
-/** Plain, with a camcorder's time code, and with error correction. */
-const STRIDES = [188, 192, 204];
 const TAIL_BYTES = 64 * 1024;
 
 /** Pictures are stored out of order by fewer frames than this. */

@@ -1,6 +1,7 @@
 import { ProblemError } from '@video-stamp/model';
 import { fileTypeFromBuffer } from 'file-type';
 import type { ReadableFile } from '../context';
+import { isTransportStream } from './transportStream';
 
 /** As much as `file-type` asks for. */
 const HEAD_BYTES = 4100;
@@ -21,6 +22,9 @@ export async function formatOf(file: ReadableFile): Promise<string> {
   const type =
     (await fileTypeFromBuffer(head)) ??
     OTHERS.find(({ starts }) => starts.includes(String.fromCharCode(...head.subarray(0, 4))));
+  // A stream that was cut inside a packet starts with any bytes, which often pass for MP3.
+  const isKnown = type && (type.mime.startsWith('image/') || VIDEOS.includes(type.ext));
+  if (!isKnown && isTransportStream(head)) return 'mts';
   if (!type || !/^(image|video)\//.test(type.mime)) throw new ProblemError('not-media');
   if (![...IMAGES, ...VIDEOS].includes(type.ext))
     throw new ProblemError('unsupported-format', { format: type.ext.toUpperCase() });

@@ -9,7 +9,8 @@ export type Backend = {
 
 const ChromiumDecoder = VideoDecoder;
 
-const isHevc = ({ codec }: VideoDecoderConfig): boolean => /^(hvc1|hev1)\./.test(codec);
+/** The Main, Main 10 and Main Still profiles. The decoder that stands in for the iPhone's has no others. */
+const isHevc = ({ codec }: VideoDecoderConfig): boolean => /^(hvc1|hev1)\.[123]\./.test(codec);
 
 export const isSupported = async (config: VideoDecoderConfig): Promise<boolean> =>
   isHevc(config) || (await ChromiumDecoder.isConfigSupported(config)).supported === true;
