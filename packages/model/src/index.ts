@@ -39,3 +39,6 @@ export * from './mark/lines';
 export * from './mark/schema';
 export * from './mark/watermark';
 export * from './mark/template';
+export * from './mark/sketch';
+export * from './mark/starters';
+export * from './mark/templateFile';

@@ -13,6 +13,8 @@ export type Tool = {
   panel: ReactElement;
   /** Whether its panel holds a warning, which must be noticed from the other panels too. */
   warns?: boolean;
+  /** For a panel that holds a list, which cannot lie in another scrolling view. */
+  scrollsItself?: boolean;
 };
 
 type Props = { tools: readonly Tool[]; chosen: number; onChoose(index: number): void };

@@ -26,6 +26,9 @@ export type Background = (typeof BACKGROUNDS)[number];
 
 export const DEFAULT_BG_COLORS = ['#000000', '#555555'] as const;
 
+/** Sets a blurred background off from a picture that is smooth anyway. */
+export const FROST = '#ffffff24';
+
 /** What a watermark shows. The canvas is only where it was laid out: the mark is cut to what is on it. */
 export type Design = Readonly<{
   /** Bottom first. */

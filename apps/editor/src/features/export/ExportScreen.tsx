@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { BlankPrint } from '../../components/Print';
+import { LeaveGuard } from '../../components/LeaveGuard';
 import { Screen } from '../../components/Screen';
 import type { Project } from '../../data/projects.types';
 import { Preview } from '../../editing/Preview';
@@ -13,12 +14,12 @@ import type { ScreenProps } from '../../navigation';
 import { usePalette } from '../../theme/usePalette';
 import { DonePanel } from './DonePanel';
 import { ExportStore } from './ExportStore';
-import { LeaveGuard } from './LeaveGuard';
 import { OptionsPanel } from './OptionsPanel';
 import { ProgressPanel } from './ProgressPanel';
 import { useProject } from './useProject';
 
 const Step = observer(function Step({ store }: { store: ExportStore }): ReactElement {
+  const { t } = useTranslation('exporting');
   const { state } = store;
   const cancel = (): void => store.cancel();
   switch (state.status) {
@@ -29,7 +30,13 @@ const Step = observer(function Step({ store }: { store: ExportStore }): ReactEle
       return (
         <>
           <ProgressPanel progress={state.progress} leftMs={state.leftMs} onCancel={cancel} />
-          <LeaveGuard onLeave={cancel} />
+          <LeaveGuard
+            title={t('leave.title')}
+            text={t('leave.text')}
+            confirmLabel={t('leave.confirm')}
+            cancelLabel={t('leave.cancel')}
+            onLeave={cancel}
+          />
         </>
       );
     case 'done':

@@ -16,7 +16,16 @@ export const FontPanel = observer(function FontPanel({ stamp }: { stamp: Timesta
   return (
     <Panel>
       <View role="radiogroup" aria-label={t('tools.font')} style={styles.fonts}>
-        {STAMP_FONTS.map((font) => (<FontOption key={font} font={font} sample={sample} chosen={font === style.font} onChoose={() => stamp.setStyle({ font })} style={styles.font} />))}
+        {STAMP_FONTS.map((font) => (
+          <FontOption
+            key={font}
+            font={font}
+            sample={sample}
+            chosen={font === style.font}
+            onChoose={() => stamp.setStyle({ font })}
+            style={styles.font}
+          />
+        ))}
       </View>
       <Slider
         label={t('size')}

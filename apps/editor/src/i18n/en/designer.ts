@@ -1,13 +1,12 @@
 export const designer = {
   title: 'Designer',
   save: 'Save',
-  saveTitle: 'Save template',
   canvas: 'Canvas',
   tools: { layers: 'Layers', style: 'Style', place: 'Place', background: 'Background', starters: 'Starters' },
   layers: {
     addText: 'Add text',
     addImage: 'Add image',
-    image: 'Image',
+    image: 'Image {{number}}',
     text: 'Text',
     edit: 'Edit text',
     blank: 'Empty text',
@@ -18,7 +17,7 @@ export const designer = {
     replace: 'Replace image',
     imageHasNoStyle: 'An image keeps its own colours. A PNG can have a clear background.',
     none: 'Add your name or logo, or begin with a starter.',
-    full: 'A design holds up to {{count}} layers.',
+    full: 'A design holds up to {{most}} layers.',
   },
   place: { size: 'Size', rotation: 'Turn', x: 'Across', y: 'Down' },
   background: {
@@ -54,9 +53,13 @@ export const designer = {
       warning: 'DO NOT COPY',
     },
   },
-  notSaved: 'The template was not saved. {{reason}}',
-  leave: { title: 'Leave without saving?', text: 'Your changes to this design will be lost.', confirm: 'Leave' },
-  gone: { title: 'Template not found', text: 'It may have been deleted.' },
+  leave: {
+    title: 'Leave without saving?',
+    text: 'Your changes to this design will be lost.',
+    confirm: 'Leave',
+    cancel: 'Keep designing',
+  },
+  gone: { title: "This template can't be opened", text: 'It may have been deleted.', back: 'Go back' },
   style: {
     font: 'Font',
     sample: 'Abc',

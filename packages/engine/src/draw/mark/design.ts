@@ -1,6 +1,7 @@
 import {
   backgroundCorner,
   designExtent,
+  FROST,
   ProblemError,
   toProblem,
   type Design,
@@ -21,9 +22,6 @@ export type OpenDesign = {
   /** Opaque wherever the background is. */
   silhouette(size: Size): OffscreenCanvas;
 };
-
-/** Sets a blurred background off from a picture that is smooth anyway. */
-const FROST = '#ffffff24';
 
 // Otherwise the message would seem to be about the clip or photo that is being marked.
 function asMarkProblem(error: unknown): never {

@@ -1,0 +1,58 @@
+import { toProblem, type Problem, type Template } from '@video-stamp/model';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Header } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import { templates } from '../../data/templates';
+import { problemText } from '../../i18n';
+import type { ScreenProps } from '../../navigation';
+import { usePalette } from '../../theme/usePalette';
+import { Designer } from './Designer';
+
+type Opening =
+  { status: 'loading' } | { status: 'open'; template: Template | null } | { status: 'failed'; problem?: Problem };
+
+export function DesignerScreen({ route, navigation }: ScreenProps<'Designer'>): ReactElement {
+  const { t } = useTranslation(['designer', 'common']);
+  const { muted } = usePalette();
+  const { templateId, forProjectId } = route.params ?? {};
+  const [opening, setOpening] = useState<Opening>(
+    templateId ? { status: 'loading' } : { status: 'open', template: null },
+  );
+
+  useEffect(() => {
+    if (!templateId) return;
+    templates.find(templateId).then(
+      (template) => setOpening(template ? { status: 'open', template } : { status: 'failed' }),
+      (error: unknown) => setOpening({ status: 'failed', problem: toProblem(error) }),
+    );
+  }, [templateId]);
+
+  const leave = useCallback(
+    ({ id }: Template): void =>
+      forProjectId
+        ? navigation.popTo('Watermark', { projectId: forProjectId, applyTemplateId: id })
+        : navigation.goBack(),
+    [navigation, forProjectId],
+  );
+
+  if (opening.status === 'open')
+    return <Designer key={opening.template?.id} template={opening.template} onSaved={leave} />;
+  return (
+    <Screen>
+      <Header />
+      {opening.status === 'loading' ? (
+        <ActivityIndicator aria-label={t('common:loading')} color={muted} style={styles.fill} />
+      ) : (
+        <EmptyState title={t('gone.title')} text={opening.problem ? problemText(opening.problem) : t('gone.text')}>
+          <Button variant="primary" label={t('gone.back')} onPress={() => navigation.goBack()} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,193 @@
+import {
+  adjust,
+  DEFAULT_MARK_PLACEMENT,
+  designOfSketch,
+  EMPTY_SKETCH,
+  fitLayer,
+  isBlank,
+  MAX_DESIGN_LAYERS,
+  newImageLayer,
+  newTextLayer,
+  poseLayer,
+  redo,
+  settle,
+  startHistory,
+  undo,
+  withLayer,
+  withLayerRaised,
+  withoutLayer,
+  type Design,
+  type DesignLayer,
+  type History,
+  type LayerPose,
+  type MarkPlacement,
+  type Size,
+  type Sketch,
+  type SketchLayer,
+  type Starter,
+  type Template,
+} from '@video-stamp/model';
+import { compareStructural, makeAutoObservable, observableRef } from 'mobx';
+
+type Work = Readonly<{ sketch: Sketch; placement: MarkPlacement }>;
+
+/** One design in the making, with undo and redo. Nothing here is stored until it is saved as a template. */
+export class DesignerStore {
+  /** Whether the chosen layer's text is being typed. */
+  typing = false;
+  /** What each drawn layer measures when its size is 1, by id. */
+  readonly shapes = new Map<number, Size>();
+  private history: History<Work>;
+  private beforeTyping: History<Work> | null = null;
+  private chosenId: number | null = null;
+  /** The layer whose content last changed. It shrinks to fit the canvas once it has been measured. */
+  private fittingId: number | null = null;
+  private lastId = 0;
+
+  constructor(readonly template: Template | null) {
+    this.history = startHistory(
+      template
+        ? { sketch: this.sketchOf(template.design), placement: template.placement }
+        : { sketch: EMPTY_SKETCH, placement: DEFAULT_MARK_PLACEMENT },
+    );
+    makeAutoObservable<this, 'history' | 'beforeTyping'>(
+      this,
+      { history: observableRef, beforeTyping: false, template: false },
+      { autoBind: true },
+    );
+  }
+
+  get sketch(): Sketch {
+    return this.history.present.sketch;
+  }
+
+  get placement(): MarkPlacement {
+    return this.history.present.placement;
+  }
+
+  get design(): Design | null {
+    return designOfSketch(this.sketch);
+  }
+
+  /** The top layer, until another is chosen. */
+  get chosen(): SketchLayer | undefined {
+    const { layers } = this.sketch;
+    return layers.find(({ id }) => id === this.chosenId) ?? layers.at(-1);
+  }
+
+  get isFull(): boolean {
+    return this.sketch.layers.length >= MAX_DESIGN_LAYERS;
+  }
+
+  get hasChanges(): boolean {
+    return !compareStructural(this.design, this.template?.design ?? null);
+  }
+
+  get canUndo(): boolean {
+    return this.history.past.length > 0;
+  }
+
+  get canRedo(): boolean {
+    return this.history.future.length > 0;
+  }
+
+  choose(id: number): void {
+    this.chosenId = id;
+  }
+
+  /** A change within a move, such as a slider's. All of them until `settle` are one step to undo. */
+  adjust(sketch: Sketch): void {
+    if (!compareStructural(sketch, this.sketch))
+      this.history = adjust(this.history, { ...this.history.present, sketch });
+  }
+
+  settle(): void {
+    this.history = settle(this.history);
+  }
+
+  /** A change that is a step of its own. */
+  apply(sketch: Sketch): void {
+    this.settle();
+    this.adjust(sketch);
+    this.settle();
+  }
+
+  adjustContent(id: number, layer: DesignLayer): void {
+    this.fittingId = id;
+    this.adjust(withLayer(this.sketch, id, layer));
+  }
+
+  adjustPose({ id, layer }: SketchLayer, pose: Partial<LayerPose>): void {
+    this.fittingId = null;
+    this.choose(id);
+    this.adjust(withLayer(this.sketch, id, poseLayer(layer, pose)));
+  }
+
+  addText(): void {
+    this.startTyping();
+    this.adjust(this.withNew(newTextLayer(this.sketch)));
+  }
+
+  addImage(uri: string): void {
+    if (!this.isFull) this.apply(this.withNew(newImageLayer(this.sketch, uri)));
+  }
+
+  startTyping(): void {
+    this.settle();
+    this.beforeTyping = this.history;
+    this.typing = true;
+  }
+
+  /** A text that is left blank is taken back: a new layer goes, and an old one has its words again. */
+  finishTyping(): void {
+    if (this.beforeTyping && this.chosen && isBlank(this.chosen.layer)) this.history = this.beforeTyping;
+    this.beforeTyping = null;
+    this.typing = false;
+    this.settle();
+  }
+
+  raise(id: number, places: number): void {
+    this.choose(id);
+    this.apply(withLayerRaised(this.sketch, id, places));
+  }
+
+  remove(id: number): void {
+    this.apply(withoutLayer(this.sketch, id));
+  }
+
+  /** A saved template keeps the placement that it has. */
+  openStarter({ design, placement }: Starter): void {
+    const work = { sketch: this.sketchOf(design), placement: this.template?.placement ?? placement };
+    this.history = settle(adjust(settle(this.history), work));
+    this.chosenId = work.sketch.layers[0]?.id ?? null;
+  }
+
+  measure(id: number, shape: Size): void {
+    this.shapes.set(id, shape);
+    const fitting = id === this.fittingId && this.sketch.layers.find((each) => each.id === id);
+    if (!fitting) return;
+    // It belongs to the step that changed the content.
+    const sketch = withLayer(this.sketch, id, fitLayer(fitting.layer, shape));
+    this.history = { ...this.history, present: { ...this.history.present, sketch } };
+  }
+
+  undo(): void {
+    this.fittingId = null;
+    this.history = undo(this.history);
+  }
+
+  redo(): void {
+    this.fittingId = null;
+    this.history = redo(this.history);
+  }
+
+  private sketchOf(design: Design): Sketch {
+    return { ...design, layers: design.layers.map((layer) => ({ id: ++this.lastId, layer })) };
+  }
+
+  private withNew(layer: DesignLayer): Sketch {
+    const id = ++this.lastId;
+    this.chosenId = this.fittingId = id;
+    return { ...this.sketch, layers: [...this.sketch.layers, { id, layer }] };
+  }
+}
