@@ -1,8 +1,9 @@
-import { expect, openTab, test } from '../support';
+import { button, expect, openTab, test } from '../support';
 
 test('on a fresh install, Templates and Projects show their empty states', async ({ page }) => {
   await openTab(page, 'Templates');
-  await expect(page.getByRole('heading', { name: 'No templates yet' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'No templates yet – design one' })).toBeVisible();
+  await expect(button(page, 'Design a template')).toBeVisible();
   await openTab(page, 'Projects');
   await expect(page.getByRole('heading', { name: 'Your edits will appear here' })).toBeVisible();
 });

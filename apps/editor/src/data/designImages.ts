@@ -2,10 +2,11 @@ import { CENTRED, designOfLayer, imagesOf, mapImages, ProblemError, type Design,
 import { engine } from '../platform/engine';
 import { files } from '../platform/files';
 
+export const base64Of = ({ uri }: { uri: string }): string => uri.slice(uri.indexOf(',') + 1);
+
 /** The design as a PNG in base64. Throws if one of its images cannot be drawn. */
 export async function drawDesign(design: Design, within: Size): Promise<string> {
-  const { uri } = await engine.design({ design, within });
-  return uri.slice(uri.indexOf(',') + 1);
+  return base64Of(await engine.design({ design, within }));
 }
 
 /** The design with a copy of each image at `pathFor`. A copy that is there and whole is not made again. */

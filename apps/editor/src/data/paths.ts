@@ -16,10 +16,7 @@ const EXTENSION = /\.(?=\d*[a-z])[a-z\d]{1,5}$/i;
 const UNSAFE = /[\p{Cc}\p{Cs}\p{Zl}\p{Zp}\u200e\u200f\u202a-\u202e\u2066-\u2069/\\:*?"<>|%#[\]^`{};]/gu;
 
 function safeStem(name: string): string {
-  const stem = name
-    .replace(EXTENSION, '')
-    .replace(UNSAFE, '_')
-    .replace(/^[.\s]+/, '');
+  const stem = name.replace(UNSAFE, '_').replace(/^[.\s]+/, '');
   return [...stem].slice(0, MAX_STEM_CHARACTERS).join('').trim() || 'media';
 }
 
@@ -43,4 +40,7 @@ export const newPathIn = (folder: string, name = ''): string => `${folder}/${ran
 
 /** A new path at each call, so that an export never writes over the one before it. */
 export const outputPath = (id: string, sourceName: string, format: OutputFormat): string =>
-  `${exportsFolder(id)}/${randomUUID()}/${safeStem(sourceName)}-stamped.${format}`;
+  `${exportsFolder(id)}/${randomUUID()}/${safeStem(sourceName.replace(EXTENSION, ''))}-stamped.${format}`;
+
+export const templateFilePath = (name: string): string =>
+  `${newPathIn(SCRATCH_FOLDER)}/${safeStem(name)}.template.json`;

@@ -1,9 +1,13 @@
-import { stampClock } from '@video-stamp/model';
+import { parseEdit, parseTemplateFile, stampClock } from '@video-stamp/model';
 import stored from '../../test/fixtures/database-v1.json';
+import templateFile from '../../test/fixtures/template-v1.json';
+import storedTemplates from '../../test/fixtures/templates-v1.json';
+import watermarks from '../../test/fixtures/watermarks-v1.json';
 import { table, write } from './database';
 import { projects } from './projects';
 import { migrations, schema } from './schema';
 import { settings } from './settings';
+import { templates } from './templates';
 
 // The fixture is what version 1 left on users' devices, so it never changes. A later format adds its own.
 const [video, photo] = stored.projects;
@@ -13,7 +17,7 @@ const stampOf = ({ edit, sources }, at) =>
 
 beforeAll(() =>
   write(async () => {
-    for (const [name, rows] of Object.entries(stored)) {
+    for (const [name, rows] of Object.entries({ ...stored, ...storedTemplates })) {
       for (const { id, ...columns } of rows) await table(name).insert(id, columns);
     }
   }),
@@ -35,6 +39,31 @@ test('a failed photo opens with its typed time and its reason', async () => {
   const project = await projects.find(photo.id);
   expect(project.state).toEqual({ status: 'failed', problem: { code: 'no-space' } });
   expect(stampOf(project, 0)).toBe('05/03/2024 14:07 GMT');
+});
+
+test('a template opens with its design and its placement', async () => {
+  const [row] = storedTemplates.watermark_templates;
+  expect(await templates.find(row.id)).toEqual({
+    id: row.id,
+    name: 'Café',
+    design: { layers: JSON.parse(row.layers_json), background: 'gradient', bgColors: ['#14324f', '#2a7f8f'] },
+    placement: JSON.parse(row.placement_json),
+    previewUri: row.preview_uri,
+    createdAt: row.created_at,
+    updatedAt: row.updated_at,
+  });
+});
+
+test('an edit opens with each kind of watermark', () => {
+  expect(parseEdit(watermarks)).toMatchObject(watermarks);
+});
+
+test('a template file opens with its image', () => {
+  const { name, design, placement, images } = templateFile;
+  expect(parseTemplateFile(JSON.stringify(templateFile))).toEqual({
+    draft: { name, design, placement },
+    images: new Map(Object.entries(images)),
+  });
 });
 
 test('the settings open', async () => {

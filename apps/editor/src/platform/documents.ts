@@ -31,12 +31,24 @@ async function copyToCache({ uri, name, size }: DocumentPickerResponse): Promise
   throw new Error(copy.copyError);
 }
 
-export async function fromFiles({ kinds, limit }: PickRequest): Promise<PickedFile[]> {
+async function choose(type: string[], allowMultiSelection: boolean): Promise<DocumentPickerResponse[]> {
   try {
-    const chosen = await pick({ type: kinds.map((kind) => FILE_TYPES[kind]), allowMultiSelection: limit > 1 });
-    return await Promise.all(chosen.map(copyToCache));
+    return await pick({ type, allowMultiSelection });
   } catch (error) {
     if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return [];
     throw error;
   }
+}
+
+export async function fromFiles({ kinds, limit }: PickRequest): Promise<PickedFile[]> {
+  const fileTypes = kinds.map((kind) => FILE_TYPES[kind]);
+  return Promise.all((await choose(fileTypes, limit > 1)).map(copyToCache));
+}
+
+export async function pickDocument(checkSize: (bytes: number) => void): Promise<PickedFile | null> {
+  // Any type, because a file that came by mail or chat often loses its own.
+  const [chosen] = await choose([types.allFiles], false);
+  if (!chosen) return null;
+  checkSize(chosen.size ?? 0);
+  return copyToCache(chosen);
 }

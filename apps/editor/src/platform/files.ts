@@ -24,8 +24,7 @@ export const files: Files = {
       await writeAsStringAsync(toUri(path), text, { encoding });
     }),
 
-  // `File.text` guesses the encoding on iOS, and throws if it cannot.
-  readText: async (path) => new TextDecoder().decode(await new File(toUri(path)).bytes()),
+  readText: async (path) => new File(toUri(path)).text(),
 
   async size(path) {
     const file = new File(toUri(path));

@@ -10,7 +10,7 @@ export type Files = {
   copy(from: string, to: string): Promise<void>;
   /** With `base64`, the file gets the bytes that `text` spells. */
   write(path: string, text: string, encoding: 'utf8' | 'base64'): Promise<void>;
-  /** Reads UTF-8. Other bytes become U+FFFD. */
+  /** Reads UTF-8. Other bytes become U+FFFD, except on iOS, which rejects. */
   readText(path: string): Promise<string>;
   /** Null if the file is not there. */
   size(path: string): Promise<number | null>;

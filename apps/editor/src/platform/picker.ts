@@ -1,6 +1,6 @@
 import { requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { Linking, Platform } from 'react-native';
-import { fromFiles } from './documents';
+import { fromFiles, pickDocument } from './documents';
 import { fromLibrary } from './photoLibrary';
 import type { Picker } from './picker.types';
 
@@ -9,6 +9,7 @@ export const picker: Picker = {
   requestAccess: async () => ((await requestMediaLibraryPermissionsAsync()).granted ? 'granted' : 'denied'),
   fromLibrary,
   fromFiles,
+  document: pickDocument,
   openSettings: () => Linking.openSettings(),
   libraryHidesDetails: Platform.OS === 'android',
 };

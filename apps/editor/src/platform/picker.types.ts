@@ -18,6 +18,8 @@ export type Picker = {
   /** Empty if the user cancelled. */
   fromLibrary(request: PickRequest): Promise<PickedFile[]>;
   fromFiles(request: PickRequest): Promise<PickedFile[]>;
+  /** One JSON file, or null if the user cancelled. `checkSize` may throw to refuse it before it is copied. */
+  document(checkSize: (bytes: number) => void): Promise<PickedFile | null>;
   openSettings(): Promise<void>;
   /** Whether `fromLibrary` hides names and locations that `fromFiles` would give. */
   libraryHidesDetails: boolean;

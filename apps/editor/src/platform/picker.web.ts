@@ -14,28 +14,37 @@ const describe = (file: File): PickedFile => ({
   modifiedMs: file.lastModified,
 });
 
-function choose({ kinds, limit }: PickRequest): Promise<PickedFile[]> {
+function openDialog(accept: string, multiple: boolean): Promise<File[]> {
   const input = document.createElement('input');
   input.type = 'file';
-  input.accept = kinds.map((kind) => ACCEPTED[kind]).join(',');
-  input.multiple = limit > 1;
+  input.accept = accept;
+  input.multiple = multiple;
   input.hidden = true;
   // Safari sends no events to an input that is outside the page.
   document.body.append(input);
   return new Promise((resolve) => {
     input.onchange = input.oncancel = (): void => {
-      resolve([...(input.files ?? [])].map(describe));
+      resolve([...(input.files ?? [])]);
       input.remove();
     };
     input.click();
   });
 }
 
+const choose = async ({ kinds, limit }: PickRequest): Promise<PickedFile[]> =>
+  (await openDialog(kinds.map((kind) => ACCEPTED[kind]).join(','), limit > 1)).map(describe);
+
 /** A browser has no photo library: its file dialog needs no permission, and so has no setting to open. */
 export const picker: Picker = {
   requestAccess: async () => 'granted',
   fromLibrary: choose,
   fromFiles: choose,
+  async document(checkSize) {
+    const [file] = await openDialog('.json,application/json', false);
+    if (!file) return null;
+    checkSize(file.size);
+    return describe(file);
+  },
   openSettings: async () => {},
   libraryHidesDetails: false,
 };

@@ -55,7 +55,7 @@ export class File extends Entry {
   write = (bytes) => fs.writeFileSync(this.path, bytes);
   base64 = async () => fs.readFileSync(this.path, 'base64');
   delete = () => fs.unlinkSync(this.path);
-  bytes = async () => fs.readFileSync(this.path);
+  text = async () => fs.readFileSync(this.path, 'utf8');
   async copy(to) {
     disk.claim(this.size);
     fs.copyFileSync(this.path, to.path);

@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 import { ProblemError, type Problem } from '../problem';
 import { validate } from '../validate';
 import type { Design } from './design';
@@ -27,6 +27,15 @@ export function templateNameProblem(typed: string): Problem | null {
   if (name.length > MAX_NAME_UNITS || countGraphemes(name) > MAX_TEMPLATE_NAME_LENGTH)
     return { code: 'template-name-too-long', values: { most: MAX_TEMPLATE_NAME_LENGTH } };
   return null;
+}
+
+/** A name for a copy that is not `taken`: `name`, cut short if need be, and the first free `ending`, counted from 1. */
+export function nameOfCopy(name: string, taken: readonly string[], ending: (count: number) => string): string {
+  for (let count = 1; ; count++) {
+    const room = MAX_TEMPLATE_NAME_LENGTH - countGraphemes(ending(count));
+    const copy = [...splitGraphemes(name)].slice(0, room).join('').trimEnd() + ending(count);
+    if (!taken.includes(copy)) return copy;
+  }
 }
 
 export const templateDraftKeys = {

@@ -25,9 +25,7 @@ export const problems = {
   'template-file-version':
     "This template can't be imported. The file has version {{found}}, and this app reads version {{known}}. Update the app.",
   'template-file-invalid': "This template can't be imported. A field is wrong: {{detail}}.",
-  'template-image-broken': "This template can't be imported. Its image {{name}} is damaged or not a picture.",
-  'template-too-large-to-export':
-    "This template can't be exported. Its images would make a file of more than {{megabytes}} MB.",
+  'template-image-broken': "This template can't be imported. Its image “{{name}}” is damaged or not a picture.",
   'no-capture-time': 'This file does not say when it was taken. Enter the time yourself.',
   'modified-time-not-allowed':
     "This file has no capture time, only a modified time. Give a custom time, or pass --allow-modified to stamp the file's modified time.",

@@ -10,7 +10,8 @@ export const templates = {
   more: 'More for {{name}}',
   actions: { rename: 'Rename', duplicate: 'Duplicate', export: 'Export to a file', remove: 'Delete' },
   name: { title: 'Name this template', label: 'Name', save: 'Save' },
-  copyEnding: ' copy',
+  copyEnding: { first: ' copy', later: ' copy {{number}}' },
+  working: 'Working…',
   remove: {
     title: 'Delete this template?',
     text: '“{{name}}” will be gone for good. Projects that use it keep their watermark.',

@@ -1,0 +1,115 @@
+import { DEFAULT_MARK_PLACEMENT, EMPTY_EDIT, imagesOf, ProblemError } from '@video-stamp/model';
+import { shareAsync } from 'expo-sharing';
+import { disk } from '../../test/doubles/disk';
+import { phone } from '../../test/doubles/phone';
+import templateFile from '../../test/fixtures/template-v1.json';
+import { exportTemplate } from '../features/templates/exportTemplate';
+import { importTemplate } from '../features/templates/importTemplate';
+import { engine } from '../platform/engine';
+import { files } from '../platform/files';
+import { pickImage } from '../stores/pickImage';
+import { table } from './database';
+import { DRAFT_IMAGES_FOLDER, newProjectId, sourcePath } from './paths';
+import { projects } from './projects';
+import { templates } from './templates';
+
+jest.mock('../platform/engine', () => ({ engine: require('../../test/doubles/engine').engine }));
+
+const placement = { ...DEFAULT_MARK_PLACEMENT, anchor: 8, repeat: 'grid' };
+const rowsOf = async (name) => (await table(name).all()).map(({ columns }) => columns);
+const logoOf = ({ design }) => files.readText(imagesOf(design)[0]);
+const failure = (code) => ({ problem: { code } });
+
+async function draftWith(contents) {
+  phone.choice = [{ name: 'logo.png', contents, type: 'image' }];
+  const layers = [{ kind: 'image', size: 0.5, imageUri: await pickImage(DRAFT_IMAGES_FOLDER) }];
+  return { name: ' Shop ', design: { layers }, placement };
+}
+
+afterEach(async () => {
+  jest.restoreAllMocks();
+  for (const { id } of await rowsOf('watermark_templates')) await templates.remove(id);
+});
+
+test('a template and its duplicate each own their images', async () => {
+  const first = await templates.save(await draftWith('logo'));
+  const copy = await templates.save(first);
+  await templates.remove(first.id);
+  await templates.recover();
+  expect(await templates.find(copy.id)).toMatchObject({ name: 'Shop', placement });
+  expect(await logoOf(copy)).toBe('logo');
+  expect(await rowsOf('template_assets')).toMatchObject([{ template_id: copy.id, width: 4032, height: 3024 }]);
+  expect([await files.list('templates'), await files.list('scratch')]).toEqual([[copy.id], []]);
+});
+
+test('a replaced image is cleared at the next start', async () => {
+  const { id, createdAt } = await templates.save(await draftWith('old'));
+  const saved = await templates.save(await draftWith('new'), id);
+  await templates.recover();
+  expect([saved.createdAt, await logoOf(saved), await files.exists(saved.previewUri)]).toEqual([
+    createdAt,
+    'new',
+    true,
+  ]);
+  expect(await files.list(`templates/${id}`)).toHaveLength(2);
+});
+
+test('a save on a full disk changes nothing', async () => {
+  const saved = await templates.save(await draftWith('old'));
+  const draft = await draftWith('a larger logo');
+  disk.freeBytes = 2;
+  await expect(templates.save(draft, saved.id)).rejects.toMatchObject(failure('no-space'));
+  expect(await templates.find(saved.id)).toEqual(saved);
+  expect(await files.list(`templates/${saved.id}`)).toHaveLength(2);
+});
+
+test('a template stays while an export uses it, and the project outlives it', async () => {
+  const template = await templates.save(await draftWith('logo'));
+  const id = newProjectId();
+  const layer = await templates.applyTo(id, template);
+  const sources = [{ uri: sourcePath(id, 'a.jpg'), name: 'a.jpg', info: await engine.inspect() }];
+  await projects.create({ id, type: 'watermark', sources, edit: { ...EMPTY_EDIT, overlays: [layer] } });
+  await projects.setState(id, { status: 'exporting' });
+  await expect(templates.remove(template.id)).rejects.toMatchObject(failure('template-in-use'));
+
+  await projects.recover();
+  await templates.remove(template.id);
+  await templates.recover();
+  const [kept] = (await projects.find(id)).edit.overlays;
+  expect(kept).toMatchObject(placement);
+  expect(await logoOf(kept)).toBe('logo');
+});
+
+test('a picture that does not open, or may not be seen, leaves nothing', async () => {
+  jest.spyOn(engine, 'design').mockRejectedValue(new ProblemError('mark-image-unreadable'));
+  await expect(draftWith('junk')).rejects.toMatchObject(failure('mark-image-unreadable'));
+  phone.answers.read = 'denied';
+  await expect(draftWith('logo')).rejects.toMatchObject(failure('photos-denied'));
+  expect(await files.list(DRAFT_IMAGES_FOLDER)).toEqual([]);
+});
+
+test('a shared file is imported as the same template', async () => {
+  jest.spyOn(engine, 'frame').mockResolvedValue({ uri: `data:image/jpeg;base64,${btoa('pixels')}` });
+  await exportTemplate(await templates.save({ ...(await draftWith('pixels and a location')), name: '../Shop.v2' }));
+  const [uri] = shareAsync.mock.calls[0];
+  expect(uri).toMatch(/\/_Shop\.v2\.template\.json$/);
+  phone.choice = [{ name: 'shared', contents: disk.read(uri) }];
+  const imported = await importTemplate();
+  expect(imported).toMatchObject({ name: '../Shop.v2', placement });
+  expect(await logoOf(imported)).toBe('pixels');
+});
+
+test.each([
+  ['template-file-empty', () => ''],
+  ['template-file-too-large', () => ' '.repeat(20e6 + 1)],
+  ['template-image-broken', () => JSON.stringify(templateFile)],
+])('an import that ends in %s changes nothing', async (code, contents) => {
+  jest.spyOn(engine, 'design').mockRejectedValue(new ProblemError('mark-image-unreadable'));
+  phone.choice = [{ name: 'a.json', contents: contents() }];
+  await expect(importTemplate()).rejects.toMatchObject(failure(code));
+  expect([await rowsOf('watermark_templates'), await files.list('templates'), await files.list('scratch')]).toEqual([
+    [],
+    [],
+    [],
+  ]);
+});
