@@ -14,7 +14,7 @@ import type { Blur, Drawing } from '../draw/drawing';
 import { blurMargin, blurPlane } from '../pixels/blur';
 import { makePatch } from './yuv/makePatch';
 import { applyPatch, mixThrough, type Patch } from './yuv/patch';
-import { planesOf, type YuvPicture, type YuvShape } from './yuv/picture';
+import { blankPicture, planesOf, type YuvPicture, type YuvShape } from './yuv/picture';
 
 /** A large drawing is read in strips, since an iPhone has no canvas for a whole 8K frame. */
 const STRIP_ROWS = 512;
@@ -37,7 +37,7 @@ export class Blender {
   }
 
   blur(picture: YuvPicture, { mask, radius }: Blur): void {
-    const blurred = (this.blurred ??= new Uint8Array(picture.data.length));
+    const blurred = (this.blurred ??= blankPicture(picture).data);
     blurred.set(picture.data);
     const area = this.blocksUnder(outset(mask.bounds, blurMargin(radius)), picture);
     for (const [name, { offset, stride, step }] of Object.entries(planesOf(picture))) {

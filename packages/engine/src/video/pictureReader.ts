@@ -7,7 +7,7 @@ import { Deinterlacer } from './yuv/deinterlace';
 import { describePlanes, fillFromPlanes, isPacked, isYuv } from './yuv/fromPlanes';
 import { fillFromRgb } from './yuv/fromRgb';
 import { mirror } from './yuv/mirror';
-import { byteLengthOf, toVideoFrame, type YuvPicture, type YuvShape } from './yuv/picture';
+import { blankPicture, toVideoFrame, wordBuffer, type YuvPicture, type YuvShape } from './yuv/picture';
 import { fillStretched } from './yuv/stretch';
 import { ToneMap } from './yuv/toneMap';
 
@@ -55,7 +55,7 @@ export class PictureReader {
       colour: toneMap ? BT709 : { ...this.colour, fullRange },
     };
     const size = sample.allocationSize();
-    if (this.decoded.byteLength < size) this.decoded = new ArrayBuffer(size);
+    if (this.decoded.byteLength < size) this.decoded = wordBuffer(size);
     const raw = describePlanes(sample.format, this.decoded, await sample.copyTo(this.decoded));
 
     const isOdd = shape.width !== sample.visibleRect.width || shape.height !== sample.visibleRect.height;
@@ -69,7 +69,7 @@ export class PictureReader {
     const target = this.target(shape);
     const fits = shape.width === target.width && shape.height === target.height;
     if (!fits || shape.colour.fullRange !== target.colour.fullRange) {
-      return this.throughCanvas(toVideoFrame(filled({ ...shape, data: new Uint8Array(byteLengthOf(shape)) })));
+      return this.throughCanvas(toVideoFrame(filled(blankPicture(shape))));
     }
     if (toneMap || !isPacked(raw, target)) return filled(target);
     return { ...target, data: new Uint8Array(this.decoded, 0, target.data.length) };
@@ -77,7 +77,7 @@ export class PictureReader {
 
   /** The first picture decides the format and colour of all. */
   private target({ format, colour }: Pick<YuvShape, 'format' | 'colour'>): YuvPicture {
-    return (this.picture ??= { ...this.size, format, colour, data: new Uint8Array(byteLengthOf(this.size)) });
+    return (this.picture ??= blankPicture({ ...this.size, format, colour }));
   }
 
   /** The slow way, for any frame that can be drawn. One of another shape is fitted on black. Closes the frame. */

@@ -1,6 +1,5 @@
 import { BT709 } from '../../../../engine/src/video/yuv/colour';
 import { describePlanes, fillFromPlanes, isYuv } from '../../../../engine/src/video/yuv/fromPlanes';
-import { byteLengthOf } from '../../../../engine/src/video/yuv/picture';
 
 const isHdr = ({ transfer }: VideoColorSpace): boolean => ['hlg', 'pq'].includes(transfer ?? '');
 
@@ -10,7 +9,7 @@ export async function toNv12(frame: VideoFrame): Promise<VideoFrame> {
   if (!isYuv(format) || !visibleRect || colorSpace.matrix === 'rgb') return frame;
   const { width, height } = visibleRect;
   const coded = { width: width + (width % 2), height: height + (height % 2) };
-  const data = new Uint8Array(byteLengthOf(coded));
+  const data = new Uint8Array((coded.width * coded.height * 3) / 2);
   try {
     const planes = new ArrayBuffer(frame.allocationSize());
     const raw = describePlanes(format, planes, await frame.copyTo(planes));

@@ -5,6 +5,7 @@ import { describePlanes, fillFromPlanes } from './fromPlanes';
 import { fillFromRgb } from './fromRgb';
 import { makePatch } from './makePatch';
 import { applyPatch, PatchBuilder } from './patch';
+import { wordBuffer } from './picture';
 
 const [width, height] = [8, 6];
 const byte = fc.nat(255);
@@ -47,12 +48,13 @@ test('blending in YUV gives what blending in RGB would, within rounding', () => 
 });
 
 test('four bytes at a time give exactly what one at a time would, up to the last byte', () => {
-  const covers = fc.array(fc.tuple(byte, fc.integer({ min: 1, max: 12 })), { minLength: 1 });
+  const covers = fc.array(fc.tuple(byte, fc.integer({ min: 1, max: 60 })), { minLength: 1 });
   fc.assert(
     fc.property(covers, fc.infiniteStream(byte), (stretches, noise) => {
       const cover = stretches.flatMap(([value, length]) => Array(length).fill(value));
       const colour = cover.map((value) => Math.round((value * noise.next().value) / 255));
-      const data = Uint8Array.from(cover, () => noise.next().value);
+      const data = new Uint8Array(wordBuffer(cover.length), 0, cover.length);
+      data.set(cover.map(() => noise.next().value));
       const wanted = data.map((value, i) => Math.round((value * (255 - cover[i])) / 255) + colour[i]);
       const patch = new PatchBuilder(cover.length);
       cover.forEach((value, i) => value > 0 && patch.put(i, value, colour[i]));

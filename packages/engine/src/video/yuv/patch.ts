@@ -1,93 +1,106 @@
 /**
  * An overlay made ready for pictures of one shape. It lists only the words of four bytes that it changes, so that a
- * stamp costs next to nothing, and a grid over the whole frame is blended four bytes at a time.
+ * stamp costs next to nothing. A byte's cover runs to 255, and its colour is already multiplied by that.
  */
 export type Patch = {
-  /** Threes: the first word, the word after the last, and how far all their bytes are covered (of 255), or `MIXED`. */
-  runs: Int32Array;
-  /** For each word, how far each of its bytes is covered. */
-  covers: Int32Array;
-  /** For each word, its bytes' colour, already multiplied by their cover. */
+  /** Threes: the first word of a stretch that is covered evenly, the word after its last, and that cover. */
+  stretches: Int32Array;
+  /** The colours of each word in those stretches. */
   colours: Int32Array;
+  /** Threes for every other word: its place, its four covers and its four colours. */
+  singles: Int32Array;
 };
 
-const MIXED = -1;
+/** A shorter one costs more to start than it saves. */
+const SHORTEST_STRETCH = 8;
+
+const EACH_BYTE = 0x01010101;
+const EVEN_BYTES = 0x00ff00ff;
 
 /** Takes the bytes of a patch in the order in which they lie. */
 export class PatchBuilder {
-  private readonly runs: number[] = [];
-  private readonly covers: Int32Array;
-  private readonly colours: Int32Array;
-  private count = 0;
-  private word = -1;
+  private readonly words: Int32Array;
+  private end = 0;
 
   constructor(mostWords: number) {
-    this.covers = new Int32Array(mostWords);
-    this.colours = new Int32Array(mostWords);
+    this.words = new Int32Array(3 * mostWords);
   }
 
   put(at: number, cover: number, colour: number): void {
-    if (at >> 2 !== this.word) this.moveTo(at >> 2);
-    this.covers[this.count]! |= cover << (8 * (at & 3));
-    this.colours[this.count]! |= colour << (8 * (at & 3));
+    const { words } = this;
+    if (this.end === 0 || words[this.end - 3] !== at >> 2) words[(this.end += 3) - 3] = at >> 2;
+    words[this.end - 2]! |= cover << (8 * (at & 3));
+    words[this.end - 1]! |= colour << (8 * (at & 3));
   }
 
   finish(): Patch {
-    this.moveTo(-1);
-    const { runs, covers, colours, count } = this;
-    return { runs: Int32Array.from(runs), covers: covers.slice(0, count), colours: colours.slice(0, count) };
-  }
-
-  private moveTo(next: number): void {
-    const { runs, word } = this;
-    this.word = next;
-    if (word === -1) return;
-    const four = this.covers[this.count++]!;
-    const cover = Math.imul(four & 255, 0x01010101) === four ? four & 255 : MIXED;
-    const last = runs.length - 3;
-    if (last >= 0 && runs[last + 1] === word && runs[last + 2] === cover) runs[last + 1] = word + 1;
-    else runs.push(word, word + 1, cover);
+    const { words, end } = this;
+    const stretches: number[] = [];
+    const colours = new Int32Array(end / 3);
+    let [colourCount, singlesEnd] = [0, 0];
+    for (let from = 0, to = 3; from < end; from = to, to += 3) {
+      const covers = words[from + 1]!;
+      const isEven = Math.imul(covers & 255, EACH_BYTE) === covers;
+      while (isEven && to < end && words[to] === words[to - 3]! + 1 && words[to + 1] === covers) to += 3;
+      if (to - from >= 3 * SHORTEST_STRETCH) {
+        stretches.push(words[from]!, words[to - 3]! + 1, covers & 255);
+        for (let i = from; i < to; i += 3) colours[colourCount++] = words[i + 2]!;
+      } else {
+        for (let i = from; i < to; i++) words[singlesEnd++] = words[i]!;
+      }
+    }
+    return {
+      stretches: Int32Array.from(stretches),
+      colours: colours.slice(0, colourCount),
+      singles: words.slice(0, singlesEnd),
+    };
   }
 }
 
-/** `value / 255`, rounded. */
-const over255 = (value: number): number => (value + 128 + ((value + 128) >> 8)) >> 8;
+/** Divides four products by 255 and packs them. `even` holds those of bytes 0 and 2, and `odd` those of 1 and 3. */
+function over255(even: number, odd: number): number {
+  const low = (even + 0x00800080) | 0;
+  const high = (odd + 0x00800080) | 0;
+  return (((low + ((low >> 8) & EVEN_BYTES)) >> 8) & EVEN_BYTES) | ((high + ((high >> 8) & EVEN_BYTES)) & ~EVEN_BYTES);
+}
 
-const EVEN_BYTES = 0x00ff00ff;
+/** Each byte of `word` times the same share of 255. */
+const scaleAll = (word: number, share: number): number =>
+  over255(Math.imul(word & EVEN_BYTES, share), Math.imul((word >> 8) & EVEN_BYTES, share));
 
-export function applyPatch(data: Uint8Array, { runs, covers, colours }: Patch): void {
-  const words = new Int32Array(data.buffer, data.byteOffset, data.length >> 2);
-  const coverBytes = new Uint8Array(covers.buffer);
-  const colourBytes = new Uint8Array(colours.buffer);
-  for (let run = 0, i = 0; run < runs.length; run += 3) {
-    const start = runs[run]!;
-    const end = runs[run + 1]!;
-    if (runs[run + 2] === MIXED) {
-      for (let at = 4 * start, from = 4 * i, stop = Math.min(4 * end, data.length); at < stop; at++, from++) {
-        data[at] = over255(data[at]! * (255 - coverBytes[from]!)) + colourBytes[from]!;
-      }
-      i += end - start;
-      continue;
+/** Each byte of `word` times its own share. */
+const scaleEach = (word: number, shares: number): number =>
+  over255(
+    Math.imul(word & 0xff, shares & 0xff) | Math.imul(word & 0xff0000, (shares >> 16) & 0xff),
+    Math.imul((word >> 8) & 0xff, (shares >> 8) & 0xff) | Math.imul((word >> 8) & 0xff0000, shares >>> 24),
+  );
+
+/** A picture's buffer has room for its last word, even where the picture ends inside it. */
+const wordsOf = ({ buffer, byteOffset, length }: Uint8Array): Int32Array =>
+  new Int32Array(buffer, byteOffset, (length + 3) >> 2);
+
+export function applyPatch(data: Uint8Array, { stretches, colours, singles }: Patch): void {
+  const words = wordsOf(data);
+  for (let next = 0, i = 0; next < stretches.length; next += 3) {
+    const keep = 255 - stretches[next + 2]!;
+    for (let at = stretches[next]!, end = stretches[next + 1]!; at < end; at++, i++) {
+      words[at] = scaleAll(words[at]!, keep) + colours[i]!;
     }
-    const keep = 255 - runs[run + 2]!;
-    for (let at = start; at < end; at++, i++) {
-      // `over255` on two bytes at once, each with a spare byte above it.
-      const word = words[at]!;
-      const even = (Math.imul(word & EVEN_BYTES, keep) + 0x00800080) | 0;
-      const odd = (Math.imul((word >> 8) & EVEN_BYTES, keep) + 0x00800080) | 0;
-      const kept =
-        (((even + ((even >> 8) & EVEN_BYTES)) >> 8) & EVEN_BYTES) | ((odd + ((odd >> 8) & EVEN_BYTES)) & ~EVEN_BYTES);
-      words[at] = kept + colours[i]!;
-    }
+  }
+  for (let i = 0; i < singles.length; i += 3) {
+    const at = singles[i]!;
+    words[at] = scaleEach(words[at]!, ~singles[i + 1]!) + singles[i + 2]!;
   }
 }
 
 /** Lets `other` show wherever the patch covers, and as far as it does. The patch's own colours are not used. */
-export function mixThrough(data: Uint8Array, other: Uint8Array, { runs, covers }: Patch): void {
-  const coverBytes = new Uint8Array(covers.buffer);
-  for (let run = 0, i = 0; run < runs.length; run += 3) {
-    for (let at = 4 * runs[run]!, stop = Math.min(4 * runs[run + 1]!, data.length); at < stop; at++, i++) {
-      data[at] = over255(data[at]! * (255 - coverBytes[i]!) + other[at]! * coverBytes[i]!);
-    }
+export function mixThrough(data: Uint8Array, other: Uint8Array, { stretches, singles }: Patch): void {
+  const [words, others] = [wordsOf(data), wordsOf(other)];
+  const mix = (at: number, covers: number): void => {
+    words[at] = scaleEach(words[at]!, ~covers) + scaleEach(others[at]!, covers);
+  };
+  for (let i = 0; i < stretches.length; i += 3) {
+    for (let at = stretches[i]!; at < stretches[i + 1]!; at++) mix(at, Math.imul(stretches[i + 2]!, EACH_BYTE));
   }
+  for (let i = 0; i < singles.length; i += 3) mix(singles[i]!, singles[i + 1]!);
 }

@@ -9,7 +9,13 @@ export type YuvShape = Size & { format: 'I420' | 'NV12'; colour: Colour };
 /** An 8-bit 4:2:0 picture in the orientation in which it is stored. */
 export type YuvPicture = YuvShape & { data: Bytes };
 
-export const byteLengthOf = ({ width, height }: Size): number => (width * height * 3) / 2;
+/** A buffer of whole words, since overlays are blended four bytes at a time. */
+export const wordBuffer = (bytes: number): ArrayBuffer => new ArrayBuffer(4 * Math.ceil(bytes / 4));
+
+export function blankPicture({ width, height, format, colour }: YuvShape): YuvPicture {
+  const length = (width * height * 3) / 2;
+  return { width, height, format, colour, data: new Uint8Array(wordBuffer(length), 0, length) };
+}
 
 export function planesOf({ width, height, format }: YuvShape): Record<'y' | 'u' | 'v', Plane> {
   const area = width * height;
