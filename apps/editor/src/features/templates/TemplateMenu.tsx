@@ -39,7 +39,7 @@ export function TemplateMenu({ template, onChoose, onClose }: Props): ReactEleme
       <View style={[styles.fill, { backgroundColor: palette.scrim }]}>
         <Pressable role="button" aria-label={t('common:cancel')} onPress={onClose} style={styles.outside} />
         <ScrollView
-          style={[styles.tray, { backgroundColor: palette.ground }]}
+          style={[styles.tray, { backgroundColor: palette.ground, borderColor: palette.hairline }]}
           contentContainerStyle={{ paddingBottom: bottom + space.md }}
         >
           <View style={[styles.head, { borderColor: palette.hairline }]}>
@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: CONTENT_WIDTH,
     alignSelf: 'center',
+    borderTopWidth: 1,
     borderTopLeftRadius: radius.panel,
     borderTopRightRadius: radius.panel,
   },

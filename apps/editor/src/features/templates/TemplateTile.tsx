@@ -42,7 +42,7 @@ export function TemplateTile({ template, columns, onEdit, onMore }: Props): Reac
 export const TILE_MARGIN = space.md / 2;
 
 const styles = StyleSheet.create({
-  tile: { paddingHorizontal: TILE_MARGIN, paddingBottom: space.sm },
+  tile: { paddingHorizontal: TILE_MARGIN, paddingBottom: space.lg },
   pressed: { opacity: 0.7 },
   picture: { width: '100%', aspectRatio: 4 / 3 },
   name: { minHeight: TARGET - space.md, marginTop: space.md, marginRight: TARGET - TILE_MARGIN, textAlign: 'left' },
