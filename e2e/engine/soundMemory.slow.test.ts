@@ -3,10 +3,13 @@ import { CAN_MEASURE_MEMORY, memoryOfTree } from '../../bench/measure/memory';
 import { setEditList } from '../support/boxes';
 import { startEngine } from '../support/engine';
 import { makeSoundClip, tone } from '../support/sound';
-import { scratch } from '../support/tools';
+import { ffmpeg, scratch } from '../support/tools';
 
 async function peakWhileDecoding(seconds: number) {
-  const source = makeSoundClip('long.mp4', '-c:a aac -aac_coder fast -ac 2', { sound: tone('1'), seconds, fps: 1 });
+  // Repeating a piece is quicker than encoding minutes.
+  const piece = makeSoundClip('piece.mp4', '-c:a aac -ac 2', { sound: tone('1'), seconds: 8, fps: 1 });
+  const source = scratch('long.mp4');
+  ffmpeg('-stream_loop', seconds / 8 - 1, '-i', piece, '-c', 'copy', source);
   setEditList(source, [
     [0, 1],
     [2, seconds],
