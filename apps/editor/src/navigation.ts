@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 /** The tools that have an editor. */
-export type ToolId = 'timestamp';
+export type ToolId = 'timestamp' | 'watermark';
 
 export type TabParams = { Home: undefined; Templates: undefined; Projects: undefined; Settings: undefined };
 
@@ -10,6 +10,7 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Import: { tool: ToolId };
   Timestamp: { projectId: string };
+  Watermark: { projectId: string; applyTemplateId?: string };
   /** With `forProjectId`, the saved template is applied to that project. */
   Designer: { templateId?: string; forProjectId?: string } | undefined;
   Export: { projectId: string };

@@ -1,6 +1,14 @@
-import { DEFAULT_STYLE, DEFAULT_TIMESTAMP, EMPTY_EDIT, type EditSpec, type MediaKind } from '@video-stamp/model';
+import {
+  DEFAULT_STYLE,
+  DEFAULT_TIMESTAMP,
+  EMPTY_EDIT,
+  type EditSpec,
+  type MediaKind,
+  type TimestampLayer,
+} from '@video-stamp/model';
 import type { LucideIcon } from 'lucide-react-native';
 import Clock from 'lucide-react-native/icons/clock-4';
+import Droplet from 'lucide-react-native/icons/droplet';
 import type { ProjectType } from './data/projects.types';
 import type { Settings } from './data/settings';
 import type { ToolId } from './navigation';
@@ -10,9 +18,14 @@ export type Tool = {
   icon: LucideIcon;
   /** What Import offers to pick. */
   kinds: readonly MediaKind[];
-  editor: 'Timestamp';
+  editor: 'Timestamp' | 'Watermark';
   firstEdit(settings: Settings): EditSpec;
 };
+
+export const newStamp = ({ defaultFormat: format, defaultZone: zone }: Settings): TimestampLayer => ({
+  ...DEFAULT_TIMESTAMP,
+  style: { ...DEFAULT_STYLE, format, zone },
+});
 
 /** In the order of Home. Their names are in the catalogue, under `tools`. */
 export const TOOLS: readonly Tool[] = [
@@ -21,11 +34,9 @@ export const TOOLS: readonly Tool[] = [
     icon: Clock,
     kinds: ['image', 'video'],
     editor: 'Timestamp',
-    firstEdit: ({ defaultFormat: format, defaultZone: zone }) => ({
-      ...EMPTY_EDIT,
-      overlays: [{ ...DEFAULT_TIMESTAMP, style: { ...DEFAULT_STYLE, format, zone } }],
-    }),
+    firstEdit: (settings) => ({ ...EMPTY_EDIT, overlays: [newStamp(settings)] }),
   },
+  { id: 'watermark', icon: Droplet, kinds: ['image', 'video'], editor: 'Watermark', firstEdit: () => EMPTY_EDIT },
 ];
 
 /** A link or a stored project can name a tool that this version does not have. */

@@ -5,9 +5,11 @@ import {
   startHistory,
   undo,
   withOverlay,
+  withoutOverlay,
   type EditSpec,
   type History,
   type MediaInfo,
+  type OverlayLayer,
   type Placement,
 } from '@video-stamp/model';
 import { compareStructural, makeAutoObservable, observableRef, runInAction } from 'mobx';
@@ -19,6 +21,8 @@ const SAVE_EVERY_MS = 250;
 /** One project's edit, with undo and redo. It saves each change as it is made. */
 export class EditorStore {
   saveFailed = false;
+  /** The overlay that was last chosen, or the kind of one that is about to be added. */
+  private selection: number | OverlayLayer['kind'] | null = null;
   private history: History<EditSpec>;
   private saved: EditSpec;
   private saving = Promise.resolve(true);
@@ -73,7 +77,31 @@ export class EditorStore {
 
   place(index: number, placement: Placement): void {
     const layer = this.edit.overlays[index];
-    if (layer) this.apply(withOverlay(this.edit, index, { ...layer, ...placement }));
+    if (layer) this.put(index, { ...layer, ...placement });
+  }
+
+  /** The overlay that this kind's editor works on: the chosen one, or else the top one. Past the last, it is new. */
+  indexOf(kind: OverlayLayer['kind']): number {
+    const { selection } = this;
+    const kinds = this.edit.overlays.map((layer) => layer.kind);
+    if (selection === kind || !kinds.includes(kind)) return kinds.length;
+    return typeof selection === 'number' && kinds[selection] === kind ? selection : kinds.lastIndexOf(kind);
+  }
+
+  select(selection: number | OverlayLayer['kind']): void {
+    this.selection = selection;
+  }
+
+  /** Replaces or adds an overlay, as a step of its own, and chooses it. */
+  put(index: number, layer: OverlayLayer): void {
+    this.apply(withOverlay(this.edit, index, layer));
+    this.selection = index;
+  }
+
+  remove(index: number): void {
+    const { selection } = this;
+    this.apply(withoutOverlay(this.edit, index));
+    if (typeof selection === 'number' && selection >= index) this.selection = selection > index ? selection - 1 : null;
   }
 
   undo(): void {

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { toProblem, type Problem } from '@video-stamp/model';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,30 +8,10 @@ import { EmptyState } from '../components/EmptyState';
 import { Header } from '../components/Header';
 import { Icon } from '../components/Icon';
 import { Screen } from '../components/Screen';
-import { projects } from '../data/projects';
 import { problemText } from '../i18n';
-import { files } from '../platform/files';
 import { usePalette } from '../theme/usePalette';
-import { EditorStore } from './EditorStore';
-
-type Opening =
-  | { status: 'loading' }
-  | { status: 'open'; editor: EditorStore }
-  | { status: 'gone' | 'missing' }
-  | { status: 'failed'; problem: Problem };
-
-async function open(projectId: string): Promise<Opening> {
-  try {
-    const project = await projects.find(projectId);
-    if (!project) return { status: 'gone' };
-    const present = await Promise.all(project.sources.map(({ uri }) => files.exists(uri)));
-    return present.every(Boolean)
-      ? { status: 'open', editor: new EditorStore(project, projects) }
-      : { status: 'missing' };
-  } catch (error) {
-    return { status: 'failed', problem: toProblem(error) };
-  }
-}
+import type { EditorStore } from './EditorStore';
+import { holdEditor, type Opening } from './openEditor';
 
 type Props = { projectId: string; children(editor: EditorStore): ReactElement };
 
@@ -44,7 +23,9 @@ export function OpenProject({ projectId, children }: Props): ReactElement {
   const [opening, setOpening] = useState<Opening>({ status: 'loading' });
 
   useEffect(() => {
-    void open(projectId).then(setOpening);
+    const held = holdEditor(projectId);
+    void held.opening.then(setOpening);
+    return held.release;
   }, [projectId]);
 
   if (opening.status === 'open') return children(opening.editor);

@@ -2,10 +2,12 @@ import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DesignerScreen } from '../features/designer/DesignerScreen';
 import { ExportScreen } from '../features/export/ExportScreen';
 import { ViewerScreen } from '../features/export/ViewerScreen';
 import { ImportScreen } from '../features/import/ImportScreen';
 import { TimestampScreen } from '../features/timestamp/TimestampScreen';
+import { WatermarkScreen } from '../features/watermark/WatermarkScreen';
 import type { StackParams } from '../navigation';
 import { palettes, type Palette } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
@@ -31,6 +33,8 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Import" component={ImportScreen} options={{ animation: 'none' }} />
         {/* A swipe anywhere would take the drags that are meant for the stamp and the sliders. */}
         <Stack.Screen name="Timestamp" component={TimestampScreen} options={{ fullScreenGestureEnabled: false }} />
+        <Stack.Screen name="Watermark" component={WatermarkScreen} options={{ fullScreenGestureEnabled: false }} />
+        <Stack.Screen name="Designer" component={DesignerScreen} options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="Viewer" component={ViewerScreen} />
       </Stack.Navigator>

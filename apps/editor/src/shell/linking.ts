@@ -12,6 +12,8 @@ export const linking: LinkingOptions<StackParams> = {
       Tabs: { screens: { Home: '', Templates: 'templates', Projects: 'projects', Settings: 'settings' } },
       Import: 'import/:tool',
       Timestamp: 'timestamp/:projectId',
+      Watermark: 'watermark/:projectId',
+      Designer: 'designer/:templateId?',
       Export: 'export/:projectId',
       Viewer: 'view/:projectId',
     },

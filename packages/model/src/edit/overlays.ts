@@ -1,10 +1,18 @@
-import { designOf, type WatermarkLayer } from '../mark/watermark';
+import { placementOfPose, type Pose } from '../geometry/pose';
+import { clamp, type Size } from '../geometry/shapes';
+import { designOf, markCentre, markSize, SCALE_RANGE, type WatermarkLayer } from '../mark/watermark';
+import { EMPTY_EDIT } from './defaults';
 import type { EditSpec, OverlayLayer, TimestampLayer } from './types';
 
 /** Replaces the overlay at `index`, or adds one on top when `index` is their count. */
 export const withOverlay = (edit: EditSpec, index: number, layer: OverlayLayer): EditSpec => ({
   ...edit,
   overlays: [...edit.overlays.slice(0, index), layer, ...edit.overlays.slice(index + 1)],
+});
+
+export const withoutOverlay = (edit: EditSpec, index: number): EditSpec => ({
+  ...edit,
+  overlays: edit.overlays.filter((_, at) => at !== index),
 });
 
 export const stampsOf = ({ overlays }: EditSpec): TimestampLayer[] =>
@@ -16,3 +24,23 @@ export const marksOf = ({ overlays }: EditSpec): WatermarkLayer[] =>
 /** The marks that blur what is behind them. No sprite can show that, so the preview needs the engine's frames. */
 export const blurringMarksOf = (edit: EditSpec): WatermarkLayer[] =>
   marksOf(edit).filter((layer) => designOf(layer).background === 'blur');
+
+/** Only as much of an edit as changes the picture under the overlays, or nothing if it is left as it is. */
+export function pictureEditOf(edit: EditSpec): EditSpec | undefined {
+  const overlays = blurringMarksOf(edit);
+  return overlays.length > 0 ? { ...EMPTY_EDIT, overlays } : undefined;
+}
+
+/** How a mark whose tile has this `shape` lies on a frame. */
+export function poseOfMark(layer: WatermarkLayer, shape: Size, frame: Size): Pose {
+  const size = markSize(layer, shape, frame);
+  return { centre: markCentre(layer, size, frame), size, rotationDeg: layer.rotationDeg };
+}
+
+/** The mark after fingers took it from `start` to `end`. A text that was shrunk to fit keeps its scale if only moved. */
+export function markAtPose(layer: WatermarkLayer, start: Pose, end: Pose, frame: Size): WatermarkLayer {
+  const resized = clamp(end.size.width / frame.width, SCALE_RANGE.min, SCALE_RANGE.max);
+  const scale = end.size.width === start.size.width ? layer.scale : resized;
+  const turned = { ...layer, scale, rotationDeg: end.rotationDeg };
+  return { ...turned, ...placementOfPose({ ...end, size: markSize(turned, end.size, frame) }, frame) };
+}

@@ -1,8 +1,9 @@
 import type { Sprite } from '@video-stamp/engine/client';
-import { place, placementOfPose, type Placement, type Size } from '@video-stamp/model';
+import { place, placementOfPose, type Size, type TimestampLayer } from '@video-stamp/model';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Bitmap } from '../Bitmap';
+import type { LayerHandling } from './handling';
 import { Posed } from './Posed';
 import { Transformable } from './Transformable';
 
@@ -11,13 +12,13 @@ type Props = {
   sprite: Sprite;
   /** Points to each pixel of the sprite. */
   scale: number;
-  layer: Placement & { opacity: number };
+  layer: TimestampLayer;
   frame: Size;
-  onPlace?(placement: Placement): void;
+  handling?: LayerHandling;
 };
 
 /** A sprite where the export will put it. */
-export function Overlay({ label, sprite, scale, layer, frame, onPlace }: Props): ReactElement {
+export function Overlay({ label, sprite, scale, layer, frame, handling }: Props): ReactElement {
   const bleed = sprite.bleed * scale;
   const whole = { width: sprite.width * scale, height: sprite.height * scale };
   const size = { width: whole.width - 2 * bleed, height: whole.height - 2 * bleed };
@@ -30,8 +31,16 @@ export function Overlay({ label, sprite, scale, layer, frame, onPlace }: Props):
     </View>
   );
   const posed = { label, pose, children };
-  if (!onPlace) return <Posed {...posed} />;
-  return <Transformable {...posed} anchored frame={frame} onChange={(end) => onPlace(placementOfPose(end, frame))} />;
+  if (!handling) return <Posed {...posed} />;
+  return (
+    <Transformable
+      {...posed}
+      {...handling}
+      anchored
+      frame={frame}
+      onChange={(end) => handling.onChange({ ...layer, ...placementOfPose(end, frame) })}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ loose: { position: 'absolute', pointerEvents: 'none' } });

@@ -12,16 +12,21 @@ const MAX_LEAD_MS = 500;
 export class Playhead {
   atMs = 0 as SourceMs;
   playing = false;
+  private framesNeeded = false;
   private frameMs = 0 as SourceMs;
   private player: VideoPlayer | null = null;
   private ticker: ReturnType<typeof setInterval> | undefined = undefined;
 
   constructor(
     readonly durationMs: number,
-    /** Whether the system's player shows the picture. If not, the engine's frames do. */
-    public usesPlayer: boolean,
+    private playerWorks: boolean,
   ) {
     makeAutoObservable<this, 'player' | 'ticker'>(this, { player: false, ticker: false }, { autoBind: true });
+  }
+
+  /** Whether the system's player shows the picture. If not, the engine's frames do. */
+  get usesPlayer(): boolean {
+    return this.playerWorks && !this.framesNeeded;
   }
 
   /** The time of the picture on the stage, which a stamp must agree with. The engine's frames trail the playhead. */
@@ -32,6 +37,7 @@ export class Playhead {
   /** Follows a player until the returned function is called. */
   attach(player: VideoPlayer): () => void {
     this.player = player;
+    if (this.atMs > 0) player.currentTime = this.atMs / SECOND_MS;
     let frame = 0;
     // The player's own time events are too far apart to turn a clock on time.
     const follow = (): void => {
@@ -82,7 +88,17 @@ export class Playhead {
 
   giveUpPlayer(): void {
     this.playing = false;
-    this.usesPlayer = false;
+    this.playerWorks = false;
+  }
+
+  /** Says whether the edit changes the picture itself, which no player can show. */
+  needFrames(needed: boolean): void {
+    if (needed === this.framesNeeded) return;
+    // A player that is being taken away may already be released, so it is not told to pause.
+    this.playing = false;
+    clearInterval(this.ticker);
+    this.frameMs = this.shownMs;
+    this.framesNeeded = needed;
   }
 
   frameShown(atMs: SourceMs): void {

@@ -1,13 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
-import { fitInside, fixClock, stampStart, type EditSpec, type Placement, type Size } from '@video-stamp/model';
+import { fitInside, fixClock, pictureEditOf, stampStart, type EditSpec, type Size } from '@video-stamp/model';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ProjectSource } from '../../data/projects.types';
 import { space } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { Clip } from './Clip';
+import { handlingOf, type Handling } from './handling';
+import { Mark } from './Mark';
 import { onPixel } from './pixels';
 import { Playhead } from './Playhead';
 import { Stamp } from './Stamp';
@@ -17,18 +19,21 @@ import { Transport } from './Transport';
 type Props = {
   source: ProjectSource;
   edit: EditSpec;
-  /** Called when an overlay is dropped. Without it, nothing can be moved. */
-  onPlace?(index: number, placement: Placement): void;
+  /** Without it, nothing can be moved. */
+  handling?: Handling;
 };
 
 /** The picture with its overlays, as large as its parent allows. */
-export const Stage = observer(function Stage({ source: { uri, info }, edit, onPlace }: Props): ReactElement {
+export const Stage = observer(function Stage({ source: { uri, info }, edit, handling }: Props): ReactElement {
   const { t } = useTranslation('editor');
   const palette = usePalette();
   const isClip = info.kind === 'video';
   const [playhead] = useState(() =>
     isClip ? new Playhead(info.durationMs, !info.playersDiffer) : new Playhead(0, false),
   );
+  const pictureEdit = pictureEditOf(edit);
+  const needsFrames = pictureEdit !== undefined;
+  useLayoutEffect(() => playhead.needFrames(needsFrames), [playhead, needsFrames]);
   const focused = useIsFocused();
   useEffect(() => (focused ? playhead.pause : undefined), [focused, playhead]);
   const [room, setRoom] = useState<Size | null>(null);
@@ -56,21 +61,17 @@ export const Stage = observer(function Stage({ source: { uri, info }, edit, onPl
             {playhead.usesPlayer ? (
               <Clip path={uri} playhead={playhead} />
             ) : (
-              <Still path={uri} playhead={playhead} frame={frame} />
+              <Still path={uri} playhead={playhead} frame={frame} edit={pictureEdit} />
             )}
-            {edit.overlays.map(
-              (layer, index) =>
+            {edit.overlays.map((layer, index) => {
+              const shared = { frame, handling: handling && handlingOf(handling, edit, index) };
+              if (layer.kind === 'watermark') return <Mark key={index} layer={layer} {...shared} />;
+              return (
                 stampStart(layer.style, capture) && (
-                  <Stamp
-                    key={index}
-                    layer={layer}
-                    capture={capture}
-                    playhead={playhead}
-                    frame={frame}
-                    onPlace={onPlace && ((placement) => onPlace(index, placement))}
-                  />
-                ),
-            )}
+                  <Stamp key={index} layer={layer} capture={capture} playhead={playhead} {...shared} />
+                )
+              );
+            })}
           </View>
         )}
       </View>

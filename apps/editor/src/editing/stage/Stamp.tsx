@@ -2,7 +2,6 @@ import {
   deviceZone,
   stampClock,
   type CaptureTime,
-  type Placement,
   type Size,
   type SourceMs,
   type TimestampLayer,
@@ -12,6 +11,7 @@ import { observer } from 'mobx-react-lite';
 import { useMemo, type ReactElement } from 'react';
 import { engine } from '../../platform/engine';
 import { useLatestAnswer } from '../useLatestAnswer';
+import type { LayerHandling } from './handling';
 import { Overlay } from './Overlay';
 import { toDevicePixels } from './pixels';
 import type { Playhead } from './Playhead';
@@ -22,11 +22,17 @@ type Props = {
   capture: CaptureTime | null;
   playhead: Playhead;
   frame: Size;
-  onPlace?(placement: Placement): void;
+  handling?: LayerHandling;
 };
 
 /** A timestamp at the playhead. The next second is drawn ahead, so that the clock turns without waiting. */
-export const Stamp = observer(function Stamp({ layer, capture, playhead, frame, onPlace }: Props): ReactElement | null {
+export const Stamp = observer(function Stamp({
+  layer,
+  capture,
+  playhead,
+  frame,
+  handling,
+}: Props): ReactElement | null {
   const { style } = layer;
   // Computed, so that this renders when the text changes rather than at every frame of the clip.
   const text = useMemo(() => {
@@ -53,7 +59,7 @@ export const Stamp = observer(function Stamp({ layer, capture, playhead, frame, 
         scale={frame.width / answer.request.frame.width}
         layer={layer}
         frame={frame}
-        onPlace={onPlace}
+        handling={handling}
       />
     )
   );

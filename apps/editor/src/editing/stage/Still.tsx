@@ -1,4 +1,4 @@
-import type { Size } from '@video-stamp/model';
+import type { EditSpec, Size } from '@video-stamp/model';
 import { observer } from 'mobx-react-lite';
 import { useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,12 +11,12 @@ import { toDevicePixels } from './pixels';
 import type { Playhead } from './Playhead';
 import { StageProblem } from './StageProblem';
 
-type Props = { path: string; playhead: Playhead; frame: Size };
+type Props = { path: string; playhead: Playhead; frame: Size; edit?: EditSpec };
 
 /** A photo, or a clip's frame at the playhead, as the engine decodes it. */
-export const Still = observer(function Still({ path, playhead, frame }: Props): ReactElement {
+export const Still = observer(function Still({ path, playhead, frame, edit }: Props): ReactElement {
   const { t } = useTranslation();
-  const request = { uri: path, atMs: playhead.atMs, within: toDevicePixels(frame) };
+  const request = { uri: path, atMs: playhead.atMs, within: toDevicePixels(frame), edit };
   const { answer, problem, retry } = useLatestAnswer(engine.frame, request);
   useLayoutEffect(() => {
     if (problem) playhead.pause();

@@ -20,6 +20,8 @@ type Props = PosedProps & {
   selected?: boolean;
   /** Called when a finger comes down on it. */
   onPress?(): void;
+  /** Called when that finger lifts without having moved. */
+  onTap?(): void;
   /** Called once, when the last finger lifts. */
   onChange(pose: Pose): void;
 };
@@ -40,12 +42,21 @@ function knobOf({ centre, size, rotationDeg }: Pose, frame: Size): Point {
  * A box that fingers drag, pinch and twist. React places one copy and Reanimated the other, and a single render swaps
  * them, so the box does not jump while the two threads catch up with each other.
  */
-export function Transformable({ frame, anchored, widths, selected, onPress, onChange, ...posed }: Props): ReactElement {
+export function Transformable({
+  frame,
+  anchored,
+  widths,
+  selected,
+  onPress,
+  onTap,
+  onChange,
+  ...posed
+}: Props): ReactElement {
   const { pose, pattern, children } = posed;
   const knob = knobOf(pose, frame);
   const arm = { x: knob.x - pose.centre.x, y: knob.y - pose.centre.y };
   const rules = { frame, widths, anchorMargin: anchored ? marginOf(frame) : undefined };
-  const { lifted, live, gestureOn } = useFingers({ pose, rules, arm, onPress, onChange });
+  const { lifted, live, gestures } = useFingers({ pose, rules, arm, onPress, onTap, onChange });
 
   const reach = (side: number): number => Math.max(side + 2 * space.sm, TARGET);
   const grip = poseStyle({ ...pose, size: { width: reach(pose.size.width), height: reach(pose.size.height) } });
@@ -70,15 +81,15 @@ export function Transformable({ frame, anchored, widths, selected, onPress, onCh
         </Carried>
       </View>
       {selected && widths && (
-        <GestureDetector gesture={gestureOn('beside')}>
+        <GestureDetector gesture={gestures.beside}>
           <View collapsable={false} style={styles.beside} />
         </GestureDetector>
       )}
-      <GestureDetector gesture={gestureOn('box')}>
+      <GestureDetector gesture={gestures.box}>
         <View collapsable={false} style={[grip, styles.grip, selected && styles.above]} />
       </GestureDetector>
       {selected && widths && (
-        <GestureDetector gesture={gestureOn('corner')}>
+        <GestureDetector gesture={gestures.corner}>
           <View testID="corner-handle" collapsable={false} style={[styles.target, styles.above, target]}>
             <View style={[styles.knob, lifted && styles.hidden]}>
               <Icon icon={MoveDiagonal} size="xs" color={onStage.ground} />

@@ -18,10 +18,11 @@ type Options = {
   /** From the box's centre to its corner handle. */
   arm: Point;
   onPress?(): void;
+  onTap?(): void;
   onChange(pose: Pose): void;
 };
 
-type Fingers = { lifted: boolean; live: SharedValue<SnappedPose>; gestureOn(part: Part): PanGesture };
+type Fingers = { lifted: boolean; live: SharedValue<SnappedPose>; gestures: Record<Part, PanGesture> };
 
 function wantedBy({ fingers, base }: Hold, arm: Point): Pose {
   'worklet';
@@ -43,7 +44,7 @@ function wantedBy({ fingers, base }: Hold, arm: Point): Pose {
  * Follows fingers on the UI thread. It reads the touches themselves, because a pinch on a small box has one finger on
  * it and one beside it, and the library's pinch sees only the fingers on one view.
  */
-export function useFingers({ pose, rules, arm, onPress, onChange }: Options): Fingers {
+export function useFingers({ pose, rules, arm, onPress, onTap, onChange }: Options): Fingers {
   const [lifted, setLifted] = useState(false);
   const hold = useSharedValue<Hold>({ fingers: [], base: pose, moved: false });
   const live = useSharedValue<SnappedPose>({ ...pose, column: null, row: null });
@@ -54,6 +55,7 @@ export function useFingers({ pose, rules, arm, onPress, onChange }: Options): Fi
     setLifted(false);
   };
   const press = (): void => onPress?.();
+  const tap = (): void => onTap?.();
 
   const regrip = (fingers: Finger[]): void => {
     'worklet';
@@ -71,7 +73,9 @@ export function useFingers({ pose, rules, arm, onPress, onChange }: Options): Fi
     const left = fingers.filter((finger) => !gone(finger));
     if (left.length === fingers.length) return;
     regrip(left);
-    if (left.length === 0 && moved) scheduleOnRN(finish, keep ? live.get() : null);
+    if (left.length > 0) return;
+    if (moved) scheduleOnRN(finish, keep ? live.get() : null);
+    else if (keep && fingers[0]?.part === 'box') scheduleOnRN(tap);
   };
 
   const gestureOn = (part: Part): PanGesture => {
@@ -106,5 +110,9 @@ export function useFingers({ pose, rules, arm, onPress, onChange }: Options): Fi
       .onTouchesUp((event) => release((finger) => touchOf(event, finger) !== undefined, true))
       .onFinalize((_, finished) => release((finger) => finger.part === part, finished));
   };
-  return { lifted, live, gestureOn };
+  const [box, beside] = [gestureOn('box'), gestureOn('beside')];
+  // Otherwise the first of them to move would cancel the other.
+  box.simultaneousWithExternalGesture(beside);
+  beside.simultaneousWithExternalGesture(box);
+  return { lifted, live, gestures: { box, beside, corner: gestureOn('corner') } };
 }

@@ -1,9 +1,9 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { deviceZone, fixClock, stampNotices, stampsOf, type Notice } from '@video-stamp/model';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { useOpenProject } from '../../components/projects/useOpenProject';
 import { noticeText, problemText } from '../../i18n';
 import { files } from '../../platform/files';
 import type { ExportStore } from './ExportStore';
@@ -19,7 +19,7 @@ export const Notices = ({ notices }: { notices: readonly Notice[] }): ReactEleme
 /** All that the user should know before exporting. */
 export const Warnings = observer(function Warnings({ store }: { store: ExportStore }): ReactElement {
   const { t } = useTranslation('exporting');
-  const open = useOpenProject();
+  const navigation = useNavigation();
   const [freeBytes, setFreeBytes] = useState(Infinity);
   useEffect(() => void files.freeBytes().then(setFreeBytes, console.warn), []);
   const { state, project, source } = store;
@@ -31,7 +31,10 @@ export const Warnings = observer(function Warnings({ store }: { store: ExportSto
         <Banner
           kind="error"
           text={problemText({ code: 'no-capture-time' })}
-          action={{ label: t('edit'), onPress: () => open(project) }}
+          action={{
+            label: t('edit'),
+            onPress: () => navigation.dispatch(StackActions.popTo('Timestamp', { projectId: project.id })),
+          }}
         />
       )}
       <Notices notices={stampsOf(project.edit).flatMap(({ style }) => stampNotices(style, capture, deviceZone))} />

@@ -28,7 +28,16 @@ const TimestampEditor = observer(function TimestampEditor({ editor }: { editor: 
     { label: t('tools.colour'), icon: Palette, panel: <ColourPanel stamp={stamp} /> },
     { label: t('editor:position.title'), icon: Move, panel: <PositionPanel editor={editor} index={stamp.index} /> },
   ];
-  return <EditorFrame editor={editor} tools={tools} canExport={stamp.hasTime} />;
+  const { length } = editor.edit.overlays;
+  const hasStamp = stamp.index < length;
+  return (
+    <EditorFrame
+      editor={editor}
+      kind="timestamp"
+      tools={hasStamp ? tools : []}
+      canExport={hasStamp ? stamp.hasTime : length > 0}
+    />
+  );
 });
 
 export function TimestampScreen({ route }: ScreenProps<'Timestamp'>): ReactElement {

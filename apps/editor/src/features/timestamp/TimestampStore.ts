@@ -40,15 +40,14 @@ export class TimestampStore {
     );
   }
 
-  /** Its place among the overlays. An edit with no timestamp gains one at the first change. */
+  /** Its place among the overlays. */
   get index(): number {
-    const { overlays } = this.editor.edit;
-    const found = overlays.findIndex(({ kind }) => kind === 'timestamp');
-    return found < 0 ? overlays.length : found;
+    return this.editor.indexOf('timestamp');
   }
 
   get layer(): TimestampLayer {
-    return this.editor.edit.overlays[this.index] ?? DEFAULT_TIMESTAMP;
+    const layer = this.editor.edit.overlays[this.index];
+    return layer?.kind === 'timestamp' ? layer : DEFAULT_TIMESTAMP;
   }
 
   get style(): StampStyle {

@@ -26,6 +26,16 @@ export const editor = {
     playheadReadout: '{{at}} / {{length}}',
     silent: 'This preview has no sound. The export keeps it.',
   },
+  layers: {
+    title: 'Layers',
+    timestamp: 'Timestamp',
+    text: 'Watermark: {{text}}',
+    image: 'Image watermark',
+    add: { timestamp: 'Add timestamp', watermark: 'Add watermark' },
+    remove: 'Remove {{name}}',
+    none: 'Nothing is on this picture yet.',
+    full: 'A project holds up to {{most}} layers.',
+  },
   position: {
     title: 'Position',
     anchor: 'Anchor',

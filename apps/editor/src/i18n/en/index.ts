@@ -10,6 +10,7 @@ import { settings } from './settings';
 import { templates } from './templates';
 import { timestamp } from './timestamp';
 import { tools } from './tools';
+import { watermark } from './watermark';
 
 export const en = {
   common,
@@ -25,4 +26,5 @@ export const en = {
   templates,
   timestamp,
   tools,
+  watermark,
 };

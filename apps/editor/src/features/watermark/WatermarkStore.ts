@@ -1,0 +1,144 @@
+import {
+  DEFAULT_MARK_PLACEMENT,
+  DEFAULT_TEXT_STYLE,
+  designOf,
+  markPlacementOf,
+  toProblem,
+  withOverlay,
+  type EditSpec,
+  type MarkContent,
+  type MarkPlacement,
+  type Problem,
+  type Template,
+  type TextStyle,
+  type WatermarkLayer,
+} from '@video-stamp/model';
+import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import { projectImagesFolder } from '../../data/paths';
+import { templates } from '../../data/templates';
+import type { EditorStore } from '../../editing/EditorStore';
+import { pickImage } from '../../stores/pickImage';
+
+/** A shadow keeps white letters legible on a light picture. */
+const QUICK_STYLE: TextStyle = { ...DEFAULT_TEXT_STYLE, shadow: true };
+
+/** The selected watermark of an edit, or the one that is about to be added. */
+export class WatermarkStore {
+  problem: Problem | null = null;
+  /** While a text is typed: the edit before it, and the mark that it makes or replaces. */
+  typing: { before: EditSpec; index: number; layer: WatermarkLayer | null } | null = null;
+  private saved: { name: string; layer: WatermarkLayer } | null = null;
+
+  constructor(readonly editor: EditorStore) {
+    makeAutoObservable<this, 'saved'>(
+      this,
+      { editor: false, problem: observableRef, typing: observableRef, saved: observableRef },
+      { autoBind: true },
+    );
+  }
+
+  get index(): number {
+    return this.editor.indexOf('watermark');
+  }
+
+  get layer(): WatermarkLayer | null {
+    const layer = this.editor.edit.overlays[this.index];
+    return layer?.kind === 'watermark' ? layer : null;
+  }
+
+  get words(): { text: string; style: TextStyle } | null {
+    return this.layer && 'text' in this.layer ? this.layer : null;
+  }
+
+  get templateId(): string | undefined {
+    return this.layer && 'design' in this.layer ? this.layer.templateId : undefined;
+  }
+
+  /** The template that the mark was saved as, until the mark changes. */
+  get savedAs(): string | undefined {
+    return this.saved?.layer === this.layer ? this.saved.name : undefined;
+  }
+
+  /** One step to undo. */
+  set(change: Partial<MarkPlacement>): void {
+    if (this.layer) this.editor.put(this.index, { ...this.layer, ...change });
+  }
+
+  /** Part of a move, which the editor's `settle` ends. */
+  adjust(change: Partial<MarkPlacement> | { style: TextStyle }): void {
+    if (this.layer) this.editor.adjust(withOverlay(this.editor.edit, this.index, { ...this.layer, ...change }));
+  }
+
+  startTyping(): void {
+    this.editor.settle();
+    this.problem = null;
+    this.typing = { before: this.editor.edit, index: this.index, layer: this.layer };
+  }
+
+  /** A blank text draws nothing, so it leaves the edit as it was before the typing. */
+  type(text: string): void {
+    if (!this.typing) return;
+    const { before, index, layer } = this.typing;
+    if (text.trim() === '') {
+      this.editor.adjust(before);
+      return this.editor.select(layer ? index : 'watermark');
+    }
+    const style = layer && 'text' in layer ? layer.style : QUICK_STYLE;
+    this.editor.adjust(withOverlay(before, index, showing({ text, style }, layer)));
+    this.editor.select(index);
+  }
+
+  stopTyping(): void {
+    this.typing = null;
+    this.editor.settle();
+  }
+
+  chooseImage(): Promise<void> {
+    const { index, layer, editor } = this;
+    return this.attempt(async () => {
+      const imageUri = await pickImage(projectImagesFolder(editor.project.id));
+      if (imageUri) editor.put(index, showing({ imageUri }, layer));
+    });
+  }
+
+  applyTemplate(id: string): Promise<void> {
+    const { index, editor } = this;
+    return this.attempt(async () => {
+      const template = await templates.find(id);
+      if (template) editor.put(index, await templates.applyTo(editor.project.id, template));
+    });
+  }
+
+  async saveAsTemplate(name: string): Promise<void> {
+    const { layer } = this;
+    if (!layer) return;
+    await templates.save({ name, design: designOf(layer), placement: markPlacementOf(layer) });
+    runInAction(() => (this.saved = { name, layer }));
+  }
+
+  /** Only the placement is taken, since the template's design may be newer than the project's copy. */
+  updateTemplate({ id, name, design }: Template): Promise<void> {
+    const { layer } = this;
+    return this.attempt(async () => {
+      if (!layer) return;
+      await templates.save({ name, design, placement: markPlacementOf(layer) }, id);
+      runInAction(() => (this.saved = { name, layer }));
+    });
+  }
+
+  private async attempt(work: () => Promise<void>): Promise<void> {
+    this.problem = null;
+    try {
+      await work();
+    } catch (error) {
+      runInAction(() => (this.problem = toProblem(error)));
+    }
+  }
+}
+
+/** New content takes the place of the mark that it replaces. */
+const showing = (content: MarkContent, replaced: MarkPlacement | null): WatermarkLayer => ({
+  kind: 'watermark',
+  ...markPlacementOf(replaced ?? DEFAULT_MARK_PLACEMENT),
+  ...content,
+});
