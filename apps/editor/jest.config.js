@@ -17,6 +17,8 @@ const project = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   moduleNameMapper: {
     '^@video-stamp/engine/dist/(page|assets)\\.js$': double('engineBuild'),
+    // Its compiled build does not load under Jest, and phones are given the source too.
+    '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src/index.tsx',
     // React Native is given these as .mjs, which the preset does not compile.
     '^lucide-react-native/icons/(.*)$': `${dirname(require.resolve('lucide-react-native'))}/icons/$1.js`,
   },

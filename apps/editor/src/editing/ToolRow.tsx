@@ -57,7 +57,8 @@ export function ToolRow({ tools, chosen, onChoose }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingHorizontal: space.sm, borderTopWidth: 1 },
-  tool: { flex: 1, minHeight: TARGET, alignItems: 'center', paddingVertical: space.xs },
+  // A long name takes a little room from the others.
+  tool: { flexGrow: 1, flexShrink: 1, minHeight: TARGET, alignItems: 'center', paddingVertical: space.xs },
   pill: { paddingHorizontal: space.md + space.xs, paddingVertical: space.xs, borderRadius: radius.pill },
   dot: {
     position: 'absolute',

@@ -17,15 +17,15 @@ type Recipe = { lines: Line[]; placement: Partial<MarkPlacement> } & Partial<Omi
 const RECIPES: Record<StarterId, Recipe> = {
   signature: {
     lines: [
-      { word: 'name', font: 'script', size: 0.16, y: 0.45, shadow: true },
-      { word: 'craft', font: 'sans', size: 0.04, y: 0.58, shadow: true },
+      { word: 'name', font: 'script', size: 0.15, y: 0.45, shadow: true },
+      { word: 'craft', font: 'sans', size: 0.05, y: 0.6, shadow: true },
     ],
     placement: { anchor: 8, scale: 0.3, opacity: 0.9 },
   },
   boutique: {
     lines: [
       { word: 'shop', font: 'elegant', size: 0.13, y: 0.47, color: '#2b2118' },
-      { word: 'motto', font: 'sans', size: 0.034, y: 0.58, color: '#7a5226' },
+      { word: 'motto', font: 'sans', size: 0.042, y: 0.585, color: '#7a5226' },
     ],
     background: 'solid',
     bgColors: ['#f7efe2', '#d9bf96'],

@@ -15,7 +15,7 @@ type Props<Value> = {
 /** Pills that share a row, and wrap when their words need more room. */
 export function Choice<Value extends string | number>({ label, options, value, onChange }: Props<Value>): ReactElement {
   // Just under an equal share, so that short words give pills of one width.
-  const share = `${92 / options.length}%` as const;
+  const share = `${100 / options.length - 3}%` as const;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (

@@ -35,6 +35,6 @@ export function Slider({ stacked = false, ...track }: SliderProps & { stacked?: 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.xs },
-  name: { minWidth: space.xxl },
+  name: { minWidth: space.xxl + space.md },
   value: { minWidth: TARGET, textAlign: 'right' },
 });

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { space } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { FieldBox, FieldError, inputStyle } from './FieldBox';
 
@@ -33,7 +34,7 @@ export function TextField({ label, error, invalid, onChange, onSettle, ...input 
             setFocused(false);
             onSettle?.();
           }}
-          style={[inputStyle, { color: palette.text, fontVariant: ['tabular-nums'] }]}
+          style={[inputStyle, input.multiline && linesStyle, { color: palette.text, fontVariant: ['tabular-nums'] }]}
           {...input}
         />
       </FieldBox>
@@ -41,3 +42,5 @@ export function TextField({ label, error, invalid, onChange, onSettle, ...input 
     </View>
   );
 }
+
+const linesStyle = { paddingTop: space.md, paddingBottom: space.md, maxHeight: 3 * space.xxl };

@@ -1,6 +1,6 @@
 import { MARK_FONTS, type TextStyle } from '@video-stamp/model';
 import { colord } from 'colord';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { INKS, TEXT_INKS } from '../../components/controls/inks';
@@ -22,6 +22,12 @@ type Props = {
 /** The rows that style a text, to go in a `Panel`. */
 export function TextStyleControls({ style, onChange, onSettle }: Props): ReactElement {
   const { t } = useTranslation('designer');
+  const strip = useRef<ScrollView>(null);
+  const showChosenFont = (width: number): void =>
+    strip.current?.scrollTo({
+      x: (width * Math.max(0, MARK_FONTS.indexOf(style.font) - 2)) / MARK_FONTS.length,
+      animated: false,
+    });
   const step = (change: Partial<TextStyle>): void => {
     onChange({ ...style, ...change });
     onSettle?.();
@@ -29,7 +35,13 @@ export function TextStyleControls({ style, onChange, onSettle }: Props): ReactEl
   const legibleOutline = colord(style.color).isDark() ? INKS.white : INKS.black;
   return (
     <>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
+      <ScrollView
+        ref={strip}
+        onContentSizeChange={showChosenFont}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+      >
         <View role="radiogroup" aria-label={t('style.font')} style={styles.fonts}>
           {MARK_FONTS.map((font) => (
             <FontOption
@@ -79,7 +91,7 @@ const styles = StyleSheet.create({
   // It runs to the screen's edges, where a font cut in half shows that there are more.
   strip: { flexGrow: 0, marginHorizontal: -space.lg },
   fonts: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg },
-  font: { minWidth: space.xxl + space.lg + space.xs, paddingVertical: space.xs },
+  font: { minWidth: space.xxl + space.lg, paddingHorizontal: space.sm, paddingVertical: space.xs },
   pair: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl },
   half: { flexGrow: 1 },
 });

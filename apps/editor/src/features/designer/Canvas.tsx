@@ -9,8 +9,14 @@ import { Backdrop } from './Backdrop';
 import { CanvasLayer } from './CanvasLayer';
 import type { DesignerStore } from './DesignerStore';
 
+type Props = {
+  designer: DesignerStore;
+  /** Off while the design is judged as a whole, since the outline and handle hide a part of it. */
+  showsChosen: boolean;
+};
+
 /** The stage, with the design's square canvas as large as fits on it. */
-export const Canvas = observer(function Canvas({ designer }: { designer: DesignerStore }): ReactElement {
+export const Canvas = observer(function Canvas({ designer, showsChosen }: Props): ReactElement {
   const { t } = useTranslation('designer');
   const { stage } = usePalette();
   const [side, setSide] = useState(0);
@@ -25,7 +31,16 @@ export const Canvas = observer(function Canvas({ designer }: { designer: Designe
             <Backdrop designer={designer} />
           </View>
           {designer.sketch.layers.map(
-            (item) => !isBlank(item.layer) && <CanvasLayer key={item.id} designer={designer} item={item} side={side} />,
+            (item) =>
+              !isBlank(item.layer) && (
+                <CanvasLayer
+                  key={item.id}
+                  designer={designer}
+                  item={item}
+                  side={side}
+                  selected={showsChosen && designer.chosen?.id === item.id}
+                />
+              ),
           )}
         </View>
       )}

@@ -1,6 +1,6 @@
 import { CENTRED, designOfLayer, LAYER_SIZE_RANGE, layerBox, type Pose, type SketchLayer } from '@video-stamp/model';
 import { observer } from 'mobx-react-lite';
-import { useLayoutEffect, type ReactElement } from 'react';
+import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import { Bitmap } from '../../editing/Bitmap';
 import { toDevicePixels } from '../../editing/stage/pixels';
 import { StageProblem } from '../../editing/stage/StageProblem';
@@ -10,12 +10,18 @@ import { engine } from '../../platform/engine';
 import type { DesignerStore } from './DesignerStore';
 import { useLayerName } from './useLayerName';
 
-type Props = { designer: DesignerStore; item: SketchLayer; side: number };
+type Props = { designer: DesignerStore; item: SketchLayer; side: number; selected: boolean };
 
 /** The engine draws it once, upright and at size 1, so that moving, turning and resizing never wait. */
-export const CanvasLayer = observer(function CanvasLayer({ designer, item, side }: Props): ReactElement | null {
+export const CanvasLayer = observer(function CanvasLayer({
+  designer,
+  item,
+  side,
+  selected,
+}: Props): ReactElement | null {
   const { id, layer } = item;
   const name = useLayerName(designer.sketch, item);
+  const wasSelected = useRef(false);
   const frame = { width: side, height: side };
   const { answer, problem, retry } = useLatestAnswer(engine.design, {
     design: designOfLayer({ ...layer, ...CENTRED, size: 1 }),
@@ -27,6 +33,11 @@ export const CanvasLayer = observer(function CanvasLayer({ designer, item, side 
   if (problem) return <StageProblem problem={problem} onRetry={retry} />;
   if (!picture) return null;
   const shape = { width: picture.extent.width * side, height: picture.extent.height * side };
+  // The first tap chooses a text, and the second opens it for typing.
+  const press = (): void => {
+    wasSelected.current = selected;
+    designer.choose(id);
+  };
   const drop = ({ centre, size, rotationDeg }: Pose): void => {
     designer.adjustPose(item, { x: centre.x / side, y: centre.y / side, size: size.width / shape.width, rotationDeg });
     designer.settle();
@@ -41,8 +52,9 @@ export const CanvasLayer = observer(function CanvasLayer({ designer, item, side 
         rotationDeg: layer.rotationDeg,
       }}
       widths={{ min: LAYER_SIZE_RANGE.min * shape.width, max: LAYER_SIZE_RANGE.max * shape.width }}
-      selected={designer.chosen?.id === id}
-      onPress={() => designer.choose(id)}
+      selected={selected}
+      onPress={press}
+      onTap={() => wasSelected.current && layer.kind === 'text' && designer.startTyping()}
       onChange={drop}
     >
       <Bitmap uri={picture.uri} />

@@ -13,6 +13,7 @@ import { LeaveGuard } from '../../components/LeaveGuard';
 import { TemplateNameDialog } from '../../components/TemplateNameDialog';
 import { DRAFT_IMAGES_FOLDER } from '../../data/paths';
 import { templates } from '../../data/templates';
+import { TextSheet } from '../../editing/design/TextSheet';
 import { Workbench } from '../../editing/Workbench';
 import { problemText } from '../../i18n';
 import { pickImage } from '../../stores/pickImage';
@@ -24,7 +25,6 @@ import { LayersPanel } from './LayersPanel';
 import { PlacePanel } from './PlacePanel';
 import { StartersPanel } from './StartersPanel';
 import { StylePanel } from './StylePanel';
-import { TextSheet } from './TextSheet';
 
 type Props = { template: Template | null; onSaved(template: Template): void };
 
@@ -35,7 +35,7 @@ export const Designer = observer(function Designer({ template, onSaved }: Props)
   const [naming, setNaming] = useState(false);
   const [saved, setSaved] = useState<Template | null>(null);
   const [refusal, setRefusal] = useState<Problem | null>(null);
-  const { design, placement } = designer;
+  const { design, placement, chosen } = designer;
 
   // It waits for the render that takes the guard away, which would otherwise ask before leaving.
   useEffect(() => {
@@ -71,7 +71,7 @@ export const Designer = observer(function Designer({ template, onSaved }: Props)
       chosenLabel={tool}
       onChoose={setTool}
     >
-      <Canvas designer={designer} />
+      <Canvas designer={designer} showsChosen={tool !== t('tools.background') && tool !== t('tools.starters')} />
       {refusal && (
         <View style={styles.banner}>
           <Banner
@@ -81,7 +81,9 @@ export const Designer = observer(function Designer({ template, onSaved }: Props)
           />
         </View>
       )}
-      <TextSheet designer={designer} />
+      {designer.typing && chosen?.layer.kind === 'text' && (
+        <TextSheet initialText={chosen.layer.text} onChange={designer.type} onClose={designer.finishTyping} />
+      )}
       {design && !saved && (
         <TemplateNameDialog
           visible={naming}

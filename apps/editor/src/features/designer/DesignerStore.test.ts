@@ -4,7 +4,6 @@ import { DesignerStore } from './DesignerStore';
 const starter = (id) => starterOf(id, (word) => word);
 const placement = { ...DEFAULT_MARK_PLACEMENT, anchor: 2, opacity: 0.4 };
 const template = { id: 't', name: 'Shop', design: starter('handle').design, placement, createdAt: 0, updatedAt: 0 };
-const type = (designer, text) => designer.adjustContent(designer.chosen.id, { ...designer.chosen.layer, text });
 
 test("a new design takes a starter's placement, and a saved template keeps its own", () => {
   const [fresh, saved] = [new DesignerStore(null), new DesignerStore(template)];
@@ -18,7 +17,7 @@ test("a new design takes a starter's placement, and a saved template keeps its o
 test('adding a text, typing it and shrinking it to fit are one step', () => {
   const designer = new DesignerStore(null);
   designer.addText();
-  for (const text of ['S', 'Shop']) type(designer, text);
+  for (const text of ['S', 'Shop']) designer.type(text);
   designer.finishTyping();
   designer.measure(designer.chosen.id, { width: 10, height: 1 });
   expect(designer.design.layers).toMatchObject([{ text: 'Shop', size: expect.closeTo(0.086) }]);
@@ -29,7 +28,7 @@ test('adding a text, typing it and shrinking it to fit are one step', () => {
 test('a text that is left blank has its words again', () => {
   const designer = new DesignerStore(template);
   designer.startTyping();
-  type(designer, ' ');
+  designer.type(' ');
   designer.finishTyping();
   expect(designer.design).toEqual(template.design);
   expect(designer.hasChanges).toBe(false);

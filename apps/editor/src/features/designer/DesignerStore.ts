@@ -138,6 +138,11 @@ export class DesignerStore {
     this.typing = true;
   }
 
+  type(text: string): void {
+    const { chosen } = this;
+    if (chosen?.layer.kind === 'text') this.adjustContent(chosen.id, { ...chosen.layer, text });
+  }
+
   /** A text that is left blank is taken back: a new layer goes, and an old one has its words again. */
   finishTyping(): void {
     if (this.beforeTyping && this.chosen && isBlank(this.chosen.layer)) this.history = this.beforeTyping;

@@ -37,7 +37,7 @@ export const PlacePanel = observer(function PlacePanel({ designer }: { designer:
         valueText={t('editor:units.degrees', { value: degrees })}
         min={-180}
         max={180}
-        keyStep={5}
+        step={5}
         onChange={(rotationDeg) => designer.adjustPose(chosen, { rotationDeg })}
         onSettle={designer.settle}
       />
