@@ -1,15 +1,22 @@
-import { writeFileSync } from 'node:fs';
+import { utimesSync, writeFileSync } from 'node:fs';
 import { makePhoto } from '../support/fixtures';
 import { pixels, readStamp } from '../support/readers';
 import { scratch } from '../support/tools';
 import { button, choose, expect, exportFile, importFile, openExport, pickFile, test } from './support';
-import { openTool, preview, stampOf } from './timestampSupport';
+import { openTool, preview, stampOf, typeTime } from './timestampSupport';
 import { centreOf, markOf, markWithImage, slider, slideTo, touch, typeMark } from './watermarkSupport';
 
 const photo = () => makePhoto({ picture: 'color=c=navy', tags: { DateTimeOriginal: '2024:03:05 23:07:00' } });
 const logo = () => makePhoto({ name: 'logo.png', picture: 'color=c=red', size: '200x100' });
 const shows = (page, name, value) => expect(slider(page, name)).toHaveAttribute('aria-valuenow', String(value));
 const radio = (page, name) => page.getByRole('radio', { name, exact: true });
+
+/** A photo that has not even a date of change to fall back on. */
+function timeless() {
+  const file = makePhoto();
+  utimesSync(file, 0, 0);
+  return file;
+}
 
 test('a mark is dragged, pinched and twisted, each as one step to undo', async ({ page }) => {
   await markWithImage(page, photo(), logo());
@@ -128,7 +135,7 @@ test('a saved mark comes back in one tap with its placement, which can be update
 });
 
 test('a broken image changes nothing, and a file with no time needs none', async ({ page }) => {
-  await importFile(page, makePhoto(), 'Watermark');
+  await importFile(page, timeless(), 'Watermark');
   const broken = scratch('broken.png');
   writeFileSync(broken, 'not a picture');
   await pickFile(page, 'Image', broken);
@@ -138,4 +145,19 @@ test('a broken image changes nothing, and a file with no time needs none', async
   await openExport(page);
   await expect(button(page, 'Export')).toBeEnabled();
   await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
+test('a stamp with no time holds up the export, which leads to the Timestamp Editor', async ({ page }) => {
+  await markWithImage(page, timeless(), logo());
+  await openTool(page, 'Layers');
+  await button(page, 'Add timestamp').click();
+  await expect(radio(page, 'Custom')).toBeChecked();
+  await button(page, 'Back').click();
+  await openExport(page);
+  await expect(button(page, 'Export')).toBeDisabled();
+  await page.getByRole('alert').getByRole('button').click();
+  await typeTime(page, '2024-03-05', '14:07:00');
+  await openExport(page);
+  await expect(stampOf(page)).toHaveAccessibleName('2024-03-05 14:07:00');
+  await expect(markOf(page)).toBeVisible();
 });
