@@ -176,7 +176,8 @@ test('a saved template opens as it was left, and is changed in place', async ({ 
   const word = await centreOf(drawnLayer(page, 'Shop'));
   await page.touchscreen.tap(word.x, word.y);
   await page.getByRole('textbox', { name: 'Your text' }).fill('Bakery');
-  await button(page, 'Done').click();
+  await page.touchscreen.tap(word.x, word.y);
+  await expect(page.getByRole('dialog')).toBeHidden();
   await saveAs(page, 'Bakery');
   await page.reload();
   await expect(page.getByRole('button', { name: /^Edit / })).toHaveCount(1);

@@ -4,15 +4,15 @@ import { radius, space, TARGET, typography } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { Text } from '../Text';
 
-type Props = { label: string; focused: boolean; invalid: boolean; children: ReactNode };
+type Props = { label: string; focused: boolean; invalid: boolean; tall?: boolean; children: ReactNode };
 
 /** The outline and name that every field has. The input within names itself for screen readers. */
-export function FieldBox({ label, focused, invalid, children }: Props): ReactElement {
+export function FieldBox({ label, focused, invalid, tall, children }: Props): ReactElement {
   const palette = usePalette();
   const line = focused ? palette.accentText : palette.outline;
   return (
     <View style={[styles.box, { backgroundColor: palette.raised, borderColor: invalid ? palette.danger : line }]}>
-      <Text aria-hidden variant="caption" tone="muted">
+      <Text aria-hidden variant="caption" tone="muted" style={tall && styles.firstLine}>
         {label}
       </Text>
       {children}
@@ -49,5 +49,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.panel,
     borderWidth: 1,
   },
+  firstLine: { alignSelf: 'flex-start', marginTop: space.md },
   error: { marginTop: space.xs },
 });

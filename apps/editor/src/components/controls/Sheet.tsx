@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -16,6 +16,8 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
   const { t } = useTranslation('editor');
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
+  // In a browser, the touch that opened the sheet ends in a click on whatever is then under the finger.
+  const touchedOutside = useRef(false);
   const surface = {
     minHeight: useTrayHeight() + bottom,
     backgroundColor: palette.ground,
@@ -33,7 +35,13 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
       {/* On Android a modal is a window of its own, out of reach of the app's gesture root. */}
       <GestureHandlerRootView style={styles.fill}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.fill} />
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPressIn={() => (touchedOutside.current = true)}
+            onPress={() => touchedOutside.current && onClose()}
+            style={styles.fill}
+          />
           <View style={[styles.tray, surface]}>
             <View style={styles.head}>
               <Text role="heading" variant="title">

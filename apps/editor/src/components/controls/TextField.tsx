@@ -21,7 +21,7 @@ export function TextField({ label, error, invalid, onChange, onSettle, ...input 
   const faulty = invalid ?? error !== undefined;
   return (
     <View>
-      <FieldBox label={label} focused={focused} invalid={faulty}>
+      <FieldBox label={label} focused={focused} invalid={faulty} tall={input.multiline}>
         <TextInput
           aria-label={label}
           aria-invalid={faulty}
