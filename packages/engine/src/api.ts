@@ -9,6 +9,7 @@ import type {
   Size,
   SourceFile,
   SourceMs,
+  Span,
   StampStyle,
 } from '@video-stamp/model';
 
@@ -19,7 +20,17 @@ export type Picture = Size & { uri: string };
  * The upright picture at `atMs`, scaled down to fit in `within`. With `edit`, it is the picture as the overlays' sprites
  * will find it: all else that the edit does to it is done.
  */
-export type FrameRequest = { uri: string; atMs: SourceMs; within: Size; edit?: EditSpec };
+export type FrameRequest = {
+  uri: string;
+  atMs: SourceMs;
+  /** For a GIF, in place of `atMs`, since its frames may have no length. Counted from 0. */
+  frameIndex?: number;
+  within: Size;
+  edit?: EditSpec;
+};
+
+/** Asks when the frame of a clip that is shown at `atMs` starts and ends. */
+export type FrameSpanRequest = { uri: string; atMs: SourceMs };
 
 /** A stamp as it is drawn on a frame of `frame` pixels. */
 export type SpriteRequest = { text: string; style: StampStyle; frame: Size };
@@ -46,6 +57,7 @@ export type DesignPicture = Picture & { extent: Rect };
 export type EngineCalls = {
   inspect: { request: SourceFile; result: MediaInfo };
   frame: { request: FrameRequest; result: Picture };
+  frameSpan: { request: FrameSpanRequest; result: Span };
   sprite: { request: SpriteRequest; result: Sprite };
   mark: { request: MarkRequest; result: MarkSprites };
   design: { request: DesignRequest; result: DesignPicture };

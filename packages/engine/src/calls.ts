@@ -7,6 +7,7 @@ import { drawStampSprite } from './draw/stampSprite';
 import { imageFrame, inspectImage, renderImage } from './image';
 import { withBlockCache } from './probe/cachedFile';
 import { sniff } from './probe/sniff';
+import { frameSpan } from './video/frameSpan';
 import { inspectVideo } from './video/inspect';
 import { videoFrame, withoutPreview } from './video/preview';
 import { renderVideo } from './video/render';
@@ -41,6 +42,8 @@ export const calls: Calls = {
     const { file, kind } = await open(request.uri, context);
     return kind.frame(request, file, context);
   },
+
+  frameSpan: async (request, context) => frameSpan(request, (await open(request.uri, context)).file, context),
 
   async sprite({ text, style, frame }, { io }) {
     await loadFont(style.font, io);

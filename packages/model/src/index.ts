@@ -42,3 +42,5 @@ export * from './mark/template';
 export * from './mark/sketch';
 export * from './mark/starters';
 export * from './mark/templateFile';
+export * from './export/stretch';
+export * from './geometry/framing';

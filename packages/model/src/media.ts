@@ -25,4 +25,14 @@ export type VideoInfo = Facts & {
   playersDiffer?: true;
   audio: { codec: string; channels: number } | null;
 };
-export type MediaInfo = ImageInfo | VideoInfo;
+export type GifInfo = Facts & {
+  kind: 'gif';
+  codec: 'gif';
+  /** One for each frame, as the file has them. Some may be 0. */
+  delaysMs: number[];
+  durationMs: number;
+};
+export type MediaInfo = ImageInfo | VideoInfo | GifInfo;
+
+/** A file that is used for its sound alone. */
+export type SoundInfo = { codec: string; durationMs: number };

@@ -1,5 +1,6 @@
+import type { VideoPlan } from '@video-stamp/model';
 import { toSourceMs, type Clip } from '../clip/openClip';
-import { endOf } from '../clip/timeline';
+import { endOf, within } from '../clip/timeline';
 import type { Io } from '../context';
 import { copySound } from './copy';
 import { decodeSound } from './decode';
@@ -7,12 +8,9 @@ import { encodeSound } from './encode';
 import type { Sound } from './sound';
 
 /** The clip's own sound as AAC: copied where it already is that, in one steady piece. */
-export async function soundOf({ audio, durationMs }: Clip, io: Io): Promise<Sound | null> {
-  if (!audio) return null;
-  const { track } = audio;
-  const segments = audio.segments
-    .map(({ from, to, at }) => ({ from, to: Math.min(to, from + durationMs / 1000 - at), at }))
-    .filter(({ from, to }) => to > from);
+export async function soundOf({ audio }: Clip, { sound, stretch }: VideoPlan, io: Io): Promise<Sound | null> {
+  if (!audio || sound.kind === 'none') return null;
+  const { track, segments } = within(audio, stretch.start / 1000, stretch.end / 1000);
   if (segments.length === 0) return null;
   const endMs = toSourceMs(endOf({ track, segments }));
 

@@ -4,6 +4,7 @@ import type { Calls } from './peer';
 export const toEngine = (call: Calls<EngineCalls>): Engine => ({
   inspect: (request, options) => call('inspect', request, options),
   frame: (request, options) => call('frame', request, options),
+  frameSpan: (request, options) => call('frameSpan', request, options),
   sprite: (request, options) => call('sprite', request, options),
   mark: (request, options) => call('mark', request, options),
   design: (request, options) => call('design', request, options),

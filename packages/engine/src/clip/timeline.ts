@@ -8,6 +8,25 @@ export type Placed<Track extends InputTrack> = { track: Track; segments: Segment
 export const endOf = ({ segments }: Placed<InputTrack>): number =>
   segments.reduce((end, { from, to, at }) => Math.max(end, at + to - from), 0);
 
+/** Times are rounded, by a movie's coarse clock or to the millisecond. That must not let in a frame that was cut away. */
+export const SLIVER_S = 0.002;
+
+/** The parts of a track that are shown from `start` to `end` seconds of the clip, with `start` as their time 0. */
+export const within = <Track extends InputTrack>(
+  { track, segments }: Placed<Track>,
+  start: number,
+  end: number,
+): Placed<Track> => ({
+  track,
+  segments: segments
+    .map(({ from, to, at }) => ({
+      from: from + Math.max(0, start - at),
+      to: Math.min(to, from + end - at),
+      at: Math.max(0, at - start),
+    }))
+    .filter(({ from, to }) => to > from),
+});
+
 const USUAL_FRAME_S = 1 / 30;
 
 /** A recording from a browser gives its last frame no length. That frame is still shown. */

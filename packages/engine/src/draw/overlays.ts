@@ -54,8 +54,9 @@ export async function prepareOverlays(
   capture: CaptureTime | null,
   frame: Size,
   { io }: Context,
+  firstShown?: SourceMs,
 ): Promise<Overlays> {
-  const { clocks, notices } = planStamps(job, capture, deviceZone);
+  const { clocks, notices } = planStamps(job, capture, deviceZone, firstShown);
   const overlays: ((at: SourceMs) => Drawing)[] = [];
   for (const layer of job.edit.overlays) {
     if (layer.kind === 'timestamp') {

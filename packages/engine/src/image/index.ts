@@ -1,5 +1,6 @@
 import {
   EMPTY_EDIT,
+  framedSize,
   jobCapture,
   planImage,
   shrinkToFit,
@@ -18,7 +19,8 @@ import { prepareOverlays, type Overlays } from '../draw/overlays';
 import { toPicture } from '../draw/picture';
 import { exifBlock } from '../metadata/exifBlock';
 import { withBlur } from './blur';
-import { decodePhoto, openPhoto, type Photo } from './photo';
+import { decodeFramed } from './framed';
+import { openPhoto, type Photo } from './photo';
 import { saveScene, writerFor } from './save';
 import { drawScene, type Scene } from './strips';
 
@@ -37,7 +39,7 @@ async function photoScene(
   io: Io,
 ): Promise<Scene & Disposable> {
   const blurs = await backdropsOf(edit, size, io);
-  const decoded = await decodePhoto(photo, size, io);
+  const decoded = await decodeFramed(photo, edit, size, io);
   const { mayBeTransparent } = photo.info;
   function paintPlain(context: Context2d): void {
     if (mayBeTransparent && !keepsTransparency) {
@@ -65,7 +67,7 @@ export async function imageFrame(
 ): Promise<Picture> {
   const photo = await openPhoto({ uri, name: '' }, file);
   context.signal.throwIfAborted();
-  const size = shrinkToFit(shrinkToFit(photo.info, within), LARGEST_CANVAS);
+  const size = shrinkToFit(shrinkToFit(framedSize(photo.info, edit), within), LARGEST_CANVAS);
   using scene = await photoScene(photo, { size, edit, keepsTransparency: true }, context.io);
   return await toPicture(drawScene(scene).canvas, scene.hasAlpha ? 'image/png' : 'image/jpeg');
 }
@@ -79,7 +81,7 @@ export async function renderImage(
   const [source] = job.sources;
   const photo = await openPhoto(source, file);
   const capture = jobCapture(job, photo.info.capture, Date.now());
-  const { size, jpegQuality } = planImage(photo.info, job.export);
+  const { size, jpegQuality } = planImage(photo.info, job.export, job.edit);
   const overlays = await prepareOverlays(job, capture, size, context);
   context.signal.throwIfAborted();
   context.onProgress(0.1);

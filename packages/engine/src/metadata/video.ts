@@ -85,15 +85,15 @@ export async function readVideoMetadata(
 }
 
 /**
- * The tags of an export that starts `startMs` into its source. Give `metadataFormat` to `Mp4OutputFormat`, and `tags`
+ * The tags of an export. Give `metadataFormat` to `Mp4OutputFormat`, and `tags`
  * to `output.setMetadataTags` before the output starts.
  */
 export function videoTags(
   { location, make, model }: FileMetadata,
   capture: CaptureTime | null,
-  { keepLocation, startMs }: { keepLocation: boolean; startMs: number },
+  { keepLocation }: { keepLocation: boolean },
 ): { tags: MetadataTags; metadataFormat: 'udta' } {
-  const { headerMs, date, note } = videoTimeFields(capture, startMs);
+  const { headerMs, date, note } = videoTimeFields(capture);
   const place = keepLocation && location ? location : undefined;
   const keys = {
     [KEY.date]: date,

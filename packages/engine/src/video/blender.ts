@@ -14,7 +14,7 @@ import type { Blur, Drawing } from '../draw/drawing';
 import { blurMargin, blurPlane } from '../pixels/blur';
 import { makePatch } from './yuv/makePatch';
 import { applyPatch, mixThrough, type Patch } from './yuv/patch';
-import { blankPicture, planesOf, type YuvPicture, type YuvShape } from './yuv/picture';
+import { blankPicture, planesAt, type YuvPicture, type YuvShape } from './yuv/picture';
 
 /** A large drawing is read in strips, since an iPhone has no canvas for a whole 8K frame. */
 const STRIP_ROWS = 512;
@@ -40,9 +40,8 @@ export class Blender {
     const blurred = (this.blurred ??= blankPicture(picture).data);
     blurred.set(picture.data);
     const area = this.blocksUnder(outset(mask.bounds, blurMargin(radius)), picture);
-    for (const [name, { offset, stride, step }] of Object.entries(planesOf(picture))) {
+    for (const [name, plane] of Object.entries(planesAt(picture, area))) {
       const share = name === 'y' ? 1 : 0.5;
-      const plane = { offset: offset + share * (area.y * stride + area.x * step), stride, step };
       blurPlane(blurred, plane, { width: area.width * share, height: area.height * share }, radius * share);
     }
     for (const patch of this.patchesOf(mask, picture)) mixThrough(picture.data, blurred, patch);

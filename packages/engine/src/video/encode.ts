@@ -1,4 +1,4 @@
-import { describeError, ProblemError, type Size, type Span } from '@video-stamp/model';
+import { describeError, ProblemError, type OutputMs, type Size } from '@video-stamp/model';
 import { Quality, VideoSample, VideoSampleSource } from 'mediabunny';
 import { avcLevel } from './avcLevel';
 import type { Colour } from './yuv/colour';
@@ -7,7 +7,10 @@ import { toVideoFrame, type YuvPicture } from './yuv/picture';
 /** `size` is that of the picture as it is stored. The encoder scales pictures of any other size to it. */
 export type EncoderSettings = { size: Size; frameRate: number; bitrate: number };
 
-export type PictureEncoder = { source: VideoSampleSource; add(picture: YuvPicture, span: Span): Promise<void> };
+export type PictureEncoder = {
+  source: VideoSampleSource;
+  add(picture: YuvPicture, span: { start: OutputMs; end: OutputMs }): Promise<void>;
+};
 
 export function createEncoder({ size, frameRate, bitrate }: EncoderSettings): PictureEncoder {
   let colour: Colour | undefined;

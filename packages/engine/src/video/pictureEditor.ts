@@ -1,4 +1,14 @@
-import type { EditSpec } from '@video-stamp/model';
+import {
+  addRotations,
+  framedSize,
+  regionRect,
+  toEvenSize,
+  turnBack,
+  turnRegion,
+  type EditSpec,
+  type Rotation,
+  type Size,
+} from '@video-stamp/model';
 import type { VideoSample } from 'mediabunny';
 import type { Clip } from '../clip/openClip';
 import type { Io } from '../context';
@@ -6,20 +16,37 @@ import type { Drawing } from '../draw/drawing';
 import { backdropsOf } from '../draw/mark';
 import { Blender } from './blender';
 import { PictureReader } from './pictureReader';
-import type { YuvPicture } from './yuv/picture';
+import { cropInto } from './yuv/crop';
+import { blankPicture, type YuvPicture } from './yuv/picture';
 
-/** Makes a decoded sample into the picture that an edit shows. Each picture is overwritten by the next. */
-export type EditPicture = (sample: VideoSample, drawings?: Drawing[]) => Promise<YuvPicture>;
+export type PictureEditor = {
+  /** The edited picture as it is shown, before any scaling. Drawings are made for a frame of this size. */
+  frame: Size;
+  /** What sets an edited picture upright. Its pixels are never turned. */
+  rotation: Rotation;
+  /** Each picture is overwritten by the next. */
+  edit(sample: VideoSample, drawings?: Drawing[]): Promise<YuvPicture>;
+};
 
 /** The one place where an edit changes a clip's pixels, for previews and exports. */
-export async function pictureEditor(clip: Clip, edit: EditSpec, io: Io): Promise<EditPicture> {
+export async function pictureEditor(clip: Clip, edit: EditSpec, io: Io): Promise<PictureEditor> {
+  const frame = framedSize(clip.upright, edit, 2);
+  const rotation = addRotations(clip.rotation, edit.rotation);
+  const kept = edit.crop && regionRect(turnRegion(edit.crop, turnBack(rotation)), toEvenSize(clip.stored), 2);
   const reader = await PictureReader.open(clip);
-  const blender = new Blender(clip.upright, clip.rotation);
-  const blurs = await backdropsOf(edit, clip.upright, io);
-  return async (sample, drawings = []) => {
-    const picture = await reader.read(sample);
-    for (const blur of blurs) blender.blur(picture, blur);
-    for (const drawing of drawings) blender.draw(picture, drawing);
-    return picture;
+  const blender = new Blender(frame, rotation);
+  const blurs = await backdropsOf(edit, frame, io);
+  let cropped: YuvPicture | undefined;
+  return {
+    frame,
+    rotation,
+    async edit(sample, drawings = []) {
+      const whole = await reader.read(sample);
+      const picture = kept ? (cropped ??= blankPicture({ ...whole, ...kept })) : whole;
+      if (kept) cropInto(picture, whole, kept);
+      for (const blur of blurs) blender.blur(picture, blur);
+      for (const drawing of drawings) blender.draw(picture, drawing);
+      return picture;
+    },
   };
 }

@@ -1,66 +1,47 @@
-import { jobCapture, planVideo, ProblemError, turnSize, type Notice, type RenderJob } from '@video-stamp/model';
+import { captureAt, jobCapture, planVideo, type Notice, type RenderJob } from '@video-stamp/model';
 import { soundOf } from '../audio';
-import { pace } from '../audio/sound';
 import { openClip } from '../clip/openClip';
 import type { Context, ReadableFile } from '../context';
 import { prepareOverlays } from '../draw/overlays';
 import { videoTags } from '../metadata/video';
-import { pictureEditor } from './pictureEditor';
-import { createEncoder } from './encode';
-import { encodableSize } from './encoderCeiling';
+import { copyPictures } from './copyPictures';
+import { encodePictures } from './encodePictures';
 import { describeClip } from './inspect';
-import { createMp4 } from './mp4Output';
-import { stampedFrames } from './stampedFrames';
-import { verifyClip } from './verify';
+import { pictureEditor } from './pictureEditor';
+import { renderStill } from './renderStill';
+import { writeMp4 } from './writeMp4';
 
 export async function renderVideo(
   job: RenderJob,
   file: ReadableFile,
   context: Context,
 ): Promise<{ bytes: number; notices: Notice[] }> {
-  const { io, signal, onProgress } = context;
-  const [source] = job.sources;
-  if (job.output.format !== 'mp4') throw new ProblemError('wrong-output-format', { format: job.output.format });
-
+  const { io } = context;
+  const { edit } = job;
   using clip = await openClip(file, io);
-  const { info, metadata } = await describeClip(clip, source, file);
+  if (job.output.format !== 'mp4') return await renderStill(job, clip, file, context);
+
+  const { info, metadata } = await describeClip(clip, job.sources[0], file);
+  const plan = planVideo(info, job.export, edit);
+  const { stretch, durationMs } = plan;
   const capture = jobCapture(job, info.capture, Date.now());
-  const overlays = await prepareOverlays(job, capture, clip.upright, context);
-  const editPicture = await pictureEditor(clip, job.edit, io);
-  const plan = planVideo(info, job.export);
-  const stored = await encodableSize(turnSize(plan.size, clip.rotation), plan.bitrate);
-  const size = turnSize(stored, clip.rotation);
-  const scaled: Notice[] = size.width < plan.size.width ? [{ code: 'scaled-to-encoder', values: size }] : [];
-  const otherTracks: Notice[] = (await clip.input.getVideoTracks()).length > 1 ? [{ code: 'other-video-tracks' }] : [];
+  const editor = await pictureEditor(clip, edit, io);
+  const overlays = await prepareOverlays(job, capture, editor.frame, context, stretch.start);
+  const copied = plan.keepsPixels ? await copyPictures(clip, plan, edit.rotation) : null;
+  const pictures = copied ?? (await encodePictures(clip, plan, editor, overlays));
+  const sound = await soundOf(clip, plan, io);
+  const tags = videoTags(metadata, captureAt(capture, stretch.start, stretch.speed), job.export);
+  const { bytes, notices } = await writeMp4({ pictures, sound, tags, durationMs }, job.output.uri, context);
 
-  const encoder = createEncoder({ ...plan, size: stored });
-  const sound = await soundOf(clip, io);
-  const writeSoundUntil = sound && pace(sound);
-  const target = await io.create(job.output.uri);
-  const output = createMp4(target, videoTags(metadata, capture, { keepLocation: job.export.keepLocation, startMs: 0 }));
-  output.addVideoTrack(encoder.source, { rotation: clip.rotation });
-  if (sound) output.addAudioTrack(sound.source);
-
-  let frames = 0;
-  try {
-    await output.start();
-    for await (const frame of stampedFrames(clip, editPicture, overlays)) {
-      signal.throwIfAborted();
-      await encoder.add(frame.picture, frame);
-      await writeSoundUntil?.(frame.end);
-      frames++;
-      onProgress(frame.end / plan.durationMs);
-    }
-    await writeSoundUntil?.(Infinity);
-    await output.finalize();
-  } catch (error) {
-    await Promise.allSettled([sound?.writing.return(), output.cancel()]);
-    throw error;
-  }
-  await target.close();
-
-  const written = await io.open(job.output.uri);
-  await verifyClip(written, { size, durationMs: plan.durationMs, frames, soundEndMs: sound?.endMs ?? null });
-  const soundNotices = [...clip.soundNotices, ...(sound?.notices() ?? [])];
-  return { bytes: written.size, notices: [...overlays.notices, ...soundNotices, ...scaled, ...otherTracks] };
+  const hasOtherTracks = (await clip.input.getVideoTracks()).length > 1;
+  return {
+    bytes,
+    notices: [
+      ...overlays.notices,
+      ...(edit.audioMode === 'keep' ? clip.soundNotices : []),
+      ...(plan.sound.kind === 'none' ? plan.sound.notices : []),
+      ...notices,
+      ...(hasOtherTracks ? [{ code: 'other-video-tracks' } as const] : []),
+    ],
+  };
 }

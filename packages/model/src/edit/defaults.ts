@@ -22,4 +22,12 @@ export const DEFAULT_TIMESTAMP: TimestampLayer = {
   style: DEFAULT_STYLE,
 };
 
-export const EMPTY_EDIT: EditSpec = { version: EDIT_VERSION, clock: NO_CLOCK_FIX, overlays: [] };
+export const EMPTY_EDIT: EditSpec = {
+  version: EDIT_VERSION,
+  clock: NO_CLOCK_FIX,
+  trimStartMs: 0,
+  rotation: 0,
+  speed: 1,
+  audioMode: 'keep',
+  overlays: [],
+};

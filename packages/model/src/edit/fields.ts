@@ -1,4 +1,5 @@
 import Joi from 'joi';
+import type { Region } from '../geometry/framing';
 import type { Placement } from '../geometry/placement';
 
 export const colour = Joi.string()
@@ -18,3 +19,19 @@ export const placementKeys = ({ anchor, opacity }: Placement & { opacity: number
 /** Fields that belong to another kind of overlay. They are dropped, while a misspelt one is refused. */
 export const ignored = (...names: string[]): Joi.PartialSchemaMap =>
   Object.fromEntries(names.map((name) => [name, Joi.any().strip()]));
+
+const fraction = Joi.number().min(0).max(1).required();
+
+/** Sums of fractions are a little off. */
+const SLACK = 1e-6;
+
+export const region = Joi.object<Region>({
+  x: fraction,
+  y: fraction,
+  w: fraction.greater(0),
+  h: fraction.greater(0),
+}).custom((value: Region, helpers) =>
+  Math.max(value.x + value.w, value.y + value.h) > 1 + SLACK
+    ? helpers.message({ custom: '{{#label}} must lie inside the picture, in fractions of it' })
+    : value,
+);

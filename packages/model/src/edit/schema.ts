@@ -1,14 +1,16 @@
 import Joi from 'joi';
+import { SPEEDS } from '../export/stretch';
+import { ROTATIONS } from '../geometry/framing';
 import { watermarkSchema } from '../mark/schema';
 import { problems } from '../messages/problems';
 import { CLOCK_ZONES, MAX_SHIFT_MS, NO_CLOCK_FIX, REPEATS } from '../time/clockFix';
 import { customTimeFault } from '../time/customTime';
 import { formatProblem, STAMP_ZONES } from '../time/format';
 import { validate } from '../validate';
-import { DEFAULT_STYLE, DEFAULT_TIMESTAMP } from './defaults';
-import { colour, ignored, placementKeys } from './fields';
+import { DEFAULT_STYLE, DEFAULT_TIMESTAMP, EMPTY_EDIT } from './defaults';
+import { colour, ignored, placementKeys, region } from './fields';
 import { STAMP_FONTS } from './fonts';
-import { EDIT_VERSION, MAX_OVERLAYS, SIZE_PT_RANGE, TIME_SOURCES, type EditSpec } from './types';
+import { AUDIO_MODES, EDIT_VERSION, MAX_OVERLAYS, SIZE_PT_RANGE, TIME_SOURCES, type EditSpec } from './types';
 
 const nowOf = (helpers: Joi.CustomHelpers): number | undefined => helpers.prefs.context?.nowMs as number | undefined;
 
@@ -69,6 +71,20 @@ const clock = Joi.object({
 export const editSchema = Joi.object<EditSpec>({
   version: Joi.valid(EDIT_VERSION).default(EDIT_VERSION),
   clock,
+  trimStartMs: Joi.number().min(0).default(EMPTY_EDIT.trimStartMs),
+  trimEndMs: Joi.number().greater(Joi.ref('trimStartMs')).empty(null),
+  frames: Joi.object({
+    first: Joi.number().integer().min(1).required(),
+    last: Joi.number().integer().min(Joi.ref('first')).required(),
+  }).empty(null),
+  rotation: Joi.valid(...ROTATIONS).default(EMPTY_EDIT.rotation),
+  crop: region.empty(null),
+  speed: Joi.number()
+    .min(Math.min(...SPEEDS))
+    .max(Math.max(...SPEEDS))
+    .default(EMPTY_EDIT.speed),
+  audioMode: Joi.valid(...AUDIO_MODES).default(EMPTY_EDIT.audioMode),
+  audioUri: Joi.string().empty(null).when('audioMode', { is: 'replace', then: Joi.required() }),
   overlays: Joi.array().items(overlay).max(MAX_OVERLAYS).default([]),
 });
 

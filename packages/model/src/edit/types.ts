@@ -1,3 +1,4 @@
+import type { Framing } from '../geometry/framing';
 import type { Placement } from '../geometry/placement';
 import type { WatermarkLayer } from '../mark/watermark';
 import type { ClockFix } from '../time/clockFix';
@@ -31,7 +32,24 @@ export type TimestampLayer = Placement & Readonly<{ kind: 'timestamp'; opacity: 
 
 export type OverlayLayer = TimestampLayer | WatermarkLayer;
 
+export const AUDIO_MODES = ['keep', 'mute', 'replace'] as const;
+export type AudioMode = (typeof AUDIO_MODES)[number];
+
 export const MAX_OVERLAYS = 32;
 
 /** A whole edit. It is never changed in place: undo is a stack of these. */
-export type EditSpec = Readonly<{ version: typeof EDIT_VERSION; clock: ClockFix; overlays: readonly OverlayLayer[] }>;
+export type EditSpec = Framing &
+  Readonly<{
+    version: typeof EDIT_VERSION;
+    clock: ClockFix;
+    trimStartMs: number;
+    /** Left out, the clip runs to its end. */
+    trimEndMs?: number;
+    /** The frames of a GIF to keep, counted from 1, with both ends included. */
+    frames?: Readonly<{ first: number; last: number }>;
+    speed: number;
+    audioMode: AudioMode;
+    /** Kept while another mode is chosen, so that the user can go back to it. */
+    audioUri?: string;
+    overlays: readonly OverlayLayer[];
+  }>;

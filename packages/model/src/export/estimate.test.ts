@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { EMPTY_EDIT } from '../edit/defaults';
 import { estimateBytes } from './estimate';
 
 const png = { kind: 'image', codec: 'png', mayBeTransparent: false, capture: null, hasLocation: false } as const;
@@ -13,7 +14,7 @@ test.each([
   ['a photo', 1800, 1200, 24, 3_255_611, 4_593_043],
   ['a 16-bit photo', 1620, 1080, 48, 9_160_359, 3_988_499],
 ])('the estimate for a PNG of %s is within a factor of two', (_, width, height, bitsPerPixel, bytes, exported) => {
-  const estimate = estimateBytes({ ...png, width, height, bitsPerPixel, bytes }, options);
+  const estimate = estimateBytes({ ...png, width, height, bitsPerPixel, bytes }, options, EMPTY_EDIT);
   expect(estimate).toBeGreaterThan(exported / 2);
   expect(estimate).toBeLessThan(exported * 2);
 });

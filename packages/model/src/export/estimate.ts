@@ -1,6 +1,8 @@
+import type { EditSpec } from '../edit/types';
 import type { ImageInfo, MediaInfo } from '../media';
 import type { ExportOptions, Quality } from './job';
-import { aacBitrate, outputFormatOf, planImage, planVideo } from './plan';
+import { aacBitrate, outputFormatOf, planExport, planVideo } from './plan';
+import { keptFrames } from './stretch';
 
 const JPEG_BYTES_PER_PIXEL: Record<Quality, number> = { low: 0.09, medium: 0.15, high: 0.22 };
 const PNG_BYTES_PER_PIXEL = 1.5;
@@ -14,13 +16,19 @@ function pngBytesPerPixel({ bitsPerPixel, bytes, width, height }: ImageInfo): nu
 }
 
 /** About how large the export will be. */
-export function estimateBytes(source: MediaInfo, options: ExportOptions): number {
+export function estimateBytes(source: MediaInfo, options: ExportOptions, edit: EditSpec): number {
   if (source.kind === 'video') {
-    const { bitrate, durationMs } = planVideo(source, options);
-    const sound = source.audio ? aacBitrate(source.audio.channels) : 0;
-    return Math.round(((bitrate + sound) / 8) * (durationMs / 1000));
+    const { bitrate, durationMs, sound, keepsPixels } = planVideo(source, options, edit);
+    if (keepsPixels && source.codec === 'avc') return Math.round((source.bytes * durationMs) / source.durationMs);
+    const soundRate = sound.kind === 'none' ? 0 : aacBitrate(sound.kind === 'own' ? (source.audio?.channels ?? 2) : 2);
+    return Math.round(((bitrate + soundRate) / 8) * (durationMs / 1000));
   }
-  const { width, height } = planImage(source, options).size;
+  const { width, height } = planExport(source, options, edit).size;
+  if (source.kind === 'gif') {
+    const { start, end } = keptFrames(source.delaysMs.length, edit);
+    const share = ((end - start) / source.delaysMs.length) * ((width * height) / (source.width * source.height));
+    return Math.round(source.bytes * share);
+  }
   const density = outputFormatOf(source) === 'png' ? pngBytesPerPixel(source) : JPEG_BYTES_PER_PIXEL[options.quality];
   return Math.round(width * height * density);
 }

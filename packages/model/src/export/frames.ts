@@ -1,15 +1,15 @@
 import type { SourceMs } from '../units';
-import { MAX_FRAME_RATE } from './plan';
-
-/** The stretch of the source for which a picture is shown. */
-export type Span = { start: SourceMs; end: SourceMs };
+import { isTooFast, MAX_FRAME_RATE } from './plan';
+import type { Span, Stretch } from './stretch';
 
 /** One frame of the export, and the point of the source whose time its stamp shows. */
 export type TimedFrame = Span & { clockAt: SourceMs };
 
 // A little over 0.1 s, since some files round their timestamps to the millisecond.
 const LONG_FRAME_MS = 101;
-const SHORTEST_FRAME_MS = 1000 / MAX_FRAME_RATE;
+
+/** How much of the source the export's shortest frame covers. */
+const shortestFrame = ({ speed }: Stretch): number => (speed * 1000) / MAX_FRAME_RATE;
 
 /**
  * The frames that one source picture becomes. A long one is repeated at each tick, so that the clock never stands
@@ -17,16 +17,17 @@ const SHORTEST_FRAME_MS = 1000 / MAX_FRAME_RATE;
  */
 export function* timeFrames(
   { start, end }: Span,
-  isLast: boolean,
+  stretch: Stretch,
   nextTickAfter: (at: SourceMs) => SourceMs,
 ): Generator<TimedFrame> {
-  if (end - start <= LONG_FRAME_MS) {
-    yield { start, end, clockAt: isLast && start > 0 ? end : start };
+  if (end - start <= LONG_FRAME_MS * Math.max(1, stretch.speed)) {
+    yield { start, end, clockAt: end === stretch.end && start > stretch.start ? end : start };
     return;
   }
+  const shortest = shortestFrame(stretch);
   for (let from = start; from < end;) {
-    const tick = Math.max(nextTickAfter(from), from + SHORTEST_FRAME_MS);
-    const to = (tick > end - SHORTEST_FRAME_MS ? end : tick) as SourceMs;
+    const tick = Math.max(nextTickAfter(from), from + shortest);
+    const to = (tick > end - shortest ? end : tick) as SourceMs;
     yield { start: from, end: to, clockAt: from };
     from = to;
   }
@@ -36,13 +37,15 @@ export function* timeFrames(
  * Keeps an export within its frame rate. Asked with each picture's span in turn, it answers with the span for which
  * the export shows that picture, or null if it is left out.
  */
-export function frameThinner(sourceRate: number, durationMs: SourceMs): (span: Span) => Span | null {
-  // A phone's "60" wanders a little above it, and loses no frame for that.
-  if (sourceRate <= MAX_FRAME_RATE * 1.03) return (span) => span;
+export function frameThinner(sourceRate: number, stretch: Stretch): (span: Span) => Span | null {
+  if (!isTooFast(sourceRate * stretch.speed)) return (span) => span;
+  const step = shortestFrame(stretch);
   const slotAtOrAfter = (at: SourceMs): SourceMs => {
-    const slot = Math.max(0, Math.ceil((at - 1) / SHORTEST_FRAME_MS));
+    const slot = Math.max(0, Math.ceil((at - stretch.start - 1) / step));
+    const slotStart = stretch.start + Math.round(slot * step * 1e3) / 1e3;
+    // What is left after the last whole slot goes to the frame before, unless it is most of one.
     return (
-      at >= durationMs ? durationMs : Math.min(Math.round(slot * SHORTEST_FRAME_MS * 1e3) / 1e3, durationMs)
+      at >= stretch.end || (slot > 0 && slotStart > stretch.end - step / 2) ? stretch.end : slotStart
     ) as SourceMs;
   };
   return (span) => {

@@ -12,7 +12,7 @@ export type Quality = (typeof QUALITIES)[number];
 export type ExportOptions = Readonly<{ resolution: Resolution; quality: Quality; keepLocation: boolean }>;
 export const DEFAULT_EXPORT: ExportOptions = { resolution: 'original', quality: 'high', keepLocation: false };
 
-export const OUTPUT_TYPES = { mp4: 'video/mp4', jpg: 'image/jpeg', png: 'image/png' } as const;
+export const OUTPUT_TYPES = { mp4: 'video/mp4', jpg: 'image/jpeg', png: 'image/png', gif: 'image/gif' } as const;
 /** Also the file's extension. */
 export type OutputFormat = keyof typeof OUTPUT_TYPES;
 

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { EMPTY_EDIT } from '../edit/defaults';
 import { DEFAULT_EXPORT, QUALITIES, RESOLUTIONS } from './job';
 import { parseJobFile } from './jobFile';
 import { planVideo } from './plan';
@@ -10,7 +11,7 @@ test('a video is never scaled up, has even sides, keeps its shape and meets its 
   const side = fc.integer({ min: 16, max: 8000 });
   fc.assert(
     fc.property(side, side, fc.constantFrom(...RESOLUTIONS), (width, height, resolution) => {
-      const { size } = planVideo(clip(width, height), { ...DEFAULT_EXPORT, resolution });
+      const { size } = planVideo(clip(width, height), { ...DEFAULT_EXPORT, resolution }, EMPTY_EDIT);
       const scale = Math.min(1, (parseInt(resolution) || Infinity) / Math.min(width, height));
       for (const [planned, whole] of [
         [size.width, width],
@@ -26,7 +27,9 @@ test('a video is never scaled up, has even sides, keeps its shape and meets its 
 });
 
 test('a higher quality gives more bits', () => {
-  const rates = QUALITIES.map((quality) => planVideo(clip(1920, 1080), { ...DEFAULT_EXPORT, quality }).bitrate);
+  const rates = QUALITIES.map(
+    (quality) => planVideo(clip(1920, 1080), { ...DEFAULT_EXPORT, quality }, EMPTY_EDIT).bitrate,
+  );
   expect(rates).toEqual([4e6, 7e6, 12e6]);
 });
 

@@ -1,6 +1,14 @@
+import { EMPTY_EDIT } from '../edit/defaults';
+import type { EditSpec } from '../edit/types';
+import { framedSize } from '../geometry/framing';
+import { turnSize } from '../geometry/orientation';
 import { clamp, shortSide, type Size } from '../geometry/shapes';
-import type { ImageInfo, MediaInfo, VideoInfo } from '../media';
+import type { GifInfo, MediaInfo, VideoInfo } from '../media';
+import { ProblemError } from '../problem';
+import type { OutputMs } from '../units';
+import { VIDEO_LIMITS } from '../videoLimits';
 import type { ExportOptions, OutputFormat, Quality, Resolution } from './job';
+import { keptFrames, planSound, stretchOf, toOutputMs, trimPastEnd, type SoundPlan, type Stretch } from './stretch';
 
 export const MAX_FRAME_RATE = 60;
 
@@ -27,30 +35,79 @@ export function videoBitrate({ width, height }: Size, frameRate: number, quality
 
 export const aacBitrate = (channels: number): number => (channels === 1 ? 96e3 : 192e3);
 
-export type VideoPlan = { kind: 'video'; size: Size; durationMs: number; frameRate: number; bitrate: number };
+export type VideoPlan = {
+  kind: 'video';
+  size: Size;
+  stretch: Stretch;
+  durationMs: OutputMs;
+  frameRate: number;
+  bitrate: number;
+  sound: SoundPlan;
+  /** Whether the edit needs no new pixels, so that the source's packets would do. */
+  keepsPixels: boolean;
+};
 
-export function planVideo(source: VideoInfo, { resolution, quality }: ExportOptions): VideoPlan {
-  const size = toEvenSize(cappedSize(source, resolution));
-  const frameRate = Math.min(source.frameRate, MAX_FRAME_RATE);
-  const bitrate = videoBitrate(size, frameRate, quality);
-  return { kind: 'video', size, durationMs: source.durationMs, frameRate, bitrate };
+/** A phone's "60" wanders a little above it, and loses no frame for that. */
+export const isTooFast = (frameRate: number): boolean => frameRate > MAX_FRAME_RATE * 1.03;
+
+export function planVideo(source: VideoInfo, { resolution, quality }: ExportOptions, edit: EditSpec): VideoPlan {
+  const [whole, framed] = [turnSize(source, edit.rotation), framedSize(source, edit, 2)];
+  if (shortSide(framed) < VIDEO_LIMITS.least) throw new ProblemError('crop-too-small', VIDEO_LIMITS);
+  const size = toEvenSize(cappedSize(edit.crop ? framed : whole, resolution));
+  const stretch = stretchOf(source, edit);
+  const frameRate = Math.min(source.frameRate * edit.speed, MAX_FRAME_RATE);
+  return {
+    kind: 'video',
+    size,
+    stretch,
+    durationMs: toOutputMs(stretch.end, stretch),
+    frameRate,
+    bitrate: videoBitrate(size, frameRate, quality),
+    sound: planSound(source, edit),
+    keepsPixels:
+      edit.overlays.length === 0 &&
+      edit.speed === 1 &&
+      size.width === whole.width &&
+      size.height === whole.height &&
+      !isTooFast(source.frameRate) &&
+      // A lower quality is a wish for a smaller file.
+      quality === 'high',
+  };
 }
 
 const JPEG_QUALITY: Record<Quality, number> = { low: 0.7, medium: 0.85, high: 0.92 };
 
 export type ImagePlan = { kind: 'image'; size: Size; jpegQuality: number };
 
-export const planImage = (source: ImageInfo, { resolution, quality }: ExportOptions): ImagePlan => ({
+export const planImage = (source: Size, { resolution, quality }: ExportOptions, edit: EditSpec): ImagePlan => ({
   kind: 'image',
-  size: cappedSize(source, resolution),
+  size: cappedSize(framedSize(source, edit), resolution),
   jpegQuality: JPEG_QUALITY[quality],
 });
 
-export const planExport = (source: MediaInfo, options: ExportOptions): VideoPlan | ImagePlan =>
-  source.kind === 'video' ? planVideo(source, options) : planImage(source, options);
+/** One frame of a clip, saved as a photo. */
+export function planStill(source: VideoInfo, options: ExportOptions, edit: EditSpec): ImagePlan {
+  if (edit.trimStartMs > source.durationMs) throw trimPastEnd(source.durationMs);
+  return planImage(framedSize(source, edit, 2), options, EMPTY_EDIT);
+}
+
+export type GifPlan = { kind: 'gif'; size: Size; frames: ReturnType<typeof keptFrames> };
+
+export const planGif = (source: GifInfo, { resolution }: ExportOptions, edit: EditSpec): GifPlan => ({
+  kind: 'gif',
+  size: cappedSize(framedSize(source, edit), resolution),
+  frames: keptFrames(source.delaysMs.length, edit),
+});
+
+export type ExportPlan = VideoPlan | ImagePlan | GifPlan;
+
+export function planExport(source: MediaInfo, options: ExportOptions, edit: EditSpec): ExportPlan {
+  if (source.kind === 'gif') return planGif(source, options, edit);
+  return source.kind === 'video' ? planVideo(source, options, edit) : planImage(source, options, edit);
+}
 
 /** The format in which the app saves this source. */
 export function outputFormatOf(source: MediaInfo): OutputFormat {
-  if (source.kind === 'video') return 'mp4';
+  if (source.kind !== 'image') return source.kind === 'video' ? 'mp4' : 'gif';
   return source.codec === 'png' || source.mayBeTransparent ? 'png' : 'jpg';
 }

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { EMPTY_EDIT } from '../edit/defaults';
 import { resolutionsFor } from './resolutions';
 
 const facts = { bytes: 1, capture: null, hasLocation: false };
@@ -10,5 +11,5 @@ test.each([
   [4000, 300, ['original']],
 ])('a photo of %i x %i is offered only sizes that differ', (width, height, offered) => {
   const photo = { ...facts, kind: 'image', codec: 'jpeg', mayBeTransparent: false, width, height } as const;
-  expect(resolutionsFor(photo)).toEqual(offered);
+  expect(resolutionsFor(photo, EMPTY_EDIT)).toEqual(offered);
 });

@@ -1,11 +1,12 @@
+import type { EditSpec } from '../edit/types';
 import { shortSide } from '../geometry/shapes';
 import type { MediaInfo } from '../media';
 import { DEFAULT_EXPORT, RESOLUTIONS, type Resolution } from './job';
 import { planExport } from './plan';
 
 /** The resolutions that are worth offering: the original, and each cap that makes this source smaller. */
-export function resolutionsFor(source: MediaInfo): Resolution[] {
+export function resolutionsFor(source: MediaInfo, edit: EditSpec): Resolution[] {
   const sideAt = (resolution: Resolution): number =>
-    shortSide(planExport(source, { ...DEFAULT_EXPORT, resolution }).size);
+    shortSide(planExport(source, { ...DEFAULT_EXPORT, resolution }, edit).size);
   return RESOLUTIONS.filter((resolution) => resolution === 'original' || sideAt(resolution) < sideAt('original'));
 }

@@ -5,6 +5,7 @@ import type { CaptureTime } from '../time/capture';
 import { fixClock, shiftFault } from '../time/clockFix';
 import type { ZoneRules } from '../time/moment';
 import { stampClock, stampNotices, type StampClock } from '../time/stampText';
+import type { SourceMs } from '../units';
 import type { RenderJob } from './job';
 
 export type StampPlan = { clocks: Map<TimestampLayer, StampClock>; notices: Notice[] };
@@ -25,6 +26,7 @@ export function planStamps(
   { edit, allowModified }: Pick<RenderJob, 'edit' | 'allowModified'>,
   capture: CaptureTime | null,
   rules: ZoneRules,
+  firstShown?: SourceMs,
 ): StampPlan {
   const layers = stampsOf(edit);
   const usesFileTime = layers.some(({ style }) => style.source === 'fileTime');
@@ -33,7 +35,7 @@ export function planStamps(
   }
   const notices = layers.flatMap(({ style }) => stampNotices(style, capture, rules));
   return {
-    clocks: new Map(layers.map((layer) => [layer, stampClock(layer.style, capture, rules)])),
+    clocks: new Map(layers.map((layer) => [layer, stampClock(layer.style, capture, rules, firstShown)])),
     notices: [...new Map(notices.map((notice) => [notice.code, notice])).values()],
   };
 }

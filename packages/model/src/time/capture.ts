@@ -1,5 +1,5 @@
 import type { NoticeCode } from '../problem';
-import type { Moment } from './moment';
+import { advance, type Moment } from './moment';
 
 export const CAPTURE_SOURCES = ['embedded', 'corrected', 'name', 'estimated', 'library', 'modified'] as const;
 export type CaptureSource = (typeof CAPTURE_SOURCES)[number];
@@ -27,3 +27,18 @@ export const embedded = (moment: Moment, ...doubts: NoticeCode[]): CaptureTime =
   source: 'embedded',
   doubts,
 });
+
+/** How much later than its position says the picture at `atMs` was shot. */
+export const aheadAt = (cuts: readonly Cut[], atMs: number): number =>
+  cuts.filter((cut) => cut.atMs <= atMs).pop()?.aheadMs ?? 0;
+
+/** The capture time of an export that starts `atMs` into its source. At another speed it can no longer carry a clock. */
+export function captureAt(capture: CaptureTime | null, atMs: number, speed: number = 1): CaptureTime | null {
+  if (!capture) return null;
+  const { cuts = [], moment, doubts, ...rest } = capture;
+  return {
+    ...rest,
+    moment: advance(moment, Math.floor(atMs + aheadAt(cuts, atMs))),
+    doubts: speed === 1 ? doubts : [...new Set([...doubts, 'not-real-time' as const])],
+  };
+}

@@ -46,7 +46,7 @@ test('a corrected time is read back from a photo and a clip as it was written', 
     const fixed = fixClock(capture, fix);
     if (fixed.moment.wallMs !== capture.moment.wallMs) expect(fixed.source).not.toBe('embedded');
     expect(photoTime(photoTimeFields(fixed), { name: '' })).toEqual(fixed);
-    const { date, ...fields } = videoTimeFields(fixed, 0);
+    const { date, ...fields } = videoTimeFields(fixed);
     expect(videoTime({ ...fields, dates: [date], durationMs: 1000 }, { name: '' })).toEqual(fixed);
   });
   fc.assert(property, SEEDED);

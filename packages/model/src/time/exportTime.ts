@@ -1,6 +1,6 @@
 import type { CaptureTime } from './capture';
 import { captureNote } from './captureNote';
-import { advance, epochOf, formatOffset, toIso, wholeSecond } from './moment';
+import { epochOf, formatOffset, toIso, wholeSecond } from './moment';
 import type { ExifDate } from './photoTime';
 
 /**
@@ -29,10 +29,9 @@ export type VideoTimeFields = {
   note?: string;
 };
 
-/** The date fields of a clip that starts `startMs` into its source. `videoTime` reads them back as that time. */
-export function videoTimeFields(source: CaptureTime | null, startMs: number): VideoTimeFields {
-  if (!source) return {};
-  const capture = { ...source, moment: advance(source.moment, Math.floor(startMs)) };
+/** The date fields of an exported clip. `videoTime` reads them back as the same capture time. */
+export function videoTimeFields(capture: CaptureTime | null): VideoTimeFields {
+  if (!capture) return {};
   const moment = wholeSecond(capture.moment);
   // A clock face with no zone goes into the header unchanged, as the camera had it. A guessed one would gain a zone.
   const epochMs = epochOf(moment, () => 0);

@@ -1,7 +1,7 @@
 import type { StampStyle } from '../edit/types';
 import { ProblemError, type Notice, type NoticeCode } from '../problem';
 import { SECOND_MS, type SourceMs } from '../units';
-import type { CaptureTime } from './capture';
+import { aheadAt, type CaptureTime } from './capture';
 import { formatMoment, inZone } from './format';
 import { advance, instant, readWall, type Moment, type ZoneRules } from './moment';
 
@@ -31,7 +31,7 @@ export function stampClock(
   const start = style.zone === 'gmt' ? inZone(given, 'gmt', rules) : given;
   const runs = style.running && start.precision !== 'day';
   const cuts = capture?.cuts ?? [];
-  const zeroAt = (at: SourceMs): number => start.wallMs + (cuts.filter(({ atMs }) => atMs <= at).pop()?.aheadMs ?? 0);
+  const zeroAt = (at: SourceMs): number => start.wallMs + aheadAt(cuts, at);
   const secondOf = (at: SourceMs): number => Math.floor((zeroAt(at) + at) / SECOND_MS);
   const secondAt = (at: SourceMs): number => secondOf(runs ? at : firstShown);
   let last = { second: NaN, text: '' };

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { embedded } from './capture';
+import { captureAt, embedded } from './capture';
 import { videoTimeFields } from './exportTime';
 import { advance } from './moment';
 import { at, captures, epochs, offsets, SEEDED, told } from './times.test.support';
@@ -79,7 +79,7 @@ test('an export reads back as its source, advanced by the trim, and no guess get
   fc.assert(
     fc.property(captures, fc.nat(3_600_000), (capture, trimMs) => {
       const startMs = capture.moment.precision === 'minute' ? 0 : trimMs;
-      const { date, ...fields } = videoTimeFields(capture, startMs);
+      const { date, ...fields } = videoTimeFields(captureAt(capture, startMs));
       const again = videoTime({ ...fields, dates: [date], durationMs: 1000 }, { name: 'VID_20300101_000000.mp4' });
       expect(again).toEqual({ ...capture, moment: advance(capture.moment, startMs) });
       if (capture.source !== 'embedded') expect(date).toBeUndefined();
@@ -89,8 +89,8 @@ test('an export reads back as its source, advanced by the trim, and no guess get
 });
 
 test("the header of an export is UTC, or the camera's clock where there is no zone", () => {
-  const fields = (time) => videoTimeFields(embedded(at(time)), 60_500);
+  const fields = (time) => videoTimeFields(captureAt(embedded(at(time)), 60_500));
   expect(fields('2024-03-05T23:07:00+09:00')).toMatchObject({ headerMs, date: '2024-03-05T23:08:00+0900' });
   expect(fields('2024-03-05T14:07:00')).toMatchObject({ headerMs, date: '2024-03-05T14:08:00' });
-  expect(videoTimeFields(null, 0)).toEqual({});
+  expect(videoTimeFields(null)).toEqual({});
 });

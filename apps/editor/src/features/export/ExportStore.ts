@@ -35,7 +35,7 @@ export class ExportStore {
   }
 
   get estimatedBytes(): number {
-    return estimateBytes(this.source, this.options);
+    return estimateBytes(this.source, this.options, this.project.edit);
   }
 
   /** Whether a stamp has no time to show. */

@@ -32,7 +32,8 @@ function Group({ name, result, children }: { name: string; result: string; child
 export const OptionsPanel = observer(function OptionsPanel({ store }: { store: ExportStore }): ReactElement {
   const { t } = useTranslation('exporting');
   const { source, options } = store;
-  const resolutions = resolutionsFor(source);
+  const { edit } = store.project;
+  const resolutions = resolutionsFor(source, edit);
   const format = outputFormatOf(source);
   const start = t(store.state.status === 'failed' ? 'retry' : 'start');
   return (
@@ -40,7 +41,7 @@ export const OptionsPanel = observer(function OptionsPanel({ store }: { store: E
       actions={<Button variant="primary" label={start} disabled={store.lacksTime} onPress={() => void store.start()} />}
     >
       <Warnings store={store} />
-      <Group name={t('resolution.label')} result={t('pixels', planExport(source, options).size)}>
+      <Group name={t('resolution.label')} result={t('pixels', planExport(source, options, edit).size)}>
         {resolutions.length > 1 && (
           <Choice
             label={t('resolution.label')}

@@ -51,6 +51,7 @@ export function engineHandlers(hostIo: Io): Handlers<EngineCalls> {
   return {
     inspect: handler(calls.inspect),
     frame: handler(calls.frame),
+    frameSpan: handler(calls.frameSpan),
     sprite: handler(calls.sprite),
     mark: handler(calls.mark),
     design: handler(calls.design),

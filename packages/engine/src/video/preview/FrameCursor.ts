@@ -1,13 +1,15 @@
-import { clamp, EMPTY_EDIT, ProblemError, shrinkToFit, turnMatrix, type SourceMs } from '@video-stamp/model';
+import { clamp, EMPTY_EDIT, ProblemError, shrinkToFit, type SourceMs } from '@video-stamp/model';
 import { EncodedPacketSink } from 'mediabunny';
 import type { FrameRequest, Picture } from '../../api';
 import { asDamage } from '../../clip/input';
 import type { Clip } from '../../clip/openClip';
+import { SLIVER_S } from '../../clip/timeline';
 import type { Io } from '../../context';
 import { createCanvas } from '../../draw/canvas';
 import { toPicture } from '../../draw/picture';
 import { decodeClip, type Decoded } from '../decode';
-import { pictureEditor, type EditPicture } from '../pictureEditor';
+import { paintPicture } from '../paintPicture';
+import { pictureEditor, type PictureEditor } from '../pictureEditor';
 import { toVideoFrame } from '../yuv/picture';
 
 /** A decoder has worked about this far ahead, so a new one for a key frame that is nearer would gain nothing. */
@@ -17,27 +19,26 @@ const DECODED_AHEAD_MS = 250;
 export class FrameCursor {
   private frames: AsyncGenerator<Decoded> | undefined;
   private current: (Decoded & { drawn?: Picture }) | undefined;
-  private editor: { key: string; editPicture: EditPicture } | undefined;
+  private editing: { key: string; editor: PictureEditor } | undefined;
 
   constructor(private readonly clip: Clip) {}
 
   async pictureAt({ atMs, within, edit = EMPTY_EDIT }: FrameRequest, io: Io): Promise<Picture> {
     const { clip } = this;
     const frame = await this.moveTo(clamp(atMs, 0, clip.durationMs) as SourceMs);
-    const size = shrinkToFit(clip.upright, within);
     const key = JSON.stringify(edit);
-    if (this.editor?.key !== key) {
-      this.editor = { key, editPicture: await pictureEditor(clip, edit, io) };
+    if (this.editing?.key !== key) {
+      this.editing = { key, editor: await pictureEditor(clip, edit, io) };
       frame.drawn = undefined;
     }
+    const { editor } = this.editing;
+    const size = shrinkToFit(editor.frame, within);
     if (frame.drawn?.width === size.width && frame.drawn.height === size.height) return frame.drawn;
 
-    const picture = await this.editor.editPicture(frame.sample);
     const canvas = createCanvas(size);
-    const drawable = toVideoFrame(picture);
-    canvas.transform(...turnMatrix(picture, clip.rotation, size));
-    canvas.drawImage(drawable, 0, 0);
-    drawable.close();
+    const picture = toVideoFrame(await editor.edit(frame.sample));
+    paintPicture(canvas, picture, editor.rotation, size);
+    picture.close();
     return (frame.drawn = await toPicture(canvas.canvas, 'image/jpeg'));
   }
 
@@ -49,10 +50,10 @@ export class FrameCursor {
   private async moveTo(atMs: SourceMs): Promise<Decoded & { drawn?: Picture }> {
     if (!this.frames || !(await this.isWorthGoingOn(atMs))) {
       await this.frames?.return(undefined);
-      this.frames = decodeClip(this.clip, atMs);
+      this.frames = decodeClip(this.clip, { start: atMs, end: this.clip.durationMs });
       this.current = undefined;
     }
-    while (!this.current || (this.current.end <= atMs && this.current.end < this.clip.durationMs)) {
+    while (!this.current || (this.current.end <= atMs + SLIVER_S * 1000 && this.current.end < this.clip.durationMs)) {
       const next = await this.frames.next();
       if (next.done) throw new ProblemError('damaged-file');
       this.current = next.value;
@@ -61,7 +62,7 @@ export class FrameCursor {
   }
 
   private async isWorthGoingOn(atMs: SourceMs): Promise<boolean> {
-    if (!this.current || atMs < this.current.start) return false;
+    if (!this.current || atMs + SLIVER_S * 1000 < this.current.start) return false;
     const { track, segments } = this.clip.video;
     const { from, at } = segments.filter((segment) => segment.at * 1000 <= atMs).at(-1) ?? segments[0]!;
     const key = await new EncodedPacketSink(track)

@@ -29,11 +29,14 @@ export const hdrTransferOf = ({ transfer }: Colour): HdrTransfer | undefined =>
 const LUMA_SHARES: Record<string, [number, number]> = { bt709: [0.2126, 0.0722], 'bt2020-ncl': [0.2627, 0.0593] };
 const BT601_SHARES: [number, number] = [0.299, 0.114];
 
+export const lumaShares = ({ matrix }: Colour): [red: number, blue: number] => LUMA_SHARES[matrix] ?? BT601_SHARES;
+
 /** Weights of red, green and blue (0 to 255), and what to add. */
 export type Weights = readonly [red: number, green: number, blue: number, base: number];
 
-export function rgbToYuv({ matrix, fullRange }: Colour): Record<'y' | 'u' | 'v', Weights> {
-  const [red, blue] = LUMA_SHARES[matrix] ?? BT601_SHARES;
+export function rgbToYuv(colour: Colour): Record<'y' | 'u' | 'v', Weights> {
+  const { fullRange } = colour;
+  const [red, blue] = lumaShares(colour);
   const green = 1 - red - blue;
   const [luma, chroma] = fullRange ? [1, 1] : [219 / 255, 224 / 255];
   const [u, v] = [chroma / (2 * (1 - blue)), chroma / (2 * (1 - red))];

@@ -1,4 +1,4 @@
-import type { Size } from '@video-stamp/model';
+import type { Point, Size } from '@video-stamp/model';
 import type { Bytes } from '../../context';
 import type { Plane } from '../../pixels/plane';
 import type { Colour } from './colour';
@@ -23,6 +23,16 @@ export function planesOf({ width, height, format }: YuvShape): Record<'y' | 'u' 
   return format === 'NV12'
     ? { y, u: { offset: area, stride: width, step: 2 }, v: { offset: area + 1, stride: width, step: 2 } }
     : { y, u: { offset: area, stride: width / 2, step: 1 }, v: { offset: area * 1.25, stride: width / 2, step: 1 } };
+}
+
+/** The planes of the part of a picture that starts at an even `corner`. */
+export function planesAt(shape: YuvShape, corner: Point): Record<'y' | 'u' | 'v', Plane> {
+  const { y, u, v } = planesOf(shape);
+  const moved = (plane: Plane, share: number): Plane => ({
+    ...plane,
+    offset: plane.offset + share * (corner.y * plane.stride + corner.x * plane.step),
+  });
+  return { y: moved(y, 1), u: moved(u, 0.5), v: moved(v, 0.5) };
 }
 
 /** A frame with its own copy of the picture. */

@@ -1,0 +1,59 @@
+import type { Notice, OutputMs, Rotation, Size } from '@video-stamp/model';
+import type { VideoSource } from 'mediabunny';
+import { pace, type Sound } from '../audio/sound';
+import type { Context } from '../context';
+import type { videoTags } from '../metadata/video';
+import { createMp4 } from './mp4Output';
+import { verifyClip } from './verify';
+
+/** An export's pictures. */
+export type Pictures = {
+  source: VideoSource;
+  /** As they are shown, which is after `rotation`. */
+  size: Size;
+  rotation: Rotation;
+  /** Each step adds one frame, and gives the time that it has reached. */
+  writing: AsyncIterable<OutputMs>;
+  notices: Notice[];
+};
+
+export type Movie = {
+  pictures: Pictures;
+  sound: Sound | null;
+  tags: ReturnType<typeof videoTags>;
+  durationMs: OutputMs;
+};
+
+/** Writes the movie, and opens it again to check it. */
+export async function writeMp4(
+  { pictures, sound, tags, durationMs }: Movie,
+  uri: string,
+  { io, signal, onProgress }: Context,
+): Promise<{ bytes: number; notices: Notice[] }> {
+  const writeSoundUntil = sound && pace(sound);
+  const target = await io.create(uri);
+  const output = createMp4(target, tags);
+  output.addVideoTrack(pictures.source, { rotation: pictures.rotation });
+  if (sound) output.addAudioTrack(sound.source);
+
+  let frames = 0;
+  try {
+    await output.start();
+    for await (const reached of pictures.writing) {
+      signal.throwIfAborted();
+      await writeSoundUntil?.(reached);
+      frames++;
+      onProgress(reached / durationMs);
+    }
+    await writeSoundUntil?.(Infinity);
+    await output.finalize();
+  } catch (error) {
+    await Promise.allSettled([sound?.writing.return(), output.cancel()]);
+    throw error;
+  }
+  await target.close();
+
+  const written = await io.open(uri);
+  await verifyClip(written, { size: pictures.size, durationMs, frames, soundEndMs: sound?.endMs ?? null });
+  return { bytes: written.size, notices: [...pictures.notices, ...(sound?.notices() ?? [])] };
+}
