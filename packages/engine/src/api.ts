@@ -7,6 +7,7 @@ import type {
   RenderJob,
   RenderResult,
   Size,
+  SoundInfo,
   SourceFile,
   SourceMs,
   Span,
@@ -56,6 +57,7 @@ export type DesignPicture = Picture & { extent: Rect };
 /** Everything the engine does. Requests and results are plain JSON, since a phone's bridge carries only strings. */
 export type EngineCalls = {
   inspect: { request: SourceFile; result: MediaInfo };
+  inspectSound: { request: { uri: string }; result: SoundInfo };
   frame: { request: FrameRequest; result: Picture };
   frameSpan: { request: FrameSpanRequest; result: Span };
   sprite: { request: SpriteRequest; result: Sprite };

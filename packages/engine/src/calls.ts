@@ -1,4 +1,5 @@
 import type { EngineCalls } from './api';
+import { inspectSound } from './audio/soundFile';
 import type { Context, ReadableFile } from './context';
 import { loadFont } from './draw/fonts';
 import { designPicture, markSprites } from './draw/mark/sprites';
@@ -37,6 +38,8 @@ export const calls: Calls = {
     const { file, kind } = await open(source.uri, context);
     return kind.inspect(source, file, context);
   },
+
+  inspectSound,
 
   async frame(request, context) {
     const { file, kind } = await open(request.uri, context);

@@ -3,6 +3,7 @@ import type { Calls } from './peer';
 
 export const toEngine = (call: Calls<EngineCalls>): Engine => ({
   inspect: (request, options) => call('inspect', request, options),
+  inspectSound: (request, options) => call('inspectSound', request, options),
   frame: (request, options) => call('frame', request, options),
   frameSpan: (request, options) => call('frameSpan', request, options),
   sprite: (request, options) => call('sprite', request, options),

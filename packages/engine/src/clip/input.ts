@@ -1,10 +1,28 @@
 import { describeError, ProblemError } from '@video-stamp/model';
-import { CustomSource, Input, MATROSKA, MP4, MPEG_TS, QTFF, WEBM } from 'mediabunny';
+import {
+  ADTS,
+  CustomSource,
+  FLAC,
+  Input,
+  MATROSKA,
+  MP3,
+  MP4,
+  MPEG_TS,
+  OGG,
+  QTFF,
+  WAVE,
+  WEBM,
+  type InputFormat,
+} from 'mediabunny';
 import type { ReadableFile } from '../context';
 
-export const openInput = (file: ReadableFile): Input =>
+const CLIP_FORMATS: InputFormat[] = [MP4, QTFF, MATROSKA, WEBM, MPEG_TS];
+/** MP3 is last, since other bytes can pass for it. */
+export const SOUND_FORMATS = [...CLIP_FORMATS, WAVE, OGG, FLAC, ADTS, MP3];
+
+export const openInput = (file: ReadableFile, formats = CLIP_FORMATS): Input =>
   new Input({
-    formats: [MP4, QTFF, MATROSKA, WEBM, MPEG_TS],
+    formats,
     source: new CustomSource({
       getSize: () => file.size,
       read: (start, end) => file.read(start, end),

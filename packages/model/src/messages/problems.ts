@@ -10,6 +10,12 @@ export const problems = {
     "This file can't be opened. Videos can be {{least}} to {{side}} pixels a side, and up to {{megapixels}} megapixels and {{hours}} hours.",
   'no-decoder': "This file can't be opened. This device cannot decode its kind of {{format}} video ({{profile}}).",
   'sound-undecodable': "This file's {{format}} sound is damaged, or of a kind that this device cannot decode.",
+  'sound-file-missing': 'The sound file is missing. Choose it again.',
+  'sound-file-no-sound': 'The file chosen for its sound has none. Choose an MP3, M4A, WAV, FLAC or Ogg file.',
+  'sound-file-unsupported':
+    "The sound file can't be used. {{format}} is not supported. Choose an MP3, M4A, WAV, FLAC or Ogg file.",
+  'sound-file-damaged': "The sound file can't be used. It is damaged or cut short.",
+  'sound-file-undecodable': "The sound file can't be used. Its {{format}} is damaged, or this device cannot decode it.",
   'source-missing': 'Original file missing.',
   'mark-image-missing': "The watermark's image is missing. Choose it again.",
   'mark-image-unreadable': "The watermark's image can't be opened. Choose a JPEG, PNG, HEIC, WebP or AVIF picture.",

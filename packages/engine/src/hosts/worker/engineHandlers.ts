@@ -50,6 +50,7 @@ export function engineHandlers(hostIo: Io): Handlers<EngineCalls> {
 
   return {
     inspect: handler(calls.inspect),
+    inspectSound: handler(calls.inspectSound),
     frame: handler(calls.frame),
     frameSpan: handler(calls.frameSpan),
     sprite: handler(calls.sprite),
