@@ -56,6 +56,7 @@ export const editor = {
       '8': 'Bottom right',
     },
   },
+  step: { back: '{{label}}, one frame back', on: '{{label}}, one frame on' },
   units: { percent: '{{value}}%', degrees: '{{value}}°' },
   controls: {
     done: 'Done',
