@@ -44,3 +44,5 @@ export * from './mark/starters';
 export * from './mark/templateFile';
 export * from './export/stretch';
 export * from './geometry/framing';
+export * from './geometry/cropping';
+export * from './edit/framing';

@@ -48,6 +48,7 @@ export const EditorFrame = observer(function EditorFrame({ editor, kind, tools: 
       <Stage
         source={editor.project.sources[0]}
         edit={editor.edit}
+        overWhole={(tools.find(({ label }) => label === chosenLabel) ?? tools[0])?.overWhole}
         handling={{ selected, onPress: editor.select, onTap: handOff.open, onChange: editor.put }}
       />
       <Unsaved editor={editor} />

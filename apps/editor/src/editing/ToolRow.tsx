@@ -1,3 +1,4 @@
+import type { Size } from '@video-stamp/model';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -15,6 +16,8 @@ export type Tool = {
   warns?: boolean;
   /** For a panel that holds a list, which cannot lie in another scrolling view. */
   scrollsItself?: boolean;
+  /** While this tool is chosen, the stage shows the whole picture, uncropped and bare, under what this gives. */
+  overWhole?(frame: Size): ReactElement;
 };
 
 type Props = { tools: readonly Tool[]; chosen: number; onChoose(index: number): void };

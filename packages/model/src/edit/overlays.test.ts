@@ -8,7 +8,10 @@ const text = { kind: 'watermark', ...DEFAULT_MARK_PLACEMENT, text: 'Shop', style
 
 test('only marks that blur reach the picture', () => {
   const frosted = { kind: 'watermark', ...DEFAULT_MARK_PLACEMENT, design: { ...designOf(text), background: 'blur' } };
-  expect(pictureEditOf({ ...EMPTY_EDIT, overlays: [text, DEFAULT_TIMESTAMP] })).toBeUndefined();
+  expect(pictureEditOf({ ...EMPTY_EDIT, overlays: [text, DEFAULT_TIMESTAMP], speed: 2, rotation: 90 })).toEqual({
+    ...EMPTY_EDIT,
+    rotation: 90,
+  });
   expect(pictureEditOf({ ...EMPTY_EDIT, overlays: [text, frosted, DEFAULT_TIMESTAMP] }).overlays).toEqual([frosted]);
 });
 

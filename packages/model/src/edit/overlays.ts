@@ -25,11 +25,13 @@ export const marksOf = ({ overlays }: EditSpec): WatermarkLayer[] =>
 export const blurringMarksOf = (edit: EditSpec): WatermarkLayer[] =>
   marksOf(edit).filter((layer) => designOf(layer).background === 'blur');
 
-/** Only as much of an edit as changes the picture under the overlays, or nothing if it is left as it is. */
-export function pictureEditOf(edit: EditSpec): EditSpec | undefined {
-  const overlays = blurringMarksOf(edit);
-  return overlays.length > 0 ? { ...EMPTY_EDIT, overlays } : undefined;
-}
+/** Only as much of an edit as changes the picture under the overlays. */
+export const pictureEditOf = (edit: EditSpec): EditSpec => ({
+  ...EMPTY_EDIT,
+  rotation: edit.rotation,
+  crop: edit.crop,
+  overlays: blurringMarksOf(edit),
+});
 
 /** How a mark whose tile has this `shape` lies on a frame. */
 export function poseOfMark(layer: WatermarkLayer, shape: Size, frame: Size): Pose {

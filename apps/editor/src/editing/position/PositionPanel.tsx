@@ -1,4 +1,4 @@
-import { nudge, withOverlay, type Anchor, type Point } from '@video-stamp/model';
+import { frameOf, nudge, withOverlay, type Anchor, type Point } from '@video-stamp/model';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +23,9 @@ export const PositionPanel = observer(function PositionPanel({ editor, index }: 
   const isOffset = layer.offsetX !== 0 || layer.offsetY !== 0;
   const anchorAt = (anchor: Anchor): void => editor.place(index, { anchor, offsetX: 0, offsetY: 0 });
   const nudgeBy = (steps: Point): void =>
-    editor.adjust(withOverlay(editor.edit, index, { ...layer, ...nudge(layer, steps, editor.info) }));
+    editor.adjust(
+      withOverlay(editor.edit, index, { ...layer, ...nudge(layer, steps, frameOf(editor.info, editor.edit)) }),
+    );
   return (
     <Panel>
       <View style={styles.halves}>

@@ -1,5 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
-import { fitInside, fixClock, pictureEditOf, stampStart, type EditSpec, type Size } from '@video-stamp/model';
+import {
+  blurringMarksOf,
+  exactFraming,
+  fitInside,
+  fixClock,
+  frameOf,
+  pictureEditOf,
+  stampStart,
+  type EditSpec,
+  type Size,
+} from '@video-stamp/model';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useLayoutEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +22,7 @@ import { handlingOf, type Handling } from './handling';
 import { Mark } from './Mark';
 import { onPixel } from './pixels';
 import { Playhead } from './Playhead';
+import { Reframed } from './Reframed';
 import { Stamp } from './Stamp';
 import { Still } from './Still';
 import { Transport } from './Transport';
@@ -21,30 +32,37 @@ type Props = {
   edit: EditSpec;
   /** Without it, nothing can be moved. */
   handling?: Handling;
+  /** With it, the picture is whole and bare, and this lies over it. */
+  overWhole?(frame: Size): ReactElement;
 };
 
 /** The picture with its overlays, as large as its parent allows. */
-export const Stage = observer(function Stage({ source: { uri, info }, edit, handling }: Props): ReactElement {
+export const Stage = observer(function Stage({
+  source: { uri, info },
+  edit: full,
+  overWhole,
+  handling,
+}: Props): ReactElement {
   const { t } = useTranslation('editor');
   const palette = usePalette();
+  const edit = overWhole ? { ...full, crop: undefined, overlays: [] } : full;
   const isClip = info.kind === 'video';
   const [playhead] = useState(() =>
     isClip ? new Playhead(info.durationMs, !info.playersDiffer) : new Playhead(0, false),
   );
-  const pictureEdit = pictureEditOf(edit);
-  const needsFrames = pictureEdit !== undefined;
+  const needsFrames = blurringMarksOf(edit).length > 0;
   useLayoutEffect(() => playhead.needFrames(needsFrames), [playhead, needsFrames]);
   const focused = useIsFocused();
   useEffect(() => (focused ? playhead.pause : undefined), [focused, playhead]);
   const [room, setRoom] = useState<Size | null>(null);
   const capture = useMemo(() => fixClock(info.capture, edit.clock), [info.capture, edit.clock]);
 
-  const fitted = room && fitInside(info, room);
+  const fitted = room && fitInside(frameOf(info, edit), room);
   const frame = fitted && { width: onPixel(fitted.width), height: onPixel(fitted.height) };
   return (
     <View style={[styles.stage, { backgroundColor: palette.stage }]}>
       <View
-        style={[styles.room, isClip && styles.aboveTransport]}
+        style={[styles.room, isClip && styles.aboveTransport, overWhole && styles.forHandles]}
         // A screen that is covered has no size on the web. The last one is kept, and with it the player.
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && layout.height > 0 && setRoom(layout)}
       >
@@ -59,9 +77,11 @@ export const Stage = observer(function Stage({ source: { uri, info }, edit, hand
             ]}
           >
             {playhead.usesPlayer ? (
-              <Clip path={uri} playhead={playhead} />
+              <Reframed to={exactFraming(info, edit)} frame={frame}>
+                <Clip path={uri} playhead={playhead} />
+              </Reframed>
             ) : (
-              <Still path={uri} playhead={playhead} frame={frame} edit={pictureEdit} />
+              <Still path={uri} playhead={playhead} frame={frame} edit={pictureEditOf(edit)} />
             )}
             {edit.overlays.map((layer, index) => {
               const shared = { frame, handling: handling && handlingOf(handling, edit, index) };
@@ -72,6 +92,7 @@ export const Stage = observer(function Stage({ source: { uri, info }, edit, hand
                 )
               );
             })}
+            {overWhole?.(frame)}
           </View>
         )}
       </View>
@@ -85,5 +106,6 @@ const styles = StyleSheet.create({
   // Above the scrubber, which would otherwise take a touch meant for an overlay at the bottom edge.
   room: { flex: 1, margin: space.sm, zIndex: 1 },
   aboveTransport: { marginBottom: 0 },
+  forHandles: { margin: space.lg, marginBottom: space.md, marginTop: space.md },
   picture: { position: 'absolute' },
 });

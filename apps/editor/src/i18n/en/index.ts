@@ -3,6 +3,7 @@ import { common } from './common';
 import { designer } from './designer';
 import { editor } from './editor';
 import { exporting } from './exporting';
+import { framing } from './framing';
 import { home } from './home';
 import { importing } from './importing';
 import { projects } from './projects';
@@ -17,6 +18,7 @@ export const en = {
   designer,
   editor,
   exporting,
+  framing,
   home,
   importing,
   notices,
