@@ -5,6 +5,9 @@ import { loadFont } from './draw/fonts';
 import { designPicture, markSprites } from './draw/mark/sprites';
 import { toPicture } from './draw/picture';
 import { drawStampSprite } from './draw/stampSprite';
+import { inspectGif } from './gif/open';
+import { gifFrame } from './gif/preview';
+import { renderGif } from './gif/render';
 import { imageFrame, inspectImage, renderImage } from './image';
 import { withBlockCache } from './probe/cachedFile';
 import { sniff } from './probe/sniff';
@@ -14,6 +17,7 @@ import { videoFrame, withoutPreview } from './video/preview';
 import { renderVideo } from './video/render';
 
 const KINDS = {
+  gif: { inspect: inspectGif, frame: gifFrame, render: renderGif },
   image: { inspect: inspectImage, frame: imageFrame, render: renderImage },
   video: { inspect: inspectVideo, frame: videoFrame, render: renderVideo },
 };

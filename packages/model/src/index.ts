@@ -14,6 +14,7 @@ export * from './geometry/placement';
 export * from './geometry/pose';
 export * from './geometry/shapes';
 export * from './media';
+export * from './gifLimits';
 export * from './photoLimits';
 export * from './messages/notices';
 export * from './messages/problems';

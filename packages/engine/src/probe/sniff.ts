@@ -1,4 +1,4 @@
-import { ProblemError } from '@video-stamp/model';
+import { ProblemError, type MediaKind } from '@video-stamp/model';
 import { fileTypeFromBuffer } from 'file-type';
 import type { ReadableFile } from '../context';
 import { isTransportStream } from './transportStream';
@@ -26,10 +26,13 @@ export async function formatOf(file: ReadableFile): Promise<string> {
   const isKnown = type && (type.mime.startsWith('image/') || VIDEOS.includes(type.ext));
   if (!isKnown && isTransportStream(head)) return 'mts';
   if (!type || !/^(image|video)\//.test(type.mime)) throw new ProblemError('not-media');
-  if (![...IMAGES, ...VIDEOS].includes(type.ext))
+  if (![...IMAGES, ...VIDEOS, 'gif'].includes(type.ext))
     throw new ProblemError('unsupported-format', { format: type.ext.toUpperCase() });
   return type.ext;
 }
 
-export const sniff = async (file: ReadableFile): Promise<'image' | 'video'> =>
-  IMAGES.includes(await formatOf(file)) ? 'image' : 'video';
+export async function sniff(file: ReadableFile): Promise<MediaKind> {
+  const format = await formatOf(file);
+  if (format === 'gif') return 'gif';
+  return IMAGES.includes(format) ? 'image' : 'video';
+}

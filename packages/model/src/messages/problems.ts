@@ -6,6 +6,9 @@ export const problems = {
   'damaged-file': "This file can't be opened. It is damaged or cut short.",
   'unsupported-format': "This file can't be opened. {{format}} is not supported.",
   'photo-too-large': "This file can't be opened. Photos can be up to {{megapixels}} megapixels and {{megabytes}} MB.",
+  'gif-too-large': "This file can't be opened. GIFs can be up to {{megabytes}} MB and {{frames}} frames.",
+  'gif-too-many-pixels':
+    "This file can't be opened. GIFs can be up to {{side}} pixels a side, and {{megapixels}} megapixels in all frames together.",
   'video-past-limits':
     "This file can't be opened. Videos can be {{least}} to {{side}} pixels a side, and up to {{megapixels}} megapixels and {{hours}} hours.",
   'no-decoder': "This file can't be opened. This device cannot decode its kind of {{format}} video ({{profile}}).",
