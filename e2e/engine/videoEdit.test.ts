@@ -180,6 +180,30 @@ describe('edits that need no new pixels', () => {
     expect([source, output].map((file) => readFileSync(file).includes('48.8577'))).toEqual([true, false]);
   });
 
+  describe.each(['worker', 'webview'] as const)('on the %s host', (host) => {
+    const hosted = useEngine({ host });
+    const streamOf = (file, type) => ffmpeg('-i', file, '-map', `0:${type}`, '-c', 'copy', '-f', 'data', '-');
+
+    test.each([
+      ['MP4', 'a.mp4', []],
+      ['QuickTime with its index first', 'a.mov', ['-movflags', 'faststart']],
+      ['fragmented MP4', 'a.mp4', ['-movflags', 'frag_keyframe+empty_moov+delay_moov']],
+      ['Matroska', 'a.mkv', []],
+    ])('picture and sound from %s come out byte for byte', async (_, name, args) => {
+      const source = counter({ name }, ...args);
+      const output = await hosted.stamp(source, [], { edit: { rotation: 180 } });
+      expect(['v', 'a'].map((type) => streamOf(output, type).equals(streamOf(source, type)))).toEqual([true, true]);
+      expect(framesIn(output)).toEqual(run(0, 90));
+    });
+
+    test('so does a clip that is copied in several batches', async () => {
+      const source = makeClip({ seconds: 4, args: ['-vf', 'noise=alls=100:allf=t', '-preset', 'ultrafast', '-qp', 1] });
+      const output = await hosted.stamp(source, [], { edit: { rotation: 90 } });
+      expect(streamOf(source, 'v').length).toBeGreaterThan(35e6);
+      expect(['v', 'a'].map((type) => streamOf(output, type).equals(streamOf(source, type)))).toEqual([true, true]);
+    });
+  });
+
   test("footage behind the source's own edit list is not copied along", async () => {
     const output = await edited(setEditList(counter(), [[0.5, 2]]), { audioMode: 'mute' });
     expect(framesIn(output)).toEqual(run(15, 45));

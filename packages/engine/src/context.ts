@@ -1,5 +1,8 @@
 export type Bytes = Uint8Array<ArrayBuffer>;
 
+/** From `start` up to, not including, `end`. */
+export type ByteRange = [start: number, end: number];
+
 export type ReadableFile = {
   size: number;
   /** The bytes from `start` up to, not including, `end`, which is at most `size`. */
@@ -9,6 +12,8 @@ export type ReadableFile = {
 export type WritableFile = {
   /** Writes are awaited one at a time. Nearly all append; a few patch bytes that were written before. */
   write(position: number, bytes: Bytes): Promise<void>;
+  /** Has the host add these parts of another file, a few megabytes in all, without the engine reading them. */
+  appendFrom(uri: string, ranges: ByteRange[]): Promise<void>;
   close(): Promise<void>;
 };
 

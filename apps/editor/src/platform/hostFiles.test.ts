@@ -33,6 +33,21 @@ test('bytes past 2 GiB are read from their own place, and no scratch file stays'
   expect(readdirSync(toPath(disk.cache))).toEqual([]);
 });
 
+test('parts of another file are added in the order given', async () => {
+  const source = 'projects/a/source.mp4';
+  for (const path of [source, PATH]) await hostFiles.create(path);
+  await hostFiles.append(source, base64('0123456789'));
+  await hostFiles.append(PATH, base64('ab'));
+  await hostFiles.appendFrom(PATH, source, [
+    [7, 10],
+    [1, 3],
+  ]);
+  expect(await hostFiles.read(PATH, 0, 20)).toBe(base64('ab78912'));
+  await expect(hostFiles.appendFrom(PATH, source, [[8, 12]])).rejects.toMatchObject({
+    problem: { code: 'damaged-file' },
+  });
+});
+
 test('a missing file has no size', async () => {
   await hostFiles.create(PATH);
   await hostFiles.remove(PATH);

@@ -1,5 +1,6 @@
 import type { HostFiles } from '@video-stamp/engine/client';
 import { assets } from '@video-stamp/engine/dist/assets.js';
+import { ProblemError } from '@video-stamp/model';
 import { Asset } from 'expo-asset';
 import { randomUUID } from 'expo-crypto';
 import { File, FileMode, Paths, type FileHandle } from 'expo-file-system';
@@ -47,6 +48,23 @@ export const hostFiles: HostFiles = {
 
   append: (path, base64) =>
     reportingFullDisk(() => writeAsStringAsync(toUri(path), base64, { ...BASE64, append: true })),
+
+  appendFrom: (path, source, ranges) =>
+    reportingFullDisk(async () => {
+      let position = (await files.size(path)) ?? 0;
+      at(toUri(source), FileMode.ReadOnly, 0, (reader) =>
+        at(toUri(path), FileMode.ReadWrite, position, (writer) => {
+          for (const [start, end] of ranges) {
+            reader.offset = start;
+            const bytes = reader.readBytes(end - start);
+            if (bytes.length < end - start) throw new ProblemError('damaged-file');
+            writer.offset = position;
+            writer.writeBytes(bytes);
+            position += bytes.length;
+          }
+        }),
+      );
+    }),
 
   async patch(path, position, base64) {
     const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));

@@ -1,6 +1,7 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readSync, writeFileSync } from 'node:fs';
 import { open, readFile, rm, stat, type FileHandle } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
+import type { ByteRange } from '@video-stamp/engine/client';
 import { ProblemError } from '@video-stamp/model';
 import { ENGINE_DIST } from '../paths';
 
@@ -49,6 +50,15 @@ export const disk = {
       for (let done = 0; done < bytes.length;) {
         done += (await file.write(bytes, done, bytes.length - done, start + done)).bytesWritten;
       }
+    }),
+
+  appendFrom: (path: string, source: string, ranges: ByteRange[]): Promise<void> =>
+    withFile(source, 'r', ({ fd }) => {
+      const bytes = Buffer.allocUnsafe(ranges.reduce((sum, [start, end]) => sum + end - start, 0));
+      // There can be thousands of small ranges, and a trip to the thread pool would cost more than each read.
+      const read = ranges.reduce((at, [start, end]) => at + readSync(fd, bytes, at, end - start, start), 0);
+      if (read < bytes.length) throw new ProblemError('damaged-file');
+      return disk.write(path, 'end', bytes);
     }),
 
   remove: (path: string): Promise<void> => rm(path, { force: true }),

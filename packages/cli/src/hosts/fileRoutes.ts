@@ -1,5 +1,5 @@
-import { buffer } from 'node:stream/consumers';
-import type { Loans } from '@video-stamp/engine/client';
+import { buffer, json } from 'node:stream/consumers';
+import type { ByteRange, Loans } from '@video-stamp/engine/client';
 import { ProblemError } from '@video-stamp/model';
 import { disk } from '../files/disk';
 import type { Reply, Routes } from './host';
@@ -34,6 +34,12 @@ export const fileRoutes =
       case 'POST write': {
         const bytes = await buffer(request);
         return change(() => disk.write(uri, Number(query.get('position')), bytes));
+      }
+      case 'POST appendFrom': {
+        const source = query.get('source') ?? '';
+        loans.checkRead(source);
+        const ranges = (await json(request)) as ByteRange[];
+        return change(() => disk.appendFrom(uri, source, ranges));
       }
       case 'POST remove':
         return change(() => disk.remove(uri));

@@ -18,6 +18,7 @@ const files: HostFiles = {
   read: async (uri, position, length) => (await disk.read(uri, position, length)).toString('base64'),
   create: disk.create,
   append: (uri, base64) => disk.write(uri, 'end', Buffer.from(base64, 'base64')),
+  appendFrom: disk.appendFrom,
   patch: (uri, position, base64) => disk.write(uri, position, Buffer.from(base64, 'base64')),
   remove: disk.remove,
   asset: async (name) => (await disk.asset(name)).toString('base64'),

@@ -1,7 +1,9 @@
 import type { SourceMs } from '@video-stamp/model';
 import { EncodedAudioPacketSource, EncodedPacketSink, type EncodedPacket, type InputAudioTrack } from 'mediabunny';
-import type { Segment } from '../clip/editList';
 import { toSourceMs } from '../clip/openClip';
+import type { Splicer } from '../clip/Splicer';
+import type { Placed } from '../clip/timeline';
+import { silentPacket } from './silentPacket';
 import type { Sound } from './sound';
 
 /** Just under a frame at 60 frames a second. */
@@ -24,29 +26,49 @@ async function steadyStep(track: InputAudioTrack, first: EncodedPacket, end: num
   return steps[0] ?? null;
 }
 
-/** Copies AAC packets as they are, if it can. Of what was cut away it keeps only what the decoder needs to start. */
+/**
+ * Copies AAC packets as they are, if it can. Of what was cut away it keeps only what the decoder needs to start.
+ * With `silentUntil`, silence follows them up to that second.
+ */
 export async function copySound(
-  track: InputAudioTrack,
-  { from, to, at }: Segment,
+  { track, segments }: Placed<InputAudioTrack>,
+  silentUntil?: number,
 ): Promise<Pick<Sound, 'source' | 'writing'> | null> {
-  if ((await track.getCodec()) !== 'aac') return null;
+  if (segments.length !== 1 || (await track.getCodec()) !== 'aac') return null;
+  const { from, to, at } = segments[0]!;
   const sink = new EncodedPacketSink(track);
   const start = at > 0 ? from : from - ((await track.getPreRollDuration()) ?? 0);
   const first = (await sink.getPacket(start)) ?? (await sink.getFirstPacket());
   const step = first && first.timestamp < to && (await steadyStep(track, first, to));
-  if (!step) return null;
+  const decoderConfig = await track.getDecoderConfig();
+  if (!step || !decoderConfig) return null;
+  const filler = silentUntil === undefined ? null : silentPacket(decoderConfig, first);
+  if (silentUntil !== undefined && !filler) return null;
   const source = new EncodedAudioPacketSource('aac');
+  const end = silentUntil ?? at + to - from;
 
-  async function* write(first: EncodedPacket, duration: number): AsyncGenerator<SourceMs, void> {
-    const decoderConfig = (await track.getDecoderConfig()) ?? undefined;
+  async function* packets(first: EncodedPacket, duration: number): AsyncGenerator<EncodedPacket> {
     let count = 0;
     for await (const packet of sink.packets(first)) {
-      const time = first.timestamp + count++ * duration;
-      if (toSourceMs(time) >= toSourceMs(to)) return;
-      const timing = { timestamp: time - from + at, duration: Math.min(duration, to - time) };
+      if (toSourceMs(first.timestamp + count++ * duration) >= toSourceMs(to)) break;
+      yield packet;
+    }
+    if (filler) for (;;) yield filler;
+  }
+
+  async function* write(
+    first: EncodedPacket,
+    duration: number,
+    decoderConfig: AudioDecoderConfig,
+  ): AsyncGenerator<SourceMs, void> {
+    let count = 0;
+    for await (const packet of packets(first, duration)) {
+      const timestamp = first.timestamp + count++ * duration - from + at;
+      if (toSourceMs(timestamp) >= toSourceMs(end)) return;
+      const timing = { timestamp, duration: Math.min(duration, end - timestamp) };
       await source.add(packet.clone(timing), { decoderConfig });
       yield toSourceMs(timing.timestamp + timing.duration);
     }
   }
-  return { source, writing: write(first, step) };
+  return { source, writing: write(first, step, decoderConfig) };
 }

@@ -2,20 +2,35 @@ import type { VideoPlan } from '@video-stamp/model';
 import { toSourceMs, type Clip } from '../clip/openClip';
 import { endOf, within } from '../clip/timeline';
 import type { Io } from '../context';
+import { toFrames } from './block';
+import { changeSpeed } from './changeSpeed';
 import { copySound } from './copy';
 import { decodeSound } from './decode';
 import { encodeSound } from './encode';
+import { fileSound } from './fileSound';
+import { fit } from './fit';
 import type { Sound } from './sound';
 
-/** The clip's own sound as AAC: copied where it already is that, in one steady piece. */
-export async function soundOf({ audio }: Clip, { sound, stretch }: VideoPlan, io: Io): Promise<Sound | null> {
-  if (!audio || sound.kind === 'none') return null;
-  const { track, segments } = within(audio, stretch.start / 1000, stretch.end / 1000);
-  if (segments.length === 0) return null;
-  const endMs = toSourceMs(endOf({ track, segments }));
+/** The clip's own sound: copied where it already is AAC, in one steady piece and at its own speed. */
+async function ownSound({ audio }: Clip, { stretch, durationMs, frameRate }: VideoPlan, io: Io): Promise<Sound | null> {
+  const heard = audio && within(audio, stretch.start / 1000, stretch.end / 1000);
+  if (!heard?.segments.length) return null;
+  const seconds = durationMs / 1000;
 
-  const copied = segments.length === 1 && (await copySound(track, segments[0]!));
-  if (copied) return { ...copied, endMs, notices: () => [] };
-  const { blocks, format, notices } = await decodeSound({ track, segments }, io);
-  return { ...(await encodeSound(blocks, format, io)), endMs, notices };
+  if (stretch.speed === 1) {
+    const endsEarly = seconds - endOf(heard) > 1 / frameRate;
+    const copied = await copySound(heard, endsEarly ? seconds : undefined);
+    if (copied) return { ...copied, endMs: toSourceMs(endsEarly ? seconds : endOf(heard)), notices: () => [] };
+  }
+  const { blocks, format, notices } = await decodeSound(heard, io);
+  const paced = stretch.speed === 1 ? blocks : changeSpeed(blocks, stretch.speed, format);
+  const frames = toFrames(seconds, format);
+  return { ...(await encodeSound(fit(paced, frames, format), frames, format, io)), endMs: durationMs, notices };
+}
+
+/** The export's sound as AAC, ending with its picture. */
+export async function soundOf(clip: Clip, plan: VideoPlan, io: Io): Promise<Sound | null> {
+  const { sound, durationMs } = plan;
+  if (sound.kind === 'none') return null;
+  return sound.kind === 'own' ? ownSound(clip, plan, io) : fileSound({ uri: sound.uri, durationMs }, io);
 }

@@ -17,6 +17,10 @@ export function fileHandlers(files: HostFiles, loans: Loans): Handlers<FileCalls
     },
     create: ({ uri }) => loans.write(uri, () => files.create(uri)),
     append: ({ uri, base64 }) => loans.write(uri, () => files.append(uri, base64)),
+    async appendFrom({ uri, source, ranges }) {
+      loans.checkRead(source);
+      return loans.write(uri, () => files.appendFrom(uri, source, ranges));
+    },
     patch: ({ uri, position, base64 }) => loans.write(uri, () => files.patch(uri, position, base64)),
     remove: ({ uri }) => loans.write(uri, () => files.remove(uri)),
     async asset({ name, chunk }) {

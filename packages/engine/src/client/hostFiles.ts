@@ -1,3 +1,5 @@
+import type { ByteRange } from '../context';
+
 /** The files that the app lends to the engine's page. Bytes cross as base64, which the platform makes and reads. */
 export type HostFiles = {
   /** Null if there is no such file. */
@@ -6,6 +8,8 @@ export type HostFiles = {
   /** Makes an empty file, and its folder. */
   create(uri: string): Promise<void>;
   append(uri: string, base64: string): Promise<void>;
+  /** Adds parts of another file, a few megabytes in all. */
+  appendFrom(uri: string, source: string, ranges: ByteRange[]): Promise<void>;
   /** Overwrites a few bytes inside the file. */
   patch(uri: string, position: number, base64: string): Promise<void>;
   /** Does nothing if there is no such file. */

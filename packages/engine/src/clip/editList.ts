@@ -1,7 +1,8 @@
 import { ProblemError } from '@video-stamp/model';
 import type { InputTrack } from 'mediabunny';
 import type { ReadableFile } from '../context';
-import { boxesIn, findBox, readBox, viewOf, type Box } from '../probe/boxes';
+import { findBox, readBox, viewOf, type Box } from '../probe/boxes';
+import { findTrackBox } from './trackBox';
 
 /** A track's timestamps from `from` up to `to` are shown starting at `at` in the clip. All are seconds. */
 export type Segment = { from: number; to: number; at: number };
@@ -29,39 +30,22 @@ function parseEdits(view: DataView): Edit[] {
   });
 }
 
-async function handlerOf(file: ReadableFile, track: Box): Promise<string | null> {
-  const handler = await findBox(file, ['mdia', 'hdlr'], track);
-  return handler && String.fromCharCode(...(await readBox(file, handler, 12)).subarray(8));
-}
-
-// Mediabunny does not tell a track's id in the file, only its place among the tracks of its type.
-async function findEdits(file: ReadableFile, movie: Box, track: InputTrack): Promise<Edit[]> {
-  let number = 0;
-  for await (const box of boxesIn(file, movie)) {
-    const isOfType = box.type === 'trak' && (await handlerOf(file, box)) === (track.isVideoTrack() ? 'vide' : 'soun');
-    if (!isOfType || ++number !== track.number) continue;
-    const list = await findBox(file, ['edts', 'elst'], box);
-    if (list) return parseEdits(viewOf(await readBox(file, list, MAX_EDIT_LIST_BYTES)));
-  }
-  return [];
-}
-
 /**
  * What an MP4 or QuickTime track's edit list shows, or nothing if it has none. Mediabunny applies only the start of
  * the first edit, which would bring back footage that its owner cut away.
  */
 export async function readEditList(file: ReadableFile, track: InputTrack): Promise<Segment[]> {
-  const movie = await findBox(file, ['moov']);
-  // In a fragmented file the list is written before the length is known.
-  if (!movie || (await findBox(file, ['mvex'], movie))) return [];
-  const movieScale = await timescaleIn(file, await findBox(file, ['mvhd'], movie));
+  const boxes = await findTrackBox(file, track);
+  const list = boxes && (await findBox(file, ['edts', 'elst'], boxes.own));
+  if (!boxes || !list) return [];
+  const movieScale = await timescaleIn(file, await findBox(file, ['mvhd'], boxes.movie));
   if (!movieScale) return [];
   const trackScale = await track.getTimeResolution();
 
   const segments: Segment[] = [];
   let at = 0;
   let shift: number | undefined;
-  for (const { duration, mediaTime, rate } of await findEdits(file, movie, track)) {
+  for (const { duration, mediaTime, rate } of parseEdits(viewOf(await readBox(file, list, MAX_EDIT_LIST_BYTES)))) {
     if (mediaTime !== -1) {
       if (rate !== 1) throw new ProblemError('unsupported-format', { format: 'An edit list that changes speed' });
       shift ??= at - mediaTime / trackScale;

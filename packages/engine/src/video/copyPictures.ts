@@ -8,8 +8,8 @@ import {
   type VideoPlan,
 } from '@video-stamp/model';
 import { EncodedPacketSink, EncodedVideoPacketSource, MPEG_TS, type EncodedPacket } from 'mediabunny';
-import { asDamage } from '../clip/input';
 import { toSourceMs, type Clip } from '../clip/openClip';
+import type { Splicer } from '../clip/Splicer';
 import { endOf, SLIVER_S } from '../clip/timeline';
 import { lengthSizeOf } from '../h264/stream';
 import { typeOf, UNIT, unitsIn } from '../h264/units';
@@ -74,6 +74,7 @@ export async function copyPictures(
   clip: Clip,
   { stretch, size, durationMs }: VideoPlan,
   turn: Rotation,
+  splicer: Splicer,
 ): Promise<Pictures | null> {
   const { track } = clip.video;
   if (!(await isReadyMade(clip)) || stretch.end / 1000 > endOf(clip.video) + SLIVER_S) return null;
@@ -84,14 +85,15 @@ export async function copyPictures(
 
   const source = new EncodedVideoPacketSource('avc');
   const decoderConfig = (await track.getDecoderConfig())!;
+  const packetsFrom = await splicer.packetsOf(track);
   async function* write({ first, count, lastAt }: Run): AsyncGenerator<OutputMs> {
-    let packet: EncodedPacket | null = first;
-    for (let i = 0; i < count && packet; i++) {
+    let i = 0;
+    for await (const packet of packetsFrom(first)) {
       const start = i === 0 ? 0 : toOutputMs(toSourceMs(packet.timestamp - lead), stretch);
       const end = packet.timestamp === lastAt ? durationMs : start + packet.duration * 1000;
       await source.add(packet.clone({ timestamp: start / 1000, duration: (end - start) / 1000 }), { decoderConfig });
       yield end as OutputMs;
-      packet = await sink.getNextPacket(packet).catch((error: unknown) => Promise.reject(asDamage(error)));
+      if (++i === count) return;
     }
   }
   return { source, size, rotation: addRotations(clip.rotation, turn), writing: write(run), notices: [] };

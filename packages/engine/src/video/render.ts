@@ -1,6 +1,7 @@
 import { captureAt, jobCapture, planVideo, type Notice, type RenderJob } from '@video-stamp/model';
 import { soundOf } from '../audio';
 import { openClip } from '../clip/openClip';
+import { Splicer } from '../clip/Splicer';
 import type { Context, ReadableFile } from '../context';
 import { prepareOverlays } from '../draw/overlays';
 import { videoTags } from '../metadata/video';
@@ -27,11 +28,13 @@ export async function renderVideo(
   const capture = jobCapture(job, info.capture, Date.now());
   const editor = await pictureEditor(clip, edit, io);
   const overlays = await prepareOverlays(job, capture, editor.frame, context, stretch.start);
-  const copied = plan.keepsPixels ? await copyPictures(clip, plan, edit.rotation) : null;
+  const copier = new Splicer(job.sources[0].uri, file);
+  const copied = plan.keepsPixels ? await copyPictures(clip, plan, edit.rotation, copier) : null;
+  const splicer = copied ? copier : undefined;
   const pictures = copied ?? (await encodePictures(clip, plan, editor, overlays));
-  const sound = await soundOf(clip, plan, io);
+  const sound = await soundOf(clip, plan, io, splicer);
   const tags = videoTags(metadata, captureAt(capture, stretch.start, stretch.speed), job.export);
-  const { bytes, notices } = await writeMp4({ pictures, sound, tags, durationMs }, job.output.uri, context);
+  const { bytes, notices } = await writeMp4({ pictures, sound, tags, durationMs, splicer }, job.output.uri, context);
 
   const hasOtherTracks = (await clip.input.getVideoTracks()).length > 1;
   return {

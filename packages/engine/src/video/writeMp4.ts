@@ -1,9 +1,10 @@
 import type { Notice, OutputMs, Rotation, Size } from '@video-stamp/model';
 import type { VideoSource } from 'mediabunny';
 import { pace, type Sound } from '../audio/sound';
+import type { Splicer } from '../clip/Splicer';
 import type { Context } from '../context';
 import type { videoTags } from '../metadata/video';
-import { createMp4 } from './mp4Output';
+import { createMp4, streamTo } from './mp4Output';
 import { verifyClip } from './verify';
 
 /** An export's pictures. */
@@ -22,17 +23,19 @@ export type Movie = {
   sound: Sound | null;
   tags: ReturnType<typeof videoTags>;
   durationMs: OutputMs;
+  /** Where the packets came from, if they are copied. */
+  splicer?: Splicer;
 };
 
 /** Writes the movie, and opens it again to check it. */
 export async function writeMp4(
-  { pictures, sound, tags, durationMs }: Movie,
+  { pictures, sound, tags, durationMs, splicer }: Movie,
   uri: string,
   { io, signal, onProgress }: Context,
 ): Promise<{ bytes: number; notices: Notice[] }> {
   const writeSoundUntil = sound && pace(sound);
   const target = await io.create(uri);
-  const output = createMp4(target, tags);
+  const output = createMp4(splicer?.targetFor(target) ?? streamTo(target), tags);
   output.addVideoTrack(pictures.source, { rotation: pictures.rotation });
   if (sound) output.addAudioTrack(sound.source);
 

@@ -1,7 +1,7 @@
 import { ProblemError } from '@video-stamp/model';
 import type { Calls } from '../../client/peer';
 import { CHUNK_BYTES, type FileCalls } from '../../client/protocol';
-import type { Bytes, Io, WritableFile } from '../../context';
+import type { ByteRange, Bytes, Io, WritableFile } from '../../context';
 import { fromBase64, toBase64 } from './base64';
 
 /** The files of a phone, which the app reads and writes for us. */
@@ -32,7 +32,11 @@ export function bridgeIo(callApp: Calls<FileCalls>): Io {
         size = Math.max(size, at);
       }
     }
-    return { write, close: () => Promise.resolve() };
+    async function appendFrom(source: string, ranges: ByteRange[]): Promise<void> {
+      await callApp('appendFrom', { uri, source, ranges });
+      for (const [start, end] of ranges) size += end - start;
+    }
+    return { write, appendFrom, close: () => Promise.resolve() };
   }
 
   return {

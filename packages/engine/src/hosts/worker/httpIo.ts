@@ -30,6 +30,9 @@ export function httpIo(baseUrl: string): Io {
         async write(position, body) {
           await ask('write', { uri, position: String(position) }, { method: 'POST', body });
         },
+        async appendFrom(source, ranges) {
+          await ask('appendFrom', { uri, source }, { method: 'POST', body: JSON.stringify(ranges) });
+        },
         close: () => Promise.resolve(),
       };
     },

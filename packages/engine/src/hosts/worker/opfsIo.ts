@@ -20,6 +20,11 @@ async function locate(uri: string, create: boolean): Promise<{ folder: FileSyste
   return { folder, name: names.at(-1) ?? '' };
 }
 
+async function fileAt(uri: string): Promise<File> {
+  const { folder, name } = await locate(uri, false);
+  return (await folder.getFileHandle(name)).getFile();
+}
+
 /** The files of the web app, in the origin's private file system. */
 export function opfsIo(assetsUrl: string): Io {
   const writing = new Map<string, FileSystemSyncAccessHandle>();
@@ -32,8 +37,7 @@ export function opfsIo(assetsUrl: string): Io {
   return {
     open: (uri) =>
       withProblems(async () => {
-        const { folder, name } = await locate(uri, false);
-        const file = await (await folder.getFileHandle(name)).getFile();
+        const file = await fileAt(uri);
         return {
           size: file.size,
           read: (start, end) => withProblems(async () => new Uint8Array(await file.slice(start, end).arrayBuffer())),
@@ -45,10 +49,16 @@ export function opfsIo(assetsUrl: string): Io {
         const handle = await (await folder.getFileHandle(name, { create: true })).createSyncAccessHandle();
         writing.set(uri, handle);
         handle.truncate(0);
+        const write = (at: number, bytes: Uint8Array): void => {
+          if (handle.write(bytes, { at }) !== bytes.length) throw new ProblemError('no-space');
+        };
         return {
-          write: (at, bytes) =>
-            withProblems(() => {
-              if (handle.write(bytes, { at }) !== bytes.length) throw new ProblemError('no-space');
+          write: (at, bytes) => withProblems(() => write(at, bytes)),
+          appendFrom: (source, ranges) =>
+            withProblems(async () => {
+              const file = await fileAt(source);
+              const parts = await new Blob(ranges.map((range) => file.slice(...range))).arrayBuffer();
+              write(handle.getSize(), new Uint8Array(parts));
             }),
           close: () =>
             withProblems(() => {
