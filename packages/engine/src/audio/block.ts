@@ -24,3 +24,18 @@ export function* silence(frames: number, { numberOfChannels }: SoundFormat): Gen
     yield emptyBlock(numberOfChannels, Math.min(left, SILENT_BLOCK_FRAMES));
   }
 }
+
+export function joinBlocks(blocks: Block[], { numberOfChannels }: SoundFormat): Block {
+  const joined = emptyBlock(
+    numberOfChannels,
+    blocks.reduce((sum, block) => sum + framesIn(block), 0),
+  );
+  let at = 0;
+  for (const block of blocks) {
+    block.forEach((channel, index) => joined[index]!.set(channel, at));
+    at += framesIn(block);
+  }
+  return joined;
+}
+
+export const toFrames = (seconds: number, { sampleRate }: SoundFormat): number => Math.round(seconds * sampleRate);

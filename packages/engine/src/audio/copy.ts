@@ -32,7 +32,7 @@ async function steadyStep(track: InputAudioTrack, first: EncodedPacket, end: num
  */
 export async function copySound(
   { track, segments }: Placed<InputAudioTrack>,
-  silentUntil?: number,
+  { splicer, silentUntil }: { splicer?: Splicer; silentUntil?: number } = {},
 ): Promise<Pick<Sound, 'source' | 'writing'> | null> {
   if (segments.length !== 1 || (await track.getCodec()) !== 'aac') return null;
   const { from, to, at } = segments[0]!;
@@ -49,7 +49,8 @@ export async function copySound(
 
   async function* packets(first: EncodedPacket, duration: number): AsyncGenerator<EncodedPacket> {
     let count = 0;
-    for await (const packet of sink.packets(first)) {
+    const packetsFrom = await splicer?.packetsOf(track);
+    for await (const packet of packetsFrom?.(first) ?? sink.packets(first)) {
       if (toSourceMs(first.timestamp + count++ * duration) >= toSourceMs(to)) break;
       yield packet;
     }

@@ -1,9 +1,19 @@
 import { aacBitrate, type SourceMs } from '@video-stamp/model';
-import { AudioSample, AudioSampleSource, canEncodeAudio, Quality } from 'mediabunny';
+import {
+  AdtsOutputFormat,
+  AudioSample,
+  AudioSampleSource,
+  canEncodeAudio,
+  EncodedAudioPacketSource,
+  NullTarget,
+  Output,
+  Quality,
+  type EncodedPacket,
+} from 'mediabunny';
 import { toSourceMs } from '../clip/openClip';
 import type { Io } from '../context';
 import { loadFillIn } from '../loadFillIn';
-import { framesIn, type Block, type Blocks, type SoundFormat } from './block';
+import { framesIn, toFrames, type Block, type Blocks, type SoundFormat } from './block';
 import type { Sound } from './sound';
 
 /** Floating-point sources can hold anything, and an encoder stops at a value that is not a number. */
@@ -14,24 +24,49 @@ function toPlanes(block: Block): Float32Array {
   return planes;
 }
 
-/** The encoding end: blocks in, AAC out. */
+/** The encoding end: `frames` of sound in, and AAC of just that length out. */
 export async function encodeSound(
   blocks: Blocks,
+  frames: number,
   format: SoundFormat,
   io: Io,
 ): Promise<Pick<Sound, 'source' | 'writing'>> {
   const quality = new Quality({ bitrate: aacBitrate(format.numberOfChannels) });
   if (!(await canEncodeAudio('aac', { ...format, quality }))) await loadFillIn('aacEncoder', io);
-  const source = new AudioSampleSource({ codec: 'aac', quality });
+  const source = new EncodedAudioPacketSource('aac');
+  const encoded: [EncodedPacket, EncodedAudioChunkMetadata | undefined][] = [];
+
+  async function passOn(): Promise<void> {
+    for (const [packet, meta] of encoded.splice(0)) {
+      const left = (frames - toFrames(packet.timestamp, format)) / format.sampleRate;
+      if (left > 0) await source.add(packet.clone({ duration: Math.min(packet.duration, left) }), meta);
+    }
+  }
 
   async function* write(): AsyncGenerator<SourceMs, void> {
-    let frames = 0;
-    for await (const block of blocks) {
-      const timestamp = frames / format.sampleRate;
-      using sample = new AudioSample({ ...format, format: 'f32-planar', data: toPlanes(block), timestamp });
-      await source.add(sample);
-      frames += framesIn(block);
-      yield toSourceMs(frames / format.sampleRate);
+    // Mediabunny's encoder writes its padding straight to its output, so it gets one that keeps nothing.
+    const encoder = new AudioSampleSource({
+      codec: 'aac',
+      quality,
+      onEncodedPacket: (packet, meta) => encoded.push([packet, meta]),
+    });
+    const nowhere = new Output({ format: new AdtsOutputFormat(), target: new NullTarget() });
+    nowhere.addAudioTrack(encoder);
+    try {
+      await nowhere.start();
+      let added = 0;
+      for await (const block of blocks) {
+        const timestamp = added / format.sampleRate;
+        using sample = new AudioSample({ ...format, format: 'f32-planar', data: toPlanes(block), timestamp });
+        await encoder.add(sample);
+        await passOn();
+        added += framesIn(block);
+        yield toSourceMs(added / format.sampleRate);
+      }
+      await nowhere.finalize();
+      await passOn();
+    } finally {
+      if (nowhere.state === 'started') await nowhere.cancel();
     }
   }
   return { source, writing: write() };

@@ -6,7 +6,7 @@ export type Sound = {
   source: AudioSource;
   /** Each step adds a little more, and gives the time that it has reached. */
   writing: AsyncGenerator<SourceMs, void>;
-  endMs: SourceMs;
+  endMs: number;
   /** Complete once all is written. */
   notices(): Notice[];
 };

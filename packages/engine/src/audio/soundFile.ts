@@ -1,4 +1,4 @@
-import { ProblemError, type ProblemCode, type SoundInfo } from '@video-stamp/model';
+import { describeError, ProblemError, type ProblemCode, type SoundInfo } from '@video-stamp/model';
 import { fileTypeFromBuffer } from 'file-type';
 import type { Input, InputAudioTrack } from 'mediabunny';
 import { asDamage, openInput, SOUND_FORMATS } from '../clip/input';
@@ -39,6 +39,9 @@ async function whyUnreadable(file: ReadableFile): Promise<ProblemError> {
   return new ProblemError('unsupported-format', { format: type.ext.toUpperCase() });
 }
 
+// Mediabunny lists no track for compressed sound in a WAV file, and throws.
+const isUnknownWave = (error: unknown): boolean => describeError(error).startsWith('Unsupported WAVE');
+
 async function readSound(input: Input, file: ReadableFile): Promise<Placed<InputAudioTrack>> {
   if (file.size === 0 || !(await input.canRead())) throw await whyUnreadable(file);
   const { track, notices } = await chooseSoundTrack(input, file);
@@ -59,6 +62,7 @@ export async function openSoundFile(uri: string, io: Io): Promise<SoundFile> {
     return { ...(await readSound(input, file)), [Symbol.dispose]: () => input?.dispose() };
   } catch (error) {
     input?.dispose();
+    if (isUnknownWave(error)) throw new ProblemError('sound-file-unsupported', { format: 'This kind of WAV' });
     throw aboutSoundFile(asDamage(error));
   }
 }

@@ -20,6 +20,7 @@ export const notices = {
   'sound-track-left-out': 'This file has more than one sound track. One was kept, and the rest ({{format}}) left out.',
   'sound-unsupported': "This file's sound ({{format}}) is not supported, so the export is silent.",
   'sound-damaged': "Some of this file's sound is damaged. Those moments are silent in the export.",
+  'sound-file-patchy': 'Some of the sound file is damaged. Those moments are silent in the export.',
   'scaled-to-encoder': 'This device cannot encode video that large, so it was scaled to {{width}} × {{height}}.',
   'first-frame-only': 'This picture is animated. Only its first frame was saved.',
 } as const;

@@ -5,6 +5,12 @@ export type AdtsFormat = { rateIndex: number; channelLayout: number };
 
 export const AAC_RATES = [96000, 88200, 64000, 48000, 44100, 32000, 24000, 22050, 16000, 12000, 11025, 8000, 7350];
 
+/** Packets with no bands in them, for mono and for stereo. */
+export const SILENT_PACKETS: Record<number, Bytes> = {
+  1: Uint8Array.of(0x01, 0x40, 0x20, 0x07),
+  2: Uint8Array.of(0x21, 0x10, 0x04, 0x60, 0x8c, 0x1c),
+};
+
 const HEADER_BYTES = 7;
 const [LC, HE, HE_V2] = [2, 5, 29];
 

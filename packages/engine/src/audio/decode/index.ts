@@ -3,12 +3,12 @@ import type { InputAudioTrack } from 'mediabunny';
 import type { Placed } from '../../clip/timeline';
 import type { Io } from '../../context';
 import { align } from '../align';
-import { silence, type Block, type Blocks, type SoundFormat } from '../block';
+import { silence, toFrames, type Block, type Blocks, type SoundFormat } from '../block';
 import { soundFormatName } from '../codec';
 import { openDecoder } from './openDecoder';
 import { PieceReader } from './PieceReader';
 
-/** `notices` is complete once `blocks` has been read. */
+/** Each reading of `blocks` decodes afresh. `notices` is complete once they have been read. */
 export type DecodedSound = { format: SoundFormat; blocks: Blocks; notices: () => Notice[] };
 
 async function formatFor(track: InputAudioTrack): Promise<SoundFormat> {
@@ -24,17 +24,16 @@ async function formatFor(track: InputAudioTrack): Promise<SoundFormat> {
 /** The decoding end: the shown parts of a track as one stream, in mono or stereo at a rate that AAC encoders take. */
 export async function decodeSound({ track, segments }: Placed<InputAudioTrack>, io: Io): Promise<DecodedSound> {
   const format = await formatFor(track);
-  const toFrames = (seconds: number): number => Math.round(seconds * format.sampleRate);
-  let reader: PieceReader | undefined;
+  let isDamaged = false;
 
   async function* blocks(): AsyncGenerator<Block> {
     const [decoder, name] = [await openDecoder(track, io), await soundFormatName(track)];
     if (!decoder) throw new ProblemError('sound-undecodable', { format: name });
-    reader = new PieceReader(track, decoder, name);
+    const reader = new PieceReader(track, decoder, name);
     try {
       let written = 0;
       for (const { from, to, at } of segments) {
-        const [start, end] = [Math.max(written, toFrames(at)), toFrames(at + to - from)];
+        const [start, end] = [Math.max(written, toFrames(at, format)), toFrames(at + to - from, format)];
         if (end <= start) continue;
         yield* silence(start - written, format);
         const span = { from: from + start / format.sampleRate - at, frames: end - start };
@@ -42,8 +41,13 @@ export async function decodeSound({ track, segments }: Placed<InputAudioTrack>, 
         written = end;
       }
     } finally {
+      isDamaged ||= reader.damaged > 0;
       await decoder.close?.();
     }
   }
-  return { format, blocks: blocks(), notices: () => (reader?.damaged ? [{ code: 'sound-damaged' }] : []) };
+  return {
+    format,
+    blocks: { [Symbol.asyncIterator]: blocks },
+    notices: () => (isDamaged ? [{ code: 'sound-damaged' }] : []),
+  };
 }

@@ -1,10 +1,9 @@
 import type { Io } from '../../context';
 import { emptyBlock, framesIn, type Block } from '../block';
-import { AAC_RATES, adtsHeader, formatOfConfig, formatOfHeader, type AdtsFormat } from './adts';
+import { AAC_RATES, adtsHeader, formatOfConfig, formatOfHeader, SILENT_PACKETS, type AdtsFormat } from './adts';
 import { descriptionOf, splitEvenly, type RunDecoder } from './decoder';
 
-/** A run of mono packets with no bands in them. */
-const SILENT_RUN = Array.from({ length: 16 }, () => Uint8Array.of(0x01, 0x40, 0x20, 0x07));
+const SILENT_RUN = Array.from({ length: 16 }, () => SILENT_PACKETS[1]!);
 /** Resampling may round the length. */
 const LENGTH_SLACK = 2;
 
