@@ -197,7 +197,7 @@ describe('edits that need no new pixels', () => {
     });
 
     test('so does a clip that is copied in several batches', async () => {
-      const source = makeClip({ seconds: 4, args: ['-vf', 'noise=alls=100:allf=t', '-preset', 'ultrafast', '-qp', 1] });
+      const source = makeClip({ seconds: 6, args: ['-vf', 'noise=alls=100:allf=t', '-preset', 'ultrafast', '-qp', 1] });
       const output = await hosted.stamp(source, [], { edit: { rotation: 90 } });
       expect(streamOf(source, 'v').length).toBeGreaterThan(35e6);
       expect(['v', 'a'].map((type) => streamOf(output, type).equals(streamOf(source, type)))).toEqual([true, true]);
