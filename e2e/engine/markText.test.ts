@@ -50,6 +50,27 @@ test('Hebrew runs from the right, and its closing mark stands at the left', asyn
   expect(meanDifference(third('West'), shapeOf((await draw('?')).file))).toBeLessThan(25);
 });
 
+test.each([
+  ['مرحبا', 'Hello, world!'],
+  ['Hi', 'שלום עולם!'],
+])('a paragraph under %s keeps its own direction', async (first, second) => {
+  const lastLine = async (text) =>
+    pixels(
+      (await draw(text)).file,
+      '-gravity',
+      'South',
+      '-crop',
+      '100%x33%+0+0',
+      '+repage',
+      '-trim',
+      '-resize',
+      '60x8!',
+    );
+  expect(
+    meanDifference(await lastLine(`${first}\n\n${second}`), await lastLine(`${second}\n\n${second}`)),
+  ).toBeLessThan(12);
+});
+
 test('CJK characters are drawn, each as itself', async () => {
   const shapes = await Promise.all(['日', '本', '한'].map(async (text) => shapeOf((await draw(text)).file)));
   expect(Math.min(meanDifference(shapes[0], shapes[1]), meanDifference(shapes[1], shapes[2]))).toBeGreaterThan(40);

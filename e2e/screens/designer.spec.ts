@@ -140,6 +140,31 @@ test('a starter is no template until it is saved, and leaving asks first', async
   await expect(page.getByRole('heading', { name: 'No templates yet' })).toBeVisible();
 });
 
+test('an unsaved design is offered after a reload, until it is discarded or saved', async ({ page }) => {
+  const reload = async () => {
+    // A change is kept a quarter of a second after it is made.
+    await page.waitForTimeout(800);
+    await page.reload();
+  };
+  await pickFile(page, 'Add image', square('red'));
+  await expect(drawnLayer(page, 'Image 1')).toBeVisible();
+  await addText(page, 'Shop');
+  await reload();
+  await button(page, 'Continue').click();
+  await expect(listed(page)).toHaveText(['Shop', 'Image 1']);
+  await expect(drawnLayer(page, 'Image 1')).toBeVisible();
+
+  await reload();
+  await button(page, 'Discard').click();
+  await reload();
+  await addText(page, 'Bakery');
+  await expect(listed(page)).toHaveText(['Bakery']);
+  await saveAs(page, 'Bakery');
+  await openTab(page, 'Templates');
+  await button(page, 'New').click();
+  await expect(button(page, 'Save')).toBeDisabled();
+});
+
 test('a failed save is shown and loses nothing', async ({ page }) => {
   await addText(page, 'Shop');
   await pickFile(page, 'Add image', square('red'));

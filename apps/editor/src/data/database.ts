@@ -54,6 +54,9 @@ export function table<C extends Columns>(name: string): Table<C> {
   };
 }
 
+/** Single JSON values by key, kept beside the tables. Change them only inside `write`. */
+export const values = database.localStorage;
+
 /** Runs `work` after every earlier write, and resolves when its changes are on disk. */
 export async function write<T>(work: () => Promise<T>): Promise<T> {
   const result = await database.write(work);

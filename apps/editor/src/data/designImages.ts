@@ -9,6 +9,11 @@ export async function drawDesign(design: Design, within: Size): Promise<string> 
   return base64Of(await engine.design({ design, within }));
 }
 
+/** The size of a design's mark, in fractions of its canvas. */
+export async function measureDesign(design: Design): Promise<Size> {
+  return (await engine.design({ design, within: { width: 64, height: 64 } })).extent;
+}
+
 /** The design with a copy of each image at `pathFor`. A copy that is there and whole is not made again. */
 export async function copyImages(design: Design, pathFor: (uri: string) => string): Promise<Design> {
   const paths = new Map(imagesOf(design).map((uri) => [uri, pathFor(uri)]));

@@ -6,7 +6,7 @@ export const TEMPLATES_FOLDER = 'templates';
 /** Holds what nothing owns yet, and is emptied at start-up. */
 export const SCRATCH_FOLDER = 'scratch';
 /** For the images of a design that has not been saved. */
-export const DRAFT_IMAGES_FOLDER = `${SCRATCH_FOLDER}/images`;
+export const DRAFT_IMAGES_FOLDER = 'drafts';
 
 // File systems allow 255 bytes, and a character takes up to 4.
 const MAX_STEM_CHARACTERS = 56;
@@ -44,3 +44,10 @@ export const outputPath = (id: string, sourceName: string, format: OutputFormat)
 
 export const templateFilePath = (name: string): string =>
   `${newPathIn(SCRATCH_FOLDER)}/${safeStem(name)}.template.json`;
+
+/** Keeps the name, which is what the user knows a sound by. */
+export const soundPath = (id: string, name: string): string =>
+  `${newPathIn(`${projectFolder(id)}/sounds`)}/${safeStem(name.replace(EXTENSION, ''))}${extensionOf(name)}`;
+
+export const thumbnailPath = (sourceName: string, atMs: number): string =>
+  `${newPathIn(SCRATCH_FOLDER)}/${safeStem(sourceName.replace(EXTENSION, ''))}-${Math.round(atMs)}ms.jpg`;

@@ -1,9 +1,12 @@
 import { parseEdit, parseTemplateFile, stampClock } from '@video-stamp/model';
 import stored from '../../test/fixtures/database-v1.json';
+import storedDrafts from '../../test/fixtures/drafts-v1.json';
 import templateFile from '../../test/fixtures/template-v1.json';
 import storedTemplates from '../../test/fixtures/templates-v1.json';
 import watermarks from '../../test/fixtures/watermarks-v1.json';
-import { table, write } from './database';
+import { files } from '../platform/files';
+import { table, values, write } from './database';
+import { drafts } from './drafts';
 import { projects } from './projects';
 import { migrations, schema } from './schema';
 import { settings } from './settings';
@@ -64,6 +67,16 @@ test('a template file opens with its image', () => {
     draft: { name, design, placement },
     images: new Map(Object.entries(images)),
   });
+});
+
+test('a draft opens after a start, which keeps its image and clears any other', async () => {
+  const [[key, draft]] = Object.entries(storedDrafts);
+  await write(() => values.set(key, draft));
+  const paths = [draft.design.layers[0].imageUri, 'drafts/dropped.png'];
+  for (const path of paths) await files.write(path, 'logo', 'utf8');
+  await templates.recover();
+  expect(await drafts.find(undefined)).toEqual(draft);
+  expect(await Promise.all(paths.map(files.exists))).toEqual([true, false]);
 });
 
 test('the settings open', async () => {

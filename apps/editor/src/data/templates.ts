@@ -12,6 +12,7 @@ import { files } from '../platform/files';
 import { folderOf, nameOf } from '../platform/pathParts';
 import { batch, table, write, type Row } from './database';
 import { copyImages, drawDesign } from './designImages';
+import { drafts } from './drafts';
 import { emptyExcept } from './emptyExcept';
 import { newPathIn, projectImagesFolder, SCRATCH_FOLDER, templateFolder, TEMPLATES_FOLDER } from './paths';
 import { projects } from './projects';
@@ -106,6 +107,7 @@ export const templates: Templates = {
       const [row, images] = [await rows.find(id), await assetsOf(id)];
       await batch([...(row ? [row] : []), ...images].map((each) => each.prepareDestroyPermanently()));
     });
+    await drafts.set(id, null);
     await files.remove(templateFolder(id));
   },
 
@@ -126,6 +128,7 @@ export const templates: Templates = {
       TEMPLATES_FOLDER,
       all.map(({ id }) => templateFolder(id)),
     );
+    await drafts.recover(all.map(({ id }) => id));
     await files.remove(SCRATCH_FOLDER);
   },
 };

@@ -1,29 +1,26 @@
 import {
-  adjust,
-  redo,
-  settle,
-  startHistory,
-  undo,
   withOverlay,
   withoutOverlay,
   type EditSpec,
-  type History,
   type MediaInfo,
   type OverlayLayer,
   type Placement,
 } from '@video-stamp/model';
-import { compareStructural, makeAutoObservable, observableRef, runInAction } from 'mobx';
+import { makeAutoObservable, runInAction } from 'mobx';
 import type { Project, Projects } from '../data/projects.types';
+import { Steps } from './Steps';
+
+type Kind = OverlayLayer['kind'];
 
 /** While a move goes on, the edit is saved this often rather than at every frame. */
-const SAVE_EVERY_MS = 250;
+export const SAVE_EVERY_MS = 250;
 
 /** One project's edit, with undo and redo. It saves each change as it is made. */
 export class EditorStore {
   saveFailed = false;
-  /** The overlay that was last chosen, or the kind of one that is about to be added. */
-  private selection: number | OverlayLayer['kind'] | null = null;
-  private history: History<EditSpec>;
+  /** For each kind, the overlay that was last chosen, or that one is about to be added. */
+  private readonly selection = new Map<Kind, number | 'new'>();
+  private readonly steps: Steps<EditSpec>;
   private saved: EditSpec;
   private saving = Promise.resolve(true);
   private timer: ReturnType<typeof setTimeout> | undefined = undefined;
@@ -32,11 +29,11 @@ export class EditorStore {
     readonly project: Project,
     private readonly storage: Pick<Projects, 'saveEdit'>,
   ) {
-    this.history = startHistory(project.edit);
+    this.steps = new Steps(project.edit);
     this.saved = project.edit;
-    makeAutoObservable<this, 'history' | 'saved' | 'saving' | 'timer' | 'storage'>(
+    makeAutoObservable<this, 'steps' | 'saved' | 'saving' | 'timer' | 'storage'>(
       this,
-      { history: observableRef, project: false, storage: false, saved: false, saving: false, timer: false },
+      { steps: false, project: false, storage: false, saved: false, saving: false, timer: false },
       { autoBind: true },
     );
   }
@@ -46,33 +43,30 @@ export class EditorStore {
   }
 
   get edit(): EditSpec {
-    return this.history.present;
+    return this.steps.present;
   }
 
   get canUndo(): boolean {
-    return this.history.past.length > 0;
+    return this.steps.canUndo;
   }
 
   get canRedo(): boolean {
-    return this.history.future.length > 0;
+    return this.steps.canRedo;
   }
 
   /** A change within a move, such as a slider's. All of them until `settle` are one step to undo. */
   adjust(edit: EditSpec): void {
-    if (compareStructural(edit, this.edit)) return;
-    this.history = adjust(this.history, edit);
+    this.steps.adjust(edit);
     this.timer ??= setTimeout(() => void this.save(), SAVE_EVERY_MS);
   }
 
   settle(): void {
-    this.moveTo(settle(this.history));
+    this.step(this.steps.settle);
   }
 
   /** A change that is a step of its own. */
   apply(edit: EditSpec): void {
-    this.history = settle(this.history);
-    this.adjust(edit);
-    this.settle();
+    this.step(() => this.steps.apply(edit));
   }
 
   place(index: number, placement: Placement): void {
@@ -81,35 +75,36 @@ export class EditorStore {
   }
 
   /** The overlay that this kind's editor works on: the chosen one, or else the top one. Past the last, it is new. */
-  indexOf(kind: OverlayLayer['kind']): number {
-    const { selection } = this;
+  indexOf(kind: Kind): number {
+    const chosen = this.selection.get(kind);
     const kinds = this.edit.overlays.map((layer) => layer.kind);
-    if (selection === kind || !kinds.includes(kind)) return kinds.length;
-    return typeof selection === 'number' && kinds[selection] === kind ? selection : kinds.lastIndexOf(kind);
+    if (chosen === 'new' || !kinds.includes(kind)) return kinds.length;
+    return chosen !== undefined && kinds[chosen] === kind ? chosen : kinds.lastIndexOf(kind);
   }
 
-  select(selection: number | OverlayLayer['kind']): void {
-    this.selection = selection;
+  /** Chooses an overlay by its place, or by its kind one that is about to be added. */
+  select(selection: number | Kind): void {
+    if (typeof selection !== 'number') return void this.selection.set(selection, 'new');
+    const layer = this.edit.overlays[selection];
+    if (layer) this.selection.set(layer.kind, selection);
   }
 
   /** Replaces or adds an overlay, as a step of its own, and chooses it. */
   put(index: number, layer: OverlayLayer): void {
     this.apply(withOverlay(this.edit, index, layer));
-    this.selection = index;
+    this.select(index);
   }
 
   remove(index: number): void {
-    const { selection } = this;
     this.apply(withoutOverlay(this.edit, index));
-    if (typeof selection === 'number' && selection >= index) this.selection = selection > index ? selection - 1 : null;
   }
 
   undo(): void {
-    this.moveTo(undo(this.history));
+    this.step(this.steps.undo);
   }
 
   redo(): void {
-    this.moveTo(redo(this.history));
+    this.step(this.steps.redo);
   }
 
   /** Resolves, after any save that is under way, to whether the newest edit is on disk. */
@@ -120,9 +115,19 @@ export class EditorStore {
     return this.saving;
   }
 
-  private moveTo(history: History<EditSpec>): void {
-    this.history = history;
+  /** When overlays come or go, each choice follows its overlay. If that has gone, no other is chosen in its place. */
+  private step(change: () => void): void {
+    const before = this.edit.overlays;
+    const kinds = new Set([...before.map(({ kind }) => kind), ...this.selection.keys()]);
+    const chosen = [...kinds].map((kind) => ({ kind, layer: before[this.indexOf(kind)] }));
+    change();
     void this.save();
+    const after = this.edit.overlays;
+    if (after.length === before.length) return;
+    for (const { kind, layer } of chosen) {
+      const index = after.findIndex((each) => (layer ? each === layer : each.kind === kind && !before.includes(each)));
+      this.selection.set(kind, index < 0 ? 'new' : index);
+    }
   }
 
   private async write(): Promise<boolean> {

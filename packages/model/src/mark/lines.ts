@@ -1,8 +1,11 @@
 /** A text as it may be broken: `words` end where a line may, and `letters` splits a word that is too long alone. */
 export type Breaker = { words(text: string): string[]; letters(word: string): string[]; width(text: string): number };
 
+/** A line, and the paragraph that it is a part of. */
+export type Line = { line: string; paragraph: string };
+
 /** Breaks a text at its own line ends, and wherever a line would pass `maxWidth`. */
-export function breakLines(text: string, maxWidth: number, { words, letters, width }: Breaker): string[] {
+export function breakLines(text: string, maxWidth: number, { words, letters, width }: Breaker): Line[] {
   const fits = (line: string): boolean => width(line.trimEnd()) <= maxWidth;
   return text
     .trim()
@@ -15,6 +18,6 @@ export function breakLines(text: string, maxWidth: number, { words, letters, wid
         if (line === '' || fits(line + piece)) lines[lines.length - 1] = line + piece;
         else lines.push(piece);
       }
-      return lines.map((line) => line.trim());
+      return lines.map((line) => ({ line: line.trim(), paragraph }));
     });
 }

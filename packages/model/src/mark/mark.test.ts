@@ -4,7 +4,9 @@ import { parseEdit } from '../edit/schema';
 import { ANCHORS } from '../geometry/placement';
 import { turnedBounds } from '../geometry/shapes';
 import { breakLines } from './lines';
-import { markCentre, markSize } from './watermark';
+import { isBlank } from './sketch';
+import { templateNameProblem } from './template';
+import { fittingScale, markCentre, markSize, SCALE_RANGE } from './watermark';
 
 const seeded = { seed: 1, numRuns: 300 };
 const layerOf = (fields) => parseEdit({ overlays: [{ kind: 'watermark', ...fields }] }).overlays[0];
@@ -46,14 +48,18 @@ test('breaking lines loses no letter and leaves no line too long', () => {
       fc.string({ unit: fc.constantFrom(...'aab  \n'), maxLength: 80, size: 'max' }),
       fc.integer({ min: 1, max: 20 }),
       (text, width) => {
-        const lines = breakLines(text, width, breaker);
+        const lines = breakLines(text, width, breaker).map(({ line }) => line);
         expect(lines.join('').replace(/\s/g, '')).toBe(text.replace(/\s/g, ''));
         expect(lines.filter((line) => line.length > width)).toEqual([]);
       },
     ),
     seeded,
   );
-  expect(breakLines('one two three', 7, breaker)).toEqual(['one two', 'three']);
+  expect(breakLines('one two three\nfour', 7, breaker)).toEqual([
+    { line: 'one two', paragraph: 'one two three' },
+    { line: 'three', paragraph: 'one two three' },
+    { line: 'four', paragraph: 'four' },
+  ]);
 });
 
 test('a field of another kind of overlay is dropped', () => {
@@ -77,3 +83,34 @@ test.each([
 ])('%j is refused, naming %s', (fields, word) => {
   expect(() => layerOf(fields)).toThrow(word);
 });
+
+test('an image at its fitting scale is whole inside the frame, at any anchor and angle', () => {
+  fc.assert(
+    fc.property(
+      size,
+      size,
+      fc.constantFrom(...ANCHORS),
+      fc.integer({ min: -180, max: 180 }),
+      (shape, frame, anchor, rotationDeg) => {
+        const asked = layerOf({ imageUri: 'logo', anchor, rotationDeg, scale: 0.9 });
+        const layer = { ...asked, scale: fittingScale(asked, shape, frame) };
+        fc.pre(layer.scale > SCALE_RANGE.min);
+        const drawn = markSize(layer, shape, frame);
+        const [{ x, y }, { width, height }] = [markCentre(layer, drawn, frame), turnedBounds(drawn, rotationDeg)];
+        const gaps = [x - width / 2, y - height / 2, frame.width - x - width / 2, frame.height - y - height / 2];
+        expect(Math.min(...gaps)).toBeGreaterThan(-1e-6);
+      },
+    ),
+    seeded,
+  );
+});
+
+test.each([' \n', '\u200b', '\u200d', '\u2060 \u00ad', '\ufe0f', '\u3164', '\u2800', '\u0007'])(
+  '%j is blank everywhere',
+  (text) => {
+    expect(() => layerOf({ text })).toThrow();
+    expect(isBlank({ kind: 'text', text })).toBe(true);
+    expect(templateNameProblem(text)).toEqual({ code: 'template-name-empty' });
+    expect(layerOf({ text: `${text}a` }).text).toBe(`${text}a`);
+  },
+);

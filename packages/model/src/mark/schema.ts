@@ -2,6 +2,7 @@ import Joi from 'joi';
 import { colour, ignored, placementKeys } from '../edit/fields';
 import { MARK_FONTS } from '../edit/fonts';
 import { validate } from '../validate';
+import { isBlankText } from './blank';
 import {
   BACKGROUNDS,
   CENTRED,
@@ -22,7 +23,9 @@ import {
 
 const rotationDeg = Joi.number().min(-180).max(180).default(0);
 
-const text = Joi.string().max(MAX_TEXT_LENGTH).pattern(/\S/).messages({ 'string.pattern.base': '{{#label}} is blank' });
+const text = Joi.string()
+  .max(MAX_TEXT_LENGTH)
+  .custom((value: string, { message }) => (isBlankText(value) ? message({ custom: '{{#label}} is blank' }) : value));
 
 const textStyle = Joi.object({
   font: Joi.valid(...MARK_FONTS).default(DEFAULT_TEXT_STYLE.font),

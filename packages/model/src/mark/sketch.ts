@@ -1,4 +1,5 @@
 import { clamp, type Size } from '../geometry/shapes';
+import { isBlankText } from './blank';
 import {
   CENTRED,
   DEFAULT_BG_COLORS,
@@ -18,7 +19,7 @@ export type Sketch = Omit<Design, 'layers'> & Readonly<{ layers: readonly Sketch
 
 export const EMPTY_SKETCH: Sketch = { layers: [], background: 'none', bgColors: DEFAULT_BG_COLORS };
 
-export const isBlank = (layer: DesignLayer): boolean => layer.kind === 'text' && layer.text.trim() === '';
+export const isBlank = (layer: DesignLayer): boolean => layer.kind === 'text' && isBlankText(layer.text);
 
 /** Null while there is nothing to draw. */
 export function designOfSketch(sketch: Sketch): Design | null {

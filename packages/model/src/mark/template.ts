@@ -2,6 +2,7 @@ import Joi from 'joi';
 import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 import { ProblemError, type Problem } from '../problem';
 import { validate } from '../validate';
+import { isBlankText } from './blank';
 import type { Design } from './design';
 import { designSchema, markPlacementSchema } from './schema';
 import type { MarkPlacement } from './watermark';
@@ -23,7 +24,7 @@ export const tidyTemplateName = (typed: string): string => typed.replace(/[\p{Cc
 /** Characters are counted as people see them, so a flag or a family emoji is one. */
 export function templateNameProblem(typed: string): Problem | null {
   const name = tidyTemplateName(typed);
-  if (!/[^\s\p{Cf}]/u.test(name)) return { code: 'template-name-empty' };
+  if (isBlankText(name)) return { code: 'template-name-empty' };
   if (name.length > MAX_NAME_UNITS || countGraphemes(name) > MAX_TEMPLATE_NAME_LENGTH)
     return { code: 'template-name-too-long', values: { most: MAX_TEMPLATE_NAME_LENGTH } };
   return null;
@@ -43,6 +44,15 @@ export const templateDraftKeys = {
   design: designSchema.required(),
   placement: markPlacementSchema.default(),
 };
+
+/** A design and its placement, before they have a name. */
+export type UnnamedDraft = Omit<TemplateDraft, 'name'>;
+
+export const parseUnnamedDraft = (value: unknown): UnnamedDraft =>
+  validate(
+    Joi.object<UnnamedDraft>({ design: templateDraftKeys.design, placement: templateDraftKeys.placement }),
+    value,
+  );
 
 /** Takes anything with a draft's fields, such as a saved template, and gives only those. */
 export function parseTemplateDraft({ name, design, placement }: Record<keyof TemplateDraft, unknown>): TemplateDraft {

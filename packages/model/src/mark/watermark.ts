@@ -55,13 +55,28 @@ export function designOf(content: MarkContent): Design {
   );
 }
 
+/** What a mark of this size must be multiplied by, at most 1, for all of it to be inside the frame once it is turned. */
+function shareThatFits(size: Size, rotationDeg: number, frame: Size): number {
+  const bounds = turnedBounds(size, rotationDeg);
+  return Math.min(1, frame.width / bounds.width, frame.height / bounds.height);
+}
+
+function askedSize({ scale }: MarkPlacement, shape: Size, frame: Size): Size {
+  const width = scale * frame.width;
+  return { width, height: (width * shape.height) / shape.width };
+}
+
+/** The mark's scale, lowered to a whole percent at which all of it is inside the frame, as far as the range allows. */
+export function fittingScale(layer: MarkPlacement, shape: Size, frame: Size): number {
+  const fit = shareThatFits(askedSize(layer, shape, frame), layer.rotationDeg, frame);
+  return fit === 1 ? layer.scale : Math.max(SCALE_RANGE.min, Math.floor(100 * fit * layer.scale) / 100);
+}
+
 /** The mark's size before it is turned. A single mark with text in it shrinks until all of it is inside the frame. */
 export function markSize(layer: WatermarkLayer, shape: Size, frame: Size): Size {
-  const width = layer.scale * frame.width;
-  const asked = { width, height: (width * shape.height) / shape.width };
+  const asked = askedSize(layer, shape, frame);
   if (layer.repeat === 'grid' || designOf(layer).layers.every(({ kind }) => kind === 'image')) return asked;
-  const bounds = turnedBounds(asked, layer.rotationDeg);
-  const fit = Math.min(1, frame.width / bounds.width, frame.height / bounds.height);
+  const fit = shareThatFits(asked, layer.rotationDeg, frame);
   return { width: asked.width * fit, height: asked.height * fit };
 }
 

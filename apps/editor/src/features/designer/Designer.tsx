@@ -1,4 +1,4 @@
-import { toProblem, type Problem, type Template } from '@video-stamp/model';
+import { toProblem, type Problem, type Template, type UnnamedDraft } from '@video-stamp/model';
 import Layers from 'lucide-react-native/icons/layers';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Move from 'lucide-react-native/icons/move';
@@ -9,6 +9,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { LeaveGuard } from '../../components/LeaveGuard';
 import { TemplateNameDialog } from '../../components/TemplateNameDialog';
 import { DRAFT_IMAGES_FOLDER } from '../../data/paths';
@@ -21,21 +22,30 @@ import { space } from '../../theme/tokens';
 import { BackgroundPanel } from './BackgroundPanel';
 import { Canvas } from './Canvas';
 import { DesignerStore } from './DesignerStore';
+import { DraftKeeper } from './DraftKeeper';
 import { LayersPanel } from './LayersPanel';
 import { PlacePanel } from './PlacePanel';
 import { StartersPanel } from './StartersPanel';
 import { StylePanel } from './StylePanel';
 
-type Props = { template: Template | null; onSaved(template: Template): void };
+type Props = { template: Template | null; draft: UnnamedDraft | null; onSaved(template: Template): void };
 
-export const Designer = observer(function Designer({ template, onSaved }: Props): ReactElement {
+export const Designer = observer(function Designer({ template, draft, onSaved }: Props): ReactElement {
   const { t } = useTranslation(['designer', 'templates']);
-  const [designer] = useState(() => new DesignerStore(template));
+  const [designer] = useState(() => {
+    const store = new DesignerStore(template);
+    if (draft) store.open(draft);
+    return store;
+  });
+  const [offering, setOffering] = useState(designer.hasChanges);
   const [tool, setTool] = useState<string>();
   const [naming, setNaming] = useState(false);
   const [saved, setSaved] = useState<Template | null>(null);
   const [refusal, setRefusal] = useState<Problem | null>(null);
+  const [keeper] = useState(() => new DraftKeeper(designer, setRefusal));
   const { design, placement, chosen } = designer;
+
+  useEffect(() => keeper.watch(), [keeper]);
 
   // It waits for the render that takes the guard away, which would otherwise ask before leaving.
   useEffect(() => {
@@ -44,10 +54,23 @@ export const Designer = observer(function Designer({ template, onSaved }: Props)
 
   const pick = (use: (uri: string) => void): void => {
     setRefusal(null);
+    // A phone may end the app while its picker is in front.
+    void keeper.keep();
     pickImage(DRAFT_IMAGES_FOLDER).then(
       (uri) => uri !== null && use(uri),
       (error: unknown) => setRefusal(toProblem(error)),
     );
+  };
+
+  const finish = async (made: Template): Promise<void> => {
+    await keeper.drop();
+    setSaved(made);
+  };
+
+  const discardDraft = (): void => {
+    designer.undo();
+    void keeper.keep();
+    setOffering(false);
   };
 
   const tools = [
@@ -60,7 +83,7 @@ export const Designer = observer(function Designer({ template, onSaved }: Props)
     { label: t('tools.style'), icon: Palette, panel: <StylePanel designer={designer} pickImage={pick} /> },
     { label: t('tools.place'), icon: Move, panel: <PlacePanel designer={designer} /> },
     { label: t('tools.background'), icon: PaintBucket, panel: <BackgroundPanel designer={designer} /> },
-    { label: t('tools.starters'), icon: LayoutTemplate, panel: <StartersPanel onOpen={designer.openStarter} /> },
+    { label: t('tools.starters'), icon: LayoutTemplate, panel: <StartersPanel onOpen={designer.open} /> },
   ];
   return (
     <Workbench
@@ -88,7 +111,7 @@ export const Designer = observer(function Designer({ template, onSaved }: Props)
         <TemplateNameDialog
           visible={naming}
           initialName={template?.name ?? ''}
-          onSave={(name) => templates.save({ name, design, placement }, template?.id).then(setSaved)}
+          onSave={(name) => templates.save({ name, design, placement }, template?.id).then(finish)}
           onCancel={() => setNaming(false)}
         />
       )}
@@ -98,6 +121,17 @@ export const Designer = observer(function Designer({ template, onSaved }: Props)
           text={t('leave.text')}
           confirmLabel={t('leave.confirm')}
           cancelLabel={t('leave.cancel')}
+          onLeave={() => void keeper.drop()}
+        />
+      )}
+      {offering && (
+        <ConfirmDialog
+          title={t('draft.title')}
+          text={t('draft.text')}
+          confirmLabel={t('draft.discard')}
+          cancelLabel={t('draft.resume')}
+          onConfirm={discardDraft}
+          onCancel={() => setOffering(false)}
         />
       )}
     </Workbench>

@@ -1,4 +1,4 @@
-import { toProblem, type Problem, type Template } from '@video-stamp/model';
+import { toProblem, type Problem, type Template, type UnnamedDraft } from '@video-stamp/model';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
+import { drafts } from '../../data/drafts';
 import { templates } from '../../data/templates';
 import { problemText } from '../../i18n';
 import type { ScreenProps } from '../../navigation';
@@ -13,22 +14,24 @@ import { usePalette } from '../../theme/usePalette';
 import { Designer } from './Designer';
 
 type Opening =
-  { status: 'loading' } | { status: 'open'; template: Template | null } | { status: 'failed'; problem?: Problem };
+  | { status: 'loading' }
+  | { status: 'open'; template: Template | null; draft: UnnamedDraft | null }
+  | { status: 'failed'; problem?: Problem };
+
+async function open(templateId: string | undefined): Promise<Opening> {
+  const template = templateId ? await templates.find(templateId) : null;
+  if (templateId && !template) return { status: 'failed' };
+  return { status: 'open', template, draft: await drafts.find(template?.id) };
+}
 
 export function DesignerScreen({ route, navigation }: ScreenProps<'Designer'>): ReactElement {
   const { t } = useTranslation(['designer', 'common']);
   const { muted } = usePalette();
   const { templateId, forProjectId } = route.params ?? {};
-  const [opening, setOpening] = useState<Opening>(
-    templateId ? { status: 'loading' } : { status: 'open', template: null },
-  );
+  const [opening, setOpening] = useState<Opening>({ status: 'loading' });
 
   useEffect(() => {
-    if (!templateId) return;
-    templates.find(templateId).then(
-      (template) => setOpening(template ? { status: 'open', template } : { status: 'failed' }),
-      (error: unknown) => setOpening({ status: 'failed', problem: toProblem(error) }),
-    );
+    open(templateId).then(setOpening, (error: unknown) => setOpening({ status: 'failed', problem: toProblem(error) }));
   }, [templateId]);
 
   const leave = useCallback(
@@ -40,7 +43,7 @@ export function DesignerScreen({ route, navigation }: ScreenProps<'Designer'>): 
   );
 
   if (opening.status === 'open')
-    return <Designer key={opening.template?.id} template={opening.template} onSaved={leave} />;
+    return <Designer key={opening.template?.id} template={opening.template} draft={opening.draft} onSaved={leave} />;
   return (
     <Screen>
       <Header />

@@ -7,7 +7,7 @@ const template = { id: 't', name: 'Shop', design: starter('handle').design, plac
 
 test("a new design takes a starter's placement, and a saved template keeps its own", () => {
   const [fresh, saved] = [new DesignerStore(null), new DesignerStore(template)];
-  for (const designer of [fresh, saved]) designer.openStarter(starter('proof'));
+  for (const designer of [fresh, saved]) designer.open(starter('proof'));
   expect(fresh.placement.repeat).toBe('grid');
   expect(saved.placement).toEqual(placement);
   fresh.undo();
@@ -32,4 +32,17 @@ test('a text that is left blank has its words again', () => {
   designer.finishTyping();
   expect(designer.design).toEqual(template.design);
   expect(designer.hasChanges).toBe(false);
+});
+
+test.each([
+  ['Shop', ['text', 'image']],
+  ['\u200b', ['image']],
+])('an image that arrives while %j is typed waits for the end of it', (text, kinds) => {
+  const designer = new DesignerStore(null);
+  designer.addText();
+  designer.addImage('logo.png');
+  expect([designer.typing, designer.chosen.layer.kind]).toEqual([true, 'text']);
+  designer.type(text);
+  designer.finishTyping();
+  expect(designer.sketch.layers.map(({ layer }) => layer.kind)).toEqual(kinds);
 });

@@ -1,5 +1,4 @@
 import {
-  adjust,
   DEFAULT_MARK_PLACEMENT,
   designOfSketch,
   EMPTY_SKETCH,
@@ -9,10 +8,6 @@ import {
   newImageLayer,
   newTextLayer,
   poseLayer,
-  redo,
-  settle,
-  startHistory,
-  undo,
   withLayer,
   withLayerRaised,
   withoutLayer,
@@ -27,17 +22,20 @@ import {
   type Starter,
   type Template,
 } from '@video-stamp/model';
-import { compareStructural, makeAutoObservable, observableRef } from 'mobx';
+import { compareStructural, makeAutoObservable } from 'mobx';
+import { Steps } from '../../editing/Steps';
 
 type Work = Readonly<{ sketch: Sketch; placement: MarkPlacement }>;
 
-/** One design in the making, with undo and redo. Nothing here is stored until it is saved as a template. */
+/** One design in the making, with undo and redo. */
 export class DesignerStore {
   /** Whether the chosen layer's text is being typed. */
   typing = false;
   /** What each drawn layer measures when its size is 1, by id. */
   readonly shapes = new Map<number, Size>();
-  private history: History<Work>;
+  private readonly steps: Steps<Work>;
+  /** Changes by images that arrived during the typing, which they would otherwise break into. */
+  private waiting: (() => void)[] = [];
   private beforeTyping: History<Work> | null = null;
   private chosenId: number | null = null;
   /** The layer whose content last changed. It shrinks to fit the canvas once it has been measured. */
@@ -45,24 +43,24 @@ export class DesignerStore {
   private lastId = 0;
 
   constructor(readonly template: Template | null) {
-    this.history = startHistory(
+    this.steps = new Steps(
       template
         ? { sketch: this.sketchOf(template.design), placement: template.placement }
         : { sketch: EMPTY_SKETCH, placement: DEFAULT_MARK_PLACEMENT },
     );
-    makeAutoObservable<this, 'history' | 'beforeTyping'>(
+    makeAutoObservable<this, 'steps' | 'waiting' | 'beforeTyping'>(
       this,
-      { history: observableRef, beforeTyping: false, template: false },
+      { steps: false, waiting: false, beforeTyping: false, template: false },
       { autoBind: true },
     );
   }
 
   get sketch(): Sketch {
-    return this.history.present.sketch;
+    return this.steps.present.sketch;
   }
 
   get placement(): MarkPlacement {
-    return this.history.present.placement;
+    return this.steps.present.placement;
   }
 
   get design(): Design | null {
@@ -84,32 +82,27 @@ export class DesignerStore {
   }
 
   get canUndo(): boolean {
-    return this.history.past.length > 0;
+    return this.steps.canUndo;
   }
 
   get canRedo(): boolean {
-    return this.history.future.length > 0;
+    return this.steps.canRedo;
   }
 
   choose(id: number): void {
     this.chosenId = id;
   }
 
-  /** A change within a move, such as a slider's. All of them until `settle` are one step to undo. */
   adjust(sketch: Sketch): void {
-    if (!compareStructural(sketch, this.sketch))
-      this.history = adjust(this.history, { ...this.history.present, sketch });
+    this.steps.adjust({ ...this.steps.present, sketch });
   }
 
   settle(): void {
-    this.history = settle(this.history);
+    this.steps.settle();
   }
 
-  /** A change that is a step of its own. */
   apply(sketch: Sketch): void {
-    this.settle();
-    this.adjust(sketch);
-    this.settle();
+    this.steps.apply({ ...this.steps.present, sketch });
   }
 
   adjustContent(id: number, layer: DesignLayer): void {
@@ -129,12 +122,21 @@ export class DesignerStore {
   }
 
   addImage(uri: string): void {
-    if (!this.isFull) this.apply(this.withNew(newImageLayer(this.sketch, uri)));
+    if (this.typing) this.waiting.push(() => this.addImage(uri));
+    else if (!this.isFull) this.apply(this.withNew(newImageLayer(this.sketch, uri)));
+  }
+
+  replaceImage(id: number, imageUri: string): void {
+    if (this.typing) return void this.waiting.push(() => this.replaceImage(id, imageUri));
+    const layer = this.sketch.layers.find((each) => each.id === id)?.layer;
+    if (layer?.kind !== 'image') return;
+    this.fittingId = id;
+    this.apply(withLayer(this.sketch, id, { ...layer, imageUri }));
   }
 
   startTyping(): void {
     this.settle();
-    this.beforeTyping = this.history;
+    this.beforeTyping = this.steps.history;
     this.typing = true;
   }
 
@@ -145,10 +147,11 @@ export class DesignerStore {
 
   /** A text that is left blank is taken back: a new layer goes, and an old one has its words again. */
   finishTyping(): void {
-    if (this.beforeTyping && this.chosen && isBlank(this.chosen.layer)) this.history = this.beforeTyping;
+    if (this.beforeTyping && this.chosen && isBlank(this.chosen.layer)) this.steps.rewind(this.beforeTyping);
     this.beforeTyping = null;
     this.typing = false;
     this.settle();
+    for (const change of this.waiting.splice(0)) change();
   }
 
   raise(id: number, places: number): void {
@@ -160,10 +163,10 @@ export class DesignerStore {
     this.apply(withoutLayer(this.sketch, id));
   }
 
-  /** A saved template keeps the placement that it has. */
-  openStarter({ design, placement }: Starter): void {
+  /** Puts a starter or a draft on the canvas. A saved template keeps the placement that it has. */
+  open({ design, placement }: Starter): void {
     const work = { sketch: this.sketchOf(design), placement: this.template?.placement ?? placement };
-    this.history = settle(adjust(settle(this.history), work));
+    this.steps.apply(work);
     this.chosenId = work.sketch.layers[0]?.id ?? null;
   }
 
@@ -173,17 +176,17 @@ export class DesignerStore {
     if (!fitting) return;
     // It belongs to the step that changed the content.
     const sketch = withLayer(this.sketch, id, fitLayer(fitting.layer, shape));
-    this.history = { ...this.history, present: { ...this.history.present, sketch } };
+    this.steps.amend({ ...this.steps.present, sketch });
   }
 
   undo(): void {
     this.fittingId = null;
-    this.history = undo(this.history);
+    this.steps.undo();
   }
 
   redo(): void {
     this.fittingId = null;
-    this.history = redo(this.history);
+    this.steps.redo();
   }
 
   private sketchOf(design: Design): Sketch {

@@ -26,10 +26,7 @@ export const StylePanel = observer(function StylePanel({ designer, pickImage }: 
       </Panel>
     );
   }
-  const replace = (imageUri: string): void => {
-    designer.adjustContent(id, { ...layer, imageUri });
-    designer.settle();
-  };
+  const replace = (uri: string): void => designer.replaceImage(id, uri);
   return (
     <Panel>
       <Text tone="muted">{t('layers.imageHasNoStyle')}</Text>

@@ -2,9 +2,16 @@ import {
   DEFAULT_MARK_PLACEMENT,
   DEFAULT_TEXT_STYLE,
   designOf,
+  designOfLayer,
+  fitLayer,
+  fittingScale,
+  framedSize,
+  isBlankText,
   markPlacementOf,
+  MAX_OVERLAYS,
   toProblem,
   withOverlay,
+  type Design,
   type EditSpec,
   type MarkContent,
   type MarkPlacement,
@@ -13,7 +20,8 @@ import {
   type TextStyle,
   type WatermarkLayer,
 } from '@video-stamp/model';
-import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import { compareStructural, makeAutoObservable, observableRef, runInAction, when } from 'mobx';
+import { measureDesign } from '../../data/designImages';
 import { projectImagesFolder } from '../../data/paths';
 import { templates } from '../../data/templates';
 import type { EditorStore } from '../../editing/EditorStore';
@@ -28,6 +36,7 @@ export class WatermarkStore {
   /** While a text is typed: the edit before it, and the mark that it makes or replaces. */
   typing: { before: EditSpec; index: number; layer: WatermarkLayer | null } | null = null;
   private saved: { name: string; layer: WatermarkLayer } | null = null;
+  private requests = 0;
 
   constructor(readonly editor: EditorStore) {
     makeAutoObservable<this, 'saved'>(
@@ -79,7 +88,7 @@ export class WatermarkStore {
   type(text: string): void {
     if (!this.typing) return;
     const { before, index, layer } = this.typing;
-    if (text.trim() === '') {
+    if (isBlankText(text)) {
       this.editor.adjust(before);
       return this.editor.select(layer ? index : 'watermark');
     }
@@ -94,25 +103,24 @@ export class WatermarkStore {
   }
 
   chooseImage(): Promise<void> {
-    const { index, layer, editor } = this;
-    return this.attempt(async () => {
+    const { layer, editor } = this;
+    return this.bring(async () => {
       const imageUri = await pickImage(projectImagesFolder(editor.project.id));
-      if (imageUri) editor.put(index, showing({ imageUri }, layer));
+      return imageUri ? showing({ imageUri }, layer) : null;
     });
   }
 
   applyTemplate(id: string): Promise<void> {
-    const { index, editor } = this;
-    return this.attempt(async () => {
+    return this.bring(async () => {
       const template = await templates.find(id);
-      if (template) editor.put(index, await templates.applyTo(editor.project.id, template));
+      return template && templates.applyTo(this.editor.project.id, template);
     });
   }
 
   async saveAsTemplate(name: string): Promise<void> {
     const { layer } = this;
     if (!layer) return;
-    await templates.save({ name, design: designOf(layer), placement: markPlacementOf(layer) });
+    await templates.save({ name, design: await designToKeep(layer), placement: markPlacementOf(layer) });
     runInAction(() => (this.saved = { name, layer }));
   }
 
@@ -126,6 +134,25 @@ export class WatermarkStore {
     });
   }
 
+  /** Puts a mark that takes a while to make on the picture, small enough to be whole. The last one asked for wins. */
+  private bring(make: () => Promise<WatermarkLayer | null>): Promise<void> {
+    const { index, layer: replaced, editor } = this;
+    const request = ++this.requests;
+    return this.attempt(async () => {
+      const layer = await make();
+      if (!layer) return;
+      const shape = await measureDesign(designOf(layer));
+      await when(() => !this.typing);
+      if (request !== this.requests) return;
+      const { overlays } = editor.edit;
+      // What was put at `index` in the meantime is not what the user meant to replace.
+      const there = overlays[index];
+      const isSame = replaced && there?.kind === 'watermark' && compareStructural(designOf(there), designOf(replaced));
+      const scale = fittingScale(layer, shape, framedSize(editor.info, editor.edit));
+      editor.put(isSame || overlays.length >= MAX_OVERLAYS ? index : overlays.length, { ...layer, scale });
+    });
+  }
+
   private async attempt(work: () => Promise<void>): Promise<void> {
     this.problem = null;
     try {
@@ -134,6 +161,13 @@ export class WatermarkStore {
       runInAction(() => (this.problem = toProblem(error)));
     }
   }
+}
+
+/** A lone text or image has never been laid out, so it is fitted to the designer's canvas. */
+async function designToKeep(content: MarkContent): Promise<Design> {
+  if ('design' in content) return content.design;
+  const layer = designOf(content).layers[0]!;
+  return designOfLayer(fitLayer(layer, await measureDesign(designOfLayer({ ...layer, size: 1 }))));
 }
 
 /** New content takes the place of the mark that it replaces. */

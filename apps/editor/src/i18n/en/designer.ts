@@ -57,6 +57,12 @@ export const designer = {
     confirm: 'Leave',
     cancel: 'Keep designing',
   },
+  draft: {
+    title: 'Continue your design?',
+    text: 'It was not saved last time, so it was kept as you left it.',
+    resume: 'Continue',
+    discard: 'Discard',
+  },
   gone: { title: "This template can't be opened", text: 'It may have been deleted.', back: 'Go back' },
   style: {
     font: 'Font',

@@ -30,24 +30,26 @@ function words(text: string): string[] {
   return found;
 }
 
-const directionOf = (text: string): CanvasDirection =>
-  RIGHT_TO_LEFT.test(/\p{L}/u.exec(text)?.[0] ?? '') ? 'rtl' : 'ltr';
+/** A paragraph runs the way of its first letter, and so does each line that it is broken into. */
+const directionOf = (paragraph: string): CanvasDirection =>
+  RIGHT_TO_LEFT.test(/\p{L}/u.exec(paragraph)?.[0] ?? '') ? 'rtl' : 'ltr';
 
 /** Centred lines of text, cut to their ink. The layer's font must be loaded. */
 export function textFigure({ text, style, size }: TextLayer): Figure {
   const setUp = (context: Context2d): void => {
     context.font = cssFont(style.font);
-    context.direction = directionOf(text);
     context.textAlign = 'center';
   };
   setUp(ruler);
   const width = (line: string): number => ruler.measureText(line).width;
   const letters = (word: string): string[] => segments(word, 'grapheme');
-  const lines = breakLines(text, EM.longestLine * LAYOUT_SIZE, { words, letters, width }).map((line, i) => ({
-    line,
-    y: i * EM.line * LAYOUT_SIZE,
-    ink: ruler.measureText(line),
-  }));
+  const lines = breakLines(text, EM.longestLine * LAYOUT_SIZE, { words, letters, width }).map(
+    ({ line, paragraph }, i) => {
+      const direction = directionOf(paragraph);
+      ruler.direction = direction;
+      return { line, direction, y: i * EM.line * LAYOUT_SIZE, ink: ruler.measureText(line) };
+    },
+  );
 
   const rim = LAYOUT_SIZE * (EM.rim + (style.outlineColor ? EM.outline : 0) + (style.shadow ? EM.shadow : 0));
   const left = -Math.max(...lines.map(({ ink }) => ink.actualBoundingBoxLeft)) - rim;
@@ -63,7 +65,13 @@ export function textFigure({ text, style, size }: TextLayer): Figure {
       context.translate(-(left + right) / 2, -(top + bottom) / 2);
       setUp(context);
       context.fillStyle = style.color;
-      const fill = (): void => lines.forEach(({ line, y }) => context.fillText(line, 0, y));
+      const write = (how: 'fillText' | 'strokeText'): void => {
+        for (const { line, direction, y } of lines) {
+          context.direction = direction;
+          context[how](line, 0, y);
+        }
+      };
+      const fill = (): void => write('fillText');
       if (style.shadow) castShadows(context, fill);
       if (style.outlineColor) {
         Object.assign(context, {
@@ -71,7 +79,7 @@ export function textFigure({ text, style, size }: TextLayer): Figure {
           lineWidth: 2 * EM.outline * LAYOUT_SIZE,
           lineJoin: 'round',
         });
-        lines.forEach(({ line, y }) => context.strokeText(line, 0, y));
+        write('strokeText');
       }
       fill();
     },
