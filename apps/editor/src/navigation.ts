@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 /** The tools that have an editor. */
-export type ToolId = 'timestamp' | 'watermark';
+export type ToolId = 'timestamp' | 'watermark' | 'video' | 'gif';
 
 export type TabParams = { Home: undefined; Templates: undefined; Projects: undefined; Settings: undefined };
 
@@ -11,6 +11,8 @@ export type StackParams = {
   Import: { tool: ToolId };
   Timestamp: { projectId: string };
   Watermark: { projectId: string; applyTemplateId?: string };
+  Video: { projectId: string };
+  Gif: { projectId: string };
   /** With `forProjectId`, the saved template is applied to that project. */
   Designer: { templateId?: string; forProjectId?: string } | undefined;
   Export: { projectId: string };

@@ -9,6 +9,8 @@ import {
 import type { LucideIcon } from 'lucide-react-native';
 import Clock from 'lucide-react-native/icons/clock-4';
 import Droplet from 'lucide-react-native/icons/droplet';
+import ImagePlay from 'lucide-react-native/icons/image-play';
+import Scissors from 'lucide-react-native/icons/scissors';
 import type { ProjectType } from './data/projects.types';
 import type { Settings } from './data/settings';
 import type { ToolId } from './navigation';
@@ -18,7 +20,7 @@ export type Tool = {
   icon: LucideIcon;
   /** What Import offers to pick. */
   kinds: readonly MediaKind[];
-  editor: 'Timestamp' | 'Watermark';
+  editor: 'Timestamp' | 'Watermark' | 'Video' | 'Gif';
   firstEdit(settings: Settings): EditSpec;
 };
 
@@ -32,11 +34,19 @@ export const TOOLS: readonly Tool[] = [
   {
     id: 'timestamp',
     icon: Clock,
-    kinds: ['image', 'video'],
+    kinds: ['image', 'video', 'gif'],
     editor: 'Timestamp',
     firstEdit: (settings) => ({ ...EMPTY_EDIT, overlays: [newStamp(settings)] }),
   },
-  { id: 'watermark', icon: Droplet, kinds: ['image', 'video'], editor: 'Watermark', firstEdit: () => EMPTY_EDIT },
+  {
+    id: 'watermark',
+    icon: Droplet,
+    kinds: ['image', 'video', 'gif'],
+    editor: 'Watermark',
+    firstEdit: () => EMPTY_EDIT,
+  },
+  { id: 'video', icon: Scissors, kinds: ['video'], editor: 'Video', firstEdit: () => EMPTY_EDIT },
+  { id: 'gif', icon: ImagePlay, kinds: ['gif'], editor: 'Gif', firstEdit: () => EMPTY_EDIT },
 ];
 
 /** A link or a stored project can name a tool that this version does not have. */

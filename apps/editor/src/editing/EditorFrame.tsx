@@ -7,6 +7,8 @@ import { useTranslation } from 'react-i18next';
 import type { EditorStore } from './EditorStore';
 import { LayersPanel } from './layers/LayersPanel';
 import { useHandOff } from './layers/useHandOff';
+import type { GifPlayhead } from './stage/GifPlayhead';
+import type { Playhead } from './stage/Playhead';
 import { Stage } from './stage/Stage';
 import type { Tool } from './ToolRow';
 import { Unsaved } from './Unsaved';
@@ -20,17 +22,26 @@ type Props = {
   tools: readonly Tool[];
   /** False while the edit lacks something. The tool that can supply it should warn. */
   canExport: boolean;
+  playhead?: Playhead;
+  gifPlayhead?: GifPlayhead;
 };
 
 /** What every editor looks like: undo, redo and Export above the stage, and one panel over a row of tools. */
-export const EditorFrame = observer(function EditorFrame({ editor, kind, tools: own, canExport }: Props): ReactElement {
+export const EditorFrame = observer(function EditorFrame({
+  editor,
+  kind,
+  tools: own,
+  playhead,
+  gifPlayhead,
+  canExport,
+}: Props): ReactElement {
   const { t } = useTranslation('editor');
   const navigation = useNavigation();
   const [chosenLabel, setChosenLabel] = useState<string>();
   const handOff = useHandOff(editor, kind, () => setChosenLabel(undefined));
   const selected = kind && editor.indexOf(kind);
   const layers = <LayersPanel editor={editor} selected={selected} handOff={handOff} />;
-  const tools = [...own, { label: t('layers.title'), icon: Layers, panel: layers }];
+  const tools: Tool[] = [...own, { label: t('layers.title'), icon: Layers, panel: layers }];
 
   const openExport = async (): Promise<void> => {
     // Export reads the project from the database.
@@ -48,6 +59,8 @@ export const EditorFrame = observer(function EditorFrame({ editor, kind, tools: 
       <Stage
         source={editor.project.sources[0]}
         edit={editor.edit}
+        playhead={playhead}
+        gifPlayhead={gifPlayhead}
         overWhole={(tools.find(({ label }) => label === chosenLabel) ?? tools[0])?.overWhole}
         handling={{ selected, onPress: editor.select, onTap: handOff.open, onChange: editor.put }}
       />

@@ -5,8 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { DesignerScreen } from '../features/designer/DesignerScreen';
 import { ExportScreen } from '../features/export/ExportScreen';
 import { ViewerScreen } from '../features/export/ViewerScreen';
+import { GifScreen } from '../features/gif/GifScreen';
 import { ImportScreen } from '../features/import/ImportScreen';
 import { TimestampScreen } from '../features/timestamp/TimestampScreen';
+import { VideoScreen } from '../features/video/VideoScreen';
 import { WatermarkScreen } from '../features/watermark/WatermarkScreen';
 import type { StackParams } from '../navigation';
 import { palettes, type Palette } from '../theme/tokens';
@@ -34,6 +36,8 @@ export function Navigator(): ReactElement {
         {/* A swipe anywhere would take the drags that are meant for the stamp and the sliders. */}
         <Stack.Screen name="Timestamp" component={TimestampScreen} options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="Watermark" component={WatermarkScreen} options={{ fullScreenGestureEnabled: false }} />
+        <Stack.Screen name="Gif" component={GifScreen} options={{ fullScreenGestureEnabled: false }} />
+        <Stack.Screen name="Video" component={VideoScreen} options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="Designer" component={DesignerScreen} options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="Viewer" component={ViewerScreen} />

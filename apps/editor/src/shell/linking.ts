@@ -13,6 +13,8 @@ export const linking: LinkingOptions<StackParams> = {
       Import: 'import/:tool',
       Timestamp: 'timestamp/:projectId',
       Watermark: 'watermark/:projectId',
+      Video: 'video/:projectId',
+      Gif: 'gif/:projectId',
       Designer: 'designer/:templateId?',
       Export: 'export/:projectId',
       Viewer: 'view/:projectId',

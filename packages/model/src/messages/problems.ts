@@ -3,6 +3,8 @@ export const problems = {
   cancelled: 'The export was cancelled.',
   'empty-file': "This file can't be opened. It is empty.",
   'not-media': "This file can't be opened. It is not a photo or a video.",
+  'not-a-gif': 'This file is not a GIF. Choose a GIF, or open this file with another tool.',
+  'not-a-video': 'This file is not a video. Choose a video, or open this file with another tool.',
   'damaged-file': "This file can't be opened. It is damaged or cut short.",
   'unsupported-format': "This file can't be opened. {{format}} is not supported.",
   'photo-too-large': "This file can't be opened. Photos can be up to {{megapixels}} megapixels and {{megabytes}} MB.",

@@ -2,6 +2,7 @@ import type { MediaInfo } from '@video-stamp/model';
 import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Play from 'lucide-react-native/icons/play';
+import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { onStage, radius, space } from '../../theme/tokens';
@@ -17,9 +18,9 @@ export function ProjectPicture({ thumbnail, kind }: { thumbnail: Thumbnail; kind
         <Image source={thumbnail.uri} cachePolicy="none" style={StyleSheet.absoluteFill} />
       )}
       {thumbnail.status === 'failed' && <Icon icon={ImageOff} color={onStage.muted} />}
-      {kind === 'video' && (
+      {kind !== 'image' && (
         <View style={styles.badge}>
-          <Icon icon={Play} size="xs" color={onStage.text} />
+          <Icon icon={kind === 'gif' ? Repeat : Play} size="xs" color={onStage.text} />
         </View>
       )}
     </Print>

@@ -6,6 +6,7 @@ import {
   fixClock,
   frameOf,
   pictureEditOf,
+  planSound,
   stampStart,
   type EditSpec,
   type Size,
@@ -18,18 +19,27 @@ import type { ProjectSource } from '../../data/projects.types';
 import { space } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { Clip } from './Clip';
+import { GifFrame } from './GifFrame';
+import type { GifPlayhead } from './GifPlayhead';
+import { GifTransport } from './GifTransport';
 import { handlingOf, type Handling } from './handling';
 import { Mark } from './Mark';
 import { onPixel } from './pixels';
-import { Playhead } from './Playhead';
+import type { Playhead } from './Playhead';
 import { Reframed } from './Reframed';
 import { Stamp } from './Stamp';
 import { Still } from './Still';
 import { Transport } from './Transport';
+import { useGifPlayhead } from './useGifPlayhead';
+import { usePlayhead } from './usePlayhead';
 
 type Props = {
   source: ProjectSource;
   edit: EditSpec;
+  /** For an editor whose tools move a clip's playhead. */
+  playhead?: Playhead;
+  /** For an editor whose tools move a GIF's playhead. */
+  gifPlayhead?: GifPlayhead;
   /** Without it, nothing can be moved. */
   handling?: Handling;
   /** With it, the picture is whole and bare, and this lies over it. */
@@ -40,20 +50,20 @@ type Props = {
 export const Stage = observer(function Stage({
   source: { uri, info },
   edit: full,
+  playhead: given,
+  gifPlayhead,
   overWhole,
   handling,
 }: Props): ReactElement {
   const { t } = useTranslation('editor');
   const palette = usePalette();
   const edit = overWhole ? { ...full, crop: undefined, overlays: [] } : full;
-  const isClip = info.kind === 'video';
-  const [playhead] = useState(() =>
-    isClip ? new Playhead(info.durationMs, !info.playersDiffer) : new Playhead(0, false),
-  );
+  const playhead = usePlayhead(info, full, given);
   const needsFrames = blurringMarksOf(edit).length > 0;
   useLayoutEffect(() => playhead.needFrames(needsFrames), [playhead, needsFrames]);
   const focused = useIsFocused();
   useEffect(() => (focused ? playhead.pause : undefined), [focused, playhead]);
+  const gif = useGifPlayhead(info, edit, gifPlayhead);
   const [room, setRoom] = useState<Size | null>(null);
   const capture = useMemo(() => fixClock(info.capture, edit.clock), [info.capture, edit.clock]);
 
@@ -62,7 +72,7 @@ export const Stage = observer(function Stage({
   return (
     <View style={[styles.stage, { backgroundColor: palette.stage }]}>
       <View
-        style={[styles.room, isClip && styles.aboveTransport, overWhole && styles.forHandles]}
+        style={[styles.room, info.kind !== 'image' && styles.aboveTransport, overWhole && styles.forHandles]}
         // A screen that is covered has no size on the web. The last one is kept, and with it the player.
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && layout.height > 0 && setRoom(layout)}
       >
@@ -76,7 +86,9 @@ export const Stage = observer(function Stage({
               { left: onPixel((room.width - frame.width) / 2), top: onPixel((room.height - frame.height) / 2) },
             ]}
           >
-            {playhead.usesPlayer ? (
+            {gif ? (
+              <GifFrame path={uri} playhead={gif} frame={frame} edit={pictureEditOf(edit)} />
+            ) : playhead.usesPlayer ? (
               <Reframed to={exactFraming(info, edit)} frame={frame}>
                 <Clip path={uri} playhead={playhead} />
               </Reframed>
@@ -88,7 +100,7 @@ export const Stage = observer(function Stage({
               if (layer.kind === 'watermark') return <Mark key={index} layer={layer} {...shared} />;
               return (
                 stampStart(layer.style, capture) && (
-                  <Stamp key={index} layer={layer} capture={capture} playhead={playhead} {...shared} />
+                  <Stamp key={index} layer={layer} capture={capture} playhead={gif ?? playhead} {...shared} />
                 )
               );
             })}
@@ -96,7 +108,8 @@ export const Stage = observer(function Stage({
           </View>
         )}
       </View>
-      {isClip && <Transport playhead={playhead} hasSound={info.audio !== null} />}
+      {gif && <GifTransport playhead={gif} />}
+      {info.kind === 'video' && <Transport playhead={playhead} sound={planSound(info, edit)} />}
     </View>
   );
 });

@@ -1,11 +1,4 @@
-import {
-  deviceZone,
-  stampClock,
-  type CaptureTime,
-  type Size,
-  type SourceMs,
-  type TimestampLayer,
-} from '@video-stamp/model';
+import { deviceZone, stampClock, type CaptureTime, type Size, type TimestampLayer } from '@video-stamp/model';
 import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useMemo, type ReactElement } from 'react';
@@ -20,7 +13,7 @@ import { StageProblem } from './StageProblem';
 type Props = {
   layer: TimestampLayer;
   capture: CaptureTime | null;
-  playhead: Playhead;
+  playhead: Pick<Playhead, 'clockMs' | 'stretch'>;
   frame: Size;
   handling?: LayerHandling;
 };
@@ -34,15 +27,16 @@ export const Stamp = observer(function Stamp({
   handling,
 }: Props): ReactElement | null {
   const { style } = layer;
+  const { start, end } = playhead.stretch;
   // Computed, so that this renders when the text changes rather than at every frame of the clip.
   const text = useMemo(() => {
-    const clock = stampClock(style, capture, deviceZone);
-    const second = computed(() => clock.nextTickAfter(playhead.shownMs));
+    const clock = stampClock(style, capture, deviceZone, start);
+    const second = computed(() => clock.nextTickAfter(playhead.clockMs));
     return {
-      now: computed(() => clock.textAt(playhead.shownMs)),
-      next: computed(() => clock.textAt(second.get() <= playhead.durationMs ? second.get() : (0 as SourceMs))),
+      now: computed(() => clock.textAt(playhead.clockMs)),
+      next: computed(() => clock.textAt(second.get() <= end ? second.get() : start)),
     };
-  }, [style, capture, playhead]);
+  }, [style, capture, playhead, start, end]);
 
   const pixels = toDevicePixels(frame);
   const { answer, problem, retry } = useLatestAnswer(

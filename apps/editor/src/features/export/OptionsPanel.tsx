@@ -7,13 +7,14 @@ import { Button } from '../../components/Button';
 import { Choice } from '../../components/controls/Choice';
 import { Toggle } from '../../components/controls/Toggle';
 import { Text } from '../../components/Text';
+import { lengthText } from '../../i18n/times';
 import { space } from '../../theme/tokens';
 import type { ExportStore } from './ExportStore';
 import { Panel } from './Panel';
 import { Warnings } from './Warnings';
 import { sizeText } from './words';
 
-function Group({ name, result, children }: { name: string; result: string; children: ReactNode }): ReactElement {
+function Group({ name, result, children }: { name: string; result: string; children?: ReactNode }): ReactElement {
   return (
     <View style={styles.group}>
       <View style={styles.heading}>
@@ -35,13 +36,21 @@ export const OptionsPanel = observer(function OptionsPanel({ store }: { store: E
   const { edit } = store.project;
   const resolutions = resolutionsFor(source, edit);
   const format = outputFormatOf(source);
+  const lossless = format === 'png' || format === 'gif';
+  const plan = planExport(source, options, edit);
   const start = t(store.state.status === 'failed' ? 'retry' : 'start');
   return (
     <Panel
       actions={<Button variant="primary" label={start} disabled={store.lacksTime} onPress={() => void store.start()} />}
     >
       <Warnings store={store} />
-      <Group name={t('resolution.label')} result={t('pixels', planExport(source, options, edit).size)}>
+      {plan.kind === 'video' && (
+        <Group
+          name={t('length.label')}
+          result={t(`length.${plan.sound.kind}`, { length: lengthText(plan.durationMs) })}
+        />
+      )}
+      <Group name={t('resolution.label')} result={t('pixels', plan.size)}>
         {resolutions.length > 1 && (
           <Choice
             label={t('resolution.label')}
@@ -52,10 +61,10 @@ export const OptionsPanel = observer(function OptionsPanel({ store }: { store: E
         )}
       </Group>
       <Group
-        name={t(format === 'png' ? 'quality.lossless' : 'quality.label')}
+        name={t(lossless ? 'quality.lossless' : 'quality.label')}
         result={t('estimate', { format: format.toUpperCase(), size: sizeText(t, store.estimatedBytes) })}
       >
-        {format !== 'png' && (
+        {!lossless && (
           <Choice
             label={t('quality.label')}
             options={QUALITIES.map((value) => ({ value, label: t(`quality.${value}`) }))}

@@ -18,7 +18,7 @@ export function ImportScreen({ route, navigation }: ScreenProps<'Import'>): Reac
 
   useEffect(() => {
     if (!store) return navigation.goBack();
-    if (tapped) void store.fromLibrary();
+    if (tapped) void (store.onlyGifs ? store.fromFiles() : store.fromLibrary());
     return () => store.stop();
   }, [store, tapped, navigation]);
 

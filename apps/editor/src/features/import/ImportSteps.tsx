@@ -18,18 +18,27 @@ import type { ImportStore } from './ImportStore';
 export const ImportSteps = observer(function ImportSteps({ store }: { store: ImportStore }): ReactElement {
   const { t } = useTranslation(['importing', 'common']);
   const navigation = useNavigation();
-  const { state } = store;
+  const { state, onlyGifs } = store;
   const openLibrary = (): void => void store.fromLibrary();
-  const library = <Button variant="primary" icon={Images} label={t('fromLibrary')} onPress={openLibrary} />;
-  const files = <Button icon={Folder} label={t('fromFiles')} onPress={() => void store.fromFiles()} />;
+  const library = !onlyGifs && (
+    <Button variant="primary" icon={Images} label={t('fromLibrary')} onPress={openLibrary} />
+  );
+  const files = (
+    <Button
+      variant={onlyGifs ? 'primary' : 'secondary'}
+      icon={Folder}
+      label={t('fromFiles')}
+      onPress={() => void store.fromFiles()}
+    />
+  );
 
   switch (state.status) {
     case 'choosing':
       return (
         <EmptyState
           picture={<BlankPrint icon={Images} />}
-          title={t('title')}
-          text={t(picker.libraryHidesDetails ? 'textWhereLibraryHides' : 'text')}
+          title={t(onlyGifs ? 'titleForGif' : 'title')}
+          text={t(picker.libraryHidesDetails && !onlyGifs ? 'textWhereLibraryHides' : 'text')}
         >
           {library}
           {files}

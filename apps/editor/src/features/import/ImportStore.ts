@@ -23,6 +23,11 @@ export class ImportStore {
     makeObservable<ImportStore, 'show'>(this, { state: observableRef, show: action });
   }
 
+  /** A photo library cannot be asked for GIFs alone. */
+  get onlyGifs(): boolean {
+    return this.tool.kinds.every((kind) => kind === 'gif');
+  }
+
   fromLibrary(): Promise<void> {
     return this.take(async (request, signal) => {
       const granted = (await picker.requestAccess()) === 'granted';
@@ -50,6 +55,7 @@ export class ImportStore {
       this.show({ status: 'copying', name }, signal);
       const project = await importFile(picked, {
         type: this.tool.id,
+        kinds: this.tool.kinds,
         edit: this.tool.firstEdit(settingsStore.values),
         signal,
         onCopied: () => this.show({ status: 'reading', name }, signal),

@@ -1,4 +1,4 @@
-import type { EditSpec } from '@video-stamp/model';
+import { ProblemError, type EditSpec, type MediaKind } from '@video-stamp/model';
 import { newProjectId, projectFolder, sourcePath } from '../../data/paths';
 import { projects } from '../../data/projects';
 import type { Project, ProjectType } from '../../data/projects.types';
@@ -6,16 +6,27 @@ import { engine } from '../../platform/engine';
 import { files } from '../../platform/files';
 import type { PickedFile } from '../../platform/picker.types';
 
-type Options = { type: ProjectType; edit: EditSpec; signal: AbortSignal; onCopied(): void };
+type Options = {
+  type: ProjectType;
+  kinds: readonly MediaKind[];
+  edit: EditSpec;
+  signal: AbortSignal;
+  onCopied(): void;
+};
 
 /** Makes a draft project of a picked file. If that fails or is aborted, no copy is left. */
-export async function importFile(picked: PickedFile, { type, edit, signal, onCopied }: Options): Promise<Project> {
+export async function importFile(
+  picked: PickedFile,
+  { type, kinds, edit, signal, onCopied }: Options,
+): Promise<Project> {
   const id = newProjectId();
   const source = { ...picked, uri: sourcePath(id, picked.name) };
   try {
     await files.adopt(picked, source.uri);
     onCopied();
     const info = await engine.inspect(source, { signal });
+    // A picker's filter goes by a file's name, and can be switched off.
+    if (!kinds.includes(info.kind)) throw new ProblemError(kinds.includes('gif') ? 'not-a-gif' : 'not-a-video');
     return await projects.create({ id, type, sources: [{ ...source, info }], edit });
   } catch (error) {
     await files.remove(projectFolder(id));

@@ -47,7 +47,7 @@ export const TimePanel = observer(function TimePanel({ stamp }: { stamp: Timesta
           action={repeat && { label: t(`switchFrom.${repeat}`), onPress: stamp.switchRepeat }}
         />
       ))}
-      {kind === 'video' && (
+      {kind !== 'image' && (
         <Toggle label={t('running')} value={style.running} onChange={(running) => stamp.setStyle({ running })} />
       )}
     </Panel>

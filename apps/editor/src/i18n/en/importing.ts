@@ -1,5 +1,6 @@
 export const importing = {
   title: 'Choose a photo or video',
+  titleForGif: 'Choose a GIF',
   text: 'The app works on a copy, and nothing leaves this device.',
   textWhereLibraryHides: 'The photo library hides file names and locations. Choose from Files to keep them.',
   fromLibrary: 'Choose from Photos',

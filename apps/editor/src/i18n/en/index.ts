@@ -4,6 +4,7 @@ import { designer } from './designer';
 import { editor } from './editor';
 import { exporting } from './exporting';
 import { framing } from './framing';
+import { gif } from './gif';
 import { home } from './home';
 import { importing } from './importing';
 import { projects } from './projects';
@@ -11,6 +12,7 @@ import { settings } from './settings';
 import { templates } from './templates';
 import { timestamp } from './timestamp';
 import { tools } from './tools';
+import { video } from './video';
 import { watermark } from './watermark';
 
 export const en = {
@@ -19,6 +21,7 @@ export const en = {
   editor,
   exporting,
   framing,
+  gif,
   home,
   importing,
   notices,
@@ -28,5 +31,6 @@ export const en = {
   templates,
   timestamp,
   tools,
+  video,
   watermark,
 };
