@@ -63,7 +63,7 @@ async function problemsOf(running: TestEngine, uri: string, name: string) {
   await attempt('frame', running.engine.frame({ uri, atMs: 300, within: { width: 64, height: 64 } }));
   // A file that now claims to last for hours is an honest long job, which only has to stop when told to.
   const signal = info.durationMs > 60_000 ? AbortSignal.timeout(500) : undefined;
-  const output = join(dirname(uri), info.kind === 'video' ? 'out.mp4' : 'out.jpg');
+  const output = join(dirname(uri), { video: 'out.mp4', gif: 'out.gif', image: 'out.jpg' }[info.kind]);
   const edit = { overlays: [plainStamp({ source: 'fileTime' })] };
   await attempt('render', running.render({ sources: [uri], output, edit }, { allowModified: true, signal }));
   return problems;

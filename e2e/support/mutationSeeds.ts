@@ -1,6 +1,7 @@
 // One tiny whole file for each container, codec and photo format, with the tags that our parsers read.
 import { setEditList } from './boxes';
 import { makeClip, makePhoto } from './fixtures';
+import { makeGif } from './gifs';
 import { run, scratch } from './tools';
 
 const TAGS = {
@@ -43,6 +44,7 @@ export const SEEDS = {
   mkv: () => clip('clip.mkv', { audio: 'flac' }, ['-ar', 8000]),
   webm: () => clip('clip.webm', { audio: 'libopus' }, ['-c:v', 'libvpx-vp9']),
   mts: () => clip('00001.mts', { audio: 'ac3' }),
+  gif: () => makeGif({ name: 'IMG_20240305_230700.gif', size: '48x32', frames: 4, args: ['-O2', '--colors=32'] }),
   jpeg: () => photo('IMG-20240203-WA0001.jpg'),
   progressive: () => converted('IMG_20240305_230700.jpg', 'convert', '-interlace', 'Plane'),
   cmyk: () => converted('print.jpg', 'convert', '-colorspace', 'CMYK'),

@@ -52,7 +52,7 @@ export function decodeLzw(data: Uint8Array, indices: Uint8Array): number {
       if (code >= next) throw new ProblemError('damaged-file');
       lastLength = lengths[code]!;
       const end = Math.min(count, to + lastLength);
-      for (let at = starts[code]!; to < end; ) indices[to++] = indices[at++]!;
+      for (let at = starts[code]!; to < end;) indices[to++] = indices[at++]!;
     }
   }
   return to;
@@ -72,7 +72,7 @@ function packCodes(indices: Uint8Array, rootBits: number): Uint8Array {
   let heldBits = bits;
   let to = 0;
   table.fill(0);
-  for (let from = 0; from < indices.length; ) {
+  for (let from = 0; from < indices.length;) {
     let code = indices[from++]!;
     for (; from < indices.length; from++) {
       const key = (code << 8) | indices[from]!;

@@ -1,5 +1,101 @@
-import { ProblemError, type Notice, type RenderJob } from '@video-stamp/model';
+import {
+  captureAt,
+  captureNote,
+  framedSize,
+  frameStart,
+  gifClocks,
+  jobCapture,
+  planGif,
+  planImage,
+  type CaptureTime,
+  type GifPlan,
+  type Notice,
+  type RenderJob,
+  type SourceMs,
+} from '@video-stamp/model';
+import type { Context, ReadableFile } from '../context';
+import { backdropsOf } from '../draw/mark';
+import { prepareOverlays, type Overlays } from '../draw/overlays';
+import { saveScene, writerFor } from '../image/save';
+import type { Scene } from '../image/strips';
+import { exifBlock } from '../metadata/exifBlock';
+import { blurrer, scaler } from './filters';
+import type { Gif } from './format';
+import { framer } from './framer';
+import { describeGif, readGif } from './open';
+import { pacer } from './pacer';
+import type { GifPicture } from './picture';
+import { areaOf, wholeOf } from './raster';
+import { framePainter } from './scene';
+import { Screen } from './Screen';
+import { stamper } from './stamper';
+import { writeGif } from './write';
 
-export async function renderGif(job: RenderJob): Promise<{ bytes: number; notices: Notice[] }> {
-  throw new ProblemError('wrong-output-format', { format: job.output.format.toUpperCase() });
+/** `clocks` has the time that each kept frame shows, and `capture` is that of the first. */
+type Export = { job: RenderJob; plan: GifPlan; overlays: Overlays; clocks: SourceMs[]; capture: CaptureTime | null };
+
+async function* picturesOf(gif: Gif, work: Export, { io, signal, onProgress }: Context): AsyncGenerator<GifPicture> {
+  const { job, plan, overlays, clocks } = work;
+  const { size, frames } = plan;
+  const blurs = await backdropsOf(job.edit, size, io);
+  const screen = new Screen(gif);
+  const [frame, stamp] = [framer(screen, job.edit), stamper(size)];
+  const filters = [
+    ...(areaOf(size) < areaOf(framedSize(gif.size, job.edit)) ? [scaler(size)] : []),
+    ...(blurs.length > 0 ? [blurrer(size, blurs)] : []),
+  ];
+  for (let index = 0, pause = pacer(signal); index < frames.end; index++, await pause()) {
+    onProgress(index / frames.end);
+    const step = screen.step();
+    if (index < frames.start) continue;
+    const framed = frame(index === frames.start ? { ...step, changed: wholeOf(gif.size) } : step);
+    const filtered = filters.reduce((picture, filter) => filter(picture), framed);
+    yield stamp(filtered, overlays.drawingsAt(clocks[index - frames.start]!));
+  }
+}
+
+function saveAnimation(gif: Gif, work: Export, context: Context): Promise<number> {
+  const { job, plan, capture } = work;
+  const frames = gif.frames.slice(plan.frames.start, plan.frames.end);
+  const made = { ...gif, size: plan.size, frames, note: capture ? captureNote(capture) : undefined };
+  return writeGif(made, picturesOf(gif, work, context), job.output.uri, context.io);
+}
+
+async function saveFirstFrame(gif: Gif, work: Export, context: Context): Promise<number> {
+  const { job, plan, overlays, clocks, capture } = work;
+  const { keepsTransparency } = writerFor(job.output);
+  const { size, jpegQuality } = planImage(gif.size, job.export, job.edit);
+  const screen = new Screen(gif);
+  for (const pause = pacer(context.signal); screen.index < plan.frames.start; await pause()) screen.step();
+  using painter = await framePainter(screen.raster, job.edit, size, context.io);
+  const scene: Scene = {
+    size,
+    hasAlpha: keepsTransparency,
+    paint(canvas) {
+      canvas.fillStyle = '#ffffff';
+      if (!keepsTransparency) canvas.fillRect(0, 0, size.width, size.height);
+      painter.paint(canvas);
+      overlays.paint(canvas, clocks[0]);
+    },
+  };
+  const exif = exifBlock({ capture, location: null }, size);
+  return await saveScene(scene, job.output, { exif, jpegQuality }, context);
+}
+
+export async function renderGif(
+  job: RenderJob,
+  file: ReadableFile,
+  context: Context,
+): Promise<{ bytes: number; notices: Notice[] }> {
+  const gif = await readGif(file);
+  const info = describeGif(gif, job.sources[0], file.size);
+  const plan = planGif(info, job.export, job.edit);
+  const start = frameStart(info.delaysMs, plan.frames.start);
+  const capture = jobCapture(job, info.capture, Date.now());
+  const overlays = await prepareOverlays(job, capture, plan.size, context, start);
+  const clocks = gifClocks(info.delaysMs, plan.frames);
+  const save = job.output.format === 'gif' ? saveAnimation : saveFirstFrame;
+  const bytes = await save(gif, { job, plan, overlays, clocks, capture: captureAt(capture, start) }, context);
+  context.onProgress(1);
+  return { bytes, notices: overlays.notices };
 }

@@ -1,0 +1,44 @@
+import type { Bytes } from '../context';
+import { concat, utf8 } from '../metadata/bytes';
+import { BLOCK, LABEL, LOOP_APPLICATION, NO_INDEX, type Frame, type Gif } from './format';
+import { indexBits, toBlock } from './lzw';
+
+const HAS_PALETTE = 0x80;
+
+const u16s = (...values: number[]): Bytes => Uint8Array.from(values.flatMap((value) => [value, value >> 8]));
+
+const paletteFlags = ({ length }: Uint8Array): number => (length > 0 ? HAS_PALETTE | (indexBits(length / 3) - 1) : 0);
+
+const extension = (...parts: Uint8Array[]): Bytes => concat(Uint8Array.of(BLOCK.extension), ...parts);
+
+/** All that comes before the first frame. */
+export function headBytes({ size, palette, loopCount, note }: Omit<Gif, 'frames' | 'xmp'>): Bytes {
+  const { width, height } = size;
+  const parts = [utf8('GIF89a'), u16s(width, height), Uint8Array.of(0x70 | paletteFlags(palette), 0, 0), palette];
+  if (loopCount !== undefined) {
+    const name = concat(Uint8Array.of(LABEL.application, LOOP_APPLICATION.length), utf8(LOOP_APPLICATION));
+    parts.push(extension(name, Uint8Array.of(3, 1), u16s(loopCount), Uint8Array.of(0)));
+  }
+  if (note) parts.push(extension(toBlock(LABEL.comment, utf8(note))));
+  return concat(...parts);
+}
+
+/** A frame whose palette is empty uses the file's. */
+export function frameBytes({ rect, palette, transparent, disposal, delayMs, interlaced, data }: Frame): Bytes {
+  const flags = Uint8Array.of((disposal << 2) | Number(transparent !== NO_INDEX));
+  return concat(
+    extension(toBlock(LABEL.control, concat(flags, u16s(delayMs / 10), Uint8Array.of(Math.max(0, transparent))))),
+    Uint8Array.of(BLOCK.image),
+    u16s(rect.x, rect.y, rect.width, rect.height),
+    Uint8Array.of(paletteFlags(palette) | (interlaced ? 0x40 : 0)),
+    palette,
+    data,
+  );
+}
+
+/** The `used` colours, in a palette with room for `count`. The rest are black, so that they tell of nothing cut away. */
+export function paletteBytes(colours: Int32Array, used: Iterable<number>, count: number): Bytes {
+  const bytes = new Uint8Array(count > 0 ? 3 << indexBits(count) : 0);
+  for (const index of used) bytes.set([colours[index]!, colours[index]! >> 8, colours[index]! >> 16], 3 * index);
+  return bytes;
+}

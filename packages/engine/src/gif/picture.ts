@@ -1,0 +1,9 @@
+import type { Rect } from '@video-stamp/model';
+import type { Frame } from './format';
+import type { Raster } from './raster';
+
+/** The source's frame where it lands in the export. `isIntact` if its data, as it is, still gives these indices. */
+export type Origin = { frame: Frame; rect: Rect; indices: Uint8Array; isIntact: boolean };
+
+/** One whole frame of the export. `changed` holds all that differs from the one before. */
+export type GifPicture = { raster: Raster; changed: Rect; origin?: Origin };

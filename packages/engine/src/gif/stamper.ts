@@ -1,0 +1,60 @@
+import { overlap, type Rect, type Size } from '@video-stamp/model';
+import { createCanvas } from '../draw/canvas';
+import type { Drawing } from '../draw/drawing';
+import type { GifPicture } from './picture';
+import { areaOf, blankRaster, copyRect, eachRow, intersection, readCanvas, RGB, TOUCHED, union } from './raster';
+import type { Raster } from './raster';
+
+/** A drawing's pixels. Over transparent ground, those with at least `solidAlpha` are drawn solid, and the rest not. */
+type Patch = { drawing: Drawing; rect: Rect; pixels: Int32Array; solidAlpha: number };
+
+function patchOf(drawing: Drawing, frame: Size): Patch {
+  const rect = overlap(drawing.bounds, frame);
+  if (areaOf(rect) === 0) return { drawing, rect, pixels: new Int32Array(), solidAlpha: 0 };
+  const context = createCanvas(rect);
+  context.translate(-rect.x, -rect.y);
+  drawing.paint(context);
+  const pixels = readCanvas(context);
+  context.canvas.width = 0;
+  // By the drawing's own strongest pixel, or a faint watermark would vanish.
+  return { drawing, rect, pixels, solidAlpha: pixels.reduce((most, pixel) => Math.max(most, pixel >>> 24), 0) / 2 };
+}
+
+function blend(ground: number, pixel: number, alpha: number): number {
+  let mixed = 0;
+  for (let shift = 0; shift < 24; shift += 8)
+    mixed |= ((((pixel >> shift) & 255) * alpha + ((ground >> shift) & 255) * (255 - alpha) + 127) / 255) << shift;
+  return mixed === (ground & RGB) ? ground : mixed | TOUCHED;
+}
+
+function lay(raster: Raster, { rect, pixels, solidAlpha }: Patch, within: Rect): void {
+  const area = intersection(rect, within);
+  eachRow(raster, area, (start, end, y) => {
+    for (let at = start, from = (y - rect.y) * rect.width + area.x - rect.x; at < end; at++, from++) {
+      const pixel = pixels[from]!;
+      const alpha = pixel >>> 24;
+      if (alpha === 0) continue;
+      const ground = raster.pixels[at]!;
+      if (ground !== 0) raster.pixels[at] = blend(ground, pixel, alpha);
+      else if (alpha >= solidAlpha) raster.pixels[at] = (pixel & RGB) | TOUCHED;
+    }
+  });
+}
+
+/** Lays drawings on each picture in turn, working only where it or they have changed. */
+export function stamper(size: Size): (picture: GifPicture, drawings: Drawing[]) => GifPicture {
+  const raster = blankRaster(size);
+  const patches: Patch[] = [];
+  return (picture, drawings) => {
+    let { changed } = picture;
+    drawings.forEach((drawing, layer) => {
+      const old = patches[layer];
+      if (old?.drawing === drawing) return;
+      const { rect } = (patches[layer] = patchOf(drawing, size));
+      changed = union(changed, rect, old?.rect ?? rect);
+    });
+    copyRect(raster, picture.raster, changed);
+    for (const patch of patches) lay(raster, patch, changed);
+    return { ...picture, raster, changed };
+  };
+}
