@@ -13,6 +13,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({ mkdir: jest.fn(async () => {})
 jest.mock('react-native-webview', () => require('./doubles/webView'));
 jest.mock('@react-native-community/datetimepicker', () => () => null);
 jest.mock('expo-video', () => ({ VideoView: () => null, useVideoPlayer: jest.fn() }));
+jest.mock('expo-audio', () => ({ useAudioPlayer: jest.fn(), useAudioPlayerStatus: jest.fn() }));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 // SQLite is a native module, so WatermelonDB runs on its web store, in memory.

@@ -9,6 +9,7 @@ import { APP, resolveModule } from '../expo.mjs';
 const ANDROID_PERMISSIONS = [
   'ACCESS_NETWORK_STATE',
   'INTERNET',
+  'MODIFY_AUDIO_SETTINGS',
   'READ_EXTERNAL_STORAGE up to API 32',
   'WRITE_EXTERNAL_STORAGE up to API 32',
 ];

@@ -20,6 +20,8 @@ type Props = {
   kind?: OverlayLayer['kind'];
   /** Layers follows them, and leads to the editors of overlays. */
   tools: readonly Tool[];
+  /** Another name for Layers, where it is the only sign that a stamp or a watermark can be added. */
+  layersAs?: Pick<Tool, 'label' | 'icon'>;
   /** False while the edit lacks something. The tool that can supply it should warn. */
   canExport: boolean;
   playhead?: Playhead;
@@ -31,6 +33,7 @@ export const EditorFrame = observer(function EditorFrame({
   editor,
   kind,
   tools: own,
+  layersAs,
   playhead,
   gifPlayhead,
   canExport,
@@ -41,7 +44,7 @@ export const EditorFrame = observer(function EditorFrame({
   const handOff = useHandOff(editor, kind, () => setChosenLabel(undefined));
   const selected = kind && editor.indexOf(kind);
   const layers = <LayersPanel editor={editor} selected={selected} handOff={handOff} />;
-  const tools: Tool[] = [...own, { label: t('layers.title'), icon: Layers, panel: layers }];
+  const tools: Tool[] = [...own, { label: t('layers.title'), icon: Layers, ...layersAs, panel: layers }];
 
   const openExport = async (): Promise<void> => {
     // Export reads the project from the database.

@@ -12,7 +12,7 @@ declare module 'i18next' {
   }
 }
 
-const i18n = createInstance();
+export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   lng: 'en',

@@ -52,3 +52,9 @@ export async function pickDocument(checkSize: (bytes: number) => void): Promise<
   checkSize(chosen.size ?? 0);
   return copyToCache(chosen);
 }
+
+export async function pickSound(): Promise<PickedFile | null> {
+  // Android gives some Ogg files a type outside `audio/*`.
+  const [chosen] = await choose(Platform.OS === 'ios' ? [types.audio] : [types.audio, 'application/ogg'], false);
+  return chosen ? copyToCache(chosen) : null;
+}

@@ -1,6 +1,6 @@
 import { requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { Linking, Platform } from 'react-native';
-import { fromFiles, pickDocument } from './documents';
+import { fromFiles, pickDocument, pickSound } from './documents';
 import { fromLibrary } from './photoLibrary';
 import type { Picker } from './picker.types';
 
@@ -10,6 +10,7 @@ export const picker: Picker = {
   fromLibrary,
   fromFiles,
   document: pickDocument,
+  sound: pickSound,
   openSettings: () => Linking.openSettings(),
   libraryHidesDetails: Platform.OS === 'android',
 };

@@ -20,6 +20,8 @@ export type Picker = {
   fromFiles(request: PickRequest): Promise<PickedFile[]>;
   /** One JSON file, or null if the user cancelled. `checkSize` may throw to refuse it before it is copied. */
   document(checkSize: (bytes: number) => void): Promise<PickedFile | null>;
+  /** One file for its sound, from the document picker, or null if the user cancelled. */
+  sound(): Promise<PickedFile | null>;
   openSettings(): Promise<void>;
   /** Whether `fromLibrary` hides names and locations that `fromFiles` would give. */
   libraryHidesDetails: boolean;

@@ -45,6 +45,10 @@ export const picker: Picker = {
     checkSize(file.size);
     return describe(file);
   },
+  async sound() {
+    const [file] = await openDialog('audio/*,.m4a,.aac,.flac,.ogg,.opus', false);
+    return file ? describe(file) : null;
+  },
   openSettings: async () => {},
   libraryHidesDetails: false,
 };

@@ -7,7 +7,9 @@ export const errorCodes = { OPERATION_CANCELED: 'OPERATION_CANCELED' };
 export const isErrorWithCode = (error) => 'code' in error;
 
 export const types =
-  Platform.OS === 'ios' ? { images: 'public.image', video: 'public.movie' } : { images: 'image/*', video: 'video/*' };
+  Platform.OS === 'ios'
+    ? { images: 'public.image', video: 'public.movie', audio: 'public.audio' }
+    : { images: 'image/*', video: 'video/*', audio: 'audio/*' };
 
 /** iOS gives a copy that was made just now; Android gives the original. */
 export const pick = jest.fn(async () => {

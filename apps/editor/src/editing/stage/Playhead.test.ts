@@ -34,3 +34,15 @@ test('it stops at the end, and starts again from the first frame', () => {
   jest.advanceTimersByTime(300);
   expect(playhead).toMatchObject({ atMs: 0, playing: true });
 });
+
+test('it plays a trim at its speed, and stops on the last kept frame with the clock at the end', () => {
+  const playhead = new Playhead(10_000, false);
+  playhead.keepTo({ start: 2000, end: 6000, speed: 2 });
+  playhead.frameShown(playhead.atMs);
+  playFor(playhead, 1000, 100);
+  expect(Math.abs(playhead.atMs - 4000)).toBeLessThan(70);
+  playFor(playhead, 1500, 100);
+  expect(playhead).toMatchObject({ shownMs: 5997, clockMs: 6000, outputMs: 2000, playing: false });
+  playhead.play();
+  expect(playhead.atMs).toBe(2000);
+});

@@ -1,6 +1,14 @@
-import { SECOND_MS, type SourceMs } from '@video-stamp/model';
+import {
+  clamp,
+  justBefore,
+  SECOND_MS,
+  toOutputMs,
+  type OutputMs,
+  type SourceMs,
+  type Stretch,
+} from '@video-stamp/model';
 import type { VideoPlayer } from 'expo-video';
-import { makeAutoObservable } from 'mobx';
+import { compareStructural, makeAutoObservable, observableRef } from 'mobx';
 
 /** How often the playhead moves while the engine's frames are played. */
 const TICK_MS = SECOND_MS / 30;
@@ -8,10 +16,15 @@ const TICK_MS = SECOND_MS / 30;
 /** The playhead waits for the engine beyond this, so a clip that decodes too slowly plays slowly rather than freezes. */
 const MAX_LEAD_MS = 500;
 
-/** Where the preview stands in its source. A photo's stays at 0. */
+/** A player that is sent to a frame's very start may round down to the frame before. The engine allows as much. */
+const INTO_FRAME_MS = 2;
+
+/** Where the preview stands in its source, always within what the edit keeps. A photo's stays at 0. */
 export class Playhead {
   atMs = 0 as SourceMs;
   playing = false;
+  stretch: Stretch;
+  private muted = false;
   private framesNeeded = false;
   private frameMs = 0 as SourceMs;
   private player: VideoPlayer | null = null;
@@ -21,7 +34,12 @@ export class Playhead {
     readonly durationMs: number,
     private playerWorks: boolean,
   ) {
-    makeAutoObservable<this, 'player' | 'ticker'>(this, { player: false, ticker: false }, { autoBind: true });
+    this.stretch = { start: 0 as SourceMs, end: durationMs as SourceMs, speed: 1 };
+    makeAutoObservable<this, 'player' | 'ticker'>(
+      this,
+      { stretch: observableRef, player: false, ticker: false },
+      { autoBind: true },
+    );
   }
 
   /** Whether the system's player shows the picture. If not, the engine's frames do. */
@@ -34,17 +52,52 @@ export class Playhead {
     return this.usesPlayer ? this.atMs : this.frameMs;
   }
 
+  /** The time that a running clock shows. The last frame shows when it ends, as it does in an export. */
+  get clockMs(): SourceMs {
+    return this.shownMs >= this.lastMs ? this.stretch.end : this.shownMs;
+  }
+
+  /** Where the playhead is in the export. */
+  get outputMs(): OutputMs {
+    return toOutputMs(this.atEnd ? this.stretch.end : this.atMs, this.stretch);
+  }
+
+  get atEnd(): boolean {
+    return this.atMs >= this.lastMs;
+  }
+
+  /** The frame at a trim's very end is the first that is cut, so the playhead stops short of it. */
+  private get lastMs(): number {
+    const { start, end } = this.stretch;
+    return end < this.durationMs ? Math.max(start, justBefore(end)) : end;
+  }
+
+  /** Plays only this part from now on, at its speed. */
+  keepTo(stretch: Stretch): void {
+    if (compareStructural(stretch, this.stretch)) return;
+    this.stretch = stretch;
+    this.tunePlayer();
+    if (this.atMs < stretch.start || this.atMs > this.lastMs) this.seek(this.atMs);
+  }
+
+  /** Says whether the export has the clip's own sound. */
+  keepSound(kept: boolean): void {
+    this.muted = !kept;
+    this.tunePlayer();
+  }
+
   /** Follows a player until the returned function is called. */
   attach(player: VideoPlayer): () => void {
     this.player = player;
-    if (this.atMs > 0) player.currentTime = this.atMs / SECOND_MS;
+    this.tunePlayer();
+    if (this.atMs > 0) this.sendPlayer();
     let frame = 0;
     // The player's own time events are too far apart to turn a clock on time.
     const follow = (): void => {
       if (!this.playing) return;
       this.moveTo(player.currentTime * SECOND_MS);
-      // Some players run on into footage that an edit list hides.
-      if (this.atMs >= this.durationMs) this.pause();
+      // The player knows nothing of the trim, and some run on into footage that an edit list hides.
+      if (this.atEnd) this.seek(this.atMs);
       else frame = requestAnimationFrame(follow);
     };
     const subscriptions = [
@@ -69,9 +122,11 @@ export class Playhead {
   }
 
   play(): void {
-    if (this.atMs >= this.durationMs) this.seek(0);
-    if (this.usesPlayer) this.player?.play();
-    else this.playFrames();
+    if (this.atEnd) this.seek(this.stretch.start);
+    if (!this.usesPlayer) return this.playFrames();
+    if (!this.player) return;
+    this.player.playbackRate = this.stretch.speed;
+    this.player.play();
   }
 
   pause(): void {
@@ -83,7 +138,7 @@ export class Playhead {
   seek(atMs: number): void {
     this.pause();
     this.moveTo(atMs);
-    if (this.player) this.player.currentTime = this.atMs / SECOND_MS;
+    this.sendPlayer();
   }
 
   giveUpPlayer(): void {
@@ -105,6 +160,18 @@ export class Playhead {
     this.frameMs = atMs;
   }
 
+  private sendPlayer(): void {
+    if (this.player) this.player.currentTime = Math.min(this.atMs + INTO_FRAME_MS, this.durationMs) / SECOND_MS;
+  }
+
+  private tunePlayer(): void {
+    if (!this.player) return;
+    this.player.preservesPitch = true;
+    this.player.muted = this.muted;
+    // On iOS, setting the rate can start a player that is paused.
+    if (this.playing) this.player.playbackRate = this.stretch.speed;
+  }
+
   private playFrames(): void {
     this.playing = true;
     let last = performance.now();
@@ -117,10 +184,11 @@ export class Playhead {
   }
 
   private advance(elapsedMs: number): void {
-    const lead = this.atMs - this.frameMs;
+    const { speed } = this.stretch;
+    const [lead, most] = [this.atMs - this.frameMs, MAX_LEAD_MS * Math.max(1, speed)];
     // Outside these bounds, the frame of a seek has yet to arrive.
-    if (lead >= 0 && lead < MAX_LEAD_MS) this.moveTo(this.atMs + Math.min(elapsedMs, MAX_LEAD_MS - lead));
-    if (this.atMs >= this.durationMs) this.pause();
+    if (lead >= 0 && lead < most) this.moveTo(this.atMs + Math.min(elapsedMs * speed, most - lead));
+    if (this.atEnd) this.pause();
   }
 
   private setPlaying(playing: boolean): void {
@@ -128,6 +196,6 @@ export class Playhead {
   }
 
   private moveTo(atMs: number): void {
-    this.atMs = Math.min(atMs, this.durationMs) as SourceMs;
+    this.atMs = clamp(atMs, this.stretch.start, this.lastMs) as SourceMs;
   }
 }

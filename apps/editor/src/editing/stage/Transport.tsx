@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@video-stamp/model';
+import { SECOND_MS, toOutputMs, type SoundPlan } from '@video-stamp/model';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { observer } from 'mobx-react-lite';
@@ -9,26 +9,28 @@ import { SliderTrack } from '../../components/controls/SliderTrack';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { onStage, space } from '../../theme/tokens';
+import { SoundTrack } from '../sound/SoundTrack';
 import type { Playhead } from './Playhead';
+import { StageNote } from './StageNote';
 
-type Props = { playhead: Playhead; hasSound: boolean };
+type Props = { playhead: Playhead; sound: SoundPlan };
 
 function minutesAndSeconds(ms: number): string {
   const seconds = Math.floor(ms / SECOND_MS);
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
-export const Transport = observer(function Transport({ playhead, hasSound }: Props): ReactElement {
+/** Plays and scrubs the edit. Its times are the export's. */
+export const Transport = observer(function Transport({ playhead, sound }: Props): ReactElement {
   const { t } = useTranslation('editor');
-  const { atMs, durationMs, playing, usesPlayer } = playhead;
-  const times = { at: minutesAndSeconds(atMs), length: minutesAndSeconds(durationMs) };
+  const { atMs, outputMs, stretch, playing, usesPlayer } = playhead;
+  const times = { at: minutesAndSeconds(outputMs), length: minutesAndSeconds(toOutputMs(stretch.end, stretch)) };
   return (
     <View>
-      {hasSound && !usesPlayer && (
-        <Text variant="caption" style={[styles.note, styles.muted]}>
-          {t('stage.silent')}
-        </Text>
+      {sound.kind === 'replaced' && (
+        <SoundTrack key={sound.uri} path={sound.uri} playing={playing} atMs={outputMs} loop />
       )}
+      {sound.kind === 'own' && !usesPlayer && <StageNote text={t('stage.silent')} />}
       <View style={styles.row}>
         <IconButton
           staged
@@ -41,9 +43,9 @@ export const Transport = observer(function Transport({ playhead, hasSound }: Pro
           label={t('stage.playhead')}
           value={atMs}
           valueText={t('stage.playheadValue', times)}
-          min={0}
-          max={durationMs}
-          keyStep={SECOND_MS}
+          min={stretch.start}
+          max={stretch.end}
+          keyStep={SECOND_MS * stretch.speed}
           onChange={playhead.seek}
         />
         <Text aria-hidden variant="caption" style={styles.muted}>
@@ -56,6 +58,5 @@ export const Transport = observer(function Transport({ playhead, hasSound }: Pro
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingLeft: space.sm, paddingRight: space.lg },
-  note: { textAlign: 'center', paddingHorizontal: space.lg, paddingTop: space.xs },
   muted: { color: onStage.muted },
 });

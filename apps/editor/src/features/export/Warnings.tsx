@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { deviceZone, fixClock, stampNotices, stampsOf, type Notice } from '@video-stamp/model';
+import { deviceZone, fixClock, planSound, stampNotices, stampsOf, type Notice } from '@video-stamp/model';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,6 +24,7 @@ export const Warnings = observer(function Warnings({ store }: { store: ExportSto
   useEffect(() => void files.freeBytes().then(setFreeBytes, console.warn), []);
   const { state, project, source } = store;
   const capture = fixClock(source.capture, project.edit.clock);
+  const sound = source.kind === 'video' ? planSound(source, project.edit) : undefined;
   return (
     <>
       {state.status === 'failed' && <Banner kind="error" text={t('failed', { reason: problemText(state.problem) })} />}
@@ -38,6 +39,7 @@ export const Warnings = observer(function Warnings({ store }: { store: ExportSto
         />
       )}
       <Notices notices={stampsOf(project.edit).flatMap(({ style }) => stampNotices(style, capture, deviceZone))} />
+      {sound?.kind === 'none' && <Notices notices={sound.notices} />}
       {freeBytes < COPIES * store.estimatedBytes && (
         <Banner kind="warning" text={t('lowSpace', { size: sizeText(t, freeBytes) })} />
       )}

@@ -5,17 +5,15 @@ import {
   ProblemError,
   toProblem,
   type ExportOptions,
-  type JobSource,
   type RenderJob,
   type RenderResult,
 } from '@video-stamp/model';
+import { toJobSource } from '../../data/jobSource';
 import { outputPath } from '../../data/paths';
 import { projects } from '../../data/projects';
-import type { Project, ProjectSource } from '../../data/projects.types';
+import type { Project } from '../../data/projects.types';
 import { engine } from '../../platform/engine';
 import { files } from '../../platform/files';
-
-const toJobSource = ({ info, ...file }: ProjectSource): JobSource => ({ ...file, capture: info.capture });
 
 function jobFor({ id, sources: [first, ...rest], edit }: Project, options: ExportOptions): RenderJob {
   const format = outputFormatOf(first.info);

@@ -5,6 +5,12 @@ export const exporting = {
   edit: 'Edit',
   resolution: { label: 'Resolution', original: 'Original', '1080p': '1080p', '720p': '720p' },
   quality: { label: 'Quality', lossless: 'Full quality', low: 'Low', medium: 'Medium', high: 'High' },
+  length: {
+    label: 'Length',
+    own: '{{length}}, with sound',
+    replaced: '{{length}}, new sound',
+    none: '{{length}}, no sound',
+  },
   pixels: '{{width}} × {{height}}',
   keepLocation: 'Keep location',
   locationKept: 'The copy will say where it was shot.',

@@ -1,0 +1,37 @@
+export const video = {
+  tools: { trim: 'Trim', speed: 'Speed', sound: 'Sound', stamp: 'Stamp' },
+  length: { seconds: '{{seconds}} s', minutes: '{{minutes}} min {{seconds}} s' },
+  trim: {
+    start: 'Start',
+    end: 'End',
+    frame: 'Frame',
+    whole: '{{length}} in all. Drag a handle to trim.',
+    kept: '{{kept}} kept of {{length}}',
+    shortest: '{{kept}} kept, the shortest trim',
+    tooShort: 'This clip is too short to trim.',
+  },
+  thumbnail: {
+    extract: 'Extract thumbnail',
+    saving: 'Saving this frame',
+    saved: { gallery: 'Frame {{at}} saved to your gallery', downloads: 'Frame {{at}} saved to your downloads' },
+    denied: 'Allow access to your gallery, then extract it again.',
+  },
+  speed: {
+    times: '{{speed}}×',
+    result: 'The export lasts',
+    pitchKept: 'The sound keeps its pitch.',
+    ownPace: 'The new sound plays at its own speed.',
+  },
+  sound: {
+    modes: { keep: 'Keep', mute: 'Mute', replace: 'Replace' },
+    kept: "The export has the clip's own sound.",
+    none: 'This clip has no sound. Choose Replace to give it one.',
+    muted: 'The export has no sound track.',
+    loops: '{{length}}, so it loops to the end of the clip.',
+    cut: '{{length}}, so it is cut at the end of the clip.',
+    fits: '{{length}}, as long as the clip.',
+    change: 'Change',
+    checking: 'Checking the sound file',
+    unplayable: "This sound can't be played in the preview. The export has it.",
+  },
+} as const;
