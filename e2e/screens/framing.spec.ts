@@ -10,9 +10,7 @@ test.use({ deviceScaleFactor: 2 });
 const cropBox = (page) => page.getByRole('img', { name: 'Crop box' });
 const sizeOf = async (page) =>
   Promise.all(
-    ['Width', 'Height'].map(async (name) =>
-      parseInt(await page.getByRole('group', { name }).getByRole('status').innerText()),
-    ),
+    ['Width', 'Height'].map(async (name) => Number(/\d+/.exec(await page.getByRole('group', { name }).innerText()))),
   );
 
 test('a clip that is cropped by ratio and handle, turned and stamped is exported as previewed', async ({ page }) => {
@@ -35,7 +33,7 @@ test('a clip that is cropped by ratio and handle, turned and stamped is exported
   await button(page, 'Rotate right').click();
   await expect(page.getByRole('radio', { name: '16:9' })).toBeChecked();
 
-  await openTool(page, 'Layers');
+  await openTool(page, 'Stamp');
   await button(page, 'Add timestamp').click();
   await openExport(page);
   await expect(stampOf(page)).toBeVisible();

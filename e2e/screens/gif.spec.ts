@@ -27,7 +27,7 @@ test('8. GIF trim: frames 10 to 30 give 21 frames with the original delays', asy
 test('a GIF takes a running stamp, which the preview and the export show at the same frames', async ({ page }) => {
   await importFile(page, makeGif({ picture: 'color=c=black', size: '1200x700', frames: 3, delays: [200] }), 'GIF Edit');
   await slider(page, 'First frame').press('ArrowRight');
-  await openTool(page, 'Layers');
+  await openTool(page, 'Stamp');
   await button(page, 'Add timestamp').click();
   await typeTime(page, '2024-03-05', '14:07:00');
   for (const second of ['02', '04', '02'])

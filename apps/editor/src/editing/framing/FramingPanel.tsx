@@ -1,4 +1,7 @@
 import { frameOf, type Size } from '@video-stamp/model';
+import Focus from 'lucide-react-native/icons/focus';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
 import RotateLeft from 'lucide-react-native/icons/rotate-ccw-square';
 import RotateRight from 'lucide-react-native/icons/rotate-cw-square';
 import { observer } from 'mobx-react-lite';
@@ -7,7 +10,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Choice } from '../../components/controls/Choice';
-import { Stepper } from '../../components/controls/Stepper';
+import { RepeatButton } from '../../components/controls/RepeatButton';
+import { StepperPill } from '../../components/controls/StepperPill';
 import { IconButton } from '../../components/IconButton';
 import { space } from '../../theme/tokens';
 import { Panel } from '../Panel';
@@ -20,15 +24,21 @@ export const FramingPanel = observer(function FramingPanel({ store }: { store: F
   const { editor } = store;
   const { crop, rotation } = editor.edit;
   const size = frameOf(editor.info, editor.edit);
-  const stepper = (side: keyof Size): ReactElement => (
-    <Stepper
-      words={t(side, { returnObjects: true })}
-      value={t('pixels', { value: size[side] })}
-      canStep={(way) => store.stepped(side, way) !== undefined}
-      onStep={(way) => store.adjust(store.stepped(side, way) ?? store.box)}
-      onSettle={editor.settle}
-    />
-  );
+  const stepper = (side: keyof Size): ReactElement => {
+    const button = (name: 'less' | 'more', way: -1 | 1): ReactElement => (
+      <RepeatButton
+        icon={way < 0 ? Minus : Plus}
+        label={t(`${side}.${name}`)}
+        disabled={!store.stepped(side, way)}
+        onStep={() => store.adjust(store.stepped(side, way) ?? store.box)}
+        onSettle={editor.settle}
+      />
+    );
+    const valueText = t('pixels', { value: size[side] });
+    return (
+      <StepperPill label={t(`${side}.name`)} valueText={valueText} less={button('less', -1)} more={button('more', 1)} />
+    );
+  };
   return (
     <Panel>
       <Choice
@@ -54,7 +64,9 @@ export const FramingPanel = observer(function FramingPanel({ store }: { store: F
           {stepper('width')}
           {stepper('height')}
         </View>
-        <NudgePad onNudge={store.nudge} onSettle={editor.settle} onReset={crop && store.centre} />
+        <NudgePad label={t('move')} onNudge={store.nudge} onSettle={editor.settle}>
+          <IconButton icon={Focus} label={t('centre')} disabled={!crop} onPress={store.centre} />
+        </NudgePad>
       </View>
     </Panel>
   );

@@ -3,12 +3,10 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RepeatButton } from '../../components/controls/RepeatButton';
-import { IconButton } from '../../components/IconButton';
 import { radius } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { pad } from './pad';
@@ -29,20 +27,22 @@ function Arrow({ way, onNudge, onSettle }: Nudging & { way: keyof typeof ARROWS 
   return <RepeatButton icon={icon} label={label} onStep={() => onNudge(steps)} onSettle={onSettle} style={pad.cell} />;
 }
 
-export function NudgePad({ onReset, ...nudging }: Nudging & { onReset: (() => void) | undefined }): ReactElement {
-  const { t } = useTranslation('editor');
+/** Four arrows around a button. */
+export function NudgePad({
+  label,
+  children,
+  ...nudging
+}: Nudging & { label: string; children: ReactElement }): ReactElement {
   const palette = usePalette();
   const gap = <View style={pad.cell} />;
   return (
-    <View role="group" aria-label={t('position.offset')} style={pad.grid}>
+    <View role="group" aria-label={label} style={pad.grid}>
       <View style={[pad.ground, styles.round, { backgroundColor: palette.raised }]} />
       {gap}
       <Arrow way="up" {...nudging} />
       {gap}
       <Arrow way="left" {...nudging} />
-      <View style={[pad.cell, styles.round, { backgroundColor: palette.ground }]}>
-        <IconButton icon={RotateCcw} label={t('position.reset')} disabled={!onReset} onPress={() => onReset?.()} />
-      </View>
+      <View style={[pad.cell, styles.round, { backgroundColor: palette.ground }]}>{children}</View>
       <Arrow way="right" {...nudging} />
       {gap}
       <Arrow way="down" {...nudging} />

@@ -1,8 +1,10 @@
 import { frameOf, nudge, withOverlay, type Anchor, type Point } from '@video-stamp/model';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { space } from '../../theme/tokens';
 import type { EditorStore } from '../EditorStore';
@@ -40,11 +42,14 @@ export const PositionPanel = observer(function PositionPanel({ editor, index }: 
           <Text variant="eyebrow" tone="muted">
             {t('position.offset')}
           </Text>
-          <NudgePad
-            onNudge={nudgeBy}
-            onSettle={editor.settle}
-            onReset={isOffset ? () => anchorAt(layer.anchor) : undefined}
-          />
+          <NudgePad label={t('position.offset')} onNudge={nudgeBy} onSettle={editor.settle}>
+            <IconButton
+              icon={RotateCcw}
+              label={t('position.reset')}
+              disabled={!isOffset}
+              onPress={() => anchorAt(layer.anchor)}
+            />
+          </NudgePad>
           <Text role="status" variant="caption" tone={isOffset ? 'text' : 'muted'}>
             {isOffset
               ? t('position.offsetValue', { x: signedPercent(layer.offsetX), y: signedPercent(layer.offsetY) })

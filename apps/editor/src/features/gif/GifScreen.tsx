@@ -1,5 +1,6 @@
 import type { GifInfo } from '@video-stamp/model';
 import Scissors from 'lucide-react-native/icons/scissors';
+import Stamp from 'lucide-react-native/icons/stamp';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EditorFrame } from '../../editing/EditorFrame';
@@ -14,7 +15,15 @@ function GifEditor({ editor, info }: { editor: EditorStore; info: GifInfo }): Re
   const { t } = useTranslation('gif');
   const [playhead] = useState(() => new GifPlayhead(info));
   const trim = { label: t('trim'), icon: Scissors, panel: <FramesPanel editor={editor} playhead={playhead} /> };
-  return <EditorFrame editor={editor} tools={[trim, ...useFramingTools(editor)]} gifPlayhead={playhead} canExport />;
+  return (
+    <EditorFrame
+      editor={editor}
+      tools={[trim, ...useFramingTools(editor)]}
+      layersAs={{ label: t('stamp'), icon: Stamp }}
+      gifPlayhead={playhead}
+      canExport
+    />
+  );
 }
 
 export function GifScreen({ route }: ScreenProps<'Gif'>): ReactElement {

@@ -23,7 +23,7 @@ export function HomeScreen(): ReactElement {
             <ClockPrint />
             <View role="group" aria-label={t('tools')} style={styles.tools}>
               {TOOLS.map((tool, index) => (
-                <ToolTile key={tool.id} tool={tool} main={index === 0} />
+                <ToolTile key={tool.id} tool={tool} large={index < 2} main={index === 0} />
               ))}
             </View>
             {all.length > 0 ? (

@@ -9,8 +9,11 @@ import { radius, space, TARGET } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import type { Tool } from '../../tools';
 
-/** Tiles sit two to a row, with the words under the icon. A tile that has a row to itself puts them beside it. */
-export function ToolTile({ tool, main }: { tool: Tool; main: boolean }): ReactElement {
+/** Home's first row has large tiles that say what they do, of which one is the main action. */
+type Props = { tool: Tool; large: boolean; main: boolean };
+
+/** Tiles sit two to a row. A large one has its words under its icon, unless there is room beside it. */
+export function ToolTile({ tool, large, main }: Props): ReactElement {
   const { t } = useTranslation('tools');
   const navigation = useNavigation();
   const palette = usePalette();
@@ -22,22 +25,31 @@ export function ToolTile({ tool, main }: { tool: Tool; main: boolean }): ReactEl
       onPress={() => navigation.navigate('Import', { tool: tool.id })}
       style={({ pressed }) => [
         styles.tile,
+        !large && styles.smallTile,
         { borderColor: palette.hairline },
         pressed && { backgroundColor: palette.pressed },
       ]}
     >
-      <View style={[styles.disc, { backgroundColor: main ? palette.accent : palette.raised }]}>
-        <Icon icon={tool.icon} size="lg" tone={main ? 'onAccent' : 'text'} />
+      <View
+        style={[styles.disc, !large && styles.smallDisc, { backgroundColor: main ? palette.accent : palette.raised }]}
+      >
+        <Icon icon={tool.icon} size={large ? 'lg' : 'md'} tone={main ? 'onAccent' : 'text'} />
       </View>
-      <View style={styles.words}>
-        <Text variant="title">{t(`${tool.id}.name`)}</Text>
-        <Text variant="caption" tone="muted">
-          {t(`${tool.id}.hint`)}
-        </Text>
-      </View>
-      <View style={styles.arrow}>
-        <Icon icon={ChevronRight} tone="muted" />
-      </View>
+      {large ? (
+        <>
+          <View style={styles.words}>
+            <Text variant="title">{t(`${tool.id}.name`)}</Text>
+            <Text variant="caption" tone="muted">
+              {t(`${tool.id}.hint`)}
+            </Text>
+          </View>
+          <View style={styles.arrow}>
+            <Icon icon={ChevronRight} tone="muted" />
+          </View>
+        </>
+      ) : (
+        <Text style={styles.name}>{t(`${tool.id}.name`)}</Text>
+      )}
     </Pressable>
   );
 }
@@ -57,6 +69,9 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   disc: { width: DISC, height: DISC, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
+  smallTile: { flexWrap: 'nowrap', paddingVertical: space.md },
+  smallDisc: { width: TARGET, height: TARGET },
+  name: { flex: 1, fontWeight: '500' },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
   arrow: { position: 'absolute', top: space.lg, right: 0, height: DISC, justifyContent: 'center' },
 });

@@ -6,6 +6,8 @@ export const framing = {
   left: 'Rotate left',
   right: 'Rotate right',
   reset: 'Reset',
+  move: 'Move the crop',
+  centre: 'Centre the crop',
   width: { name: 'Width', less: 'Narrower', more: 'Wider' },
   height: { name: 'Height', less: 'Shorter', more: 'Taller' },
   pixels: '{{value}} px',
