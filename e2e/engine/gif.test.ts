@@ -89,6 +89,27 @@ test('a watermark grid and a lower resolution look as they do on a still', async
   expect(meanDifference(pixels(gifFrame(output)), pixels(still))).toBeLessThan(1.5);
 });
 
+test('a blur background blurs what is behind the mark, and nothing else', async () => {
+  const source = makeGif({
+    picture: 'color=c=black,geq=lum=255*mod(floor(X/2)\\,2):cb=128:cr=128',
+    size: '320x360',
+    frames: 2,
+  });
+  const design = { background: 'blur', layers: [{ kind: 'text', text: 'I     I', size: 0.2 }] };
+  const output = await edited(source, { overlays: [{ kind: 'watermark', anchor: 4, opacity: 1, scale: 0.5, design }] });
+  const behind = pixels(gifFrame(output, 1), '-crop', '20x10+150+175');
+  expect(Math.max(...behind) - Math.min(...behind)).toBeLessThan(30);
+  const edge = ['-crop', '40x360+0+0'];
+  expect(gifPixels(output, ...edge).equals(gifPixels(source, ...edge))).toBe(true);
+});
+
+test('a grainy GIF, most of whose codes are copied, keeps its picture away from the stamp', async () => {
+  const source = makeGif({ picture: 'testsrc2,noise=alls=30:allf=t', size: '240x200', frames: 3 });
+  const output = await edited(source, { overlays: [clock({ color: '#ffff00' })] });
+  const last = (file) => pixels(gifFrame(file, 2), ...LOWER_HALF);
+  expect(meanDifference(last(output), last(source))).toBeLessThan(0.1);
+});
+
 test('the capture time comes from XMP and goes on with the trim, and other notes are dropped', async () => {
   const source = makeGif({ frames: 4, delays: [150] });
   run('exiftool', '-overwrite_original', '-Comment=private words', source);

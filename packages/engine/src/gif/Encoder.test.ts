@@ -5,7 +5,7 @@ import { concat } from '../metadata/bytes';
 import { frameBytes, headBytes } from './blocks';
 import { Encoder } from './Encoder';
 import { framer } from './framer';
-import { encodeLzw } from './lzw';
+import { encodeLzw } from './lzwEncode';
 import { parseGif } from './parse';
 import { OPAQUE, TOUCHED, wholeOf } from './raster';
 import { Screen } from './Screen';

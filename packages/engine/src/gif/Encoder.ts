@@ -3,9 +3,20 @@ import type { Bytes } from '../context';
 import { frameBytes, headBytes, paletteBytes } from './blocks';
 import { DISPOSAL, type Disposal, type Gif } from './format';
 import { indexFrame, roomFor, type IndexedFrame, type Room } from './indexFrame';
-import { encodeLzw } from './lzw';
+import { encodeLzw } from './lzwEncode';
 import type { GifPicture, Origin } from './picture';
-import { areaOf, blankRaster, clearRect, coloursOf, copyRect, NOWHERE, union, wholeOf, type Raster } from './raster';
+import {
+  areaOf,
+  blankRaster,
+  clearRect,
+  coloursOf,
+  copyRect,
+  hasGaps,
+  NOWHERE,
+  union,
+  wholeOf,
+  type Raster,
+} from './raster';
 
 /** Stands where a pixel was drawn in a wrong colour. It equals no pixel, so the next frame draws that one again. */
 const WRONG = 1;
@@ -77,7 +88,7 @@ export class Encoder {
     const { origin, delayMs } = this.pending!;
     const { rect, disposal } = this.layOut(next);
     // Some players clear to the background colour unless the frame has a transparent index.
-    const needsTransparent = disposal === DISPOSAL.clear && Boolean(next?.raster.pixels.includes(0));
+    const needsTransparent = disposal === DISPOSAL.clear && next !== undefined && hasGaps(next.raster, rect);
     const indexed = indexFrame({ wanted, standing, rect, origin, needsTransparent }, this.room);
     this.dispose(rect, disposal, indexed);
 
@@ -85,7 +96,7 @@ export class Encoder {
     const count = Math.max(transparent, ...used) + 1;
     const isShared = count <= this.gif.palette.length / 3 && used.every((i) => colours[i] === this.shared[i]);
     if (isShared) for (const index of used) this.sharedInUse.add(index);
-    const source = origin?.isIntact && indexed.isAsSource ? origin.frame : undefined;
+    const source = origin?.intact && indexed.isAsSource ? origin.frame : undefined;
     return frameBytes({
       rect,
       disposal,
@@ -93,7 +104,9 @@ export class Encoder {
       transparent,
       palette: isShared ? new Uint8Array() : paletteBytes(colours, used, count),
       interlaced: source?.interlaced ?? false,
-      data: source?.data ?? encodeLzw(indexed.indices, count),
+      data:
+        source?.data ??
+        encodeLzw(indexed.indices, count, areaOf(rect) === origin?.indices.length ? origin.intact : undefined),
     });
   }
 
@@ -106,7 +119,7 @@ export class Encoder {
     const rect = areaOf(drawn) > 0 ? drawn : ONE_PIXEL;
     // Over more than its own rectangle, the source's disposal would leave the next frame more to draw, and so on.
     const disposal = origin && areaOf(rect) === areaOf(own) ? origin.frame.disposal : DISPOSAL.keep;
-    if (!next) return { rect, disposal };
+    if (!next || !hasGaps(next.raster, union(rect, next.changed))) return { rect, disposal };
 
     const after = next.raster.pixels;
     const vanishes = (at: number): boolean => after[at] === 0 && wanted[at] !== 0;

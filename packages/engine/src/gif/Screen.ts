@@ -1,10 +1,10 @@
 import { overlap, type Rect } from '@video-stamp/model';
 import { DISPOSAL, type Frame, type Gif } from './format';
-import { decodeLzw } from './lzw';
-import { areaOf, blankRaster, clearRect, coloursOf, copyRect, NOWHERE, union, type Raster } from './raster';
+import { decodeLzw, type Decoded } from './lzw';
+import { areaOf, blankRaster, clearRect, copyRect, inksOf, NOWHERE, union, type Inks, type Raster } from './raster';
 
 /** `indices` fill the frame's rectangle from the top down. `changed` holds all that differs from the frame before. */
-export type Step = { frame: Frame; indices: Uint8Array; isComplete: boolean; changed: Rect };
+export type Step = { frame: Frame; indices: Uint8Array; decoded: Decoded; changed: Rect };
 
 const INTERLACED_PASSES = [
   [0, 8],
@@ -21,10 +21,10 @@ function storedRows({ rect: { height }, interlaced }: Frame): number[] {
   return rows;
 }
 
-function drawRow(pixels: Int32Array, to: number, row: Uint8Array, colours: Int32Array, transparent: number): void {
+function drawRow(pixels: Int32Array, to: number, row: Uint8Array, { colours, masks }: Inks): void {
   for (let x = 0; x < row.length; x++) {
     const index = row[x]!;
-    if (index !== transparent) pixels[to + x] = colours[index]!;
+    pixels[to + x] = colours[index]! | (pixels[to + x]! & masks[index]!);
   }
 }
 
@@ -47,18 +47,18 @@ export class Screen {
     const visible = overlap(rect, raster);
     if (frame.disposal === DISPOSAL.restore) copyRect((this.beneath ??= blankRaster(raster)), raster, visible);
 
-    const stored = new Uint8Array(areaOf(rect));
-    const count = decodeLzw(frame.data, stored);
-    const indices = frame.interlaced ? new Uint8Array(stored.length) : stored;
-    const colours = coloursOf(frame.palette);
+    const decoded = decodeLzw(frame.data, areaOf(rect));
+    const isInOrder = !frame.interlaced && decoded.indices.length === areaOf(rect);
+    const indices = isInOrder ? decoded.indices : new Uint8Array(areaOf(rect));
+    const inks = inksOf(frame);
     storedRows(frame).forEach((y, n) => {
-      const row = stored.subarray(n * rect.width, Math.min(count, (n + 1) * rect.width));
-      if (frame.interlaced) indices.set(row, y * rect.width);
+      const row = decoded.indices.subarray(n * rect.width, (n + 1) * rect.width);
+      if (!isInOrder) indices.set(row, y * rect.width);
       if (y >= visible.height) return;
       const to = (rect.y + y) * raster.width + rect.x;
-      drawRow(raster.pixels, to, row.subarray(0, visible.width), colours, frame.transparent);
+      drawRow(raster.pixels, to, row.subarray(0, visible.width), inks);
     });
-    return { frame, indices, isComplete: count === stored.length, changed: union(disposed, visible) };
+    return { frame, indices, decoded, changed: union(disposed, visible) };
   }
 
   private dispose(): Rect {

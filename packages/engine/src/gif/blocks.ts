@@ -1,7 +1,7 @@
 import type { Bytes } from '../context';
 import { concat, utf8 } from '../metadata/bytes';
 import { BLOCK, LABEL, LOOP_APPLICATION, NO_INDEX, type Frame, type Gif } from './format';
-import { indexBits, toBlock } from './lzw';
+import { indexBits, toBlock } from './lzwEncode';
 
 const HAS_PALETTE = 0x80;
 

@@ -43,16 +43,17 @@ export function framer({ raster: screen }: Screen, framing: Framing): (step: Ste
 
   const sheetOf = (of: Size & { pixels: Int32Array }): Sheet<Int32Array> => ({ samples: of.pixels, rect: wholeOf(of) });
 
-  return ({ frame, indices, isComplete, changed }) => {
+  return ({ frame, indices, decoded, changed }) => {
     if (!isUnchanged) move(sheetOf(screen), sheetOf(raster), land(changed));
     const rect = land(frame.rect);
     const isWhole = rotation === 0 && areaOf(rect) === areaOf(frame.rect);
     const landed = isWhole ? indices : new Uint8Array(areaOf(rect));
+    const intact = isWhole && decoded.indices.length === indices.length ? decoded : undefined;
     if (!isWhole) move({ samples: indices, rect: frame.rect }, { samples: landed, rect }, rect);
     return {
       raster,
       changed: land(changed),
-      origin: { frame, rect, indices: landed, isIntact: isWhole && isComplete },
+      origin: { frame, rect, indices: landed, intact },
     };
   };
 }

@@ -3,7 +3,7 @@ import { nearestAmong, shadesOf } from './colours';
 import { MAX_COLOURS, NO_INDEX } from './format';
 import { Palette } from './Palette';
 import type { Origin } from './picture';
-import { areaOf, coloursOf, NOWHERE, OPAQUE, TOUCHED, type Raster } from './raster';
+import { areaOf, coloursOf, inksOf, NOWHERE, OPAQUE, TOUCHED, type Inks, type Raster } from './raster';
 
 /** To draw `rect` of `wanted` over `standing`. */
 export type FrameTask = { wanted: Raster; standing: Raster; rect: Rect; origin?: Origin; needsTransparent: boolean };
@@ -21,56 +21,75 @@ const WAYS: Way[] = [
   { bySource: false, bySkipping: true },
 ];
 
-// What a pixel is, if not one of the source's indices.
-const SKIPPED = MAX_COLOURS;
-const OTHER = MAX_COLOURS + 1;
-
-/** `others` are the colours of the pixels that are `OTHER`, in order. */
-type Sorted = { kinds: Uint16Array; counts: Int32Array; others: Int32Array; unlikeSource: number };
+/**
+ * `indices` are the source's, but the pixels at `places` must show `others` instead, where 0 is to skip the pixel.
+ * `counts` are of the indices that stay, less the transparent one.
+ */
+type Sorted = { indices: Uint8Array; counts: Int32Array; places: Int32Array; others: Int32Array; skips: boolean };
 
 /** Space to work in. One serves all the frames of an export. */
-export type Room = { kinds: Uint16Array; others: Int32Array };
+export type Room = { places: Int32Array; others: Int32Array };
 
-export const roomFor = (pixels: number): Room => ({ kinds: new Uint16Array(pixels), others: new Int32Array(pixels) });
+export const roomFor = (pixels: number): Room => ({ places: new Int32Array(pixels), others: new Int32Array(pixels) });
+
+const NO_FRAME = { palette: new Uint8Array(), transparent: NO_INDEX };
+
+/** Counts indices from `start` for as long as each gives the wanted pixel, and answers with where it stopped. */
+function countServed(
+  want: Int32Array,
+  stand: Int32Array,
+  indices: Uint8Array,
+  { colours, masks }: Inks,
+  counts: Int32Array,
+  start: number,
+  end: number,
+  toPlace: number,
+): number {
+  for (let at = start; at < end; at++) {
+    const index = indices[at + toPlace]!;
+    if ((colours[index]! | (stand[at]! & masks[index]!)) !== want[at]) return at;
+    counts[index]!++;
+  }
+  return end;
+}
 
 function sortPixels({ wanted, standing, rect, origin }: FrameTask, { bySource, bySkipping }: Way, room: Room): Sorted {
-  const { kinds, others } = room;
-  const counts = new Int32Array(OTHER + 1);
+  const { places, others } = room;
+  const [indices, counts] = [new Uint8Array(areaOf(rect)), new Int32Array(MAX_COLOURS)];
   const source = bySource && origin ? origin.rect : NOWHERE;
-  const indices = origin?.indices ?? new Uint8Array();
-  const colours = coloursOf(origin?.frame.palette ?? new Uint8Array());
-  const transparent = origin?.frame.transparent ?? NO_INDEX;
+  const frame = origin?.frame ?? NO_FRAME;
+  const inks = inksOf(frame);
   const [want, stand] = [wanted.pixels, standing.pixels];
-  let otherCount = 0;
-  let unlikeSource = 0;
-  for (let y = rect.y, to = 0; y < rect.y + rect.height; y++) {
-    const [row, sourceRow] = [y * wanted.width, (y - source.y) * source.width - source.x];
-    const [left, right] = [source.x, y >= source.y && y < source.y + source.height ? source.x + source.width : 0];
-    for (let x = rect.x, end = x + rect.width; x < end; x++) {
-      const pixel = want[row + x]!;
-      let kind = x >= left && x < right ? indices[sourceRow + x]! : OTHER;
-      if (kind === transparent || kind === OTHER || colours[kind] !== pixel) {
-        const isSkipped = pixel === 0 || (bySkipping && pixel === stand[row + x]);
-        if (!isSkipped || kind !== transparent) unlikeSource++;
-        if (!isSkipped) others[otherCount++] = pixel;
-        kind = isSkipped ? SKIPPED : OTHER;
-      }
-      kinds[to++] = kind;
-      counts[kind]!++;
+  let found = 0;
+  for (let y = rect.y; y < rect.y + rect.height; y++) {
+    const first = y * wanted.width + rect.x;
+    const toPlace = (y - rect.y) * rect.width - first;
+    const left = first + source.x - rect.x;
+    const right = y >= source.y && y < source.y + source.height ? left + source.width : left;
+    const row = (y - source.y) * source.width;
+    if (right > left) indices.set(origin!.indices.subarray(row, row + source.width), left + toPlace);
+    for (let at = first, end = first + rect.width; at < end; at++) {
+      if (at >= left && at < right) at = countServed(want, stand, indices, inks, counts, at, right, toPlace);
+      if (at === end) break;
+      const pixel = want[at]!;
+      places[found] = at + toPlace;
+      others[found++] = bySkipping && pixel === stand[at] ? 0 : pixel;
     }
   }
-  return { kinds: kinds.subarray(0, areaOf(rect)), counts, others: others.subarray(0, otherCount), unlikeSource };
+  const skips = counts[frame.transparent]! > 0 || others.subarray(0, found).includes(0);
+  if (frame.transparent !== NO_INDEX) counts[frame.transparent] = 0;
+  return { indices, counts, places: places.subarray(0, found), others: others.subarray(0, found), skips };
 }
 
 const isTouched = (pixel: number): boolean => (pixel & OPAQUE) === TOUCHED;
 
 type Fit = { palette: Palette; indexOf(pixel: number): number };
 
-function fitExactly({ origin, needsTransparent }: FrameTask, { counts, others }: Sorted): Fit | null {
-  const palette = new Palette(origin?.frame.palette ?? new Uint8Array(), counts);
-  const transparent = origin?.frame.transparent ?? NO_INDEX;
-  if ((needsTransparent || counts[SKIPPED]! > 0) && !palette.reserveTransparent(transparent)) return null;
-  const plain = shadesOf(others.filter((pixel) => !isTouched(pixel)));
+function fitExactly({ origin, needsTransparent }: FrameTask, { counts, others, skips }: Sorted): Fit | null {
+  const frame = origin?.frame ?? NO_FRAME;
+  const palette = new Palette(frame.palette, counts);
+  if ((needsTransparent || skips) && !palette.reserveTransparent(frame.transparent)) return null;
+  const plain = shadesOf(others.filter((pixel) => pixel !== 0 && !isTouched(pixel)));
   if (!palette.addExactly([...plain.shades.values()])) return null;
   const touched = shadesOf(others.filter(isTouched));
   palette.addNearly([...touched.shades.values()], true);
@@ -86,26 +105,29 @@ function fitExactly({ origin, needsTransparent }: FrameTask, { counts, others }:
 function fitNearly({ counts, others }: Sorted): Fit {
   const palette = new Palette(new Uint8Array(), counts);
   palette.reserveTransparent(NO_INDEX);
-  const { shades, mask } = shadesOf(others);
+  const { shades, mask } = shadesOf(others.filter((pixel) => pixel !== 0));
   palette.addNearly([...shades.values()], false);
   return { palette, indexOf: (pixel) => shades.get(pixel & mask)!.index };
 }
 
-function toIndices({ origin }: FrameTask, { kinds, others, unlikeSource }: Sorted, fit: Fit): IndexedFrame {
+function toIndices({ origin }: FrameTask, { indices, places, others }: Sorted, fit: Fit): IndexedFrame {
   const { palette, indexOf } = fit;
-  const indexByKind = Uint8Array.from({ length: OTHER }, (_, kind) => (kind === SKIPPED ? palette.transparent : kind));
   const dulled: number[] = [];
   if (palette.evicted.length > 0) {
     const [lost, nearest] = [coloursOf(origin!.frame.palette), nearestAmong(palette.colours, palette.used)];
-    for (const index of palette.evicted) indexByKind[index] = nearest(lost[index]!);
-    kinds.forEach((kind, at) => palette.evicted.includes(kind) && dulled.push(at));
+    const standIns = new Int16Array(MAX_COLOURS).fill(NO_INDEX);
+    for (const index of palette.evicted) standIns[index] = nearest(lost[index]!);
+    for (let at = 0, other = 0; at < indices.length; at++) {
+      if (other < places.length && places[other] === at) other++;
+      else if (standIns[indices[at]!] !== NO_INDEX) {
+        indices[at] = standIns[indices[at]!]!;
+        dulled.push(at);
+      }
+    }
   }
-  const indices = new Uint8Array(kinds.length);
-  for (let at = 0, other = 0; at < kinds.length; at++) {
-    const kind = kinds[at]!;
-    indices[at] = kind === OTHER ? indexOf(others[other++]!) : indexByKind[kind]!;
-  }
-  return { indices, palette, isAsSource: unlikeSource === 0, dulled };
+  for (let n = 0; n < places.length; n++)
+    indices[places[n]!] = others[n] === 0 ? palette.transparent : indexOf(others[n]!);
+  return { indices, palette, isAsSource: places.length === 0, dulled };
 }
 
 /** Chooses a frame's palette and indices. The source's own are kept where they can be, since they pack as well as it did. */

@@ -1,6 +1,6 @@
 import { boundsOf, overlap, type Rect, type Size } from '@video-stamp/model';
 import { createCanvas, type Context2d } from '../draw/canvas';
-import { MAX_COLOURS } from './format';
+import { MAX_COLOURS, NO_INDEX, type Frame } from './format';
 
 /** A pixel is the four bytes of an `ImageData` read as one number, with red lowest. 0 is transparent. */
 export type Raster = Size & { pixels: Int32Array<ArrayBuffer> };
@@ -44,6 +44,13 @@ export const copyRect = (to: Raster, from: Raster, rect: Rect): void =>
 export const clearRect = (raster: Raster, rect: Rect): void =>
   eachRow(raster, rect, (start, end) => raster.pixels.fill(0, start, end));
 
+/** Whether any pixel of `rect` is transparent. */
+export function hasGaps({ width, pixels }: Raster, rect: Rect): boolean {
+  for (let y = rect.y; y < rect.y + rect.height; y++)
+    for (let at = y * width + rect.x, end = at + rect.width; at < end; at++) if (pixels[at] === 0) return true;
+  return false;
+}
+
 /** A palette as pixels. An index past its end is black. */
 export function coloursOf(palette: Uint8Array): Int32Array {
   const colours = new Int32Array(MAX_COLOURS).fill(OPAQUE);
@@ -60,3 +67,12 @@ export function toCanvas(raster: Raster, context: Context2d = createCanvas(raste
 /** The pixels of a canvas, with any alpha. */
 export const readCanvas = (context: Context2d): Int32Array =>
   new Int32Array(context.getImageData(0, 0, context.canvas.width, context.canvas.height).data.buffer);
+
+/** An index leaves `colours[index] | (ground & masks[index])`. Dithered frames are too random for a branch. */
+export type Inks = { colours: Int32Array; masks: Int32Array };
+
+export function inksOf({ palette, transparent }: Pick<Frame, 'palette' | 'transparent'>): Inks {
+  const [colours, masks] = [coloursOf(palette), new Int32Array(MAX_COLOURS)];
+  if (transparent !== NO_INDEX) [colours[transparent], masks[transparent]] = [0, -1];
+  return { colours, masks };
+}

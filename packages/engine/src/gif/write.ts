@@ -3,27 +3,19 @@ import type { Bytes, Io } from '../context';
 import { concat } from '../metadata/bytes';
 import { Encoder } from './Encoder';
 import { BLOCK, type Gif } from './format';
-import { parseGif } from './parse';
 import type { GifPicture } from './picture';
 
 /** Each write crosses the bridge, so small frames go together. */
-const WRITE_BYTES = 512 * 1024;
+const WRITE_BYTES = 1024 * 1024;
 
-/** What must come through an export. */
-const factsOf = ({ size, loopCount, frames }: Gif): string =>
-  [size.width, size.height, loopCount, ...frames.map(({ delayMs }) => delayMs)].join();
-
-async function checkOutput(uri: string, bytes: number, expected: Gif, io: Io): Promise<void> {
+/** Reading all of a large file back would cost as much as making it, so its length and both its ends are compared. */
+async function checkOutput(uri: string, length: number, head: Bytes, tail: Bytes, io: Io): Promise<void> {
   const file = await io.open(uri);
-  if (file.size !== bytes) throw new ProblemError('output-check-failed', { detail: `${file.size} of ${bytes} bytes` });
-  const written = await file.read(0, file.size);
-  try {
-    if (factsOf(parseGif(written)) === factsOf(expected)) return;
-  } catch (error) {
-    // The source is not what is damaged.
-    if (!(error instanceof ProblemError)) throw error;
-  }
-  throw new ProblemError('output-check-failed', { detail: 'not the frames that were written' });
+  if (file.size !== length)
+    throw new ProblemError('output-check-failed', { detail: `${file.size} of ${length} bytes` });
+  const found = concat(await file.read(0, head.length), await file.read(length - tail.length, length));
+  if (concat(head, tail).some((byte, at) => byte !== found[at]))
+    throw new ProblemError('output-check-failed', { detail: 'not the frames that were written' });
 }
 
 /** Writes one picture for each of `gif`'s frames, and opens the file again to check it. Gives its length. */
@@ -32,19 +24,27 @@ export async function writeGif(gif: Gif, pictures: AsyncIterable<GifPicture>, ur
   const file = await io.create(uri);
   const waiting: Bytes[] = [encoder.head()];
   let [length, index] = [0, 0];
+  let writing = Promise.resolve();
+  /** Starts a write once the last is done. The next frames are made meanwhile. */
   async function write(): Promise<void> {
     const [position, bytes] = [length, concat(...waiting.splice(0))];
     length += bytes.length;
-    await file.write(position, bytes);
+    await writing;
+    writing = file.write(position, bytes);
+    // A failure is met at the next `await writing`.
+    writing.catch(() => {});
   }
   for await (const picture of pictures) {
     waiting.push(encoder.add(picture, gif.frames[index++]!.delayMs));
     if (waiting.reduce((sum, piece) => sum + piece.length, 0) >= WRITE_BYTES) await write();
   }
-  waiting.push(encoder.flush(), Uint8Array.of(BLOCK.trailer));
+  const tail = concat(encoder.flush(), Uint8Array.of(BLOCK.trailer));
+  const head = encoder.head();
+  waiting.push(tail);
   await write();
-  await file.write(0, encoder.head());
+  await writing;
+  await file.write(0, head);
   await file.close();
-  await checkOutput(uri, length, gif, io);
+  await checkOutput(uri, length, head, tail, io);
   return length;
 }
