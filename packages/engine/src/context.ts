@@ -12,8 +12,8 @@ export type ReadableFile = {
 export type WritableFile = {
   /** Writes are awaited one at a time. Nearly all append; a few patch bytes that were written before. */
   write(position: number, bytes: Bytes): Promise<void>;
-  /** Has the host add these parts of another file, a few megabytes in all, without the engine reading them. */
-  appendFrom(uri: string, ranges: ByteRange[]): Promise<void>;
+  /** Has the host add bytes, and ranges of another file that the engine never reads: a few megabytes in all. */
+  appendFrom(uri: string, pieces: (ByteRange | Bytes)[]): Promise<void>;
   close(): Promise<void>;
 };
 

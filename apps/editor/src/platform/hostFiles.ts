@@ -36,6 +36,12 @@ async function readFar(uri: string, position: number, length: number): Promise<s
   }
 }
 
+function appendRange(uri: string, source: string, [start, end]: readonly [number, number]): void {
+  const bytes = at(source, FileMode.ReadOnly, start, (handle) => handle.readBytes(end - start));
+  if (bytes.length < end - start) throw new ProblemError('damaged-file');
+  at(uri, FileMode.ReadWrite, new File(uri).size, (handle) => handle.writeBytes(bytes));
+}
+
 export const hostFiles: HostFiles = {
   size: files.size,
 
@@ -49,21 +55,12 @@ export const hostFiles: HostFiles = {
   append: (path, base64) =>
     reportingFullDisk(() => writeAsStringAsync(toUri(path), base64, { ...BASE64, append: true })),
 
-  appendFrom: (path, source, ranges) =>
+  appendFrom: (path, source, pieces) =>
     reportingFullDisk(async () => {
-      let position = (await files.size(path)) ?? 0;
-      at(toUri(source), FileMode.ReadOnly, 0, (reader) =>
-        at(toUri(path), FileMode.ReadWrite, position, (writer) => {
-          for (const [start, end] of ranges) {
-            reader.offset = start;
-            const bytes = reader.readBytes(end - start);
-            if (bytes.length < end - start) throw new ProblemError('damaged-file');
-            writer.offset = position;
-            writer.writeBytes(bytes);
-            position += bytes.length;
-          }
-        }),
-      );
+      for (const piece of pieces) {
+        if (Array.isArray(piece)) appendRange(toUri(path), toUri(source), piece);
+        else await hostFiles.append(path, piece);
+      }
     }),
 
   async patch(path, position, base64) {

@@ -1,7 +1,7 @@
 import { mkdirSync, readSync, writeFileSync } from 'node:fs';
 import { open, readFile, rm, stat, type FileHandle } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
-import type { ByteRange } from '@video-stamp/engine/client';
+import type { Piece } from '@video-stamp/engine/client';
 import { ProblemError } from '@video-stamp/model';
 import { ENGINE_DIST } from '../paths';
 
@@ -52,12 +52,15 @@ export const disk = {
       }
     }),
 
-  appendFrom: (path: string, source: string, ranges: ByteRange[]): Promise<void> =>
+  appendFrom: (path: string, source: string, pieces: Piece[]): Promise<void> =>
     withFile(source, 'r', ({ fd }) => {
-      const bytes = Buffer.allocUnsafe(ranges.reduce((sum, [start, end]) => sum + end - start, 0));
+      const lengthOf = (piece: Piece): number =>
+        Array.isArray(piece) ? piece[1] - piece[0] : Buffer.byteLength(piece, 'base64');
+      const bytes = Buffer.allocUnsafe(pieces.reduce((sum, piece) => sum + lengthOf(piece), 0));
       // There can be thousands of small ranges, and a trip to the thread pool would cost more than each read.
-      const read = ranges.reduce((at, [start, end]) => at + readSync(fd, bytes, at, end - start, start), 0);
-      if (read < bytes.length) throw new ProblemError('damaged-file');
+      const fill = (piece: Piece, at: number): number =>
+        Array.isArray(piece) ? readSync(fd, bytes, at, lengthOf(piece), piece[0]) : bytes.write(piece, at, 'base64');
+      if (pieces.reduce((at, piece) => at + fill(piece, at), 0) < bytes.length) throw new ProblemError('damaged-file');
       return disk.write(path, 'end', bytes);
     }),
 

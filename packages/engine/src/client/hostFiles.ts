@@ -1,5 +1,8 @@
 import type { ByteRange } from '../context';
 
+/** A range of a file, or bytes as base64. */
+export type Piece = ByteRange | string;
+
 /** The files that the app lends to the engine's page. Bytes cross as base64, which the platform makes and reads. */
 export type HostFiles = {
   /** Null if there is no such file. */
@@ -8,8 +11,8 @@ export type HostFiles = {
   /** Makes an empty file, and its folder. */
   create(uri: string): Promise<void>;
   append(uri: string, base64: string): Promise<void>;
-  /** Adds parts of another file, a few megabytes in all. */
-  appendFrom(uri: string, source: string, ranges: ByteRange[]): Promise<void>;
+  /** Adds pieces whose ranges are those of `source`, a few megabytes in all. */
+  appendFrom(uri: string, source: string, pieces: Piece[]): Promise<void>;
   /** Overwrites a few bytes inside the file. */
   patch(uri: string, position: number, base64: string): Promise<void>;
   /** Does nothing if there is no such file. */

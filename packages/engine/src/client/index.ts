@@ -1,5 +1,4 @@
 export type * from '../api';
-export type { ByteRange } from '../context';
 export * from './bridge';
 export * from './connectWorker';
 export type * from './hostFiles';

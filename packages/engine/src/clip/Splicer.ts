@@ -1,6 +1,7 @@
 import { ProblemError } from '@video-stamp/model';
 import { EncodedPacketSink, NullTarget, type EncodedPacket, type InputTrack, type Target } from 'mediabunny';
 import type { ByteRange, Bytes, ReadableFile, WritableFile } from '../context';
+import { concat } from '../metadata/bytes';
 import { readSampleOffsets } from './sampleOffsets';
 
 /** Packets from `first` on, in the order in which they are stored, to be handed to a muxer and to nothing else. */
@@ -9,7 +10,8 @@ export type PacketsFrom = (first: EncodedPacket) => AsyncIterable<EncodedPacket>
 /** A phone copies on its JavaScript thread, which this keeps free enough to hear Cancel. */
 const BATCH_BYTES = 16 * 1024 * 1024;
 
-type Step = { position: number; length: number } & ({ ranges: ByteRange[] } | { parts: Bytes[] });
+/** Few enough to join in one call. */
+const BATCH_PARTS = 10_000;
 
 /**
  * Copies packets without reading them. The muxer gets blank stand-ins of the right length, and where it writes one,
@@ -49,34 +51,42 @@ export class Splicer {
 
   /** Mediabunny's public targets join what is written into new buffers, where a stand-in could not be told apart. */
   targetFor(output: WritableFile): Target {
-    const steps: Step[] = [];
-    let waiting = 0;
-    const writeAll = async (): Promise<void> => {
-      waiting = 0;
-      for (const step of steps.splice(0)) {
-        if ('ranges' in step) await output.appendFrom(this.uri, step.ranges);
-        else await output.write(step.position, new Uint8Array(await new Blob(step.parts).arrayBuffer()));
-      }
-    };
-    const _write = (data: Uint8Array, position: number): void => {
-      const start = this.starts.get(data);
-      const last = steps.at(-1);
-      const goesOn = last && last.position + last.length === position && 'ranges' in last === (start !== undefined);
-      const step = goesOn ? last : { position, length: 0, ...(start === undefined ? { parts: [] } : { ranges: [] }) };
-      if (!goesOn) steps.push(step);
-      step.length += data.length;
-      waiting += data.length;
-      // The muxer uses its own small buffers again.
-      if ('parts' in step) step.parts.push(data.slice());
-      else addRange(step.ranges, start!, data.length);
-    };
-    const _flush = async (): Promise<void> => (waiting >= BATCH_BYTES ? writeAll() : undefined);
-    return Object.assign(new NullTarget(), { _write, _flush, _finalize: writeAll });
-  }
-}
+    const pieces: (ByteRange | Bytes[])[] = [];
+    /** The muxer goes back to fill in each box's size. By position, what it wrote that still waits here. */
+    const waiting = new Map<number, Bytes>();
+    const patches = new Map<number, Bytes>();
+    let [length, written] = [0, 0];
+    const isRange = (piece: ByteRange | Bytes[]): piece is ByteRange => typeof piece[0] === 'number';
 
-function addRange(ranges: ByteRange[], start: number, length: number): void {
-  const last = ranges.at(-1);
-  if (last?.[1] === start) last[1] += length;
-  else ranges.push([start, start + length]);
+    const _write = (data: Uint8Array, position: number): void => {
+      const [start, last] = [this.starts.get(data), pieces.at(-1)];
+      if (start !== undefined) {
+        if (last && isRange(last) && last[1] === start) last[1] += data.length;
+        else pieces.push([start, start + data.length]);
+      } else if (position >= length) {
+        // The muxer uses its own small buffers again.
+        const bytes = data.slice();
+        waiting.set(position, bytes);
+        if (last && !isRange(last)) last.push(bytes);
+        else pieces.push([bytes]);
+      } else if (waiting.get(position)?.length === data.length) waiting.get(position)!.set(data);
+      else patches.set(position, data.slice());
+      length = Math.max(length, position + data.length);
+    };
+    const append = (): Promise<void> => {
+      written = length;
+      waiting.clear();
+      return output.appendFrom(
+        this.uri,
+        pieces.splice(0).map((piece) => (isRange(piece) ? piece : concat(...piece))),
+      );
+    };
+    const _flush = async (): Promise<void> =>
+      length - written >= BATCH_BYTES || waiting.size >= BATCH_PARTS ? append() : undefined;
+    const _finalize = async (): Promise<void> => {
+      await append();
+      for (const [position, bytes] of patches) await output.write(position, bytes);
+    };
+    return Object.assign(new NullTarget(), { _write, _flush, _finalize });
+  }
 }

@@ -1,4 +1,5 @@
-import type { Bytes } from '../../context';
+import type { Piece } from '../../client/hostFiles';
+import type { ByteRange, Bytes } from '../../context';
 
 /** `String.fromCharCode` takes its bytes as arguments, and the stack holds only so many. */
 const ARGUMENTS_AT_ONCE = 8192;
@@ -13,6 +14,8 @@ export function toBase64(bytes: Bytes): string {
   }
   return btoa(text);
 }
+
+export const toPiece = (piece: ByteRange | Bytes): Piece => (Array.isArray(piece) ? piece : toBase64(piece));
 
 export function fromBase64(base64: string): Bytes {
   if (typeof Uint8Array.fromBase64 === 'function') return Uint8Array.fromBase64(base64);

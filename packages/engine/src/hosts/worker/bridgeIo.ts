@@ -1,8 +1,9 @@
 import { ProblemError } from '@video-stamp/model';
+import type { Piece } from '../../client/hostFiles';
 import type { Calls } from '../../client/peer';
 import { CHUNK_BYTES, type FileCalls } from '../../client/protocol';
 import type { ByteRange, Bytes, Io, WritableFile } from '../../context';
-import { fromBase64, toBase64 } from './base64';
+import { fromBase64, toBase64, toPiece } from './base64';
 
 /** The files of a phone, which the app reads and writes for us. */
 export function bridgeIo(callApp: Calls<FileCalls>): Io {
@@ -32,9 +33,25 @@ export function bridgeIo(callApp: Calls<FileCalls>): Io {
         size = Math.max(size, at);
       }
     }
-    async function appendFrom(source: string, ranges: ByteRange[]): Promise<void> {
-      await callApp('appendFrom', { uri, source, ranges });
-      for (const [start, end] of ranges) size += end - start;
+    async function appendFrom(source: string, pieces: (ByteRange | Bytes)[]): Promise<void> {
+      const batch: Piece[] = [];
+      let room = CHUNK_BYTES;
+      const send = async (): Promise<void> => {
+        room = CHUNK_BYTES;
+        await callApp('appendFrom', { uri, source, pieces: batch.splice(0) });
+      };
+      for (const piece of pieces) {
+        const isRange = Array.isArray(piece);
+        if (!isRange && piece.length > room) {
+          await send();
+          await write(size, piece);
+          continue;
+        }
+        batch.push(toPiece(piece));
+        room -= isRange ? 0 : piece.length;
+        size += isRange ? piece[1] - piece[0] : piece.length;
+      }
+      await send();
     }
     return { write, appendFrom, close: () => Promise.resolve() };
   }

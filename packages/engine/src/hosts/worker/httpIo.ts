@@ -1,5 +1,6 @@
 import { ProblemError, type Problem } from '@video-stamp/model';
 import type { Io } from '../../context';
+import { toPiece } from './base64';
 import { fetchAsset } from './fetchAsset';
 
 /** The files of the command line's server. `baseUrl` ends in a slash, and a refusal's body is a `Problem`. */
@@ -30,8 +31,8 @@ export function httpIo(baseUrl: string): Io {
         async write(position, body) {
           await ask('write', { uri, position: String(position) }, { method: 'POST', body });
         },
-        async appendFrom(source, ranges) {
-          await ask('appendFrom', { uri, source }, { method: 'POST', body: JSON.stringify(ranges) });
+        async appendFrom(source, pieces) {
+          await ask('appendFrom', { uri, source }, { method: 'POST', body: JSON.stringify(pieces.map(toPiece)) });
         },
         close: () => Promise.resolve(),
       };

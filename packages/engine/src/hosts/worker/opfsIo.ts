@@ -54,10 +54,12 @@ export function opfsIo(assetsUrl: string): Io {
         };
         return {
           write: (at, bytes) => withProblems(() => write(at, bytes)),
-          appendFrom: (source, ranges) =>
+          appendFrom: (source, pieces) =>
             withProblems(async () => {
               const file = await fileAt(source);
-              const parts = await new Blob(ranges.map((range) => file.slice(...range))).arrayBuffer();
+              const parts = await new Blob(
+                pieces.map((piece) => (Array.isArray(piece) ? file.slice(...piece) : piece)),
+              ).arrayBuffer();
               write(handle.getSize(), new Uint8Array(parts));
             }),
           close: () =>

@@ -25,7 +25,7 @@ export function trackOutputs(hostIo: Io): { io: Io; discard(): Promise<void> } {
         const file = await hostIo.create(uri);
         return {
           write: (position, bytes) => change(() => file.write(position, bytes)),
-          appendFrom: (source, ranges) => change(() => file.appendFrom(source, ranges)),
+          appendFrom: (source, pieces) => change(() => file.appendFrom(source, pieces)),
           close: () => change(() => file.close()),
         };
       }),
