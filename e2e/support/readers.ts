@@ -1,4 +1,5 @@
 // Reads exports with tools that share no code with the engine.
+import { writeFileSync } from 'node:fs';
 import { ffmpeg, run, scratch } from './tools';
 
 export function probe(file: string) {
@@ -69,4 +70,11 @@ export function inkBox(image: string) {
   const box = run('convert', image, ...steps, '-bordercolor', 'black', '-border', 1, '-format', '%@', 'info:');
   const [width, height, x, y] = box.toString().split(/[x+]/).map(Number);
   return { x: x - 1, y: y - 1, width, height };
+}
+
+/** Writes a picture that the engine gave as a data URI, and returns its path. */
+export function fileOfPicture({ uri }: { uri: string }) {
+  const file = scratch(uri.startsWith('data:image/png') ? 'picture.png' : 'picture.jpg');
+  writeFileSync(file, Buffer.from(uri.split(',')[1], 'base64'));
+  return file;
 }

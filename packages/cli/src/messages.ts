@@ -41,7 +41,8 @@ export class CliError extends Error {
   }
 }
 
-export const wordNotice = ({ code, values }: Notice): string => i18n.t(code, { ns: 'notices', replace: values });
+export const wordNotice = ({ code, values, file }: Notice): string =>
+  (file === undefined ? '' : `${file}: `) + i18n.t(code, { ns: 'notices', replace: values });
 
 export function wordError(error: unknown): string {
   if (error instanceof CliError) return error.message;

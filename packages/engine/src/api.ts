@@ -1,13 +1,14 @@
 import type {
   Design,
   EditSpec,
+  MarkLayer,
   MediaInfo,
   Rect,
-  WatermarkLayer,
   RenderJob,
   RenderResult,
   Size,
   SoundInfo,
+  SlideLook,
   SourceFile,
   SourceMs,
   Span,
@@ -28,6 +29,8 @@ export type FrameRequest = {
   frameIndex?: number;
   within: Size;
   edit?: EditSpec;
+  /** Shows a photo as a slide, on its letterbox. */
+  slide?: SlideLook;
 };
 
 /** Asks when the frame of a clip that is shown at `atMs` starts and ends. */
@@ -39,8 +42,8 @@ export type SpriteRequest = { text: string; style: StampStyle; frame: Size };
 /** The picture reaches `bleed` pixels past the overlay's box on every side, to hold its shadow. */
 export type Sprite = Picture & { bleed: number };
 
-/** A watermark on a frame of `frame` pixels. */
-export type MarkRequest = { layer: WatermarkLayer; frame: Size };
+/** A watermark, text or sticker on a frame of `frame` pixels. */
+export type MarkRequest = { layer: MarkLayer; frame: Size };
 
 /**
  * `tile` is one mark, not turned, and `size` what it measures on the frame. `grid` is there if the layer is one, and

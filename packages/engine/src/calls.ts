@@ -8,9 +8,11 @@ import { drawStampSprite } from './draw/stampSprite';
 import { inspectGif } from './gif/open';
 import { gifFrame } from './gif/preview';
 import { renderGif } from './gif/render';
-import { imageFrame, inspectImage, renderImage } from './image';
+import { inspectImage, renderImage } from './image';
+import { imageFrame } from './image/preview';
 import { withBlockCache } from './probe/cachedFile';
 import { sniff } from './probe/sniff';
+import { renderSlideshow } from './slideshow/render';
 import { frameSpan } from './video/frameSpan';
 import { inspectVideo } from './video/inspect';
 import { videoFrame, withoutPreview } from './video/preview';
@@ -62,9 +64,12 @@ export const calls: Calls = {
   design: designPicture,
 
   async render(job, context) {
-    const { file, kind } = await open(job.sources[0].uri, context);
     try {
-      const result = await withoutPreview(() => kind.render(job, file, context));
+      const result = await withoutPreview(async () => {
+        if (job.slideshow) return renderSlideshow(job, job.slideshow, context);
+        const { file, kind } = await open(job.sources[0].uri, context);
+        return kind.render(job, file, context);
+      });
       context.signal.throwIfAborted();
       return { ...result, outputUri: job.output.uri };
     } catch (error) {

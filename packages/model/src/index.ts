@@ -52,3 +52,8 @@ export * from './geometry/framing';
 export * from './geometry/cropping';
 export * from './edit/framing';
 export * from './edit/frameRange';
+export * from './image/blurs';
+export * from './image/colour';
+export * from './image/stickers';
+export * from './slideshow/plan';
+export * from './slideshow/settings';

@@ -9,7 +9,12 @@ export type Problem = { code: ProblemCode; values?: MessageValues };
 
 export type NoticeCode = keyof typeof notices;
 /** Something the user should know about a result that is otherwise good. */
-export type Notice = { code: NoticeCode; values?: MessageValues };
+export type Notice = {
+  code: NoticeCode;
+  values?: MessageValues;
+  /** The name of the one source, of several, that it is about. */
+  file?: string;
+};
 
 export class ProblemError extends Error {
   readonly problem: Problem;

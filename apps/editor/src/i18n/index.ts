@@ -36,4 +36,5 @@ export function problemParts(problem: Problem): [what: string, why?: string] {
   return [what, why];
 }
 
-export const noticeText = ({ code, values }: Notice): string => codeText(code, { ns: 'notices', replace: values });
+export const noticeText = ({ code, values, file }: Notice): string =>
+  (file === undefined ? '' : `${file}: `) + codeText(code, { ns: 'notices', replace: values });

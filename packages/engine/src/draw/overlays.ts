@@ -3,6 +3,7 @@ import {
   place,
   planStamps,
   type CaptureTime,
+  type MarkLayer,
   type Notice,
   type RenderJob,
   type Size,
@@ -24,6 +25,9 @@ export type Overlays = {
   nextTickAfter(at: SourceMs): SourceMs;
   paint(context: Context2d, at?: SourceMs): void;
 };
+
+/** Marks that were drawn already for a frame of the same size. */
+export type MarkCache = Map<MarkLayer, Drawing>;
 
 function drawStamp(text: string, layer: TimestampLayer, frame: Size): Drawing {
   const { canvas, box, bleed } = drawStampSprite(text, layer.style, frame);
@@ -54,7 +58,7 @@ export async function prepareOverlays(
   capture: CaptureTime | null,
   frame: Size,
   { io }: Context,
-  firstShown?: SourceMs,
+  { firstShown, marks = new Map() }: { firstShown?: SourceMs; marks?: MarkCache } = {},
 ): Promise<Overlays> {
   const { clocks, notices } = planStamps(job, capture, deviceZone, firstShown);
   const overlays: ((at: SourceMs) => Drawing)[] = [];
@@ -63,7 +67,8 @@ export async function prepareOverlays(
       await loadFont(layer.style.font, io);
       overlays.push(stampOverlay(layer, clocks.get(layer)!, frame));
     } else {
-      const mark = await drawMark(layer, frame, io);
+      const mark = marks.get(layer) ?? (await drawMark(layer, frame, io));
+      marks.set(layer, mark);
       overlays.push(() => mark);
     }
   }

@@ -14,7 +14,7 @@ import {
   type SourceMs,
 } from '@video-stamp/model';
 import type { Context, ReadableFile } from '../context';
-import { backdropsOf } from '../draw/mark';
+import { blursOf } from '../draw/blurs';
 import { prepareOverlays, type Overlays } from '../draw/overlays';
 import { saveScene, writerFor } from '../image/save';
 import type { Scene } from '../image/strips';
@@ -37,7 +37,7 @@ type Export = { job: RenderJob; plan: GifPlan; overlays: Overlays; clocks: Sourc
 async function* picturesOf(gif: Gif, work: Export, { io, signal, onProgress }: Context): AsyncGenerator<GifPicture> {
   const { job, plan, overlays, clocks } = work;
   const { size, frames } = plan;
-  const blurs = await backdropsOf(job.edit, size, io);
+  const blurs = await blursOf(job.edit, size, io);
   const screen = new Screen(gif);
   const [frame, stamp] = [framer(screen, job.edit), stamper(size)];
   const filters = [
@@ -92,7 +92,7 @@ export async function renderGif(
   const plan = planGif(info, job.export, job.edit);
   const start = frameStart(info.delaysMs, plan.frames.start);
   const capture = jobCapture(job, info.capture, Date.now());
-  const overlays = await prepareOverlays(job, capture, plan.size, context, start);
+  const overlays = await prepareOverlays(job, capture, plan.size, context, { firstShown: start });
   const clocks = gifClocks(info.delaysMs, plan.frames);
   const save = job.output.format === 'gif' ? saveAnimation : saveFirstFrame;
   const bytes = await save(gif, { job, plan, overlays, clocks, capture: captureAt(capture, start) }, context);

@@ -1,7 +1,7 @@
 import { framedRect, turnMatrix, turnSize, type EditSpec, type Framing, type Size } from '@video-stamp/model';
 import type { Io } from '../context';
 import { createCanvas, type Context2d } from '../draw/canvas';
-import { backdropsOf } from '../draw/mark';
+import { blursOf } from '../draw/blurs';
 import { withBlur } from '../image/blur';
 import { toCanvas, type Raster } from './raster';
 
@@ -27,7 +27,7 @@ export async function framePainter(
   size: Size,
   io: Io,
 ): Promise<{ paint: Paint } & Disposable> {
-  const blurs = await backdropsOf(edit, size, io);
+  const blurs = await blursOf(edit, size, io);
   const framed = framedCanvas(screen, edit);
   const plain: Paint = (context) => context.drawImage(framed, 0, 0, size.width, size.height);
   return {

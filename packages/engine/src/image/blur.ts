@@ -1,6 +1,6 @@
-import { overlap, outset, type Rect, type Size } from '@video-stamp/model';
+import { overlap, outset, mapRect, type Rect, type Size } from '@video-stamp/model';
 import { canvasSizeFor, createCanvas, type Context2d } from '../draw/canvas';
-import type { Blur } from '../draw/drawing';
+import type { Blur, Drawing } from '../draw/drawing';
 import { blurMargin, blurPlane } from '../pixels/blur';
 
 type Paint = (context: Context2d) => void;
@@ -34,28 +34,37 @@ function blurredCopy(picture: Paint, area: Rect, radius: number): OffscreenCanva
   return context.canvas;
 }
 
+/** Replaces the picture with `copy`, which shows `area`, as far as the mask covers it. */
+function paintThrough(context: Context2d, mask: Drawing, copy: OffscreenCanvas, area: Rect): void {
+  const { a, b, c, d, e, f } = context.getTransform();
+  const onCanvas = overlap(mapRect([a, b, c, d, e, f], mask.bounds), context.canvas);
+  if (onCanvas.width === 0 || onCanvas.height === 0) return;
+  const patch = createCanvas(onCanvas);
+  patch.setTransform(a, b, c, d, e - onCanvas.x, f - onCanvas.y);
+  mask.paint(patch);
+  patch.globalCompositeOperation = 'source-in';
+  patch.imageSmoothingQuality = 'low';
+  patch.drawImage(copy, area.x, area.y, area.width, area.height);
+
+  // Taken out and added, not painted over: what is sharp would show through wherever the blur is transparent.
+  context.save();
+  context.globalCompositeOperation = 'destination-out';
+  mask.paint(context);
+  context.resetTransform();
+  context.globalCompositeOperation = 'lighter';
+  context.drawImage(patch.canvas, onCanvas.x, onCanvas.y);
+  context.restore();
+  patch.canvas.width = 0;
+}
+
 /** `picture` with a blur in it. iPhones have no `context.filter`. */
 export function withBlur(picture: Paint, size: Size, { mask, radius }: Blur): Paint {
-  const area = overlap(outset(mask.bounds, blurMargin(radius)), size);
+  const area = overlap(outset(mask.bounds, radius === 'solid' ? 0 : blurMargin(radius)), size);
   if (area.width === 0 || area.height === 0) return picture;
-  const blurred = blurredCopy(picture, area, radius);
+  const copy = radius === 'solid' ? null : blurredCopy(picture, area, radius);
   return (context) => {
     picture(context);
-    const patch = createCanvas(context.canvas);
-    patch.setTransform(context.getTransform());
-    mask.paint(patch);
-    patch.globalCompositeOperation = 'source-in';
-    patch.imageSmoothingQuality = 'low';
-    patch.drawImage(blurred, area.x, area.y, area.width, area.height);
-
-    // Taken out and added, not painted over: what is sharp would show through wherever the blur is transparent.
-    context.save();
-    context.globalCompositeOperation = 'destination-out';
-    mask.paint(context);
-    context.resetTransform();
-    context.globalCompositeOperation = 'lighter';
-    context.drawImage(patch.canvas, 0, 0);
-    context.restore();
-    patch.canvas.width = 0;
+    if (copy) paintThrough(context, mask, copy, area);
+    else mask.paint(context);
   };
 }

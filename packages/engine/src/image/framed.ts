@@ -1,9 +1,10 @@
 import { framedRect, turnBack, turnMatrix, turnSize, type Framing, type Size } from '@video-stamp/model';
 import type { Io } from '../context';
-import { decodePhoto, type DecodedPhoto, type Photo } from './photo';
+import { decodePhoto, type Photo } from './photo';
+import type { Scene } from './strips';
 
-/** The photo turned and cropped, to paint from the origin to `size`. Its pixels land on pixels, and are scaled only once. */
-export async function decodeFramed(photo: Photo, framing: Framing, size: Size, io: Io): Promise<DecodedPhoto> {
+/** The photo turned and cropped, at `size`. Its pixels land on pixels, and are scaled only once. */
+export async function framedScene(photo: Photo, framing: Framing, size: Size, io: Io): Promise<Scene & Disposable> {
   const kept = framedRect(photo.info, framing);
   const whole = turnSize(photo.info, framing.rotation);
   const [across, down] = [size.width / kept.width, size.height / kept.height];
@@ -14,6 +15,8 @@ export async function decodeFramed(photo: Photo, framing: Framing, size: Size, i
   const decoded = await decodePhoto(photo, upright, io);
   return {
     ...decoded,
+    size,
+    hasAlpha: photo.info.mayBeTransparent,
     paint(context) {
       context.save();
       context.translate(-x, -y);

@@ -1,76 +1,21 @@
 import {
-  EMPTY_EDIT,
-  framedSize,
   jobCapture,
   planImage,
-  shrinkToFit,
-  type EditSpec,
   type ImageInfo,
   type Notice,
   type RenderJob,
-  type Size,
   type SourceFile,
 } from '@video-stamp/model';
-import type { FrameRequest, Picture } from '../api';
-import type { Context, Io, ReadableFile } from '../context';
-import { LARGEST_CANVAS, type Context2d } from '../draw/canvas';
-import { backdropsOf } from '../draw/mark';
-import { prepareOverlays, type Overlays } from '../draw/overlays';
-import { toPicture } from '../draw/picture';
+import type { Context, ReadableFile } from '../context';
+import { prepareOverlays } from '../draw/overlays';
 import { exifBlock } from '../metadata/exifBlock';
-import { withBlur } from './blur';
-import { decodeFramed } from './framed';
-import { openPhoto, type Photo } from './photo';
+import { framedScene } from './framed';
+import { openPhoto } from './photo';
 import { saveScene, writerFor } from './save';
-import { drawScene, type Scene } from './strips';
+import { editedScene, onGround } from './scene';
 
 export const inspectImage = async (source: SourceFile, file: ReadableFile): Promise<ImageInfo> =>
   (await openPhoto(source, file)).info;
-
-type Look = { size: Size; edit: EditSpec; keepsTransparency: boolean; overlays?: Overlays };
-
-/**
- * The one place where a photo is drawn, for previews and exports, whole or tile by tile. Unless `keepsTransparency`,
- * what shows through it is white.
- */
-async function photoScene(
-  photo: Photo,
-  { size, edit, keepsTransparency, overlays }: Look,
-  io: Io,
-): Promise<Scene & Disposable> {
-  const blurs = await backdropsOf(edit, size, io);
-  const decoded = await decodeFramed(photo, edit, size, io);
-  const { mayBeTransparent } = photo.info;
-  function paintPlain(context: Context2d): void {
-    if (mayBeTransparent && !keepsTransparency) {
-      context.fillStyle = '#ffffff';
-      context.fillRect(0, 0, size.width, size.height);
-    }
-    decoded.paint(context);
-  }
-  const paintBlurred = blurs.reduce((paint, blur) => withBlur(paint, size, blur), paintPlain);
-  return {
-    size,
-    hasAlpha: mayBeTransparent && keepsTransparency,
-    paint(context) {
-      paintBlurred(context);
-      overlays?.paint(context);
-    },
-    [Symbol.dispose]: decoded[Symbol.dispose],
-  };
-}
-
-export async function imageFrame(
-  { uri, within, edit = EMPTY_EDIT }: FrameRequest,
-  file: ReadableFile,
-  context: Context,
-): Promise<Picture> {
-  const photo = await openPhoto({ uri, name: '' }, file);
-  context.signal.throwIfAborted();
-  const size = shrinkToFit(shrinkToFit(framedSize(photo.info, edit), within), LARGEST_CANVAS);
-  using scene = await photoScene(photo, { size, edit, keepsTransparency: true }, context.io);
-  return await toPicture(drawScene(scene).canvas, scene.hasAlpha ? 'image/png' : 'image/jpeg');
-}
 
 export async function renderImage(
   job: RenderJob,
@@ -86,7 +31,9 @@ export async function renderImage(
   context.signal.throwIfAborted();
   context.onProgress(0.1);
 
-  using scene = await photoScene(photo, { size, edit: job.edit, keepsTransparency, overlays }, context.io);
+  using framed = await framedScene(photo, job.edit, size, context.io);
+  const grounded = framed.hasAlpha && !keepsTransparency ? onGround(framed, '#ffffff') : framed;
+  const scene = await editedScene(grounded, job.edit, context.io, overlays);
   context.signal.throwIfAborted();
   context.onProgress(0.4);
 

@@ -15,8 +15,9 @@ export function drawUpright(context: Context2d, stored: ImageBitmap, orientation
   context.save();
   context.transform(...turnMatrix(stored, rotationOf(orientation), turnedSize(stored, orientation)));
   if (MIRRORED.includes(orientation)) context.transform(-1, 0, 0, 1, stored.width, 0);
-  // Every pixel lands on a pixel, and smoothing would only cost time.
-  context.imageSmoothingEnabled = false;
+  // Where every pixel lands on a pixel, smoothing would only cost time.
+  const { a, b } = context.getTransform();
+  context.imageSmoothingEnabled = Math.abs(Math.hypot(a, b) - 1) > 1e-6;
   context.drawImage(stored, 0, 0);
   context.restore();
 }

@@ -37,6 +37,7 @@ export class Blender {
   }
 
   blur(picture: YuvPicture, { mask, radius }: Blur): void {
+    if (radius === 'solid') return this.draw(picture, mask);
     const blurred = (this.blurred ??= blankPicture(picture).data);
     blurred.set(picture.data);
     const area = this.blocksUnder(outset(mask.bounds, blurMargin(radius)), picture);

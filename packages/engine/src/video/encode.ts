@@ -9,7 +9,11 @@ export type EncoderSettings = { size: Size; frameRate: number; bitrate: number }
 
 export type PictureEncoder = {
   source: VideoSampleSource;
-  add(picture: YuvPicture, span: { start: OutputMs; end: OutputMs }): Promise<void>;
+  add(
+    picture: YuvPicture,
+    span: { start: OutputMs; end: OutputMs },
+    options?: VideoEncoderEncodeOptions,
+  ): Promise<void>;
 };
 
 export function createEncoder({ size, frameRate, bitrate }: EncoderSettings): PictureEncoder {
@@ -35,14 +39,14 @@ export function createEncoder({ size, frameRate, bitrate }: EncoderSettings): Pi
   });
   return {
     source,
-    async add(picture, { start, end }) {
+    async add(picture, { start, end }, options) {
       colour = picture.colour;
       using sample = new VideoSample(toVideoFrame(picture), {
         timestamp: start / 1000,
         duration: (end - start) / 1000,
       });
       try {
-        await source.add(sample);
+        await source.add(sample, options);
       } catch (error) {
         throw error instanceof ProblemError
           ? error

@@ -13,7 +13,7 @@ import type { VideoSample } from 'mediabunny';
 import type { Clip } from '../clip/openClip';
 import type { Io } from '../context';
 import type { Drawing } from '../draw/drawing';
-import { backdropsOf } from '../draw/mark';
+import { blursOf } from '../draw/blurs';
 import { Blender } from './blender';
 import { PictureReader } from './pictureReader';
 import { cropInto } from './yuv/crop';
@@ -35,7 +35,7 @@ export async function pictureEditor(clip: Clip, edit: EditSpec, io: Io): Promise
   const kept = edit.crop && regionRect(turnRegion(edit.crop, turnBack(rotation)), toEvenSize(clip.stored), 2);
   const reader = await PictureReader.open(clip);
   const blender = new Blender(frame, rotation);
-  const blurs = await backdropsOf(edit, frame, io);
+  const blurs = await blursOf(edit, frame, io);
   let cropped: YuvPicture | undefined;
   return {
     frame,

@@ -1,3 +1,4 @@
+import { NO_ADJUSTMENTS } from '../image/colour';
 import { NO_CLOCK_FIX } from '../time/clockFix';
 import { STAMP_FORMATS } from '../time/format';
 import { EDIT_VERSION, type EditSpec, type StampStyle, type TimestampLayer } from './types';
@@ -29,5 +30,8 @@ export const EMPTY_EDIT: EditSpec = {
   rotation: 0,
   speed: 1,
   audioMode: 'keep',
+  filters: [],
+  adjust: NO_ADJUSTMENTS,
+  blurs: [],
   overlays: [],
 };

@@ -1,6 +1,6 @@
 import { placementOfPose, type Pose } from '../geometry/pose';
 import { clamp, type Size } from '../geometry/shapes';
-import { designOf, markCentre, markSize, SCALE_RANGE, type WatermarkLayer } from '../mark/watermark';
+import { designOf, markCentre, markSize, SCALE_RANGE, type MarkLayer, type WatermarkLayer } from '../mark/watermark';
 import { EMPTY_EDIT } from './defaults';
 import type { EditSpec, OverlayLayer, TimestampLayer } from './types';
 
@@ -30,17 +30,20 @@ export const pictureEditOf = (edit: EditSpec): EditSpec => ({
   ...EMPTY_EDIT,
   rotation: edit.rotation,
   crop: edit.crop,
+  filters: edit.filters,
+  adjust: edit.adjust,
+  blurs: edit.blurs,
   overlays: blurringMarksOf(edit),
 });
 
 /** How a mark whose tile has this `shape` lies on a frame. */
-export function poseOfMark(layer: WatermarkLayer, shape: Size, frame: Size): Pose {
+export function poseOfMark(layer: MarkLayer, shape: Size, frame: Size): Pose {
   const size = markSize(layer, shape, frame);
   return { centre: markCentre(layer, size, frame), size, rotationDeg: layer.rotationDeg };
 }
 
 /** The mark after fingers took it from `start` to `end`. A text that was shrunk to fit keeps its scale if only moved. */
-export function markAtPose(layer: WatermarkLayer, start: Pose, end: Pose, frame: Size): WatermarkLayer {
+export function markAtPose<Layer extends MarkLayer>(layer: Layer, start: Pose, end: Pose, frame: Size): Layer {
   const resized = clamp(end.size.width / frame.width, SCALE_RANGE.min, SCALE_RANGE.max);
   const scale = end.size.width === start.size.width ? layer.scale : resized;
   const turned = { ...layer, scale, rotationDeg: end.rotationDeg };

@@ -1,7 +1,8 @@
 import Joi from 'joi';
 import { SPEEDS } from '../export/stretch';
 import { ROTATIONS } from '../geometry/framing';
-import { watermarkSchema } from '../mark/schema';
+import { imageKeys } from '../image/schema';
+import { stickerSchema, textOverlaySchema, watermarkSchema } from '../mark/schema';
 import { problems } from '../messages/problems';
 import { CLOCK_ZONES, MAX_SHIFT_MS, NO_CLOCK_FIX, REPEATS } from '../time/clockFix';
 import { customTimeFault } from '../time/customTime';
@@ -58,8 +59,10 @@ const overlay = Joi.alternatives().conditional('.kind', {
   switch: [
     { is: 'timestamp', then: timestamp },
     { is: 'watermark', then: watermarkSchema },
+    { is: 'text', then: textOverlaySchema },
+    { is: 'sticker', then: stickerSchema },
   ],
-  otherwise: Joi.object({ kind: Joi.valid('timestamp', 'watermark').required() }).unknown(),
+  otherwise: Joi.object({ kind: Joi.valid('timestamp', 'watermark', 'text', 'sticker').required() }).unknown(),
 });
 
 const clock = Joi.object({
@@ -85,6 +88,7 @@ export const editSchema = Joi.object<EditSpec>({
     .default(EMPTY_EDIT.speed),
   audioMode: Joi.valid(...AUDIO_MODES).default(EMPTY_EDIT.audioMode),
   audioUri: Joi.string().empty(null).when('audioMode', { is: 'replace', then: Joi.required() }),
+  ...imageKeys,
   overlays: Joi.array().items(overlay).max(MAX_OVERLAYS).default([]),
 });
 

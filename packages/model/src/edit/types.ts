@@ -1,6 +1,8 @@
 import type { Framing } from '../geometry/framing';
 import type { Placement } from '../geometry/placement';
-import type { WatermarkLayer } from '../mark/watermark';
+import type { BlurLayer } from '../image/blurs';
+import type { Adjustments, Filter } from '../image/colour';
+import type { MarkLayer } from '../mark/watermark';
 import type { ClockFix } from '../time/clockFix';
 import type { StampZone } from '../time/format';
 import type { StampFont } from './fonts';
@@ -30,7 +32,7 @@ export type StampStyle = Readonly<{
 
 export type TimestampLayer = Placement & Readonly<{ kind: 'timestamp'; opacity: number; style: StampStyle }>;
 
-export type OverlayLayer = TimestampLayer | WatermarkLayer;
+export type OverlayLayer = TimestampLayer | MarkLayer;
 
 export const AUDIO_MODES = ['keep', 'mute', 'replace'] as const;
 export type AudioMode = (typeof AUDIO_MODES)[number];
@@ -51,5 +53,9 @@ export type EditSpec = Framing &
     audioMode: AudioMode;
     /** Kept while another mode is chosen, so that the user can go back to it. */
     audioUri?: string;
+    /** Filters and adjustments are for photos. */
+    filters: readonly Filter[];
+    adjust: Adjustments;
+    blurs: readonly BlurLayer[];
     overlays: readonly OverlayLayer[];
   }>;

@@ -1,6 +1,7 @@
 import type { EditSpec } from '../edit/types';
 import type { SourceFile } from '../media';
 import type { Notice } from '../problem';
+import type { Slideshow } from '../slideshow/settings';
 import type { CaptureTime } from '../time/capture';
 
 export const RESOLUTIONS = ['original', '1080p', '720p'] as const;
@@ -23,6 +24,8 @@ export type RenderJob = Readonly<{
   sources: readonly [JobSource, ...JobSource[]];
   output: { uri: string; format: OutputFormat };
   edit: EditSpec;
+  /** Makes one video of all the sources. Of the edit, only the clock and the overlays then apply. */
+  slideshow?: Slideshow;
   export: ExportOptions;
   /** Whether a file's modified time may be stamped. The app shows its warning before export, so it allows this. */
   allowModified: boolean;

@@ -1,14 +1,33 @@
 import Joi from 'joi';
 import { editSchema } from '../edit/schema';
 import type { EditSpec } from '../edit/types';
+import type { BlurLayer } from '../image/blurs';
+import { ProblemError } from '../problem';
+import { SLIDE_COUNT, SLIDE_MS, slideshowSchema, type Slideshow } from '../slideshow/settings';
 import { validate } from '../validate';
 import { DEFAULT_EXPORT, QUALITIES, RESOLUTIONS, type ExportOptions } from './job';
 
 /** A job as people write it for `video-stamp render`. */
-export type JobFile = { sources: [string, ...string[]]; output: string; edit: EditSpec; export: ExportOptions };
+export type JobFile = {
+  sources: [string, ...string[]];
+  output: string;
+  edit: EditSpec;
+  slideshow?: Slideshow;
+  export: ExportOptions;
+};
 
 const jobFileSchema = Joi.object<JobFile>({
-  sources: Joi.array().items(Joi.string()).length(1).required(),
+  sources: Joi.array()
+    .items(Joi.string())
+    .required()
+    .when('slideshow', {
+      is: Joi.exist(),
+      then: Joi.array().min(SLIDE_COUNT.min).max(SLIDE_COUNT.max),
+      otherwise: Joi.array()
+        .length(1)
+        .messages({ 'array.length': '{{#label}} must be one file, unless the job has "slideshow"' }),
+    }),
+  slideshow: slideshowSchema,
   output: Joi.string().required(),
   edit: editSchema.default(),
   export: Joi.object({
@@ -18,4 +37,21 @@ const jobFileSchema = Joi.object<JobFile>({
   }).default(),
 }).label('job');
 
-export const parseJobFile = (value: unknown, nowMs: number): JobFile => validate(jobFileSchema, value, { nowMs });
+/** Pixels given in place of fractions would put a blur outside the picture, and leave in sight what it was to hide. */
+function startsOutside(blur: BlurLayer): boolean {
+  if (blur.shape === 'whole') return false;
+  const corners = blur.shape === 'brush' ? blur.points : [[blur.rect.x, blur.rect.y]];
+  return corners.every((corner) => Math.max(...corner) > 1);
+}
+
+export function parseJobFile(value: unknown, nowMs: number): JobFile {
+  const job = validate(jobFileSchema, value, { nowMs });
+  const invalid = (detail: string): ProblemError => new ProblemError('invalid-edit', { detail });
+  const stray = job.edit.blurs.findIndex(startsOutside);
+  if (stray >= 0) throw invalid(`"edit.blurs[${stray}]" lies outside the picture; give its place in fractions of it`);
+  if (!job.slideshow) return job;
+  const { durationsMs = job.sources.map(() => SLIDE_MS.usual) } = job.slideshow as Partial<Slideshow>;
+  if (durationsMs.length !== job.sources.length)
+    throw invalid('"slideshow.durationsMs" must have one length for each source');
+  return { ...job, slideshow: { ...job.slideshow, durationsMs } };
+}

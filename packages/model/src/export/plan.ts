@@ -14,7 +14,7 @@ export const MAX_FRAME_RATE = 60;
 
 const SHORT_SIDE_CAP: Record<Resolution, number> = { original: Infinity, '1080p': 1080, '720p': 720 };
 
-function cappedSize(source: Size, resolution: Resolution): Size {
+export function cappedSize(source: Size, resolution: Resolution): Size {
   const scale = Math.min(1, SHORT_SIDE_CAP[resolution] / shortSide(source));
   return { width: Math.round(source.width * scale), height: Math.round(source.height * scale) };
 }
@@ -66,6 +66,7 @@ export function planVideo(source: VideoInfo, { resolution, quality }: ExportOpti
     sound: planSound(source, edit),
     keepsPixels:
       edit.overlays.length === 0 &&
+      edit.blurs.length === 0 &&
       edit.speed === 1 &&
       size.width === whole.width &&
       size.height === whole.height &&

@@ -38,5 +38,5 @@ export function turnRegion(region: Region, rotation: Rotation): Region {
   const { x, y, w, h } = region;
   return rotation === 0
     ? region
-    : turnRegion({ x: Math.max(0, 1 - y - h), y: x, w: h, h: w }, (rotation - 90) as Rotation);
+    : turnRegion({ x: Math.round((1 - y - h) * 1e12) / 1e12 + 0, y: x, w: h, h: w }, (rotation - 90) as Rotation);
 }

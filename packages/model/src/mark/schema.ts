@@ -1,6 +1,7 @@
 import Joi from 'joi';
 import { colour, ignored, placementKeys } from '../edit/fields';
 import { MARK_FONTS } from '../edit/fonts';
+import { DEFAULT_STICKER, STICKERS } from '../image/stickers';
 import { validate } from '../validate';
 import { isBlankText } from './blank';
 import {
@@ -76,5 +77,22 @@ export const watermarkSchema = (markPlacementSchema as Joi.ObjectSchema)
     templateId: Joi.string().empty(null),
   })
   .xor('text', 'imageUri', 'design');
+
+/** Unlike a watermark, these are solid unless told otherwise. */
+const markUp = (markPlacementSchema as Joi.ObjectSchema).fork('opacity', (opacity) => opacity.default(1));
+
+export const textOverlaySchema = markUp.keys({
+  kind: Joi.valid('text').required(),
+  text: text.required(),
+  style: textStyle,
+});
+
+export const stickerSchema = markUp
+  .fork('scale', (scale) => scale.default(DEFAULT_STICKER.scale))
+  .keys({
+    kind: Joi.valid('sticker').required(),
+    sticker: Joi.valid(...STICKERS).required(),
+    color: colour.default(DEFAULT_STICKER.color),
+  });
 
 export const parseDesign = (value: unknown): Design => validate(designSchema, value);

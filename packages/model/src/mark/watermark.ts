@@ -1,5 +1,6 @@
 import { place, type Placement } from '../geometry/placement';
 import { lengthScale, turnedBounds, type Point, type Size } from '../geometry/shapes';
+import type { StickerName } from '../image/stickers';
 import { CENTRED, designOfLayer, type Design, type TextStyle } from './design';
 
 export const REPEAT_MODES = ['once', 'grid'] as const;
@@ -41,6 +42,15 @@ export type MarkContent = Readonly<
 
 export type WatermarkLayer = Readonly<{ kind: 'watermark' }> & MarkPlacement & MarkContent;
 
+export type TextOverlay = MarkPlacement & Readonly<{ kind: 'text'; text: string; style: TextStyle }>;
+export type StickerLayer = MarkPlacement & Readonly<{ kind: 'sticker'; sticker: StickerName; color: string }>;
+
+/** Every overlay that is placed, sized and turned as a watermark is. */
+export type MarkLayer = WatermarkLayer | TextOverlay | StickerLayer;
+
+const hasText = (layer: MarkLayer): boolean =>
+  layer.kind !== 'sticker' && designOf(layer).layers.some(({ kind }) => kind === 'text');
+
 export function markPlacementOf(layer: MarkPlacement): MarkPlacement {
   const { anchor, offsetX, offsetY, scale, opacity, rotationDeg, repeat, gridSpacing, stagger } = layer;
   return { anchor, offsetX, offsetY, scale, opacity, rotationDeg, repeat, gridSpacing, stagger };
@@ -73,9 +83,9 @@ export function fittingScale(layer: MarkPlacement, shape: Size, frame: Size): nu
 }
 
 /** The mark's size before it is turned. A single mark with text in it shrinks until all of it is inside the frame. */
-export function markSize(layer: WatermarkLayer, shape: Size, frame: Size): Size {
+export function markSize(layer: MarkLayer, shape: Size, frame: Size): Size {
   const asked = askedSize(layer, shape, frame);
-  if (layer.repeat === 'grid' || designOf(layer).layers.every(({ kind }) => kind === 'image')) return asked;
+  if (layer.repeat === 'grid' || !hasText(layer)) return asked;
   const fit = shareThatFits(asked, layer.rotationDeg, frame);
   return { width: asked.width * fit, height: asked.height * fit };
 }

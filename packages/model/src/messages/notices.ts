@@ -15,6 +15,8 @@ export const notices = {
   'time-in-first-repeat': "In this device's zone, that time came twice. This is the first.",
   'time-in-second-repeat': "In this device's zone, that time came twice. This is the second.",
   'zone-assumed': "The file does not say which time zone it was taken in, so this device's zone is assumed.",
+  'slide-left-out': "This photo can't be opened, so it was left out.",
+  'slide-has-no-time': 'This photo does not say when it was taken, so it has no timestamp.',
   'too-fast-for-sound': 'Above 2× the sound is left out.',
   'other-video-tracks': 'This file has more than one video track. Only the main one was exported.',
   'sound-track-left-out': 'This file has more than one sound track. One was kept, and the rest ({{format}}) left out.',

@@ -50,6 +50,8 @@ export const problems = {
   'pattern-half-without-hour': 'AM or PM needs an hour, as in hh:mm A.',
   'pattern-fixed-zone': '"{{text}}" could name the wrong time zone. Write z to show the true one.',
   'invalid-edit': 'The edit is not valid: {{detail}}',
+  'too-few-slides': "A slideshow needs at least two photos, and these can't be opened: {{files}}",
+  'music-offset-past-end': 'The music is only {{seconds}} seconds long. Start it earlier.',
   'trim-too-short': 'A trim must keep at least half a second.',
   'trim-past-end': 'The trim starts after the end of the clip, which is {{seconds}} seconds long.',
   'frames-past-end': 'The range reaches past the last frame, which is frame {{count}}.',

@@ -5,26 +5,27 @@ import {
   markSize,
   type EditSpec,
   type Size,
-  type WatermarkLayer,
+  type MarkLayer,
 } from '@video-stamp/model';
 import type { Io } from '../../context';
 import { canvasSizeFor } from '../canvas';
 import type { Blur, Drawing } from '../drawing';
 import { openDesign } from './design';
 import { layMark } from './lay';
+import { drawSticker } from './sticker';
 
 /** One tile of a mark at full opacity and not turned, and its size on the frame. */
-export async function drawTile(
-  layer: WatermarkLayer,
-  frame: Size,
-  io: Io,
-): Promise<{ tile: OffscreenCanvas; size: Size }> {
+export async function drawTile(layer: MarkLayer, frame: Size, io: Io): Promise<{ tile: OffscreenCanvas; size: Size }> {
+  if (layer.kind === 'sticker') {
+    const size = markSize(layer, { width: 1, height: 1 }, frame);
+    return { tile: drawSticker(layer, canvasSizeFor(size)), size };
+  }
   const design = await openDesign(designOf(layer), io);
   const size = markSize(layer, design.extent, frame);
   return { tile: await design.draw(canvasSizeFor(size)), size };
 }
 
-export async function drawMark(layer: WatermarkLayer, frame: Size, io: Io): Promise<Drawing> {
+export async function drawMark(layer: MarkLayer, frame: Size, io: Io): Promise<Drawing> {
   const { tile, size } = await drawTile(layer, frame, io);
   return layMark(tile, size, layer, frame);
 }

@@ -1,0 +1,60 @@
+import {
+  EMPTY_EDIT,
+  jobCapture,
+  slideFrames,
+  slideOverlays,
+  type Notice,
+  type OutputMs,
+  type RenderJob,
+  type SlideLook,
+  type SlideshowPlan,
+} from '@video-stamp/model';
+import type { Context } from '../context';
+import { createCanvas } from '../draw/canvas';
+import { prepareOverlays, type MarkCache } from '../draw/overlays';
+import { editedScene } from '../image/scene';
+import { createEncoder } from '../video/encode';
+import { encodableSize } from '../video/encoderCeiling';
+import type { Pictures } from '../video/writeMp4';
+import { BT709 } from '../video/yuv/colour';
+import { fillFromRgb } from '../video/yuv/fromRgb';
+import { blankPicture } from '../video/yuv/picture';
+import { decodeSlides, type Slide } from './slides';
+
+/** Draws each slide once, with its own time, and encodes it as a key frame and a few repeats. */
+export async function slidePictures(
+  job: RenderJob,
+  slides: readonly Slide[],
+  look: SlideLook,
+  plan: SlideshowPlan,
+  context: Context,
+): Promise<Pictures> {
+  const size = await encodableSize(plan.size, plan.bitrate);
+  const encoder = createEncoder({ ...plan, size });
+  const notices: Notice[] = size.width < plan.size.width ? [{ code: 'scaled-to-encoder', values: size }] : [];
+  const canvas = createCanvas(size, { alpha: false });
+  const picture = blankPicture({ ...size, format: 'I420', colour: BT709 });
+  const marks: MarkCache = new Map();
+
+  async function* write(): AsyncGenerator<OutputMs> {
+    let startMs = 0;
+    for await (const { source, durationMs, scene, inFile } of decodeSlides(slides, look, size, context.io)) {
+      const capture = jobCapture({ ...job, sources: [source] }, inFile, Date.now());
+      const shown = slideOverlays(job.edit, capture);
+      const edit = { ...EMPTY_EDIT, overlays: shown };
+      const overlays = await prepareOverlays({ ...job, edit }, capture, size, context, { marks });
+      const about =
+        shown.length < job.edit.overlays.length ? [{ code: 'slide-has-no-time' } as const] : overlays.notices;
+      notices.push(...about.map((notice) => ({ ...notice, file: source.name })));
+
+      (await editedScene(scene, edit, context.io, overlays)).paint(canvas);
+      fillFromRgb(picture, canvas.getImageData(0, 0, size.width, size.height).data);
+      for (const frame of slideFrames(startMs, durationMs)) {
+        await encoder.add(picture, frame, { keyFrame: frame.start === startMs });
+        yield frame.end;
+      }
+      startMs += durationMs;
+    }
+  }
+  return { source: encoder.source, size, rotation: 0, writing: write(), notices };
+}
