@@ -1,7 +1,9 @@
 import { MAX_OVERLAYS, stampsOf } from '@video-stamp/model';
 import Clock from 'lucide-react-native/icons/clock-4';
 import Droplet from 'lucide-react-native/icons/droplet';
+import Sticker from 'lucide-react-native/icons/sticker';
 import Trash from 'lucide-react-native/icons/trash';
+import Type from 'lucide-react-native/icons/type';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +18,7 @@ import type { EditorStore } from '../EditorStore';
 import { layerName } from './layerName';
 import type { HandOff } from './useHandOff';
 
-const ICONS = { timestamp: Clock, watermark: Droplet };
+const ICONS = { timestamp: Clock, watermark: Droplet, text: Type, sticker: Sticker };
 
 type Props = { editor: EditorStore; selected: number | undefined; handOff: HandOff };
 

@@ -4,9 +4,9 @@ import { settingsStore } from '../../stores/settings';
 import { newStamp } from '../../tools';
 import type { EditorStore } from '../EditorStore';
 
-type Kind = OverlayLayer['kind'];
+type Kind = keyof typeof EDITORS;
 
-const EDITORS = { timestamp: 'Timestamp', watermark: 'Watermark' } as const satisfies Record<Kind, string>;
+const EDITORS = { timestamp: 'Timestamp', watermark: 'Watermark' } as const;
 
 export type HandOff = {
   /** Selects an overlay, in the editor of its kind. */
@@ -19,7 +19,7 @@ export type HandOff = {
  * Leads from one editor to another over the same project. One that is already in the stack is gone back to, so the
  * stack never holds it twice. `own` is the kind that the present editor works on, and `restart` shows its first tool.
  */
-export function useHandOff(editor: EditorStore, own: Kind | undefined, restart: () => void): HandOff {
+export function useHandOff(editor: EditorStore, own: OverlayLayer['kind'] | undefined, restart: () => void): HandOff {
   const navigation = useNavigation();
   const goTo = (kind: Kind): void => {
     editor.settle();
@@ -30,7 +30,7 @@ export function useHandOff(editor: EditorStore, own: Kind | undefined, restart: 
     open(index) {
       const kind = editor.edit.overlays[index]?.kind;
       editor.select(index);
-      if (kind && kind !== own) goTo(kind);
+      if ((kind === 'timestamp' || kind === 'watermark') && kind !== own) goTo(kind);
     },
     add(kind) {
       // A watermark joins the edit only once it has something to show.

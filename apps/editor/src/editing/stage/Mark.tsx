@@ -1,4 +1,4 @@
-import { markAtPose, poseOfMark, SCALE_RANGE, type Size, type WatermarkLayer } from '@video-stamp/model';
+import { markAtPose, poseOfMark, SCALE_RANGE, type Size, type MarkLayer } from '@video-stamp/model';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,16 +13,16 @@ import { Posed } from './Posed';
 import { StageProblem } from './StageProblem';
 import { Transformable } from './Transformable';
 
-type Props = { layer: WatermarkLayer; frame: Size; handling?: LayerHandling };
+type Props = { layer: MarkLayer; frame: Size; handling?: LayerHandling };
 
 /** Leaves out what the stage does by itself, so that a change to that asks the engine for nothing. */
-const drawnPartOf = (layer: WatermarkLayer): WatermarkLayer => ({
+const drawnPartOf = (layer: MarkLayer): MarkLayer => ({
   ...layer,
   opacity: 1,
   ...(layer.repeat === 'once' && { anchor: 4, offsetX: 0, offsetY: 0 }),
 });
 
-/** A watermark where the export will put it. A grid is handled by one of its tiles. */
+/** A watermark, text or sticker where the export will put it. A grid is handled by one of its tiles. */
 export const Mark = observer(function Mark({ layer, frame, handling }: Props): ReactElement | null {
   const { t } = useTranslation('editor');
   const request = { layer: drawnPartOf(layer), frame: toDevicePixels(frame) };

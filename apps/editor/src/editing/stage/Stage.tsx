@@ -97,7 +97,7 @@ export const Stage = observer(function Stage({
             )}
             {edit.overlays.map((layer, index) => {
               const shared = { frame, handling: handling && handlingOf(handling, edit, index) };
-              if (layer.kind === 'watermark') return <Mark key={index} layer={layer} {...shared} />;
+              if (layer.kind !== 'timestamp') return <Mark key={index} layer={layer} {...shared} />;
               return (
                 stampStart(layer.style, capture) && (
                   <Stamp key={index} layer={layer} capture={capture} playhead={gif ?? playhead} {...shared} />
