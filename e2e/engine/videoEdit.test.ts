@@ -204,6 +204,17 @@ describe('edits that need no new pixels', () => {
     });
   });
 
+  test('uneven frames that are stored out of order keep their times', async () => {
+    const source = makeClip({
+      size: '64x48',
+      seconds: 3,
+      args: ['-vf', 'select=lt(n\\,30)+not(mod(n\\,10))', '-vsync', 'vfr', '-b_strategy', 0],
+    });
+    const output = await edited(source, { audioMode: 'mute', trimEndMs: 2700 });
+    expect(isCopy(output, source)).toBe(true);
+    expect(frameTimes(output)).toEqual(frameTimes(source).map((time) => expect.closeTo(time, 4)));
+  });
+
   test("footage behind the source's own edit list is not copied along", async () => {
     const output = await edited(setEditList(counter(), [[0.5, 2]]), { audioMode: 'mute' });
     expect(framesIn(output)).toEqual(run(15, 45));

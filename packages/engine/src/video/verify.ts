@@ -22,7 +22,8 @@ async function findFault(
   if (width !== size.width || height !== size.height) return `${width} × ${height} pixels`;
   const { packetCount } = await video.computePacketStats();
   if (packetCount !== frames) return `${packetCount} of ${frames} frames`;
-  const length = (await video.computeDuration()) * 1000;
+  // From the header: with uneven frames stored out of order, the index does not give the last one its own length.
+  const length = ((await video.getDurationFromMetadata()) ?? 0) * 1000;
   return Math.abs(length - durationMs) > LENGTH_TOLERANCE_MS ? `${Math.round(length)} ms long` : null;
 }
 
