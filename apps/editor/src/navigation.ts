@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 /** The tools that have an editor. */
-export type ToolId = 'timestamp' | 'watermark' | 'video' | 'gif';
+export type ToolId = 'timestamp' | 'watermark' | 'video' | 'gif' | 'slideshow' | 'image';
 
 export type TabParams = { Home: undefined; Templates: undefined; Projects: undefined; Settings: undefined };
 
@@ -13,6 +13,8 @@ export type StackParams = {
   Watermark: { projectId: string; applyTemplateId?: string };
   Video: { projectId: string };
   Gif: { projectId: string };
+  Image: { projectId: string };
+  Slideshow: { projectId: string };
   /** With `forProjectId`, the saved template is applied to that project. */
   Designer: { templateId?: string; forProjectId?: string } | undefined;
   Export: { projectId: string };

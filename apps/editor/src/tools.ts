@@ -9,7 +9,9 @@ import {
 import type { LucideIcon } from 'lucide-react-native';
 import Clock from 'lucide-react-native/icons/clock-4';
 import Droplet from 'lucide-react-native/icons/droplet';
+import Picture from 'lucide-react-native/icons/image';
 import ImagePlay from 'lucide-react-native/icons/image-play';
+import Images from 'lucide-react-native/icons/images';
 import Scissors from 'lucide-react-native/icons/scissors';
 import type { ProjectType } from './data/projects.types';
 import type { Settings } from './data/settings';
@@ -20,7 +22,7 @@ export type Tool = {
   icon: LucideIcon;
   /** What Import offers to pick. */
   kinds: readonly MediaKind[];
-  editor: 'Timestamp' | 'Watermark' | 'Video' | 'Gif';
+  editor: 'Timestamp' | 'Watermark' | 'Video' | 'Gif' | 'Slideshow' | 'Image';
   firstEdit(settings: Settings): EditSpec;
 };
 
@@ -47,6 +49,8 @@ export const TOOLS: readonly Tool[] = [
   },
   { id: 'video', icon: Scissors, kinds: ['video'], editor: 'Video', firstEdit: () => EMPTY_EDIT },
   { id: 'gif', icon: ImagePlay, kinds: ['gif'], editor: 'Gif', firstEdit: () => EMPTY_EDIT },
+  { id: 'image', icon: Picture, kinds: ['image'], editor: 'Image', firstEdit: () => EMPTY_EDIT },
+  { id: 'slideshow', icon: Images, kinds: ['image'], editor: 'Slideshow', firstEdit: () => EMPTY_EDIT },
 ];
 
 /** A link or a stored project can name a tool that this version does not have. */

@@ -2,7 +2,7 @@ import { Database, Model, Q } from '@nozbe/watermelondb';
 import { store } from '../platform/store';
 import { migrations, schema } from './schema';
 
-type Columns = Record<string, string | number | null>;
+type Columns = Record<string, string | number | boolean | null>;
 
 /** A record whose columns are read and set as one plain object. */
 export class Row<C extends Columns> extends Model {
@@ -28,10 +28,13 @@ const database = new Database({ adapter: store.open({ dbName: 'video-stamp', sch
 export type Table<C extends Columns> = {
   all(): Promise<Row<C>[]>;
   find(id: string): Promise<Row<C> | undefined>;
+  where(column: keyof C & string, value: string): Promise<Row<C>[]>;
   /** Only inside `write`. */
   insert(id: string, columns: Partial<C>): Promise<Row<C>>;
   /** For `batch`. */
   prepareInsert(id: string, columns: Partial<C>): Row<C>;
+  /** The changes that turn `old` into `wanted`. For `batch`. */
+  prepareReplace(old: Row<C>[], wanted: (C & { id: string })[]): Row<C>[];
   /** Calls back now and after each change. Returns how to stop. */
   watch(listener: (rows: Row<C>[]) => void): () => void;
 };
@@ -47,8 +50,17 @@ export function table<C extends Columns>(name: string): Table<C> {
   return {
     all: () => collection.query().fetch(),
     find: async (id) => (await collection.query(Q.where('id', id)).fetch())[0],
+    where: (column, value) => collection.query(Q.where(column, value)).fetch(),
     insert: (id, columns) => collection.create(filling(id, columns)),
     prepareInsert: (id, columns) => collection.prepareCreate(filling(id, columns)),
+    prepareReplace: (old, wanted) => [
+      ...old.filter((row) => !wanted.some(({ id }) => id === row.id)).map((row) => row.prepareDestroyPermanently()),
+      ...wanted.map(({ id, ...rest }) => {
+        const columns = rest as unknown as C;
+        const row = old.find((each) => each.id === id);
+        return row ? row.prepareUpdate(() => row.assign(columns)) : collection.prepareCreate(filling(id, columns));
+      }),
+    ],
     watch: (listener) =>
       collection.query().experimentalSubscribeWithColumns(Object.keys(collection.schema.columns), listener),
   };

@@ -28,6 +28,8 @@ export const exportsFolder = (id: string): string => `${projectFolder(id)}/expor
 
 export const projectImagesFolder = (id: string): string => `${projectFolder(id)}/images`;
 
+export const slidesFolder = (id: string): string => `${projectFolder(id)}/slides`;
+
 export const templateFolder = (id: string): string => `${TEMPLATES_FOLDER}/${id}`;
 
 const extensionOf = (name: string): string => EXTENSION.exec(name)?.[0].toLowerCase() ?? '';

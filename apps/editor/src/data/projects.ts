@@ -1,11 +1,12 @@
 import { files } from '../platform/files';
 import { folderOf } from '../platform/pathParts';
 import { store } from '../platform/store';
-import { table, write, type Row } from './database';
+import { batch, table, write, type Row } from './database';
 import { emptyExcept } from './emptyExcept';
-import { exportsFolder, projectFolder, PROJECTS_FOLDER } from './paths';
+import { exportsFolder, projectFolder, PROJECTS_FOLDER, slidesFolder } from './paths';
 import { editColumns, readProject, sourceColumns, stateColumns, type ProjectColumns } from './projectColumns';
 import type { Project, Projects } from './projects.types';
+import { prepareShow, readShow, sourcesOf } from './shows';
 
 const rows = table<ProjectColumns>('projects');
 const DRAFT = stateColumns({ status: 'draft' });
@@ -29,19 +30,33 @@ const keepOneExport = (id: string, outputUri: string | null): Promise<void> =>
   emptyExcept(exportsFolder(id), outputUri ? [folderOf(outputUri)] : []);
 
 export const projects: Projects = {
-  async create({ id, type, sources, edit }) {
+  async create({ id, type, sources, edit, show }) {
     const now = Date.now();
     const columns = { type, ...sourceColumns(sources), ...editColumns(edit), ...DRAFT };
-    const row = await write(() => rows.insert(id, { ...columns, created_at: now, updated_at: now }));
-    return readProject(row.columns);
+    const row = await write(async () => {
+      const slides = show ? await prepareShow(id, show) : [];
+      const made = rows.prepareInsert(id, { ...columns, created_at: now, updated_at: now });
+      await batch([made, ...slides]);
+      return made;
+    });
+    return { ...readProject(row.columns), ...(show && { show }) };
   },
 
   async find(id) {
     const row = await rows.find(id);
-    return (row && readable(row)[0]) ?? null;
+    const project = (row && readable(row)[0]) ?? null;
+    return project?.type === 'slideshow' ? { ...project, show: await readShow(project) } : project;
   },
 
   saveEdit: async (id, edit) => update(id, { ...editColumns(edit), ...DRAFT }),
+
+  async saveShow(id, edit, show) {
+    const columns = { ...sourceColumns(sourcesOf(show)), ...editColumns(edit), ...DRAFT, updated_at: Date.now() };
+    await write(async () => {
+      const row = await rows.find(id);
+      if (row) await batch([...(await prepareShow(id, show)), row.prepareUpdate(() => row.assign(columns))]);
+    });
+  },
 
   async setState(id, state) {
     await update(id, stateColumns(state));
@@ -50,7 +65,10 @@ export const projects: Projects = {
 
   async remove(id) {
     // The row goes first: a folder without a row is cleared by `recover`.
-    await write(async () => (await rows.find(id))?.destroyPermanently());
+    await write(async () => {
+      const row = await rows.find(id);
+      if (row) await batch([...(await prepareShow(id, null)), row.prepareDestroyPermanently()]);
+    });
     await files.remove(projectFolder(id));
   },
 
@@ -65,6 +83,13 @@ export const projects: Projects = {
       if (status === 'exporting') await update(id, DRAFT);
       await keepOneExport(id, output_uri);
     }
+    // A removed slide's photo was kept only for undo.
+    const slideshows = (await rows.where('type', 'slideshow')).flatMap(readable);
+    for (const { id, sources } of slideshows)
+      await emptyExcept(
+        slidesFolder(id),
+        sources.map(({ uri }) => uri),
+      );
     await emptyExcept(
       PROJECTS_FOLDER,
       all.map(({ id }) => projectFolder(id)),

@@ -24,6 +24,28 @@ export const schema = appSchema({
       ],
     }),
     tableSchema({
+      name: 'slides',
+      columns: [
+        { name: 'project_id', type: 'string', isIndexed: true },
+        // One of the project's `source_uris`.
+        { name: 'image_uri', type: 'string' },
+        { name: 'order', type: 'number' },
+        { name: 'duration_ms', type: 'number' },
+      ],
+    }),
+    tableSchema({
+      name: 'slideshow_settings',
+      columns: [
+        { name: 'project_id', type: 'string' },
+        { name: 'aspect', type: 'string' },
+        { name: 'letterbox_color', type: 'string' },
+        { name: 'music_uri', type: 'string', isOptional: true },
+        { name: 'music_offset_ms', type: 'number' },
+        { name: 'music_loop', type: 'boolean' },
+        { name: 'fade_out', type: 'boolean' },
+      ],
+    }),
+    tableSchema({
       name: 'watermark_templates',
       columns: [
         { name: 'name', type: 'string' },

@@ -13,7 +13,7 @@ import { settings } from './settings';
 import { templates } from './templates';
 
 // The fixture is what version 1 left on users' devices, so it never changes. A later format adds its own.
-const [video, photo] = stored.projects;
+const [video, photo, slideshow] = stored.projects;
 
 const stampOf = ({ edit, sources }, at) =>
   stampClock(edit.overlays[0].style, sources[0].info.capture, () => -300).textAt(at);
@@ -42,6 +42,24 @@ test('a failed photo opens with its typed time and its reason', async () => {
   const project = await projects.find(photo.id);
   expect(project.state).toEqual({ status: 'failed', problem: { code: 'no-space' } });
   expect(stampOf(project, 0)).toBe('05/03/2024 14:07 GMT');
+});
+
+test('a slideshow opens with its slides in order and its settings, and leaves no row when it is deleted', async () => {
+  const { show } = await projects.find(slideshow.id);
+  expect(show.slides.map(({ source, durationMs }) => [source.name, durationMs])).toEqual([
+    ['Gate.jpg', 3000],
+    ['Yard.jpg', 500],
+  ]);
+  expect(show.settings).toEqual({
+    aspect: 'r4_3',
+    letterboxColor: '#ffffff',
+    musicUri: stored.slideshow_settings[0].music_uri,
+    musicOffsetMs: 1500,
+    musicLoop: true,
+    fadeOut: false,
+  });
+  await projects.remove(slideshow.id);
+  expect([await table('slides').all(), await table('slideshow_settings').all()]).toEqual([[], []]);
 });
 
 test('a template opens with its design and its placement', async () => {

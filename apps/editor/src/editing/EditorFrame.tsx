@@ -7,7 +7,9 @@ import { useTranslation } from 'react-i18next';
 import type { EditorStore } from './EditorStore';
 import { LayersPanel } from './layers/LayersPanel';
 import { useHandOff } from './layers/useHandOff';
+import { SlideStage } from './slides/SlideStage';
 import type { GifPlayhead } from './stage/GifPlayhead';
+import type { Lens } from './stage/Lens';
 import type { Playhead } from './stage/Playhead';
 import { Stage } from './stage/Stage';
 import type { Tool } from './ToolRow';
@@ -26,6 +28,7 @@ type Props = {
   canExport: boolean;
   playhead?: Playhead;
   gifPlayhead?: GifPlayhead;
+  lens?: Lens;
 };
 
 /** What every editor looks like: undo, redo and Export above the stage, and one panel over a row of tools. */
@@ -36,6 +39,7 @@ export const EditorFrame = observer(function EditorFrame({
   layersAs,
   playhead,
   gifPlayhead,
+  lens,
   canExport,
 }: Props): ReactElement {
   const { t } = useTranslation('editor');
@@ -43,8 +47,28 @@ export const EditorFrame = observer(function EditorFrame({
   const [chosenLabel, setChosenLabel] = useState<string>();
   const handOff = useHandOff(editor, kind, () => setChosenLabel(undefined));
   const selected = kind && editor.indexOf(kind);
-  const layers = <LayersPanel editor={editor} selected={selected} handOff={handOff} />;
+  /** Gives an overlay to this editor's tool for it, or else to `other`. */
+  const toToolOr =
+    (other: (index: number) => void) =>
+    (index: number): void => {
+      const layer = editor.edit.overlays[index];
+      const owner = layer && own.find(({ overlays }) => overlays?.kinds.includes(layer.kind));
+      if (!owner) return other(index);
+      owner.overlays?.select(index);
+      setChosenLabel(owner.label);
+    };
+  const open = toToolOr(handOff.open);
+  const layers = <LayersPanel editor={editor} selected={selected} handOff={{ ...handOff, open }} />;
   const tools: Tool[] = [...own, { label: t('layers.title'), icon: Layers, ...layersAs, panel: layers }];
+  const tool = tools.find(({ label }) => label === chosenLabel) ?? tools[0];
+
+  const handling = {
+    selected: tool?.overlays?.selected ?? selected,
+    onPress: toToolOr(editor.select),
+    onTap: open,
+    onTapBeside: tool?.overlays?.deselect,
+    onChange: editor.put,
+  };
 
   const openExport = async (): Promise<void> => {
     // Export reads the project from the database.
@@ -59,14 +83,20 @@ export const EditorFrame = observer(function EditorFrame({
       chosenLabel={chosenLabel}
       onChoose={setChosenLabel}
     >
-      <Stage
-        source={editor.project.sources[0]}
-        edit={editor.edit}
-        playhead={playhead}
-        gifPlayhead={gifPlayhead}
-        overWhole={(tools.find(({ label }) => label === chosenLabel) ?? tools[0])?.overWhole}
-        handling={{ selected, onPress: editor.select, onTap: handOff.open, onChange: editor.put }}
-      />
+      {editor.slidePlayhead ? (
+        <SlideStage playhead={editor.slidePlayhead} edit={editor.edit} handling={handling} />
+      ) : (
+        <Stage
+          source={editor.project.sources[0]}
+          edit={editor.edit}
+          playhead={playhead}
+          gifPlayhead={gifPlayhead}
+          overWhole={tool?.overWhole}
+          lens={lens}
+          surface={tool?.surface}
+          handling={handling}
+        />
+      )}
       <Unsaved editor={editor} />
     </Workbench>
   );

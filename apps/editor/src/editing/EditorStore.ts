@@ -1,4 +1,5 @@
 import {
+  sizeOfAspect,
   withOverlay,
   withoutOverlay,
   type EditSpec,
@@ -7,10 +8,14 @@ import {
   type Placement,
 } from '@video-stamp/model';
 import { makeAutoObservable, runInAction } from 'mobx';
-import type { Project, Projects } from '../data/projects.types';
+import type { Project, Projects, Show } from '../data/projects.types';
+import { SlidePlayhead } from './slides/SlidePlayhead';
 import { Steps } from './Steps';
 
 type Kind = OverlayLayer['kind'];
+
+/** All that undo covers. */
+type State = Pick<Project, 'edit' | 'show'>;
 
 /** While a move goes on, the edit is saved this often rather than at every frame. */
 export const SAVE_EVERY_MS = 250;
@@ -18,32 +23,39 @@ export const SAVE_EVERY_MS = 250;
 /** One project's edit, with undo and redo. It saves each change as it is made. */
 export class EditorStore {
   saveFailed = false;
+  /** Only a slideshow has one. Its editors share it, so each shows the same slide. */
+  readonly slidePlayhead: SlidePlayhead | undefined;
   /** For each kind, the overlay that was last chosen, or that one is about to be added. */
   private readonly selection = new Map<Kind, number | 'new'>();
-  private readonly steps: Steps<EditSpec>;
-  private saved: EditSpec;
+  private readonly steps: Steps<State>;
+  private saved: State;
   private saving = Promise.resolve(true);
   private timer: ReturnType<typeof setTimeout> | undefined = undefined;
 
   constructor(
     readonly project: Project,
-    private readonly storage: Pick<Projects, 'saveEdit'>,
+    private readonly storage: Pick<Projects, 'saveEdit' | 'saveShow'>,
   ) {
-    this.steps = new Steps(project.edit);
-    this.saved = project.edit;
+    const { edit, show } = project;
+    this.saved = { edit, show };
+    this.steps = new Steps(this.saved);
+    this.slidePlayhead = show && new SlidePlayhead(() => this.steps.present.show ?? show);
     makeAutoObservable<this, 'steps' | 'saved' | 'saving' | 'timer' | 'storage'>(
       this,
-      { steps: false, project: false, storage: false, saved: false, saving: false, timer: false },
+      { steps: false, slidePlayhead: false, project: false, storage: false, saved: false, saving: false, timer: false },
       { autoBind: true },
     );
   }
 
+  /** For a slideshow, that of the slide at the playhead, with the size of the frame around it. */
   get info(): MediaInfo {
-    return this.project.sources[0].info;
+    if (!this.slidePlayhead) return this.project.sources[0].info;
+    const { slide, show } = this.slidePlayhead;
+    return { ...slide.source.info, ...sizeOfAspect(show.settings.aspect) };
   }
 
   get edit(): EditSpec {
-    return this.steps.present;
+    return this.steps.present.edit;
   }
 
   get canUndo(): boolean {
@@ -56,8 +68,11 @@ export class EditorStore {
 
   /** A change within a move, such as a slider's. All of them until `settle` are one step to undo. */
   adjust(edit: EditSpec): void {
-    this.steps.adjust(edit);
-    this.timer ??= setTimeout(() => void this.save(), SAVE_EVERY_MS);
+    this.move({ edit });
+  }
+
+  adjustShow(show: Show): void {
+    this.move({ show });
   }
 
   settle(): void {
@@ -66,7 +81,11 @@ export class EditorStore {
 
   /** A change that is a step of its own. */
   apply(edit: EditSpec): void {
-    this.step(() => this.steps.apply(edit));
+    this.step(() => this.steps.apply({ ...this.steps.present, edit }));
+  }
+
+  applyShow(show: Show): void {
+    this.step(() => this.steps.apply({ ...this.steps.present, show }));
   }
 
   place(index: number, placement: Placement): void {
@@ -115,6 +134,11 @@ export class EditorStore {
     return this.saving;
   }
 
+  private move(change: Partial<State>): void {
+    this.steps.adjust({ ...this.steps.present, ...change });
+    this.timer ??= setTimeout(() => void this.save(), SAVE_EVERY_MS);
+  }
+
   /** When overlays come or go, each choice follows its overlay. If that has gone, no other is chosen in its place. */
   private step(change: () => void): void {
     const before = this.edit.overlays;
@@ -131,12 +155,14 @@ export class EditorStore {
   }
 
   private async write(): Promise<boolean> {
-    const { edit } = this;
+    const state = this.steps.present;
+    const { edit, show } = state;
     // A failed write may have got part of the way, so after one even an unchanged edit is written.
-    if (edit === this.saved && !this.saveFailed) return true;
+    if (state === this.saved && !this.saveFailed) return true;
     try {
-      await this.storage.saveEdit(this.project.id, edit);
-      this.saved = edit;
+      const { id } = this.project;
+      await (show ? this.storage.saveShow(id, edit, show) : this.storage.saveEdit(id, edit));
+      this.saved = state;
       runInAction(() => (this.saveFailed = false));
       return true;
     } catch (error) {

@@ -1,8 +1,11 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import type { Project } from '../data/projects.types';
+import { SlidePlayhead } from './slides/SlidePlayhead';
+import { SlideStage } from './slides/SlideStage';
 import { Stage } from './stage/Stage';
 
 /** A project as it will be exported, with nothing to edit. It fills its parent, which must have a height. */
-export const Preview = ({ project }: { project: Project }): ReactElement => (
-  <Stage key={project.id} source={project.sources[0]} edit={project.edit} />
-);
+export function Preview({ project: { id, sources, edit, show } }: { project: Project }): ReactElement {
+  const slides = useMemo(() => show && new SlidePlayhead(() => show), [show]);
+  return slides ? <SlideStage playhead={slides} edit={edit} /> : <Stage key={id} source={sources[0]} edit={edit} />;
+}

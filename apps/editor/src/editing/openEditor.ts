@@ -14,7 +14,8 @@ async function open(projectId: string): Promise<Opening> {
     const project = await projects.find(projectId);
     if (!project) return { status: 'gone' };
     const present = await Promise.all(project.sources.map(({ uri }) => files.exists(uri)));
-    return present.every(Boolean)
+    // A slideshow opens with some photos missing, so that they can be removed.
+    return present.some(Boolean)
       ? { status: 'open', editor: new EditorStore(project, projects) }
       : { status: 'missing' };
   } catch (error) {

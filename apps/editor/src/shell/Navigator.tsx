@@ -6,7 +6,9 @@ import { DesignerScreen } from '../features/designer/DesignerScreen';
 import { ExportScreen } from '../features/export/ExportScreen';
 import { ViewerScreen } from '../features/export/ViewerScreen';
 import { GifScreen } from '../features/gif/GifScreen';
+import { ImageScreen } from '../features/image/ImageScreen';
 import { ImportScreen } from '../features/import/ImportScreen';
+import { SlideshowScreen } from '../features/slideshow/SlideshowScreen';
 import { TimestampScreen } from '../features/timestamp/TimestampScreen';
 import { VideoScreen } from '../features/video/VideoScreen';
 import { WatermarkScreen } from '../features/watermark/WatermarkScreen';
@@ -37,7 +39,9 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Timestamp" component={TimestampScreen} options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="Watermark" component={WatermarkScreen} options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="Gif" component={GifScreen} options={{ fullScreenGestureEnabled: false }} />
+        <Stack.Screen name="Image" component={ImageScreen} options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="Video" component={VideoScreen} options={{ fullScreenGestureEnabled: false }} />
+        <Stack.Screen name="Slideshow" component={SlideshowScreen} options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="Designer" component={DesignerScreen} options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="Viewer" component={ViewerScreen} />

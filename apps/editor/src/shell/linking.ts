@@ -15,6 +15,8 @@ export const linking: LinkingOptions<StackParams> = {
       Watermark: 'watermark/:projectId',
       Video: 'video/:projectId',
       Gif: 'gif/:projectId',
+      Image: 'image/:projectId',
+      Slideshow: 'slideshow/:projectId',
       Designer: 'designer/:templateId?',
       Export: 'export/:projectId',
       Viewer: 'view/:projectId',

@@ -4,6 +4,7 @@ export const problems = {
   'empty-file': "This file can't be opened. It is empty.",
   'not-media': "This file can't be opened. It is not a photo or a video.",
   'not-a-gif': 'This file is not a GIF. Choose a GIF, or open this file with another tool.',
+  'not-a-photo': 'This file is not a photo. Choose a photo, or open this file with another tool.',
   'not-a-video': 'This file is not a video. Choose a video, or open this file with another tool.',
   'damaged-file': "This file can't be opened. It is damaged or cut short.",
   'unsupported-format': "This file can't be opened. {{format}} is not supported.",

@@ -6,6 +6,7 @@ import type { CaptureTime } from '../time/capture';
 import { stampStart } from '../time/stampText';
 import type { OutputMs } from '../units';
 import { sizeOfAspect, type Slideshow } from './settings';
+import { totalMs } from './timing';
 
 /** Where a photo lies on a slide: as large as fits, in the centre, on whole pixels. */
 export function slideRect(photo: Size, frame: Size): Rect {
@@ -24,7 +25,7 @@ export function planSlideshow(
   { resolution, quality }: ExportOptions,
 ): SlideshowPlan {
   const size = toEvenSize(cappedSize(sizeOfAspect(aspect), resolution));
-  const durationMs = durationsMs.reduce((sum, length) => sum + length, 0) as OutputMs;
+  const durationMs = totalMs(durationsMs) as OutputMs;
   return {
     kind: 'slideshow',
     size,

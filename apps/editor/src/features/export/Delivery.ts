@@ -1,8 +1,9 @@
-import { OUTPUT_TYPES, outputFormatOf, toProblem, type Problem } from '@video-stamp/model';
+import { OUTPUT_TYPES, toProblem, type Problem } from '@video-stamp/model';
 import { makeAutoObservable, observableRef, runInAction } from 'mobx';
 import type { Project } from '../../data/projects.types';
 import { gallery } from '../../platform/gallery';
 import type { ExportedFile } from '../../platform/gallery.types';
+import { formatOf } from './forecast';
 
 /** Gets a finished export out of the app: to the gallery, or through the share sheet. */
 export class Delivery {
@@ -12,7 +13,7 @@ export class Delivery {
   private readonly file: ExportedFile;
 
   constructor(project: Project, path: string) {
-    this.file = { path, mimeType: OUTPUT_TYPES[outputFormatOf(project.sources[0].info)] };
+    this.file = { path, mimeType: OUTPUT_TYPES[formatOf(project)] };
     makeAutoObservable<Delivery, 'file'>(this, { file: false, problem: observableRef });
     void this.attempt(async () => {
       const canShare = await gallery.canShare(this.file);

@@ -1,4 +1,4 @@
-import { outputFormatOf, planExport, QUALITIES, resolutionsFor } from '@video-stamp/model';
+import { QUALITIES } from '@video-stamp/model';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { lengthText } from '../../i18n/times';
 import { space } from '../../theme/tokens';
 import type { ExportStore } from './ExportStore';
+import { formatOf } from './forecast';
 import { Panel } from './Panel';
 import { Warnings } from './Warnings';
 import { sizeText } from './words';
@@ -31,13 +32,11 @@ function Group({ name, result, children }: { name: string; result: string; child
 }
 
 export const OptionsPanel = observer(function OptionsPanel({ store }: { store: ExportStore }): ReactElement {
-  const { t } = useTranslation('exporting');
-  const { source, options } = store;
-  const { edit } = store.project;
-  const resolutions = resolutionsFor(source, edit);
-  const format = outputFormatOf(source);
+  const { t } = useTranslation(['exporting', 'slideshow']);
+  const { project, options } = store;
+  const { plan, bytes, resolutions, hasLocation } = store.forecast;
+  const format = formatOf(project);
   const lossless = format === 'png' || format === 'gif';
-  const plan = planExport(source, options, edit);
   const start = t(store.state.status === 'failed' ? 'retry' : 'start');
   return (
     <Panel
@@ -48,6 +47,14 @@ export const OptionsPanel = observer(function OptionsPanel({ store }: { store: E
         <Group
           name={t('length.label')}
           result={t(`length.${plan.sound.kind}`, { length: lengthText(plan.durationMs) })}
+        />
+      )}
+      {plan.kind === 'slideshow' && (
+        <Group
+          name={t('length.label')}
+          result={t(`slideshow:length.${project.show?.settings.musicUri ? 'music' : 'silent'}`, {
+            length: lengthText(plan.durationMs),
+          })}
         />
       )}
       <Group name={t('resolution.label')} result={t('pixels', plan.size)}>
@@ -62,7 +69,7 @@ export const OptionsPanel = observer(function OptionsPanel({ store }: { store: E
       </Group>
       <Group
         name={t(lossless ? 'quality.lossless' : 'quality.label')}
-        result={t('estimate', { format: format.toUpperCase(), size: sizeText(t, store.estimatedBytes) })}
+        result={t('estimate', { format: format.toUpperCase(), size: sizeText(t, bytes) })}
       >
         {!lossless && (
           <Choice
@@ -73,7 +80,7 @@ export const OptionsPanel = observer(function OptionsPanel({ store }: { store: E
           />
         )}
       </Group>
-      {source.hasLocation && (
+      {hasLocation && (
         <Toggle
           label={t('keepLocation')}
           hint={t(options.keepLocation ? 'locationKept' : 'locationDropped')}

@@ -10,6 +10,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { BlankPrint } from '../../components/Print';
+import { resultKind } from '../../components/projects/describe';
 import { Screen } from '../../components/Screen';
 import type { Project } from '../../data/projects.types';
 import type { ScreenProps } from '../../navigation';
@@ -38,7 +39,7 @@ const Viewer = observer(function Viewer({ project, path }: { project: Project; p
         />
       </Header>
       <View style={[styles.stage, { backgroundColor: stage }]}>
-        <ExportedMedia path={path} kind={project.sources[0].info.kind} />
+        <ExportedMedia path={path} kind={resultKind(project)} />
         <View style={styles.news}>
           {delivery.status === 'saved' && <Banner kind="info" text={t(`saved.${gallery.destination}`)} />}
           <DeliveryTrouble delivery={delivery} />

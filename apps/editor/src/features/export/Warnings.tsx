@@ -1,10 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { deviceZone, fixClock, planSound, stampNotices, stampsOf, type Notice } from '@video-stamp/model';
+import type { Notice } from '@video-stamp/model';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { noticeText, problemText } from '../../i18n';
+import { problemText } from '../../i18n';
+import { noticeTexts } from '../../i18n/byFiles';
 import { files } from '../../platform/files';
 import type { ExportStore } from './ExportStore';
 import { sizeText } from './words';
@@ -12,9 +13,9 @@ import { sizeText } from './words';
 /** A file is written once in the app and once more in the gallery. */
 const COPIES = 2;
 
-/** Each notice once, however many stamps gave it. */
+/** Each notice once, however many stamps or photos gave it. */
 export const Notices = ({ notices }: { notices: readonly Notice[] }): ReactElement[] =>
-  [...new Set(notices.map(noticeText))].map((text) => <Banner key={text} kind="warning" text={text} />);
+  noticeTexts(notices).map((text) => <Banner key={text} kind="warning" text={text} />);
 
 /** All that the user should know before exporting. */
 export const Warnings = observer(function Warnings({ store }: { store: ExportStore }): ReactElement {
@@ -22,9 +23,7 @@ export const Warnings = observer(function Warnings({ store }: { store: ExportSto
   const navigation = useNavigation();
   const [freeBytes, setFreeBytes] = useState(Infinity);
   useEffect(() => void files.freeBytes().then(setFreeBytes, console.warn), []);
-  const { state, project, source } = store;
-  const capture = fixClock(source.capture, project.edit.clock);
-  const sound = source.kind === 'video' ? planSound(source, project.edit) : undefined;
+  const { state, project, forecast } = store;
   return (
     <>
       {state.status === 'failed' && <Banner kind="error" text={t('failed', { reason: problemText(state.problem) })} />}
@@ -38,9 +37,8 @@ export const Warnings = observer(function Warnings({ store }: { store: ExportSto
           }}
         />
       )}
-      <Notices notices={stampsOf(project.edit).flatMap(({ style }) => stampNotices(style, capture, deviceZone))} />
-      {sound?.kind === 'none' && <Notices notices={sound.notices} />}
-      {freeBytes < COPIES * store.estimatedBytes && (
+      <Notices notices={forecast.notices} />
+      {freeBytes < COPIES * forecast.bytes && (
         <Banner kind="warning" text={t('lowSpace', { size: sizeText(t, freeBytes) })} />
       )}
     </>

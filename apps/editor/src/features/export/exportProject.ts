@@ -1,6 +1,5 @@
 import type { CallOptions } from '@video-stamp/engine/client';
 import {
-  outputFormatOf,
   parseEdit,
   ProblemError,
   toProblem,
@@ -12,15 +11,20 @@ import { toJobSource } from '../../data/jobSource';
 import { outputPath } from '../../data/paths';
 import { projects } from '../../data/projects';
 import type { Project } from '../../data/projects.types';
+import { toSlideshow } from '../../data/shows';
 import { engine } from '../../platform/engine';
 import { files } from '../../platform/files';
+import { formatOf } from './forecast';
 
-function jobFor({ id, sources: [first, ...rest], edit }: Project, options: ExportOptions): RenderJob {
-  const format = outputFormatOf(first.info);
+function jobFor(project: Project, options: ExportOptions): RenderJob {
+  const { id, sources, edit, show } = project;
+  const [first, ...rest] = sources;
+  const format = formatOf(project);
   return {
     sources: [toJobSource(first), ...rest.map(toJobSource)],
-    output: { uri: outputPath(id, first.name, format), format },
+    output: { uri: outputPath(id, show ? 'slideshow' : first.name, format), format },
     edit: parseEdit(edit),
+    ...(show && { slideshow: toSlideshow(show) }),
     export: options,
     allowModified: true,
   };

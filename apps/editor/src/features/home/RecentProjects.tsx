@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { projectName, resultKind } from '../../components/projects/describe';
 import { ProjectPicture } from '../../components/projects/ProjectPicture';
 import { useThumbnail } from '../../components/projects/thumbnails';
 import { useOpenProject } from '../../components/projects/useOpenProject';
@@ -16,7 +17,8 @@ const FRAMES = 4;
 function Frame({ project }: { project: Project }): ReactElement {
   const { t } = useTranslation('projects');
   const open = useOpenProject();
-  const [{ uri, name, info }] = project.sources;
+  const [{ uri }] = project.sources;
+  const name = projectName(project);
   const thumbnail = useThumbnail(uri);
   return (
     <Pressable
@@ -25,7 +27,7 @@ function Frame({ project }: { project: Project }): ReactElement {
       onPress={() => open(project)}
       style={({ pressed }) => [styles.frame, pressed && styles.pressed]}
     >
-      <ProjectPicture thumbnail={thumbnail} kind={info.kind} />
+      <ProjectPicture thumbnail={thumbnail} kind={resultKind(project)} />
     </Pressable>
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { SLIDE_COUNT } from '@video-stamp/model';
 import FileX from 'lucide-react-native/icons/file-x';
 import Folder from 'lucide-react-native/icons/folder-open';
 import Images from 'lucide-react-native/icons/images';
@@ -13,10 +14,11 @@ import { BlankPrint } from '../../components/Print';
 import { problemParts } from '../../i18n';
 import { picker } from '../../platform/picker';
 import { onStage } from '../../theme/tokens';
+import { BatchReview } from './BatchReview';
 import type { ImportStore } from './ImportStore';
 
 export const ImportSteps = observer(function ImportSteps({ store }: { store: ImportStore }): ReactElement {
-  const { t } = useTranslation(['importing', 'common']);
+  const { t } = useTranslation(['importing', 'common', 'slideshow']);
   const navigation = useNavigation();
   const { state, onlyGifs } = store;
   const openLibrary = (): void => void store.fromLibrary();
@@ -37,7 +39,7 @@ export const ImportSteps = observer(function ImportSteps({ store }: { store: Imp
       return (
         <EmptyState
           picture={<BlankPrint icon={Images} />}
-          title={t(onlyGifs ? 'titleForGif' : 'title')}
+          title={store.batch ? t('slideshow:importing.title', SLIDE_COUNT) : t(onlyGifs ? 'titleForGif' : 'title')}
           text={t(picker.libraryHidesDetails && !onlyGifs ? 'textWhereLibraryHides' : 'text')}
         >
           {library}
@@ -61,20 +63,28 @@ export const ImportSteps = observer(function ImportSteps({ store }: { store: Imp
         </EmptyState>
       );
     }
+    case 'review':
+      return <BatchReview store={store} adoption={state.adoption} />;
+    case 'gathering':
     case 'copying':
-    case 'reading':
+    case 'reading': {
+      const [title, name] =
+        state.status === 'gathering'
+          ? [t('slideshow:reading', state.progress), state.progress.name]
+          : [t(state.status), state.name];
       return (
         <EmptyState
           picture={
             <BlankPrint>
-              <ActivityIndicator size="large" color={onStage.muted} aria-label={t(state.status)} />
+              <ActivityIndicator size="large" color={onStage.muted} aria-label={title} />
             </BlankPrint>
           }
-          title={t(state.status)}
-          detail={state.name}
+          title={title}
+          detail={name}
         >
           <Button label={t('common:cancel')} onPress={() => navigation.goBack()} />
         </EmptyState>
       );
+    }
   }
 });

@@ -1,25 +1,32 @@
-import { toProblem, type Problem } from '@video-stamp/model';
+import { SLIDE_COUNT, toProblem, type Problem } from '@video-stamp/model';
 import { action, makeObservable, observableRef } from 'mobx';
+import type { Adoption, AdoptionProgress } from '../../editing/slides/adoptPhotos';
 import { picker } from '../../platform/picker';
 import type { PickedFile, PickRequest } from '../../platform/picker.types';
 import { settingsStore } from '../../stores/settings';
 import type { Tool } from '../../tools';
 import { importFile } from './importFile';
+import { PhotoBatch } from './PhotoBatch';
 
 export type ImportState =
   | { status: 'choosing' }
   | { status: 'denied' }
   | { status: 'copying' | 'reading'; name: string }
+  | { status: 'gathering'; progress: AdoptionProgress }
+  | { status: 'review'; adoption: Adoption }
   | { status: 'failed'; problem: Problem; name?: string };
 
 export class ImportStore {
   state: ImportState = { status: 'choosing' };
+  /** For a tool that takes many photos. */
+  readonly batch: PhotoBatch | null;
   private attempt = new AbortController();
 
   constructor(
     private readonly tool: Tool,
     private readonly onImported: (projectId: string) => void,
   ) {
+    this.batch = tool.id === 'slideshow' ? new PhotoBatch() : null;
     makeObservable<ImportStore, 'show'>(this, { state: observableRef, show: action });
   }
 
@@ -31,7 +38,7 @@ export class ImportStore {
   fromLibrary(): Promise<void> {
     return this.take(async (request, signal) => {
       const granted = (await picker.requestAccess()) === 'granted';
-      this.show({ status: granted ? 'choosing' : 'denied' }, signal);
+      if (!granted || this.state.status !== 'review') this.show({ status: granted ? 'choosing' : 'denied' }, signal);
       return granted && !signal.aborted ? picker.fromLibrary(request) : [];
     });
   }
@@ -40,15 +47,31 @@ export class ImportStore {
     return this.take((request) => picker.fromFiles(request));
   }
 
+  /** Makes a slideshow of the photos so far. */
+  async proceed(): Promise<void> {
+    const { signal } = this.attempt;
+    try {
+      const project = await this.batch?.create(this.tool.firstEdit(settingsStore.values));
+      if (project && !signal.aborted) this.onImported(project.id);
+    } catch (error) {
+      this.show({ status: 'failed', problem: toProblem(error) }, signal);
+    }
+  }
+
   stop(): void {
     this.attempt.abort();
+    // What this misses is cleared at the next start.
+    this.batch?.discard().catch(console.warn);
   }
 
   private async take(pick: (request: PickRequest, signal: AbortSignal) => Promise<PickedFile[]>): Promise<void> {
-    this.stop();
+    this.attempt.abort();
     const { signal } = (this.attempt = new AbortController());
     let picked: PickedFile | undefined;
     try {
+      const { batch } = this;
+      if (batch)
+        return await this.gather(batch, await pick({ kinds: this.tool.kinds, limit: batch.room }, signal), signal);
       [picked] = await pick({ kinds: this.tool.kinds, limit: 1 }, signal);
       if (!picked) return;
       const { name } = picked;
@@ -64,6 +87,17 @@ export class ImportStore {
     } catch (error) {
       this.show({ status: 'failed', problem: toProblem(error), name: picked?.name }, signal);
     }
+  }
+
+  private async gather(batch: PhotoBatch, picked: PickedFile[], signal: AbortSignal): Promise<void> {
+    if (picked.length === 0) return;
+    const adoption = await batch.take(picked, signal, (progress) =>
+      this.show({ status: 'gathering', progress }, signal),
+    );
+    if (signal.aborted) return;
+    const { slides, leftOut, surplus } = adoption;
+    if (slides.length >= SLIDE_COUNT.min && leftOut.length + surplus === 0) await this.proceed();
+    else this.show({ status: 'review', adoption }, signal);
   }
 
   private show(state: ImportState, signal: AbortSignal): void {

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
+import { projectName, resultKind } from '../../components/projects/describe';
 import { ProjectPicture } from '../../components/projects/ProjectPicture';
 import { useThumbnail } from '../../components/projects/thumbnails';
 import { useOpenProject } from '../../components/projects/useOpenProject';
@@ -23,7 +24,8 @@ export function ProjectRow({ project, onDelete }: { project: Project; onDelete()
   const navigation = useNavigation();
   const open = useOpenProject();
   const palette = usePalette();
-  const [{ uri, name, info }] = project.sources;
+  const [{ uri }] = project.sources;
+  const name = projectName(project);
   const thumbnail = useThumbnail(uri);
   const tool = findTool(project.type);
   const { status } = project.state;
@@ -40,7 +42,7 @@ export function ProjectRow({ project, onDelete }: { project: Project; onDelete()
         style={({ pressed }) => [styles.main, pressed && { backgroundColor: palette.pressed }]}
       >
         <View style={styles.picture}>
-          <ProjectPicture thumbnail={thumbnail} kind={info.kind} />
+          <ProjectPicture thumbnail={thumbnail} kind={resultKind(project)} />
         </View>
         <View style={styles.words}>
           <Text numberOfLines={1} ellipsizeMode="middle">

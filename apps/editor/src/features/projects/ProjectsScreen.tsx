@@ -10,6 +10,7 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { EmptyState } from '../../components/EmptyState';
 import { PageTitle } from '../../components/PageTitle';
 import { BlankPrint } from '../../components/Print';
+import { projectName } from '../../components/projects/describe';
 import { useProjects } from '../../components/projects/useProjects';
 import { Screen } from '../../components/Screen';
 import { projects } from '../../data/projects';
@@ -59,7 +60,7 @@ export function ProjectsScreen(): ReactElement {
       {doomed && (
         <ConfirmDialog
           title={t('remove.title')}
-          text={t('remove.text', { name: doomed.sources[0].name })}
+          text={t('remove.text', { name: projectName(doomed) })}
           confirmLabel={t('remove.confirm')}
           onConfirm={() => remove(doomed)}
           onCancel={() => setDoomed(null)}

@@ -33,7 +33,11 @@ export const TimeOrigin = observer(function TimeOrigin({ stamp }: { stamp: Times
   const [correcting, setCorrecting] = useState(false);
   const { start, style } = stamp;
   const capture = style.source === 'fileTime' ? stamp.capture : null;
-  const { capture: asRead } = stamp.editor.info;
+  const { asRead } = stamp;
+  const correct = (): void => {
+    stamp.editor.slidePlayhead?.pause();
+    setCorrecting(true);
+  };
   if (!start) return null;
   // Other formats hide the hour or are too long for this row.
   const format = STAMP_FORMATS.find((preset) => preset === style.format && preset !== ISO_FORMAT) ?? STAMP_FORMATS[0];
@@ -45,7 +49,7 @@ export const TimeOrigin = observer(function TimeOrigin({ stamp }: { stamp: Times
           {capture ? originText(t, capture) : t('origin.now')}
         </Text>
       </View>
-      {capture && <Button compact label={t('clock.open')} onPress={() => setCorrecting(true)} style={styles.open} />}
+      {capture && <Button compact label={t('clock.open')} onPress={correct} style={styles.open} />}
       {correcting && asRead && <ClockSheet stamp={stamp} capture={asRead} onClose={() => setCorrecting(false)} />}
     </View>
   );

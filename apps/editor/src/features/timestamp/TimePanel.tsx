@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Choice } from '../../components/controls/Choice';
 import { Toggle } from '../../components/controls/Toggle';
+import { Text } from '../../components/Text';
 import { Panel } from '../../editing/Panel';
 import { noticeText, problemText } from '../../i18n';
 import { CustomTime } from './CustomTime';
@@ -12,8 +13,12 @@ import { TimeOrigin } from './TimeOrigin';
 import type { TimestampStore } from './TimestampStore';
 
 export const TimePanel = observer(function TimePanel({ stamp }: { stamp: TimestampStore }): ReactElement {
-  const { t } = useTranslation(['timestamp', 'common']);
-  const { capture, kind } = stamp.editor.info;
+  const { t } = useTranslation(['timestamp', 'common', 'slideshow']);
+  const {
+    info: { kind },
+    slidePlayhead,
+  } = stamp.editor;
+  const capture = stamp.asRead;
   const { source, style, repeat } = stamp;
   // The line under the time already says that it was corrected.
   const notices = stamp.notices.filter(({ code }) => !CORRECTIONS.includes(code));
@@ -29,7 +34,13 @@ export const TimePanel = observer(function TimePanel({ stamp }: { stamp: Timesta
         value={source}
         onChange={stamp.setSource}
       />
-      {source === 'custom' ? <CustomTime stamp={stamp} /> : <TimeOrigin stamp={stamp} />}
+      {source === 'custom' ? (
+        <CustomTime stamp={stamp} />
+      ) : stamp.skipsSlide ? (
+        <Banner kind="warning" text={noticeText({ code: 'slide-has-no-time' })} />
+      ) : (
+        <TimeOrigin stamp={stamp} />
+      )}
       {ofFile.map((notice) => (
         <Banner key={notice.code} kind="warning" text={noticeText(notice)} />
       ))}
@@ -47,6 +58,11 @@ export const TimePanel = observer(function TimePanel({ stamp }: { stamp: Timesta
           action={repeat && { label: t(`switchFrom.${repeat}`), onPress: stamp.switchRepeat }}
         />
       ))}
+      {slidePlayhead && source === 'fileTime' && (
+        <Text variant="caption" tone="muted">
+          {t('slideshow:ownTimes')}
+        </Text>
+      )}
       {kind !== 'image' && (
         <Toggle label={t('running')} value={style.running} onChange={(running) => stamp.setStyle({ running })} />
       )}

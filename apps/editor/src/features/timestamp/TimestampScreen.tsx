@@ -20,7 +20,7 @@ import { TimestampStore } from './TimestampStore';
 const TimestampEditor = observer(function TimestampEditor({ editor }: { editor: EditorStore }): ReactElement {
   const { t } = useTranslation(['timestamp', 'editor']);
   const [stamp] = useState(() => new TimestampStore(editor));
-  const warns = !stamp.hasTime || stamp.notices.length > 0;
+  const warns = !stamp.hasTime || stamp.skipsSlide || stamp.notices.length > 0;
   const tools = [
     { label: t('tools.time'), icon: Clock, panel: <TimePanel stamp={stamp} />, warns },
     { label: t('tools.format'), icon: CalendarDays, panel: <FormatPanel stamp={stamp} /> },

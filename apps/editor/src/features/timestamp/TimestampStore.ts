@@ -54,9 +54,20 @@ export class TimestampStore {
     return this.layer.style;
   }
 
+  /** The file's time. For a slide that has none, another slide's, since the stamp can still be used on that. */
+  get asRead(): CaptureTime | null {
+    const slides = this.editor.slidePlayhead?.show.slides ?? [];
+    return this.editor.info.capture ?? slides.find(({ source }) => source.info.capture)?.source.info.capture ?? null;
+  }
+
+  /** Whether the slide at the playhead goes without the stamp that others get. */
+  get skipsSlide(): boolean {
+    return this.source === 'fileTime' && !this.editor.info.capture;
+  }
+
   /** The file's time, with the user's corrections. */
   get capture(): CaptureTime | null {
-    return fixClock(this.editor.info.capture, this.editor.edit.clock);
+    return fixClock(this.asRead, this.editor.edit.clock);
   }
 
   /** The time of the source's first frame, or null while there is none. */
@@ -80,7 +91,7 @@ export class TimestampStore {
   }
 
   get notices(): Notice[] {
-    return this.source === 'fileTime' ? stampNotices(this.style, this.capture, deviceZone) : [];
+    return this.source === 'fileTime' && !this.skipsSlide ? stampNotices(this.style, this.capture, deviceZone) : [];
   }
 
   get hasTime(): boolean {

@@ -6,9 +6,11 @@ import { exporting } from './exporting';
 import { framing } from './framing';
 import { gif } from './gif';
 import { home } from './home';
+import { image } from './image';
 import { importing } from './importing';
 import { projects } from './projects';
 import { settings } from './settings';
+import { slideshow } from './slideshow';
 import { templates } from './templates';
 import { timestamp } from './timestamp';
 import { tools } from './tools';
@@ -23,11 +25,13 @@ export const en = {
   framing,
   gif,
   home,
+  image,
   importing,
   notices,
   problems,
   projects,
   settings,
+  slideshow,
   templates,
   timestamp,
   tools,

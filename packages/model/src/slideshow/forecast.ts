@@ -1,0 +1,35 @@
+import { stampsOf } from '../edit/overlays';
+import type { EditSpec } from '../edit/types';
+import type { ExportOptions, Quality } from '../export/job';
+import { aacBitrate } from '../export/plan';
+import type { Size } from '../geometry/shapes';
+import type { Notice } from '../problem';
+import type { CaptureTime } from '../time/capture';
+import { fixClock } from '../time/clockFix';
+import type { ZoneRules } from '../time/moment';
+import { stampNotices, stampStart } from '../time/stampText';
+import { SECOND_MS } from '../units';
+import { planSlideshow, slideRect } from './plan';
+import type { Slideshow } from './settings';
+
+const BYTES_PER_PIXEL: Record<Quality, number> = { low: 0.16, medium: 0.22, high: 0.28 };
+
+/** About how large the export will be. A slide costs one sharp picture, however long it stays. */
+export function estimateSlideshowBytes(photos: readonly Size[], slideshow: Slideshow, options: ExportOptions): number {
+  const { size, durationMs } = planSlideshow(slideshow, options);
+  const pixels = photos
+    .map((photo) => slideRect(photo, size))
+    .reduce((sum, { width, height }) => sum + width * height, 0);
+  const soundRate = slideshow.musicUri === undefined ? 0 : aacBitrate(2);
+  return Math.round(pixels * BYTES_PER_PIXEL[options.quality] + (soundRate / 8) * (durationMs / SECOND_MS));
+}
+
+/** Says that a photo gets no stamp, or why to doubt the one that it gets. */
+export function slideTimeNotices(edit: EditSpec, file: string, asRead: CaptureTime | null, rules: ZoneRules): Notice[] {
+  const capture = fixClock(asRead, edit.clock);
+  return stampsOf(edit)
+    .flatMap(({ style }): Notice[] =>
+      stampStart(style, capture) ? stampNotices(style, capture, rules) : [{ code: 'slide-has-no-time' }],
+    )
+    .map((notice) => ({ ...notice, file }));
+}
