@@ -1,4 +1,4 @@
-import type { Rect } from '@video-stamp/model';
+import type { Rect, Size } from '@video-stamp/model';
 import type { Bytes } from '../context';
 import { frameBytes, headBytes, paletteBytes } from './blocks';
 import { DISPOSAL, type Disposal, type Gif } from './format';
@@ -13,6 +13,7 @@ import {
   copyRect,
   hasGaps,
   NOWHERE,
+  ONE_PIXEL,
   union,
   wholeOf,
   type Raster,
@@ -20,8 +21,6 @@ import {
 
 /** Stands where a pixel was drawn in a wrong colour. It equals no pixel, so the next frame draws that one again. */
 const WRONG = 1;
-
-const ONE_PIXEL: Rect = { x: 0, y: 0, width: 1, height: 1 };
 
 type Head = Omit<Gif, 'frames' | 'xmp'>;
 
@@ -56,12 +55,16 @@ export class Encoder {
   private readonly sharedInUse = new Set<number>();
   private readonly room: Room;
 
-  constructor(private readonly gif: Head) {
-    this.wanted = blankRaster(gif.size);
-    this.standing = blankRaster(gif.size);
-    this.stale = wholeOf(gif.size);
+  /** `size` is the pictures', which is less than the GIF's if they come with a surround. */
+  constructor(
+    private readonly gif: Head,
+    size: Size = gif.size,
+  ) {
+    this.wanted = blankRaster(size);
+    this.standing = blankRaster(size);
+    this.stale = wholeOf(size);
     this.shared = coloursOf(gif.palette);
-    this.room = roomFor(areaOf(gif.size));
+    this.room = roomFor(areaOf(size));
   }
 
   /** Its length never changes, but its palette holds only the colours of the frames so far. */
@@ -98,7 +101,7 @@ export class Encoder {
     if (isShared) for (const index of used) this.sharedInUse.add(index);
     const source = origin?.intact && indexed.isAsSource ? origin.frame : undefined;
     return frameBytes({
-      rect,
+      rect: origin?.surround ? origin.frame.rect : rect,
       disposal,
       delayMs,
       transparent,
@@ -106,6 +109,7 @@ export class Encoder {
       interlaced: source?.interlaced ?? false,
       data:
         source?.data ??
+        origin?.surround?.encode(indexed.indices, indexed.standIns) ??
         encodeLzw(indexed.indices, count, areaOf(rect) === origin?.indices.length ? origin.intact : undefined),
     });
   }

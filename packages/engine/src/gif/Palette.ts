@@ -20,6 +20,8 @@ export class Palette {
   private readonly taken: boolean[];
   /** Places that were given out here, and never make way. */
   private readonly given = new Set<number>();
+  /** The place with the colour nearest to each. */
+  private readonly neighbours = new Int16Array(MAX_COLOURS).fill(NO_INDEX);
   private readonly sourceLength: number;
 
   /** `counts` are the pixels that use each of the source's indices. */
@@ -59,31 +61,51 @@ export class Palette {
       const { colour } = shades.reduce((a, b) => (b.count > a.count ? b : a));
       this.put(colour, this.taken.indexOf(false));
     }
-    let nearest = nearestAmong(this.colours, this.used);
-    const gaps = Int32Array.from(shades, ({ colour }) => distance(colour, this.colours[nearest(colour)]!));
+    const gaps = new Int32Array(shades.length);
+    this.match(shades).forEach(({ colour, index }, i) => (gaps[i] = distance(colour, this.colours[index]!)));
     for (;;) {
       const free = this.taken.indexOf(false);
       if (free === NO_INDEX && (!mayEvict || this.evicted.length === MOST_EVICTIONS)) break;
       const worst = worstServed(shades, gaps, free === NO_INDEX ? PLAINLY_WRONG : 1);
       if (!worst) break;
-      if (this.claim(worst.colour) === NO_INDEX) {
-        if (this.put(worst.colour, free === NO_INDEX ? this.evict() : free) === NO_INDEX) break;
-      }
-      for (let i = 0; i < shades.length; i++) gaps[i] = Math.min(gaps[i]!, distance(shades[i]!.colour, worst.colour));
+      let index = this.claim(worst.colour);
+      if (index === NO_INDEX) index = this.put(worst.colour, free === NO_INDEX ? this.evict() : free);
+      if (index === NO_INDEX) break;
+      offer(shades, gaps, worst.colour, index);
     }
-    nearest = nearestAmong(this.colours, this.used);
+    // Those whose nearest colour was evicted.
+    this.match(shades.filter(({ colour, index }, i) => distance(colour, this.colours[index]!) > gaps[i]!));
+  }
+
+  private match(shades: Shade[]): Shade[] {
+    const nearest = nearestAmong(this.colours, this.used);
     for (const shade of shades) shade.index = nearest(shade.colour);
+    return shades;
+  }
+
+  /** For each of the `source`'s indices, the one that its pixels take: its own, unless it was evicted. */
+  standIns(source: Int32Array): Uint8Array {
+    const [standIns, nearest] = [Uint8Array.from(ALL_INDICES), nearestAmong(this.colours, this.used)];
+    for (const index of this.evicted) standIns[index] = nearest(source[index]!);
+    return standIns;
   }
 
   /** Frees the place whose pixels lose least by taking their nearest colour. */
   private evict(): number {
-    const { colours, counts, used } = this;
-    let [victim, least] = [NO_INDEX, Infinity];
+    const { colours, counts, used, neighbours } = this;
+    const newest = this.evicted.at(-1) ?? NO_INDEX;
+    let nearest: ReturnType<typeof nearestAmong> | undefined;
+    let victim = NO_INDEX;
+    let least = Infinity;
     for (const index of used) {
       if (this.given.has(index)) continue;
-      let gap = Infinity;
-      for (const other of used) if (other !== index) gap = Math.min(gap, distance(colours[index]!, colours[other]!));
-      if (gap * counts[index]! < least) [victim, least] = [index, gap * counts[index]!];
+      const colour = colours[index]!;
+      // Only the last victim's place has changed colour since the neighbours were found.
+      if (neighbours[index] === newest) neighbours[index] = (nearest ??= nearestAmong(colours, used))(colour, index);
+      else if (distance(colour, colours[newest]!) < distance(colour, colours[neighbours[index]!]!))
+        neighbours[index] = newest;
+      const loss = distance(colour, colours[neighbours[index]!]!) * counts[index]!;
+      if (loss < least) [victim, least] = [index, loss];
     }
     if (victim !== NO_INDEX) this.evicted.push(victim);
     return victim;
@@ -104,6 +126,16 @@ export class Palette {
     this.taken[index] = true;
     this.given.add(index);
     return index;
+  }
+}
+
+/** Gives `index` to the shades that its colour serves better. */
+function offer(shades: Shade[], gaps: Int32Array, colour: number, index: number): void {
+  for (let i = 0; i < shades.length; i++) {
+    const gap = distance(shades[i]!.colour, colour);
+    if (gap >= gaps[i]!) continue;
+    gaps[i] = gap;
+    shades[i]!.index = index;
   }
 }
 

@@ -1,4 +1,5 @@
 import { overlap, type Rect } from '@video-stamp/model';
+import { unpack } from './codes';
 import { DISPOSAL, type Frame, type Gif } from './format';
 import { decodeLzw, type Decoded } from './lzw';
 import { areaOf, blankRaster, clearRect, copyRect, inksOf, NOWHERE, union, type Inks, type Raster } from './raster';
@@ -21,7 +22,7 @@ function storedRows({ rect: { height }, interlaced }: Frame): number[] {
   return rows;
 }
 
-function drawRow(pixels: Int32Array, to: number, row: Uint8Array, { colours, masks }: Inks): void {
+export function drawRow(pixels: Int32Array, to: number, row: Uint8Array, { colours, masks }: Inks): void {
   for (let x = 0; x < row.length; x++) {
     const index = row[x]!;
     pixels[to + x] = colours[index]! | (pixels[to + x]! & masks[index]!);
@@ -47,7 +48,7 @@ export class Screen {
     const visible = overlap(rect, raster);
     if (frame.disposal === DISPOSAL.restore) copyRect((this.beneath ??= blankRaster(raster)), raster, visible);
 
-    const decoded = decodeLzw(frame.data, areaOf(rect));
+    const decoded = decodeLzw(unpack(frame.data), areaOf(rect));
     const isInOrder = !frame.interlaced && decoded.indices.length === areaOf(rect);
     const indices = isInOrder ? decoded.indices : new Uint8Array(areaOf(rect));
     const inks = inksOf(frame);

@@ -39,6 +39,7 @@ export function frameBytes({ rect, palette, transparent, disposal, delayMs, inte
 /** The `used` colours, in a palette with room for `count`. The rest are black, so that they tell of nothing cut away. */
 export function paletteBytes(colours: Int32Array, used: Iterable<number>, count: number): Bytes {
   const bytes = new Uint8Array(count > 0 ? 3 << indexBits(count) : 0);
-  for (const index of used) bytes.set([colours[index]!, colours[index]! >> 8, colours[index]! >> 16], 3 * index);
+  for (const index of used)
+    for (let part = 0; part < 3; part++) bytes[3 * index + part] = colours[index]! >> (8 * part);
   return bytes;
 }

@@ -1,3 +1,4 @@
+import { NO_INDEX } from './format';
 import { OPAQUE } from './raster';
 
 /** Colours that are alike, counted as one. `colour` is the commonest, if one has a majority. */
@@ -38,29 +39,36 @@ export function shadesOf(colours: Int32Array, fineness: number = 0): { mask: num
   return shades ? { mask, shades } : shadesOf(colours, fineness + 1);
 }
 
-const greenOf = (colour: number): number => (colour >> 8) & 255;
+const lightOf = (colour: number): number => (colour & 255) + ((colour >> 8) & 255) + ((colour >> 16) & 255);
 
-/** Finds which of `indices` has the nearest colour. It looks outward by green, and stops where none can be nearer. */
-export function nearestAmong(colours: Int32Array, indices: number[]): (colour: number) => number {
-  const sorted = Int32Array.from(indices, (index) => (greenOf(colours[index]!) << 8) | index).sort();
-  const firstWithGreen = new Int32Array(256);
-  for (let green = 0, at = 0; green < 256; green++) {
-    while (at < sorted.length && sorted[at]! >> 8 < green) at++;
-    firstWithGreen[green] = at;
+/** The first place in `sorted` whose value is at least `value`. */
+function placeIn(sorted: Int32Array, value: number): number {
+  let low = 0;
+  for (let high = sorted.length; low < high;) {
+    const middle = (low + high) >> 1;
+    if (sorted[middle]! < value) low = middle + 1;
+    else high = middle;
   }
-  return (colour) => {
-    const green = greenOf(colour);
+  return low;
+}
+
+/** Finds which of `indices` has the nearest colour. It looks outward by lightness, and stops where none can be nearer. */
+export function nearestAmong(colours: Int32Array, indices: number[]): (colour: number, except?: number) => number {
+  const sorted = new Int32Array(indices.map((index) => (lightOf(colours[index]!) << 8) | index)).sort();
+  return (colour, except = NO_INDEX) => {
+    const light = lightOf(colour);
     let best = 0;
     let least = 1 << 20;
-    for (let way = -1; way <= 1; way += 2) {
-      for (let at = firstWithGreen[green]! + Math.min(way, 0); at >= 0 && at < sorted.length; at += way) {
-        const gap = (sorted[at]! >> 8) - green;
-        if (gap * gap >= least) break;
-        const apart = distance(colour, colours[sorted[at]! & 255]!);
-        if (apart >= least) continue;
-        least = apart;
-        best = sorted[at]! & 255;
-      }
+    for (let up = placeIn(sorted, light << 8), down = up - 1; down >= 0 || up < sorted.length;) {
+      const goesUp = down < 0 || (up < sorted.length && (sorted[up]! >> 8) + (sorted[down]! >> 8) < 2 * light);
+      const entry = sorted[goesUp ? up++ : down--]!;
+      const gap = (entry >> 8) - light;
+      // Colours are nearest for a gap in lightness when their three channels share it equally.
+      if (gap * gap >= 3 * least) break;
+      const apart = distance(colour, colours[entry & 255]!);
+      if (apart >= least || (entry & 255) === except) continue;
+      least = apart;
+      best = entry & 255;
     }
     return best;
   };

@@ -1,5 +1,5 @@
 import type { Rect } from '@video-stamp/model';
-import { nearestAmong, shadesOf } from './colours';
+import { shadesOf } from './colours';
 import { MAX_COLOURS, NO_INDEX } from './format';
 import { Palette } from './Palette';
 import type { Origin } from './picture';
@@ -8,8 +8,14 @@ import { areaOf, coloursOf, inksOf, NOWHERE, OPAQUE, TOUCHED, type Inks, type Ra
 /** To draw `rect` of `wanted` over `standing`. */
 export type FrameTask = { wanted: Raster; standing: Raster; rect: Rect; origin?: Origin; needsTransparent: boolean };
 
-/** `isAsSource` if every index is the source's. `dulled` are the pixels, by place in the rectangle, that lost their colour. */
-export type IndexedFrame = { indices: Uint8Array; palette: Palette; isAsSource: boolean; dulled: number[] };
+/** `isAsSource` if every index is the source's. `dulled` are the pixels, by place in the rectangle, that lost their colour, and `standIns` has what became of each index. */
+export type IndexedFrame = {
+  indices: Uint8Array;
+  palette: Palette;
+  isAsSource: boolean;
+  dulled: number[];
+  standIns?: Uint8Array;
+};
 
 /** Whether a pixel may have the source's index, and whether one that is standing already may be left transparent. */
 type Way = { bySource: boolean; bySkipping: boolean };
@@ -55,7 +61,10 @@ function countServed(
 
 function sortPixels({ wanted, standing, rect, origin }: FrameTask, { bySource, bySkipping }: Way, room: Room): Sorted {
   const { places, others } = room;
-  const [indices, counts] = [new Uint8Array(areaOf(rect)), new Int32Array(MAX_COLOURS)];
+  const [indices, counts] = [
+    new Uint8Array(areaOf(rect)),
+    origin?.surround?.counts.slice() ?? new Int32Array(MAX_COLOURS),
+  ];
   const source = bySource && origin ? origin.rect : NOWHERE;
   const frame = origin?.frame ?? NO_FRAME;
   const inks = inksOf(frame);
@@ -83,15 +92,22 @@ function sortPixels({ wanted, standing, rect, origin }: FrameTask, { bySource, b
 
 const isTouched = (pixel: number): boolean => (pixel & OPAQUE) === TOUCHED;
 
+function withAlpha(pixels: Int32Array, alpha: number): Int32Array {
+  const found = new Int32Array(pixels.length);
+  let length = 0;
+  for (let at = 0; at < pixels.length; at++) if ((pixels[at]! & OPAQUE) === alpha) found[length++] = pixels[at]!;
+  return found.subarray(0, length);
+}
+
 type Fit = { palette: Palette; indexOf(pixel: number): number };
 
 function fitExactly({ origin, needsTransparent }: FrameTask, { counts, others, skips }: Sorted): Fit | null {
   const frame = origin?.frame ?? NO_FRAME;
   const palette = new Palette(frame.palette, counts);
   if ((needsTransparent || skips) && !palette.reserveTransparent(frame.transparent)) return null;
-  const plain = shadesOf(others.filter((pixel) => pixel !== 0 && !isTouched(pixel)));
+  const plain = shadesOf(withAlpha(others, OPAQUE));
   if (!palette.addExactly([...plain.shades.values()])) return null;
-  const touched = shadesOf(others.filter(isTouched));
+  const touched = shadesOf(withAlpha(others, TOUCHED));
   palette.addNearly([...touched.shades.values()], true);
   return {
     palette,
@@ -113,13 +129,11 @@ function fitNearly({ counts, others }: Sorted): Fit {
 function toIndices({ origin }: FrameTask, { indices, places, others }: Sorted, fit: Fit): IndexedFrame {
   const { palette, indexOf } = fit;
   const dulled: number[] = [];
-  if (palette.evicted.length > 0) {
-    const [lost, nearest] = [coloursOf(origin!.frame.palette), nearestAmong(palette.colours, palette.used)];
-    const standIns = new Int16Array(MAX_COLOURS).fill(NO_INDEX);
-    for (const index of palette.evicted) standIns[index] = nearest(lost[index]!);
+  const standIns = palette.evicted.length > 0 ? palette.standIns(coloursOf(origin!.frame.palette)) : undefined;
+  if (standIns) {
     for (let at = 0, other = 0; at < indices.length; at++) {
       if (other < places.length && places[other] === at) other++;
-      else if (standIns[indices[at]!] !== NO_INDEX) {
+      else if (standIns[indices[at]!] !== indices[at]) {
         indices[at] = standIns[indices[at]!]!;
         dulled.push(at);
       }
@@ -127,7 +141,7 @@ function toIndices({ origin }: FrameTask, { indices, places, others }: Sorted, f
   }
   for (let n = 0; n < places.length; n++)
     indices[places[n]!] = others[n] === 0 ? palette.transparent : indexOf(others[n]!);
-  return { indices, palette, isAsSource: places.length === 0, dulled };
+  return { indices, palette, isAsSource: places.length === 0, dulled, standIns };
 }
 
 /** Chooses a frame's palette and indices. The source's own are kept where they can be, since they pack as well as it did. */

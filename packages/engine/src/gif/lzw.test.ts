@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { unpack } from './codes';
 import { decodeLzw } from './lzw';
 import { encodeLzw } from './lzwEncode';
 
 test('decodes the sample that the format is taught by', () => {
   const data = Buffer.from('02168c2d99872a1cdc33a00275ec95faa8de608c04914c0100', 'hex');
-  const { indices } = decodeLzw(data, 100);
+  const { indices } = decodeLzw(unpack(data), 100);
   expect(indices.join('').slice(0, 40)).toBe('1111122222'.repeat(3) + '1110000222');
   expect(Buffer.from(encodeLzw(indices, 4))).toEqual(data);
 });
@@ -21,10 +22,12 @@ test('any indices come back, across full tables and long runs, and after a chang
       if (at % run === 0) seed = (Math.imul(seed, 1103515245) + 12345) >>> 0;
       return (seed >>> 12) % colours;
     });
-    const decoded = decodeLzw(encodeLzw(indices, colours), length + 9);
+    const decoded = decodeLzw(unpack(encodeLzw(indices, colours)), length + 9);
     expect(Buffer.compare(decoded.indices, indices)).toBe(0);
     const changed = indices.slice().fill(0, seed % length, (seed % length) + run);
-    expect(Buffer.compare(decodeLzw(encodeLzw(changed, colours, decoded), length + 9).indices, changed)).toBe(0);
+    expect(Buffer.compare(decodeLzw(unpack(encodeLzw(changed, colours, decoded)), length + 9).indices, changed)).toBe(
+      0,
+    );
   });
   fc.assert(property, { seed: 1, numRuns: 300 });
 });

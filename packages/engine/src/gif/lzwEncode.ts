@@ -1,16 +1,21 @@
-import { MAX_BITS, MAX_CODES, SUB_BLOCK, type Decoded } from './lzw';
+import { bitsAt, MAX_BITS, MAX_CODES, reusedBytes, type Packed, type Run } from './codes';
+import type { Decoded } from './lzw';
 
+const SUB_BLOCK = 255;
 const HASH_BITS = 14;
 
 /** Each entry is a prefix's code, the index after it and the code of both, in 12, 8 and 12 bits. 0 is empty. */
 const table = new Int32Array(1 << HASH_BITS);
+
+const writersRoom = reusedBytes();
 
 class BitWriter {
   private readonly view: DataView;
   private bit = 0;
 
   constructor(mostBytes: number) {
-    this.view = new DataView(new ArrayBuffer(mostBytes + 16));
+    this.view = new DataView(writersRoom(mostBytes + 16).buffer);
+    this.view.setUint8(0, 0);
   }
 
   /** Up to 24 bits. */
@@ -21,10 +26,14 @@ class BitWriter {
   }
 
   copy(from: DataView, start: number, end: number): void {
-    for (let bit = start; bit < end; bit += 24) {
-      const bits = Math.min(24, end - bit);
-      this.put((from.getInt32(bit >> 3, true) >> (bit & 7)) & ((1 << bits) - 1), bits);
-    }
+    const { view } = this;
+    const lead = Math.min(-this.bit & 7, end - start);
+    this.put(bitsAt(from, start, lead), lead);
+    let bit = start + lead;
+    let at = this.bit >> 3;
+    for (; bit + 24 <= end; bit += 24, at += 3) view.setInt32(at, bitsAt(from, bit, 24), true);
+    this.bit += bit - start - lead;
+    this.put(bitsAt(from, bit, end - bit), end - bit);
   }
 
   get bytes(): Uint8Array {
@@ -65,11 +74,14 @@ function putCodes(writer: BitWriter, indices: Uint8Array, rootBits: number, last
 /** One byte, then `body` in sub-blocks, then their terminator. */
 export function toBlock(first: number, body: Uint8Array): Uint8Array {
   const block = new Uint8Array(2 + body.length + Math.ceil(body.length / SUB_BLOCK));
+  // Moving bytes within one array is far quicker than taking a view of each part.
+  const offset = block.length - 1 - body.length;
+  block.set(body, offset);
   block[0] = first;
-  for (let from = 0, to = 1; from < body.length; from += SUB_BLOCK, to += SUB_BLOCK + 1) {
-    const part = body.subarray(from, from + SUB_BLOCK);
-    block[to] = part.length;
-    block.set(part, to + 1);
+  for (let from = offset, to = 1; from < block.length - 1; from += SUB_BLOCK, to += SUB_BLOCK + 1) {
+    const length = Math.min(SUB_BLOCK, block.length - 1 - from);
+    block[to] = length;
+    block.copyWithin(to + 1, from, from + length);
   }
   return block;
 }
@@ -82,27 +94,36 @@ function isAlike(a: Uint8Array, b: Uint8Array, start: number, end: number): bool
   return true;
 }
 
+/** A frame's data, from pieces in order: indices to be coded, and runs of `source`'s codes to be copied. */
+export function joinLzw(pieces: (Uint8Array | Run)[], rootBits: number, source?: Packed): Uint8Array {
+  const clear = 1 << rootBits;
+  const mostBytes = pieces.map((piece) => 2 * ('span' in piece ? piece.span : piece).length + 2);
+  const writer = new BitWriter(mostBytes.reduce((sum, bytes) => sum + bytes));
+  writer.put(clear, rootBits + 1);
+  pieces.forEach((piece, n) => {
+    const last = n === pieces.length - 1 ? clear + 1 : clear;
+    if (!('span' in piece)) return putCodes(writer, piece, rootBits, last);
+    writer.copy(source!.view, piece.span.start, piece.span.end);
+    writer.put(last, piece.span.endBits);
+  });
+  return toBlock(rootBits, writer.bytes);
+}
+
 /**
- * A frame's data, for indices that are all below `colours`. Wherever they are `source`'s from one restart to the next,
- * its codes are copied, so a stamp costs only the rows that it lies on.
+ * A frame's data, for indices that are all below `colours`. Wherever they are `source`'s for a whole run, its codes
+ * are copied, so a stamp costs only the rows that it lies on.
  */
 export function encodeLzw(indices: Uint8Array, colours: number, source?: Decoded): Uint8Array {
   const leastBits = Math.max(2, indexBits(colours));
-  const model = source && source.rootBits >= leastBits && source.rootBits <= 8 ? source : undefined;
-  const rootBits = model?.rootBits ?? leastBits;
-  const clear = 1 << rootBits;
-  const writer = new BitWriter(
-    2 * indices.length + (model?.packed.byteLength ?? 0) + 2 * (model?.restarts.length ?? 0),
-  );
-  writer.put(clear, rootBits + 1);
+  if (!source || source.packed.rootBits < leastBits || source.packed.rootBits > 8) return joinLzw([indices], leastBits);
+  const pieces: (Uint8Array | Run)[] = [];
   let done = 0;
-  model?.restarts.forEach((start, n) => {
-    const end = model.restarts[n + 1];
-    if (!end || !isAlike(indices, model.indices, start.pixel, end.pixel)) return;
-    if (done < start.pixel) putCodes(writer, indices.subarray(done, start.pixel), rootBits, clear);
-    writer.copy(model.packed, start.bit, end.bit);
-    done = end.pixel;
-  });
-  putCodes(writer, indices.subarray(done), rootBits, clear + 1);
-  return toBlock(rootBits, writer.bytes);
+  for (const run of source.runs) {
+    if (!isAlike(indices, source.indices, run.from, run.to)) continue;
+    if (done < run.from) pieces.push(indices.subarray(done, run.from));
+    pieces.push(run);
+    done = run.to;
+  }
+  if (done < indices.length) pieces.push(indices.subarray(done));
+  return joinLzw(pieces, source.packed.rootBits, source.packed);
 }

@@ -12,6 +12,7 @@ export const OPAQUE = 0xff << 24;
 export const TOUCHED = 0xfe << 24;
 
 export const NOWHERE: Rect = { x: 0, y: 0, width: 0, height: 0 };
+export const ONE_PIXEL: Rect = { x: 0, y: 0, width: 1, height: 1 };
 
 export const blankRaster = ({ width, height }: Size): Raster => ({
   width,

@@ -5,16 +5,19 @@ import {
   frameStart,
   gifClocks,
   jobCapture,
+  overlap,
   planGif,
   planImage,
   type CaptureTime,
   type GifPlan,
   type Notice,
+  type Rect,
   type RenderJob,
   type SourceMs,
 } from '@video-stamp/model';
 import type { Context, ReadableFile } from '../context';
 import { blursOf } from '../draw/blurs';
+import type { Blur } from '../draw/drawing';
 import { prepareOverlays, type Overlays } from '../draw/overlays';
 import { saveScene, writerFor } from '../image/save';
 import type { Scene } from '../image/strips';
@@ -22,10 +25,11 @@ import { exifBlock } from '../metadata/exifBlock';
 import { blurrer, scaler } from './filters';
 import type { Gif } from './format';
 import { framer } from './framer';
+import { insetPlayer, surveyForInset, type Surveyed } from './inset';
 import { describeGif, readGif } from './open';
 import { pacer } from './pacer';
 import type { GifPicture } from './picture';
-import { areaOf, wholeOf } from './raster';
+import { areaOf, NOWHERE, ONE_PIXEL, union, wholeOf } from './raster';
 import { framePainter } from './scene';
 import { Screen } from './Screen';
 import { stamper } from './stamper';
@@ -34,12 +38,16 @@ import { writeGif } from './write';
 /** `clocks` has the time that each kept frame shows, and `capture` is that of the first. */
 type Export = { job: RenderJob; plan: GifPlan; overlays: Overlays; clocks: SourceMs[]; capture: CaptureTime | null };
 
-async function* picturesOf(gif: Gif, work: Export, { io, signal, onProgress }: Context): AsyncGenerator<GifPicture> {
+async function* picturesOf(
+  gif: Gif,
+  work: Export,
+  blurs: Blur[],
+  { signal, onProgress }: Context,
+): AsyncGenerator<GifPicture> {
   const { job, plan, overlays, clocks } = work;
   const { size, frames } = plan;
-  const blurs = await blursOf(job.edit, size, io);
   const screen = new Screen(gif);
-  const [frame, stamp] = [framer(screen, job.edit), stamper(size)];
+  const [frame, stamp] = [framer(screen, job.edit), stamper(wholeOf(size))];
   const filters = [
     ...(areaOf(size) < areaOf(framedSize(gif.size, job.edit)) ? [scaler(size)] : []),
     ...(blurs.length > 0 ? [blurrer(size, blurs)] : []),
@@ -54,11 +62,34 @@ async function* picturesOf(gif: Gif, work: Export, { io, signal, onProgress }: C
   }
 }
 
-function saveAnimation(gif: Gif, work: Export, context: Context): Promise<number> {
+/** The pictures of `area` alone. */
+async function* insetsOf(frames: Surveyed[], area: Rect, work: Export, context: Context): AsyncGenerator<GifPicture> {
+  const [play, stamp] = [insetPlayer(area), stamper(area)];
+  for (let index = 0, pause = pacer(context.signal); index < frames.length; index++, await pause()) {
+    context.onProgress(index / frames.length);
+    yield stamp(play(frames[index]!), work.overlays.drawingsAt(work.clocks[index]!));
+  }
+}
+
+/** All that any overlay ever covers. */
+async function coveredArea({ plan, overlays, clocks }: Export, signal: AbortSignal): Promise<Rect> {
+  let area = NOWHERE;
+  for (let index = 0, pause = pacer(signal); index < clocks.length; index++, await pause())
+    area = union(area, ...overlays.drawingsAt(clocks[index]!).map(({ bounds }) => overlap(bounds, plan.size)));
+  return areaOf(area) > 0 ? area : ONE_PIXEL;
+}
+
+async function saveAnimation(gif: Gif, work: Export, context: Context): Promise<number> {
   const { job, plan, capture } = work;
+  const { io, signal } = context;
   const frames = gif.frames.slice(plan.frames.start, plan.frames.end);
   const made = { ...gif, size: plan.size, frames, note: capture ? captureNote(capture) : undefined };
-  return writeGif(made, picturesOf(gif, work, context), job.output.uri, context.io);
+  const blurs = await blursOf(job.edit, plan.size, io);
+  const isOnlyStamped = job.edit.rotation === 0 && areaOf(plan.size) === areaOf(gif.size) && blurs.length === 0;
+  const surveyed = isOnlyStamped ? await surveyForInset(made, signal) : null;
+  if (!surveyed) return writeGif(made, plan.size, picturesOf(gif, work, blurs, context), job.output.uri, io);
+  const area = await coveredArea(work, signal);
+  return writeGif(made, area, insetsOf(surveyed, area, work, context), job.output.uri, io);
 }
 
 async function saveFirstFrame(gif: Gif, work: Export, context: Context): Promise<number> {

@@ -1,4 +1,4 @@
-import { overlap, type Rect, type Size } from '@video-stamp/model';
+import { type Rect } from '@video-stamp/model';
 import { createCanvas } from '../draw/canvas';
 import type { Drawing } from '../draw/drawing';
 import type { GifPicture } from './picture';
@@ -8,11 +8,12 @@ import type { Raster } from './raster';
 /** A drawing's pixels. Over transparent ground, those with at least `solidAlpha` are drawn solid, and the rest not. */
 type Patch = { drawing: Drawing; rect: Rect; pixels: Int32Array; solidAlpha: number };
 
-function patchOf(drawing: Drawing, frame: Size): Patch {
-  const rect = overlap(drawing.bounds, frame);
+function patchOf(drawing: Drawing, area: Rect): Patch {
+  const seen = intersection(drawing.bounds, area);
+  const rect = { ...seen, x: seen.x - area.x, y: seen.y - area.y };
   if (areaOf(rect) === 0) return { drawing, rect, pixels: new Int32Array(), solidAlpha: 0 };
   const context = createCanvas(rect);
-  context.translate(-rect.x, -rect.y);
+  context.translate(-seen.x, -seen.y);
   drawing.paint(context);
   const pixels = readCanvas(context);
   context.canvas.width = 0;
@@ -41,16 +42,16 @@ function lay(raster: Raster, { rect, pixels, solidAlpha }: Patch, within: Rect):
   });
 }
 
-/** Lays drawings on each picture in turn, working only where it or they have changed. */
-export function stamper(size: Size): (picture: GifPicture, drawings: Drawing[]) => GifPicture {
-  const raster = blankRaster(size);
+/** Lays drawings on each picture of the frame's `area` in turn, working only where it or they have changed. */
+export function stamper(area: Rect): (picture: GifPicture, drawings: Drawing[]) => GifPicture {
+  const raster = blankRaster(area);
   const patches: Patch[] = [];
   return (picture, drawings) => {
     let { changed } = picture;
     drawings.forEach((drawing, layer) => {
       const old = patches[layer];
       if (old?.drawing === drawing) return;
-      const { rect } = (patches[layer] = patchOf(drawing, size));
+      const { rect } = (patches[layer] = patchOf(drawing, area));
       changed = union(changed, rect, old?.rect ?? rect);
     });
     copyRect(raster, picture.raster, changed);

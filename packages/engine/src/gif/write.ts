@@ -1,4 +1,4 @@
-import { ProblemError } from '@video-stamp/model';
+import { ProblemError, type Size } from '@video-stamp/model';
 import type { Bytes, Io } from '../context';
 import { concat } from '../metadata/bytes';
 import { Encoder } from './Encoder';
@@ -18,9 +18,15 @@ async function checkOutput(uri: string, length: number, head: Bytes, tail: Bytes
     throw new ProblemError('output-check-failed', { detail: 'not the frames that were written' });
 }
 
-/** Writes one picture for each of `gif`'s frames, and opens the file again to check it. Gives its length. */
-export async function writeGif(gif: Gif, pictures: AsyncIterable<GifPicture>, uri: string, io: Io): Promise<number> {
-  const encoder = new Encoder(gif);
+/** Writes one picture of `size` for each of `gif`'s frames, and opens the file again to check it. Gives its length. */
+export async function writeGif(
+  gif: Gif,
+  size: Size,
+  pictures: AsyncIterable<GifPicture>,
+  uri: string,
+  io: Io,
+): Promise<number> {
+  const encoder = new Encoder(gif, size);
   const file = await io.create(uri);
   const waiting: Bytes[] = [encoder.head()];
   let [length, index] = [0, 0];

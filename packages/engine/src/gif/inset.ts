@@ -1,0 +1,90 @@
+import type { Rect } from '@video-stamp/model';
+import { flipRoots, flipsFor, reusedBytes, unpack, type Packed } from './codes';
+import { DISPOSAL, MAX_COLOURS, NO_INDEX, type Frame, type Gif } from './format';
+import { decodeLzw } from './lzw';
+import { joinLzw } from './lzwEncode';
+import { pacer } from './pacer';
+import type { GifPicture, Origin } from './picture';
+import { areaOf, blankRaster, eachRow, inksOf, wholeOf } from './raster';
+import { drawRow } from './Screen';
+import { surveyLzw, type Survey } from './survey';
+
+export type Surveyed = Survey & { frame: Frame };
+
+/** A frame with this many more free places than one before it could put back colours that had to make way there. */
+const ROOM_TO_MEND = 64;
+
+const hasSameInks = (a: Frame, b: Frame): boolean =>
+  a.transparent === b.transparent &&
+  a.palette.length === b.palette.length &&
+  (a.palette === b.palette || a.palette.every((byte, at) => byte === b.palette[at]));
+
+/**
+ * Surveys the frames, if one area of them can be redrawn while the codes around it stay. Each must fill the screen,
+ * stay there, and have codes for any index. Whatever shows through a frame must have a colour in its palette.
+ */
+export async function surveyForInset({ size, frames }: Gif, signal: AbortSignal): Promise<Surveyed[] | null> {
+  const isPlain = ({ rect, disposal, interlaced, data }: Frame): boolean =>
+    rect.x + rect.y === 0 &&
+    rect.width === size.width &&
+    rect.height === size.height &&
+    disposal === DISPOSAL.keep &&
+    !interlaced &&
+    1 << data[0]! === MAX_COLOURS;
+  const isSolid = frames.every(({ transparent }) => transparent === NO_INDEX);
+  if (!frames.every((frame) => isPlain(frame) && (isSolid || hasSameInks(frame, frames[0]!)))) return null;
+
+  const surveyed: Surveyed[] = [];
+  const pause = pacer(signal);
+  const room = reusedBytes();
+  let mostUsed = 0;
+  for (const frame of frames) {
+    const survey = surveyLzw(unpack(frame.data, room), areaOf(size));
+    if (!survey) return null;
+    // Over transparent ground, an old clock can be taken away only by clearing.
+    if (surveyed.length === 0 && survey.counts[frame.transparent]! > 0) return null;
+    const used = survey.counts.filter((count) => count > 0).length;
+    mostUsed = Math.max(mostUsed, used);
+    if (!isSolid && mostUsed - used >= ROOM_TO_MEND) return null;
+    surveyed.push({ ...survey, frame });
+    await pause();
+  }
+  return surveyed;
+}
+
+/** Decodes only the runs that cross `area`. */
+function originOf({ frame, runs, counts }: Surveyed, area: Rect, packed: Packed): Origin {
+  const { width } = frame.rect;
+  const before = runs.filter(({ to }) => to <= area.y * width + area.x);
+  const after = runs.filter(({ from }) => from >= (area.y + area.height - 1) * width + area.x + area.width);
+  const { from, span } = runs[before.length]!;
+  const intact = decodeLzw(packed, (after[0]?.from ?? areaOf(frame.rect)) - from, span.start);
+  const band = intact.indices;
+
+  const indices = new Uint8Array(areaOf(area));
+  const placeOf = (y: number): number => (y - area.y) * area.width;
+  eachRow(frame.rect, area, (start, end, y) => indices.set(band.subarray(start - from, end - from), placeOf(y)));
+
+  function encode(drawn: Uint8Array, standIns?: Uint8Array): Uint8Array {
+    if (standIns) {
+      const flips = flipsFor(standIns);
+      for (const run of [...before, ...after]) flipRoots(packed, run.span, flips);
+      for (let at = 0; at < band.length; at++) band[at] = standIns[band[at]!]!;
+    }
+    eachRow(frame.rect, area, (start, _, y) => band.set(drawn.subarray(placeOf(y), placeOf(y + 1)), start - from));
+    return joinLzw([...before, band, ...after], packed.rootBits, packed);
+  }
+  return { frame, rect: wholeOf(area), indices, intact, surround: { counts, encode } };
+}
+
+/** Plays one area of the surveyed frames, in turn. */
+export function insetPlayer(area: Rect): (surveyed: Surveyed) => GifPicture {
+  const [raster, rooms] = [blankRaster(area), [reusedBytes(), reusedBytes()]];
+  let turn = 0;
+  return (surveyed) => {
+    // A frame is encoded only after the next has been played.
+    const origin = originOf(surveyed, area, unpack(surveyed.frame.data, rooms[turn++ % 2]));
+    drawRow(raster.pixels, 0, origin.indices, inksOf(origin.frame));
+    return { raster, changed: origin.rect, origin };
+  };
+}

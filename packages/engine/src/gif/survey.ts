@@ -1,0 +1,41 @@
+import { MAX_CODES, spansOf, type Packed, type Run } from './codes';
+import { MAX_COLOURS } from './format';
+
+/**
+ * `counts` are 0 for just those indices that no pixel uses, since an index first appears as a root code. The others
+ * are estimates: all of a string's pixels are put down to its first index.
+ */
+export type Survey = { runs: Run[]; counts: Int32Array };
+
+const LEAST_RUN_BITS = 1024;
+
+/** For each code, its string's length and then 8 bits of its first index. */
+const table = new Int32Array(MAX_CODES).map((_, code) => (1 << 8) | (code & 255));
+
+/** Answers with the pixels that the codes give, or infinity if one is not in the table. */
+function countStrings(codes: Uint16Array, length: number, strings: Int32Array, counts: Int32Array): number {
+  let pixels = 0;
+  for (let n = 0, next = MAX_COLOURS + 2; n < length; n++, next++) {
+    const code = codes[n]!;
+    if (code >= next) return Infinity;
+    const string = strings[code]!;
+    if (next < strings.length) strings[next] = string + (1 << 8);
+    counts[string & 255]! += string >> 8;
+    pixels += string >> 8;
+  }
+  return pixels;
+}
+
+/** Walks a frame's codes, whose roots are 8 bits, and makes no pixel. Null unless they are sound and give just `pixels`. */
+export function surveyLzw(packed: Packed, pixels: number): Survey | null {
+  const [runs, counts]: [Run[], Int32Array] = [[], new Int32Array(MAX_COLOURS)];
+  let to = 0;
+  for (const { span, codes } of spansOf(packed)) {
+    const from = to;
+    to += countStrings(codes, span.length, table, counts);
+    // A run takes more memory to list than a few codes do, so very short ones are left to be decoded.
+    if (to > pixels || runs.length * LEAST_RUN_BITS > span.start) return null;
+    runs.push({ span, from, to });
+  }
+  return to === pixels ? { runs, counts } : null;
+}
