@@ -1,20 +1,18 @@
-import { writeFileSync } from 'node:fs';
 import { DEFAULT_TEXT_STYLE, designOf, MARK_FONTS } from '@video-stamp/model';
 import { expect, test } from 'vitest';
 import { makePhoto } from '../support/fixtures';
-import { inkBox, meanDifference, pixels, readStamp } from '../support/readers';
-import { run, scratch } from '../support/tools';
+import { fileOfPicture, inkBox, meanDifference, pixels, readStamp } from '../support/readers';
+import { run } from '../support/tools';
 import { useEngine } from '../support/useEngine';
 
 const app = useEngine();
 
 async function draw(text, style = {}) {
   const design = designOf({ text, style: { ...DEFAULT_TEXT_STYLE, ...style } });
-  const { uri, extent } = await app.engine.design({ design, within: { width: 600, height: 600 } });
-  const file = scratch('text.png');
-  writeFileSync(file, Buffer.from(uri.split(',')[1], 'base64'));
+  const picture = await app.engine.design({ design, within: { width: 600, height: 600 } });
+  const file = fileOfPicture(picture);
   run('convert', file, '-background', 'black', '-alpha', 'remove', file);
-  return { file, extent };
+  return { file, extent: picture.extent };
 }
 
 const shapeOf = (file, ...steps) => pixels(file, ...steps, '-trim', '-resize', '24x24!');

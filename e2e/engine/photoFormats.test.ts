@@ -5,7 +5,7 @@ import { describe, expect, test } from 'vitest';
 import { sourceFile } from '../support/engine';
 import { makeClip } from '../support/fixtures';
 import { drawn, encoded, iccProfile, tagged } from '../support/photoFixtures';
-import { maxDifference, meanDifference, pixels } from '../support/readers';
+import { fileOfPicture, maxDifference, meanDifference, pixels } from '../support/readers';
 import { ffmpeg, run, scratch } from '../support/tools';
 import { useEngine } from '../support/useEngine';
 
@@ -132,6 +132,11 @@ describe.each(['worker', 'webview-ios16'] as const)('on the %s host', (name) => 
       const source = { jpg, png }[format] ?? encoded(format, jpg);
       expect(maxDifference(expected, pixels(jpg))).toBeGreaterThan(12);
       expect(maxDifference(pixels(await exported(source)), expected)).toBeLessThan(5);
+    });
+
+    test('keeps its look in a JPEG that is decoded at a smaller size', async () => {
+      const small = await host.engine.frame({ uri: jpg, atMs: 0, within: { width: 16, height: 16 } });
+      expect(maxDifference(pixels(fileOfPicture(small)), expected)).toBeLessThan(5);
     });
   });
 

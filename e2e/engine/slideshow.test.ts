@@ -96,7 +96,7 @@ describe('a slideshow', () => {
           Buffer,
         ]),
       );
-    for (const first of [0, 4]) expect(errorIn(first)).toBeLessThan(Math.min(2, errorIn(first + 3) + 0.5));
+    for (const first of [0, 4]) expect(errorIn(first)).toBeLessThan(Math.min(2, errorIn(first + 3) + 0.2));
   });
 
   test.each([

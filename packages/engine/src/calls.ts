@@ -9,7 +9,7 @@ import { inspectGif } from './gif/open';
 import { gifFrame } from './gif/preview';
 import { renderGif } from './gif/render';
 import { inspectImage, renderImage } from './image';
-import { imageFrame } from './image/preview';
+import { imageFrame, keptFrame } from './image/preview';
 import { withBlockCache } from './probe/cachedFile';
 import { sniff } from './probe/sniff';
 import { renderSlideshow } from './slideshow/render';
@@ -48,8 +48,8 @@ export const calls: Calls = {
   inspectSound,
 
   async frame(request, context) {
-    const { file, kind } = await open(request.uri, context);
-    return kind.frame(request, file, context);
+    const file = withBlockCache(await context.io.open(request.uri));
+    return keptFrame(request, file, context) ?? KINDS[await sniff(file)].frame(request, file, context);
   },
 
   frameSpan: async (request, context) => frameSpan(request, (await open(request.uri, context)).file, context),

@@ -17,15 +17,21 @@ import { backdropsOf } from './mark';
 /** Fractions rarely multiply out to the whole pixel that was meant. */
 const SLACK = 1e-6;
 
-/** Grown to whole pixels, so that none shows half of what is hidden. */
-function filled({ x, y, w, h }: Region, frame: Size, color: string = '#000000'): Drawing {
+// On the small copy that a blur is made from, what a box hides is smeared a few pixels past its edge.
+const [SHRUNK, SMEAR] = [0.999, 3];
+
+/** Grown to whole pixels, so that none shows half of what is hidden. With a colour it is a box. */
+function filled({ x, y, w, h }: Region, frame: Size, color?: string): Drawing {
   const exact = { x: x * frame.width, y: y * frame.height, width: w * frame.width, height: h * frame.height };
   const bounds = overlap(outset(exact, -SLACK), frame);
   return {
     bounds,
     paint(context) {
-      context.fillStyle = color;
-      context.fillRect(bounds.x, bounds.y, bounds.width, bounds.height);
+      const { a, b } = context.getTransform();
+      const scale = Math.hypot(a, b);
+      const { x, y, width, height } = outset(bounds, color && scale < SHRUNK ? SMEAR / scale : 0);
+      context.fillStyle = color ?? '#000000';
+      context.fillRect(x, y, width, height);
     },
   };
 }

@@ -1,12 +1,17 @@
-import { overlap, outset, mapRect, type Rect, type Size } from '@video-stamp/model';
+import { clamp, overlap, outset, mapRect, type Rect, type Size } from '@video-stamp/model';
 import { canvasSizeFor, createCanvas, type Context2d } from '../draw/canvas';
 import type { Blur, Drawing } from '../draw/drawing';
 import { blurMargin, blurPlane } from '../pixels/blur';
 
 type Paint = (context: Context2d) => void;
 
-/** A blurred picture has no fine detail, so it is made on a copy in which the radius is about this many pixels. */
-const WORKING_RADIUS = 3;
+/** A blurred picture has no fine detail, so it is made on a copy in which the radius is only a few pixels. */
+const workingRadius = (radius: number): number => clamp(radius / 3, Math.min(radius, 1.5), 3);
+
+function isOpaque(data: Uint8ClampedArray): boolean {
+  for (let at = 3; at < data.length; at += 4) if (data[at] !== 255) return false;
+  return true;
+}
 
 function weighByAlpha(data: Uint8ClampedArray, power: 1 | -1): void {
   for (let at = 0; at < data.length; at += 4) {
@@ -17,19 +22,20 @@ function weighByAlpha(data: Uint8ClampedArray, power: 1 | -1): void {
 }
 
 function blurredCopy(picture: Paint, area: Rect, radius: number): OffscreenCanvas {
-  const shrink = Math.min(1, WORKING_RADIUS / radius);
+  const shrink = workingRadius(radius) / radius;
   const size = canvasSizeFor({ width: area.width * shrink, height: area.height * shrink });
   const context = createCanvas(size);
   context.scale(size.width / area.width, size.height / area.height);
   context.translate(-area.x, -area.y);
   picture(context);
   const image = context.getImageData(0, 0, size.width, size.height);
+  const hasAlpha = !isOpaque(image.data);
   // Or the black of transparent pixels would seep into their neighbours.
-  weighByAlpha(image.data, 1);
-  for (let offset = 0; offset < 4; offset++) {
+  if (hasAlpha) weighByAlpha(image.data, 1);
+  for (let offset = 0; offset < (hasAlpha ? 4 : 3); offset++) {
     blurPlane(image.data, { offset, stride: 4 * size.width, step: 4 }, size, (radius * size.width) / area.width);
   }
-  weighByAlpha(image.data, -1);
+  if (hasAlpha) weighByAlpha(image.data, -1);
   context.putImageData(image, 0, 0);
   return context.canvas;
 }

@@ -21,8 +21,8 @@ import { drawScene, type Scene } from './strips';
 const MOST_KEPT = 4;
 const IDLE_MS = 60_000;
 
-/** Screen-sized copies, the last used last. A slider then costs no decoding. */
-const kept = new Map<string, Promise<Scene>>();
+/** Screen-sized copies, the last used last. A slider then costs no reading and no decoding. */
+const kept = new Map<string, Scene>();
 let idleTimer: ReturnType<typeof setTimeout> | undefined;
 
 type Wanted = Pick<EditSpec, 'rotation' | 'crop'> & { uri: string; within: Size; slide?: SlideLook };
@@ -38,30 +38,33 @@ async function screenCopy({ uri, within, slide, ...framing }: Wanted, file: Read
   return { size, hasAlpha: scene.hasAlpha, paint: (context) => context.drawImage(canvas, 0, 0) };
 }
 
-function keptCopy(wanted: Wanted, file: ReadableFile, io: Io): Promise<Scene> {
-  const key = JSON.stringify([wanted, file.size]);
-  const copy = kept.get(key) ?? screenCopy(wanted, file, io);
+const wantedBy = ({ uri, within, slide, edit = EMPTY_EDIT }: FrameRequest): Wanted => ({
+  uri,
+  within,
+  slide,
+  rotation: edit.rotation,
+  crop: edit.crop,
+});
+
+const keyOf = (request: FrameRequest, { size }: ReadableFile): string => JSON.stringify([wantedBy(request), size]);
+
+async function frameFrom(copy: Scene, key: string, request: FrameRequest, { io, signal }: Context): Promise<Picture> {
   kept.delete(key);
   kept.set(key, copy);
-  copy.catch(() => kept.delete(key));
   if (kept.size > MOST_KEPT) kept.delete(kept.keys().next().value!);
   clearTimeout(idleTimer);
   idleTimer = setTimeout(() => kept.clear(), IDLE_MS);
-  return copy;
-}
 
-export async function imageFrame(
-  { uri, within, slide, edit = EMPTY_EDIT }: FrameRequest,
-  file: ReadableFile,
-  { io, signal }: Context,
-): Promise<Picture> {
-  const wanted = { uri, within, slide, rotation: edit.rotation, crop: edit.crop };
-  const isShared = kept.has(JSON.stringify([wanted, file.size]));
-  // The call that began a copy may have been cancelled since, which ends its loan of the file.
-  const copy = await keptCopy(wanted, file, io).catch((error: unknown) =>
-    isShared ? keptCopy(wanted, file, io) : Promise.reject(error as Error),
-  );
   signal.throwIfAborted();
-  const scene = await editedScene(copy, edit, io);
+  const scene = await editedScene(copy, request.edit ?? EMPTY_EDIT, io);
   return toPicture(drawScene(scene).canvas, scene.hasAlpha ? 'image/png' : 'image/jpeg');
 }
+
+/** The frame, if there is a copy to make it from. */
+export function keptFrame(request: FrameRequest, file: ReadableFile, context: Context): Promise<Picture> | undefined {
+  const copy = kept.get(keyOf(request, file));
+  return copy && frameFrom(copy, keyOf(request, file), request, context);
+}
+
+export const imageFrame = async (request: FrameRequest, file: ReadableFile, context: Context): Promise<Picture> =>
+  frameFrom(await screenCopy(wantedBy(request), file, context.io), keyOf(request, file), request, context);

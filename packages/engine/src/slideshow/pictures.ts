@@ -13,13 +13,13 @@ import type { Context } from '../context';
 import { createCanvas } from '../draw/canvas';
 import { prepareOverlays, type MarkCache } from '../draw/overlays';
 import { editedScene } from '../image/scene';
-import { createEncoder } from '../video/encode';
 import { encodableSize } from '../video/encoderCeiling';
 import type { Pictures } from '../video/writeMp4';
 import { BT709 } from '../video/yuv/colour';
 import { fillFromRgb } from '../video/yuv/fromRgb';
 import { blankPicture } from '../video/yuv/picture';
 import { decodeSlides, type Slide } from './slides';
+import { StillEncoder } from './StillEncoder';
 
 /** Draws each slide once, with its own time, and encodes it as a key frame and a few repeats. */
 export async function slidePictures(
@@ -30,13 +30,14 @@ export async function slidePictures(
   context: Context,
 ): Promise<Pictures> {
   const size = await encodableSize(plan.size, plan.bitrate);
-  const encoder = createEncoder({ ...plan, size });
+  const encoder = new StillEncoder({ ...plan, size });
   const notices: Notice[] = size.width < plan.size.width ? [{ code: 'scaled-to-encoder', values: size }] : [];
   const canvas = createCanvas(size, { alpha: false });
   const picture = blankPicture({ ...size, format: 'I420', colour: BT709 });
   const marks: MarkCache = new Map();
 
   async function* write(): AsyncGenerator<OutputMs> {
+    using _ = encoder;
     let startMs = 0;
     for await (const { source, durationMs, scene, inFile } of decodeSlides(slides, look, size, context.io)) {
       const capture = jobCapture({ ...job, sources: [source] }, inFile, Date.now());
@@ -49,12 +50,10 @@ export async function slidePictures(
 
       (await editedScene(scene, edit, context.io, overlays)).paint(canvas);
       fillFromRgb(picture, canvas.getImageData(0, 0, size.width, size.height).data);
-      for (const frame of slideFrames(startMs, durationMs)) {
-        await encoder.add(picture, frame, { keyFrame: frame.start === startMs });
-        yield frame.end;
-      }
+      for (const frame of slideFrames(startMs, durationMs)) yield* encoder.add(picture, frame, frame.start === startMs);
       startMs += durationMs;
     }
+    yield* encoder.finish();
   }
   return { source: encoder.source, size, rotation: 0, writing: write(), notices };
 }

@@ -1,5 +1,5 @@
 import {
-  MUSIC_FADE_MS,
+  musicFadeMs,
   planSlideshow,
   ProblemError,
   SLIDE_COUNT,
@@ -25,7 +25,7 @@ async function write(
   const plan = planSlideshow({ ...slideshow, durationsMs: slides.map(({ durationMs }) => durationMs) }, job.export);
   const { durationMs } = plan;
   const { musicUri: uri, musicOffsetMs: offsetMs, musicLoop: loops, fadeOut } = slideshow;
-  const fadeMs = fadeOut ? Math.min(MUSIC_FADE_MS, durationMs / 2) : undefined;
+  const fadeMs = fadeOut ? musicFadeMs(durationMs) : undefined;
   const pictures = await slidePictures(job, slides, slideshow, plan, context);
   const sound = uri === undefined ? null : await fileSound({ uri, durationMs, offsetMs, loops, fadeMs }, context.io);
   // A slideshow was shot at no one time or place.

@@ -32,8 +32,8 @@ const FAULTS_OF_THE_FILE: ProblemCode[] = [
   'source-missing',
 ];
 
-/** Decoding a 12 MP photo takes 50 MB for a moment. */
-const AT_ONCE = 3;
+/** Without `ImageDecoder`, a 12 MP photo is decoded whole before it is scaled, which takes 100 MB for a moment. */
+const AT_ONCE = typeof ImageDecoder === 'undefined' ? 1 : 2;
 
 async function reading<Result>(slide: Slide, io: Io, use: (photo: Photo) => Promise<Result>): Promise<Result> {
   try {

@@ -1,5 +1,5 @@
 import { describeError, ProblemError, type OutputMs, type Size } from '@video-stamp/model';
-import { Quality, VideoSample, VideoSampleSource } from 'mediabunny';
+import { Quality, VideoSample, VideoSampleSource, type VideoEncodingConfig } from 'mediabunny';
 import { avcLevel } from './avcLevel';
 import type { Colour } from './yuv/colour';
 import { toVideoFrame, type YuvPicture } from './yuv/picture';
@@ -16,7 +16,10 @@ export type PictureEncoder = {
   ): Promise<void>;
 };
 
-export function createEncoder({ size, frameRate, bitrate }: EncoderSettings): PictureEncoder {
+export function createEncoder(
+  { size, frameRate, bitrate }: EncoderSettings,
+  onPacket?: VideoEncodingConfig['onEncodedPacket'],
+): PictureEncoder {
   let colour: Colour | undefined;
   const source = new VideoSampleSource({
     codec: 'avc',
@@ -33,8 +36,9 @@ export function createEncoder({ size, frameRate, bitrate }: EncoderSettings): Pi
       });
     },
     // Encoders pass the samples through, but not all report the colour that they were given.
-    onEncodedPacket(_, metadata) {
+    onEncodedPacket(packet, metadata) {
       if (metadata?.decoderConfig) metadata.decoderConfig.colorSpace = colour;
+      onPacket?.(packet, metadata);
     },
   });
   return {

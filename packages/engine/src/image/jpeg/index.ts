@@ -3,6 +3,7 @@ import type { Bytes } from '../../context';
 import type { ImageReader } from '../format';
 import { platformDecode } from '../platformDecode';
 import { completeness } from './completeness';
+import { decodeSmall } from './decodeSmall';
 import { END_OF_IMAGE, frameOf, MARKER, segmentsOf, START_OF_IMAGE, type Frame, type Segment } from './segments';
 
 const DECODABLE_FRAMES: number[] = [MARKER.baselineFrame, MARKER.extendedFrame, MARKER.progressiveFrame];
@@ -33,8 +34,9 @@ function pictureIn(bytes: Bytes, frame: Frame): { segments: Segment[]; isClosed:
 const HANDOVER_MS = 15;
 
 async function decodeWhole(frame: Frame, segments: Segment[], size: Size): Promise<ImageBitmap> {
+  const parts = bare(segments);
   const [bitmap, verdict] = await Promise.all([
-    platformDecode(bare(segments), 'image/jpeg', size),
+    decodeSmall(parts, frame.size, size).then((small) => small ?? platformDecode(parts, 'image/jpeg', size)),
     new Promise((resolve) => setTimeout(resolve, HANDOVER_MS)).then(() => completeness(frame, segments)),
   ]);
   if (verdict !== 'broken') return bitmap;
