@@ -1,4 +1,4 @@
-import type { Size } from '@video-stamp/model';
+import type { OverlayLayer, Size } from '@video-stamp/model';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -7,6 +7,7 @@ import { Icon, type Glyph } from '../components/Icon';
 import { Text } from '../components/Text';
 import { radius, space, TARGET } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
+import type { Surface } from './stage/handling';
 
 export type Tool = {
   label: string;
@@ -18,6 +19,14 @@ export type Tool = {
   scrollsItself?: boolean;
   /** While this tool is chosen, the stage shows the whole picture, uncropped and bare, under what this gives. */
   overWhole?(frame: Size): ReactElement;
+  surface?: Surface;
+  /** The overlays that it edits. Touching one of them chooses this tool. */
+  overlays?: {
+    kinds: readonly OverlayLayer['kind'][];
+    selected: number | undefined;
+    select(index: number): void;
+    deselect(): void;
+  };
 };
 
 type Props = { tools: readonly Tool[]; chosen: number; onChoose(index: number): void };

@@ -1,3 +1,4 @@
+import type { EditSpec } from '../edit/types';
 import { turnBack } from '../geometry/orientation';
 import { addRotations, framedSize, turnRegion, WHOLE, type Framing, type Region } from '../geometry/framing';
 import { clamp, lengthScale, type Size } from '../geometry/shapes';
@@ -47,3 +48,11 @@ export function reframeBlurs(blurs: readonly BlurLayer[], upright: Size, from: F
     return { ...blur, ...radius, points, width: blur.width * zoom };
   });
 }
+
+/** The edit under another framing, with its blurs still on their subjects. */
+export const withFraming = (edit: EditSpec, upright: Size, { rotation, crop }: Framing): EditSpec => ({
+  ...edit,
+  rotation,
+  crop,
+  blurs: reframeBlurs(edit.blurs, upright, edit, { rotation, crop }),
+});

@@ -64,6 +64,8 @@ export function SliderTrack(props: SliderProps): ReactElement {
     });
 
   const along = (at: number): number => (max > min ? clamp((at - min) / (max - min), 0, 1) * travel : 0);
+  // A range on both sides of 0 is lit from there.
+  const lit = { left: along(Math.min(0, value)), width: Math.abs(along(value) - along(0)) };
   return (
     <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
       <View
@@ -94,7 +96,7 @@ export function SliderTrack(props: SliderProps): ReactElement {
         <View style={styles.rails}>
           {rail ?? (
             <View style={[styles.rail, { backgroundColor: palette.outline }]}>
-              <View style={[styles.lit, { width: along(value), backgroundColor: palette.accentText }]} />
+              <View style={[styles.lit, lit, { backgroundColor: palette.accentText }]} />
             </View>
           )}
         </View>

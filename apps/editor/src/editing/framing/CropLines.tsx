@@ -15,10 +15,10 @@ const BARS: ViewStyle[] = [
 ];
 
 /** Fills a crop box with its outline, its thirds and its handles. */
-export const CropLines = (): ReactElement => (
+export const CropLines = ({ thirds = true }: { thirds?: boolean }): ReactElement => (
   <>
-    <View style={[styles.third, styles.columns]} />
-    <View style={[styles.third, styles.rows]} />
+    {thirds && <View style={[styles.third, styles.columns]} />}
+    {thirds && <View style={[styles.third, styles.rows]} />}
     <View style={styles.outline} />
     {BARS.map((bar, index) => (
       <View key={index} style={[styles.bar, bar]} />

@@ -11,13 +11,16 @@ import {
   turnFraming,
   turnSize,
   WHOLE,
+  withFraming,
+  type EditSpec,
+  type Framing,
   type CropRatio,
   type CropRules,
   type Point,
   type Rect,
   type Size,
 } from '@video-stamp/model';
-import { makeAutoObservable } from 'mobx';
+import { compareStructural, makeAutoObservable } from 'mobx';
 import type { EditorStore } from '../EditorStore';
 
 export const RATIO_NAMES = Object.keys(CROP_RATIOS) as CropRatio[];
@@ -28,10 +31,12 @@ const STEP = 0.01;
 /** An edit's crop and rotation. Lengths are pixels of the turned picture. */
 export class FramingStore {
   private wanted: CropRatio = 'free';
+  /** Where a run of framings began. Blurs are worked out from there, so that a radius at its limit comes back. */
+  private run: { first: EditSpec; last: EditSpec } | undefined = undefined;
 
   constructor(readonly editor: EditorStore) {
     if (editor.edit.crop) this.wanted = this.ratioOfBox();
-    makeAutoObservable(this, { editor: false }, { autoBind: true });
+    makeAutoObservable<this, 'run'>(this, { editor: false, run: false }, { autoBind: true });
   }
 
   get bounds(): Size {
@@ -60,20 +65,20 @@ export class FramingStore {
 
   turn(by: 90 | 270): void {
     const { editor, ratio } = this;
-    editor.apply({ ...editor.edit, ...turnFraming(editor.edit, by) });
+    editor.apply(this.framed(turnFraming(editor.edit, by)));
     if (ratio !== 'free') this.wanted = this.ratioOfBox();
   }
 
   reset(): void {
     this.wanted = 'free';
-    this.editor.apply({ ...this.editor.edit, rotation: 0, crop: undefined });
+    this.editor.apply(this.framed({ rotation: 0 }));
   }
 
   /** Part of a move, which the editor's `settle` ends. */
   adjust(box: Rect): void {
     const { editor } = this;
     const crop = cropOf(box, this.bounds);
-    if (crop || editor.edit.crop) editor.adjust({ ...editor.edit, crop });
+    if (crop || editor.edit.crop) editor.adjust(this.framed({ rotation: editor.edit.rotation, crop }));
   }
 
   nudge({ x, y }: Point): void {
@@ -90,6 +95,13 @@ export class FramingStore {
   stepped(side: keyof Size, way: -1 | 1): Rect | undefined {
     const box = resizeCrop(this.box, side, this.box[side] + way * this.step, this.rules);
     return Math.abs(box[side] - this.box[side]) > 0.01 ? box : undefined;
+  }
+
+  private framed(framing: Framing): EditSpec {
+    const { edit, info } = this.editor;
+    const first = this.run && compareStructural(this.run.last, edit) ? this.run.first : edit;
+    this.run = { first, last: withFraming(first, info, framing) };
+    return this.run.last;
   }
 
   private get step(): number {

@@ -4,22 +4,27 @@ import { settingsStore } from '../../stores/settings';
 import { newStamp } from '../../tools';
 import type { EditorStore } from '../EditorStore';
 
-type Kind = keyof typeof EDITORS;
+type Kind = OverlayLayer['kind'];
 
-const EDITORS = { timestamp: 'Timestamp', watermark: 'Watermark' } as const;
+const EDITORS = {
+  timestamp: 'Timestamp',
+  watermark: 'Watermark',
+  text: 'Image',
+  sticker: 'Image',
+} as const satisfies Record<Kind, string>;
 
 export type HandOff = {
   /** Selects an overlay, in the editor of its kind. */
   open(index: number): void;
   /** Starts a new overlay, in the editor of its kind. */
-  add(kind: Kind): void;
+  add(kind: 'timestamp' | 'watermark'): void;
 };
 
 /**
  * Leads from one editor to another over the same project. One that is already in the stack is gone back to, so the
  * stack never holds it twice. `own` is the kind that the present editor works on, and `restart` shows its first tool.
  */
-export function useHandOff(editor: EditorStore, own: OverlayLayer['kind'] | undefined, restart: () => void): HandOff {
+export function useHandOff(editor: EditorStore, own: Kind | undefined, restart: () => void): HandOff {
   const navigation = useNavigation();
   const goTo = (kind: Kind): void => {
     editor.settle();
@@ -30,7 +35,7 @@ export function useHandOff(editor: EditorStore, own: OverlayLayer['kind'] | unde
     open(index) {
       const kind = editor.edit.overlays[index]?.kind;
       editor.select(index);
-      if ((kind === 'timestamp' || kind === 'watermark') && kind !== own) goTo(kind);
+      if (kind && kind !== own) goTo(kind);
     },
     add(kind) {
       // A watermark joins the edit only once it has something to show.

@@ -14,10 +14,15 @@ import { NudgePad } from './NudgePad';
 
 const signedPercent = (fraction: number): string => `${fraction < 0 ? '−' : '+'}${Math.abs(100 * fraction).toFixed(1)}`;
 
-type Props = { editor: EditorStore; index: number };
+type Props = {
+  editor: EditorStore;
+  index: number;
+  /** Leaves out the words, where there is room only for the pads. */
+  bare?: boolean;
+};
 
 /** Places the overlay at `index` without dragging it. */
-export const PositionPanel = observer(function PositionPanel({ editor, index }: Props): ReactElement | null {
+export const PositionPanel = observer(function PositionPanel({ editor, index, bare }: Props): ReactElement | null {
   const { t } = useTranslation('editor');
   const layer = editor.edit.overlays[index];
   if (!layer) return null;
@@ -32,16 +37,20 @@ export const PositionPanel = observer(function PositionPanel({ editor, index }: 
     <Panel>
       <View style={styles.halves}>
         <View style={styles.half}>
-          <Text variant="eyebrow" tone="muted">
-            {t('position.anchor')}
-          </Text>
+          {!bare && (
+            <Text variant="eyebrow" tone="muted">
+              {t('position.anchor')}
+            </Text>
+          )}
           <AnchorGrid value={layer.anchor} onChange={anchorAt} />
-          <Text variant="caption">{t(`position.anchors.${layer.anchor}`)}</Text>
+          {!bare && <Text variant="caption">{t(`position.anchors.${layer.anchor}`)}</Text>}
         </View>
         <View style={styles.half}>
-          <Text variant="eyebrow" tone="muted">
-            {t('position.offset')}
-          </Text>
+          {!bare && (
+            <Text variant="eyebrow" tone="muted">
+              {t('position.offset')}
+            </Text>
+          )}
           <NudgePad label={t('position.offset')} onNudge={nudgeBy} onSettle={editor.settle}>
             <IconButton
               icon={RotateCcw}
@@ -50,11 +59,13 @@ export const PositionPanel = observer(function PositionPanel({ editor, index }: 
               onPress={() => anchorAt(layer.anchor)}
             />
           </NudgePad>
-          <Text role="status" variant="caption" tone={isOffset ? 'text' : 'muted'}>
-            {isOffset
-              ? t('position.offsetValue', { x: signedPercent(layer.offsetX), y: signedPercent(layer.offsetY) })
-              : t('position.noOffset')}
-          </Text>
+          {!bare && (
+            <Text role="status" variant="caption" tone={isOffset ? 'text' : 'muted'}>
+              {isOffset
+                ? t('position.offsetValue', { x: signedPercent(layer.offsetX), y: signedPercent(layer.offsetY) })
+                : t('position.noOffset')}
+            </Text>
+          )}
         </View>
       </View>
     </Panel>

@@ -1,13 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import {
   blurringMarksOf,
+  EMPTY_EDIT,
   exactFraming,
+  FIT,
   fitInside,
   fixClock,
   frameOf,
   pictureEditOf,
   planSound,
-  stampStart,
+  withFraming,
   type EditSpec,
   type Size,
 } from '@video-stamp/model';
@@ -22,16 +24,17 @@ import { Clip } from './Clip';
 import { GifFrame } from './GifFrame';
 import type { GifPlayhead } from './GifPlayhead';
 import { GifTransport } from './GifTransport';
-import { handlingOf, type Handling } from './handling';
-import { Mark } from './Mark';
+import type { Handling, Surface } from './handling';
+import type { Lens } from './Lens';
+import { Overlays } from './Overlays';
 import { onPixel } from './pixels';
 import type { Playhead } from './Playhead';
 import { Reframed } from './Reframed';
-import { Stamp } from './Stamp';
 import { Still } from './Still';
 import { Transport } from './Transport';
 import { useGifPlayhead } from './useGifPlayhead';
 import { usePlayhead } from './usePlayhead';
+import { Zoomable } from './Zoomable';
 
 type Props = {
   source: ProjectSource;
@@ -44,6 +47,9 @@ type Props = {
   handling?: Handling;
   /** With it, the picture is whole and bare, and this lies over it. */
   overWhole?(frame: Size): ReactElement;
+  /** With it, the picture can be zoomed and compared with the original, and `surface` gets its touches. */
+  lens?: Lens;
+  surface?: Surface;
 };
 
 /** The picture with its overlays, as large as its parent allows. */
@@ -54,10 +60,12 @@ export const Stage = observer(function Stage({
   gifPlayhead,
   overWhole,
   handling,
+  lens,
+  surface,
 }: Props): ReactElement {
   const { t } = useTranslation('editor');
   const palette = usePalette();
-  const edit = overWhole ? { ...full, crop: undefined, overlays: [] } : full;
+  const edit = overWhole ? { ...withFraming(full, info, { rotation: full.rotation }), overlays: [] } : full;
   const playhead = usePlayhead(info, full, given);
   const needsFrames = blurringMarksOf(edit).length > 0;
   useLayoutEffect(() => playhead.needFrames(needsFrames), [playhead, needsFrames]);
@@ -67,8 +75,48 @@ export const Stage = observer(function Stage({
   const [room, setRoom] = useState<Size | null>(null);
   const capture = useMemo(() => fixClock(info.capture, edit.clock), [info.capture, edit.clock]);
 
-  const fitted = room && fitInside(frameOf(info, edit), room);
-  const frame = fitted && { width: onPixel(fitted.width), height: onPixel(fitted.height) };
+  const shown = pictureEditOf(lens?.comparing ? { ...EMPTY_EDIT, rotation: edit.rotation, crop: edit.crop } : edit);
+
+  const pictureIn = (room: Size): ReactElement => {
+    const fitted = fitInside(frameOf(info, edit), room);
+    const times = (by: number): Size => ({ width: onPixel(fitted.width * by), height: onPixel(fitted.height * by) });
+    const { scale, x, y } = lens?.rest ?? FIT;
+    const frame = times(scale);
+    const corner = {
+      left: onPixel((room.width - frame.width) / 2 + x),
+      top: onPixel((room.height - frame.height) / 2 + y),
+    };
+    const picture = (
+      <View role="group" aria-label={t('stage.preview')} style={[styles.picture, frame, corner]}>
+        {gif ? (
+          <GifFrame path={uri} playhead={gif} frame={frame} edit={shown} />
+        ) : playhead.usesPlayer ? (
+          <Reframed to={exactFraming(info, edit)} frame={frame}>
+            <Clip path={uri} playhead={playhead} />
+          </Reframed>
+        ) : (
+          <Still path={uri} playhead={playhead} frame={frame} within={times(lens?.detail ?? 1)} edit={shown} />
+        )}
+        <Overlays
+          edit={edit}
+          frame={frame}
+          capture={capture}
+          playhead={gif ?? playhead}
+          handling={surface?.drag ? undefined : handling}
+          hidden={lens?.comparing}
+        />
+        {!lens?.comparing && surface?.over?.(frame)}
+        {overWhole?.(frame)}
+      </View>
+    );
+    if (!lens) return picture;
+    return (
+      <Zoomable lens={lens} room={room} fitted={fitted} surface={surface} locked={overWhole !== undefined}>
+        {picture}
+      </Zoomable>
+    );
+  };
+
   return (
     <View style={[styles.stage, { backgroundColor: palette.stage }]}>
       <View
@@ -76,37 +124,7 @@ export const Stage = observer(function Stage({
         // A screen that is covered has no size on the web. The last one is kept, and with it the player.
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && layout.height > 0 && setRoom(layout)}
       >
-        {room && frame && (
-          <View
-            role="group"
-            aria-label={t('stage.preview')}
-            style={[
-              styles.picture,
-              frame,
-              { left: onPixel((room.width - frame.width) / 2), top: onPixel((room.height - frame.height) / 2) },
-            ]}
-          >
-            {gif ? (
-              <GifFrame path={uri} playhead={gif} frame={frame} edit={pictureEditOf(edit)} />
-            ) : playhead.usesPlayer ? (
-              <Reframed to={exactFraming(info, edit)} frame={frame}>
-                <Clip path={uri} playhead={playhead} />
-              </Reframed>
-            ) : (
-              <Still path={uri} playhead={playhead} frame={frame} edit={pictureEditOf(edit)} />
-            )}
-            {edit.overlays.map((layer, index) => {
-              const shared = { frame, handling: handling && handlingOf(handling, edit, index) };
-              if (layer.kind !== 'timestamp') return <Mark key={index} layer={layer} {...shared} />;
-              return (
-                stampStart(layer.style, capture) && (
-                  <Stamp key={index} layer={layer} capture={capture} playhead={gif ?? playhead} {...shared} />
-                )
-              );
-            })}
-            {overWhole?.(frame)}
-          </View>
-        )}
+        {room && pictureIn(room)}
       </View>
       {gif && <GifTransport playhead={gif} />}
       {info.kind === 'video' && <Transport playhead={playhead} sound={planSound(info, edit)} />}
@@ -120,5 +138,5 @@ const styles = StyleSheet.create({
   room: { flex: 1, margin: space.sm, zIndex: 1 },
   aboveTransport: { marginBottom: 0 },
   forHandles: { margin: space.lg, marginBottom: space.md, marginTop: space.md },
-  picture: { position: 'absolute' },
+  picture: { position: 'absolute', pointerEvents: 'box-none' },
 });

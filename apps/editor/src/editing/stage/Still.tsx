@@ -7,11 +7,18 @@ import { EnginePicture } from './EnginePicture';
 import { toDevicePixels } from './pixels';
 import type { Playhead } from './Playhead';
 
-type Props = { path: string; playhead: Playhead; frame: Size; edit: EditSpec };
+type Props = {
+  path: string;
+  playhead: Playhead;
+  frame: Size;
+  edit: EditSpec;
+  /** The size to decode for, where that is not the frame's. */
+  within?: Size;
+};
 
 /** A photo, or a clip's frame at the playhead, as the engine decodes it. */
-export const Still = observer(function Still({ path, playhead, frame, edit }: Props): ReactElement {
-  const request = { uri: path, atMs: playhead.atMs, within: toDevicePixels(frame), edit };
+export const Still = observer(function Still({ path, playhead, frame, edit, within = frame }: Props): ReactElement {
+  const request = { uri: path, atMs: playhead.atMs, within: toDevicePixels(within), edit };
   const latest = useLatestAnswer(engine.frame, request);
   const { answer, problem } = latest;
   useLayoutEffect(() => {

@@ -22,6 +22,7 @@ type Props = PosedProps & {
   onPress?(): void;
   /** Called when that finger lifts without having moved. */
   onTap?(): void;
+  onTapBeside?(): void;
   /** Called once, when the last finger lifts. */
   onChange(pose: Pose): void;
 };
@@ -49,6 +50,7 @@ export function Transformable({
   selected,
   onPress,
   onTap,
+  onTapBeside,
   onChange,
   ...posed
 }: Props): ReactElement {
@@ -56,7 +58,7 @@ export function Transformable({
   const knob = knobOf(pose, frame);
   const arm = { x: knob.x - pose.centre.x, y: knob.y - pose.centre.y };
   const rules = { frame, widths, anchorMargin: anchored ? marginOf(frame) : undefined };
-  const { lifted, live, gestures } = useFingers({ pose, rules, arm, onPress, onTap, onChange });
+  const { lifted, live, gestures } = useFingers({ pose, rules, arm, onPress, onTap, onTapBeside, onChange });
 
   const reach = (side: number): number => Math.max(side + 2 * space.sm, TARGET);
   const grip = poseStyle({ ...pose, size: { width: reach(pose.size.width), height: reach(pose.size.height) } });

@@ -1,19 +1,40 @@
-import type { EditSpec, OverlayLayer } from '@video-stamp/model';
+import type { EditSpec, OverlayLayer, Point, Size } from '@video-stamp/model';
+import type { ReactElement } from 'react';
+
+/** One finger's move. `keep` is false if a second finger or the system took over. */
+export type Drag = { move(to: Point): void; end(keep: boolean): void };
+
+/** What a tool does with the picture itself. Points lie on `frame`, which grows with the zoom. */
+export type Surface = {
+  tap(at: Point, frame: Size): void;
+  /** With it, overlays take no touches. Where it gives nothing, the finger pans. */
+  drag?(from: Point, frame: Size): Drag | undefined;
+  over?(frame: Size): ReactElement;
+};
 
 /** What an editor does when the overlays on its stage are touched. */
 export type Handling = {
   selected: number | undefined;
   onPress(index: number): void;
   onTap(index: number): void;
+  /** A tap on the picture, away from the selected overlay. */
+  onTapBeside?(): void;
   onChange(index: number, layer: OverlayLayer): void;
 };
 
-export type LayerHandling = { selected: boolean; onPress(): void; onTap(): void; onChange(layer: OverlayLayer): void };
+export type LayerHandling = {
+  selected: boolean;
+  onPress(): void;
+  onTap(): void;
+  onTapBeside?(): void;
+  onChange(layer: OverlayLayer): void;
+};
 
 export const handlingOf = (handling: Handling, { overlays }: EditSpec, index: number): LayerHandling => ({
   // A stamp has no handles, so by itself it needs no outline.
   selected: index === handling.selected && (overlays.length > 1 || overlays[index]?.kind !== 'timestamp'),
   onPress: () => handling.onPress(index),
   onTap: () => handling.onTap(index),
+  onTapBeside: handling.onTapBeside,
   onChange: (layer) => handling.onChange(index, layer),
 });

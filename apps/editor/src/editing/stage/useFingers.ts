@@ -19,6 +19,7 @@ type Options = {
   arm: Point;
   onPress?(): void;
   onTap?(): void;
+  onTapBeside?(): void;
   onChange(pose: Pose): void;
 };
 
@@ -44,7 +45,7 @@ function wantedBy({ fingers, base }: Hold, arm: Point): Pose {
  * Follows fingers on the UI thread. It reads the touches themselves, because a pinch on a small box has one finger on
  * it and one beside it, and the library's pinch sees only the fingers on one view.
  */
-export function useFingers({ pose, rules, arm, onPress, onTap, onChange }: Options): Fingers {
+export function useFingers({ pose, rules, arm, onPress, onTap, onTapBeside, onChange }: Options): Fingers {
   const [lifted, setLifted] = useState(false);
   const hold = useSharedValue<Hold>({ fingers: [], base: pose, moved: false });
   const live = useSharedValue<SnappedPose>({ ...pose, column: null, row: null });
@@ -56,6 +57,7 @@ export function useFingers({ pose, rules, arm, onPress, onTap, onChange }: Optio
   };
   const press = (): void => onPress?.();
   const tap = (): void => onTap?.();
+  const tapBeside = (): void => onTapBeside?.();
 
   const regrip = (fingers: Finger[]): void => {
     'worklet';
@@ -76,6 +78,7 @@ export function useFingers({ pose, rules, arm, onPress, onTap, onChange }: Optio
     if (left.length > 0) return;
     if (moved) scheduleOnRN(finish, keep ? live.get() : null);
     else if (keep && fingers[0]?.part === 'box') scheduleOnRN(tap);
+    else if (keep && fingers[0]?.part === 'beside') scheduleOnRN(tapBeside);
   };
 
   const gestureOn = (part: Part): PanGesture => {

@@ -14,7 +14,7 @@ import type { SoundPicker } from '../../editing/sound/useSoundPicker';
 import { noticeText, problemText } from '../../i18n';
 import { lengthText } from '../../i18n/times';
 import { space, TARGET } from '../../theme/tokens';
-import { Note } from './Note';
+import { Note } from '../../editing/Note';
 import type { VideoStore } from './VideoStore';
 
 type Props = { video: VideoStore; picker: SoundPicker };

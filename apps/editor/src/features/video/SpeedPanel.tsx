@@ -9,7 +9,7 @@ import { Panel } from '../../editing/Panel';
 import { noticeText } from '../../i18n';
 import { lengthText } from '../../i18n/times';
 import { space, TARGET } from '../../theme/tokens';
-import { Note } from './Note';
+import { Note } from '../../editing/Note';
 import type { VideoStore } from './VideoStore';
 
 export const SpeedPanel = observer(function SpeedPanel({ video }: { video: VideoStore }): ReactElement {

@@ -6,7 +6,7 @@ import { problemText } from '../../i18n';
 import { lengthText, pointText } from '../../i18n/times';
 import { gallery } from '../../platform/gallery';
 import { picker } from '../../platform/picker';
-import { Note } from './Note';
+import { Note } from '../../editing/Note';
 import type { VideoStore } from './VideoStore';
 
 type Props = { video: VideoStore; least: number };

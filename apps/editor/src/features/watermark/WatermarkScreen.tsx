@@ -6,6 +6,7 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MarkSliders } from '../../editing/design/MarkSliders';
 import { TextStyleControls } from '../../editing/design/TextStyleControls';
 import { EditorFrame } from '../../editing/EditorFrame';
 import type { EditorStore } from '../../editing/EditorStore';
@@ -13,7 +14,6 @@ import { OpenProject } from '../../editing/OpenProject';
 import { Panel } from '../../editing/Panel';
 import { PositionPanel } from '../../editing/position/PositionPanel';
 import type { ScreenProps } from '../../navigation';
-import { AdjustPanel } from './AdjustPanel';
 import { MarkPanel } from './MarkPanel';
 import { RepeatPanel } from './RepeatPanel';
 import { WatermarkStore } from './WatermarkStore';
@@ -42,7 +42,15 @@ const WatermarkEditor = observer(function WatermarkEditor({ editor, route, navig
     ...(stylePanel ? [{ label: t('tools.style'), icon: Palette, panel: stylePanel }] : []),
     ...(layer
       ? [
-          { label: t('tools.adjust'), icon: Sliders, panel: <AdjustPanel mark={mark} layer={layer} /> },
+          {
+            label: t('tools.adjust'),
+            icon: Sliders,
+            panel: (
+              <Panel>
+                <MarkSliders stacked layer={layer} onChange={mark.adjust} onSettle={editor.settle} />
+              </Panel>
+            ),
+          },
           {
             label: t('editor:position.title'),
             icon: Move,

@@ -1,6 +1,5 @@
 import {
   DEFAULT_MARK_PLACEMENT,
-  DEFAULT_TEXT_STYLE,
   designOf,
   designOfLayer,
   fitLayer,
@@ -24,11 +23,9 @@ import { compareStructural, makeAutoObservable, observableRef, runInAction, when
 import { measureDesign } from '../../data/designImages';
 import { projectImagesFolder } from '../../data/paths';
 import { templates } from '../../data/templates';
+import { QUICK_STYLE } from '../../editing/design/quickStyle';
 import type { EditorStore } from '../../editing/EditorStore';
 import { pickImage } from '../../stores/pickImage';
-
-/** A shadow keeps white letters legible on a light picture. */
-const QUICK_STYLE: TextStyle = { ...DEFAULT_TEXT_STYLE, shadow: true };
 
 /** The selected watermark of an edit, or the one that is about to be added. */
 export class WatermarkStore {

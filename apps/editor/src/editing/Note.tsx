@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text } from '../../components/Text';
-import type { Palette } from '../../theme/tokens';
+import { Text } from '../components/Text';
+import type { Palette } from '../theme/tokens';
 
 /** One line on what a panel's choices lead to. */
 export const Note = ({ text, tone = 'muted' }: { text: string; tone?: keyof Palette }): ReactElement => (

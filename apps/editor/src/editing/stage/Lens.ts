@@ -1,0 +1,58 @@
+import {
+  FIT,
+  keepInView,
+  MAX_ZOOM,
+  visibleRegion,
+  WHOLE,
+  type Region,
+  type Viewport,
+  type Zoom,
+} from '@video-stamp/model';
+import { compareStructural, makeAutoObservable, observableRef } from 'mobx';
+
+/** The zooms for which a picture is decoded. They are few, since the engine keeps a copy for each. */
+const DETAILS = [1, 2.5];
+
+/** How a photo is being looked at. None of this is part of its edit. */
+export class Lens {
+  /** The zoom at which the stage is laid out. It catches up with `live` when the fingers lift. */
+  rest: Zoom = FIT;
+  live: Zoom = FIT;
+  comparing = false;
+  viewport: Viewport | null = null;
+
+  constructor() {
+    makeAutoObservable(this, { rest: observableRef, live: observableRef, viewport: false }, { autoBind: true });
+  }
+
+  get detail(): number {
+    return DETAILS.find((detail) => detail >= this.rest.scale) ?? MAX_ZOOM;
+  }
+
+  visible(): Region {
+    return this.viewport ? visibleRegion(this.rest, this.viewport) : WHOLE;
+  }
+
+  layOut(viewport: Viewport): void {
+    this.viewport = viewport;
+    const kept = keepInView(this.rest, viewport);
+    // The stage calls this whenever it renders, and renders whenever the zoom is set.
+    if (!compareStructural(kept, this.rest)) this.rest = this.live = kept;
+  }
+
+  follow(zoom: Zoom): void {
+    this.live = zoom;
+  }
+
+  settle(): void {
+    this.rest = this.live;
+  }
+
+  fit(): void {
+    this.rest = this.live = FIT;
+  }
+
+  compare(on: boolean): void {
+    this.comparing = on;
+  }
+}

@@ -1,0 +1,37 @@
+import { stampStart, type CaptureTime, type EditSpec, type Size } from '@video-stamp/model';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { handlingOf, type Handling } from './handling';
+import { Mark } from './Mark';
+import type { Playhead } from './Playhead';
+import { Stamp } from './Stamp';
+
+type Props = {
+  edit: EditSpec;
+  frame: Size;
+  capture: CaptureTime | null;
+  playhead: Pick<Playhead, 'clockMs' | 'stretch'>;
+  handling?: Handling;
+  /** They stay drawn, so that they come back at once. */
+  hidden?: boolean;
+};
+
+/** Every overlay of an edit, on a parent of size `frame`. */
+export const Overlays = ({ edit, frame, capture, playhead, handling, hidden }: Props): ReactElement => (
+  <View style={[styles.sheet, hidden && styles.hidden]}>
+    {edit.overlays.map((layer, index) => {
+      const shared = { frame, handling: handling && handlingOf(handling, edit, index) };
+      if (layer.kind !== 'timestamp') return <Mark key={index} layer={layer} {...shared} />;
+      return (
+        stampStart(layer.style, capture) && (
+          <Stamp key={index} layer={layer} capture={capture} playhead={playhead} {...shared} />
+        )
+      );
+    })}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  sheet: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  hidden: { opacity: 0 },
+});
