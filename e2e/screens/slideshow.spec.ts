@@ -1,9 +1,10 @@
 import { writeFileSync } from 'node:fs';
-import { probe, readStamp } from '../support/readers';
+import { pixels, probe, readStamp } from '../support/readers';
 import { ffmpeg, scratch } from '../support/tools';
 import { colourAt, expectSlides, frameAt, importPhotos, pickFiles, plainPhoto, slide, step } from './slideshowSupport';
 import { button, expect, exportFile, openExport, openTab, pickFile, runExport, storedFiles, test } from './support';
 import { stampOf } from './timestampSupport';
+import { typeMark } from './watermarkSupport';
 
 test('slides are added, dragged, moved, removed and undone, and survive a reload', async ({ page }) => {
   await importPhotos(page, [plainPhoto('red'), plainPhoto('green')]);
@@ -56,7 +57,9 @@ test('an unreadable photo is named, and a lone one is kept until it has company'
   await expectSlides(page, ['red.jpg, 2 s', 'blue.jpg, 2 s']);
 });
 
-test('each slide shows its own time, and a doubtful one is named before the export', async ({ page }) => {
+test('each slide shows the watermark and its own time, and a doubtful one is named before the export', async ({
+  page,
+}) => {
   const taken = (time: string) => ({ DateTimeOriginal: `2024:03:05 ${time}`, OffsetTimeOriginal: '+01:00' });
   await importPhotos(page, [
     plainPhoto('black', taken('14:07:00')),
@@ -68,12 +71,19 @@ test('each slide shows its own time, and a doubtful one is named before the expo
   await expect(stampOf(page)).toHaveAccessibleName('2024-03-05 14:07:00');
   await button(page, 'Play').click();
   await expect(stampOf(page)).toHaveAccessibleName('2024-03-05 16:45:30');
+  await openTab(page, 'Layers');
+  await button(page, 'Add watermark').click();
+  await typeMark(page, 'ACME');
 
   await openExport(page);
   await expect(page.getByRole('alert')).toContainText('maroon.jpg: The file holds no capture time');
   const file = await runExport(page);
   expect(readStamp(frameAt(file, 1.9), 8, '40%x12%')).toContain('2024-03-05 14:07:00');
   expect(readStamp(frameAt(file, 2), 8, '40%x12%')).toContain('2024-03-05 16:45:30');
+  // The photos are dark and hold no green, so any is the white mark.
+  const middle = (at: number) =>
+    pixels(frameAt(file, at), '-gravity', 'Center', '-crop', '30%x30%+0+0', '-scale', '1x1!');
+  for (const at of [0, 2, 4]) expect(middle(at)[1]).toBeGreaterThan(8);
 });
 
 test('the preview plays the music from its offset, lap after lap, and fades it', async ({ page }) => {

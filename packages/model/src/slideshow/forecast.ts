@@ -1,6 +1,6 @@
 import { stampsOf } from '../edit/overlays';
 import type { EditSpec } from '../edit/types';
-import type { ExportOptions, Quality } from '../export/job';
+import type { ExportOptions } from '../export/job';
 import { aacBitrate } from '../export/plan';
 import type { Size } from '../geometry/shapes';
 import type { Notice } from '../problem';
@@ -12,16 +12,17 @@ import { SECOND_MS } from '../units';
 import { planSlideshow, slideRect } from './plan';
 import type { Slideshow } from './settings';
 
-const BYTES_PER_PIXEL: Record<Quality, number> = { low: 0.16, medium: 0.22, high: 0.28 };
+const BYTES_PER_PIXEL = 0.15;
 
-/** About how large the export will be. A slide costs one sharp picture, however long it stays. */
+/** About how large the export will be. A slide costs one sharp picture, as far as the bitrate allows. */
 export function estimateSlideshowBytes(photos: readonly Size[], slideshow: Slideshow, options: ExportOptions): number {
-  const { size, durationMs } = planSlideshow(slideshow, options);
+  const { size, durationMs, bitrate } = planSlideshow(slideshow, options);
   const pixels = photos
     .map((photo) => slideRect(photo, size))
     .reduce((sum, { width, height }) => sum + width * height, 0);
   const soundRate = slideshow.musicUri === undefined ? 0 : aacBitrate(2);
-  return Math.round(pixels * BYTES_PER_PIXEL[options.quality] + (soundRate / 8) * (durationMs / SECOND_MS));
+  const bytesAt = (rate: number): number => (rate / 8) * (durationMs / SECOND_MS);
+  return Math.round(Math.min(pixels * BYTES_PER_PIXEL, bytesAt(bitrate)) + bytesAt(soundRate));
 }
 
 /** Says that a photo gets no stamp, or why to doubt the one that it gets. */

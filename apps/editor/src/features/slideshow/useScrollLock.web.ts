@@ -1,13 +1,16 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useLayoutEffect, useRef } from 'react';
 
 /** A browser that starts to scroll cancels the drag. It heeds only a listener that was there before the touch. */
 export function useScrollLock(locked: boolean): void {
-  const hold = useEffectEvent((event: TouchEvent): void => {
-    if (locked && event.cancelable) event.preventDefault();
-  });
+  const isLocked = useRef(locked);
+  useLayoutEffect(() => {
+    isLocked.current = locked;
+  }, [locked]);
   useEffect(() => {
-    const listener = (event: TouchEvent): void => hold(event);
-    document.addEventListener('touchmove', listener, { passive: false });
-    return () => document.removeEventListener('touchmove', listener);
+    const hold = (event: TouchEvent): void => {
+      if (isLocked.current && event.cancelable) event.preventDefault();
+    };
+    document.addEventListener('touchmove', hold, { passive: false });
+    return () => document.removeEventListener('touchmove', hold);
   }, []);
 }
