@@ -2,7 +2,7 @@ import { framedRect, ROTATIONS } from '@video-stamp/model';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { concat } from '../metadata/bytes';
-import { frameBytes, headBytes } from './blocks';
+import { frameHead, headBytes } from './blocks';
 import { Encoder } from './Encoder';
 import { framer } from './framer';
 import { encodeLzw } from './lzwEncode';
@@ -37,7 +37,7 @@ function toFile({ palette, frames }) {
     const { width, height } = frame.rect;
     const order = [...Array(height).keys()].sort((a, b) => (frame.interlaced ? pass(a) - pass(b) : 0));
     const data = encodeLzw(concat(...order.map((y) => indices.subarray(y * width, (y + 1) * width))), 4);
-    return frameBytes({ ...frame, delayMs: 0, data });
+    return concat(frameHead({ ...frame, delayMs: 0 }), data);
   });
   return concat(headBytes({ size, palette }), ...written);
 }
@@ -95,7 +95,7 @@ test('any cut, turn and crop shows exactly what it should, with a mark that move
     const withMark = (pixels, n, mark) => pixels.map((pixel, at) => (at === marked[n] ? mark : pixel));
     const frames = gif.frames.map((_, n) => {
       const step = screen.step();
-      if (n < start) return new Uint8Array();
+      if (n < start) return [];
       const picture = frame(n === start ? { ...step, changed: wholeOf(size) } : step);
       const raster = { ...picture.raster, pixels: withMark(picture.raster.pixels, n, TOUCHED | 0xff00ff) };
       const hasMoved = marked[n] >= 0 || marked[n - 1] >= 0;
@@ -110,7 +110,7 @@ test('any cut, turn and crop shows exactly what it should, with a mark that move
         OPAQUE | 0xff00ff,
       );
     });
-    expect(played(concat(encoder.head(), ...frames))).toEqual(expected.slice(start));
+    expect(played(concat(encoder.head(), ...frames.flat()))).toEqual(expected.slice(start));
   });
   fc.assert(property, SEED);
 });

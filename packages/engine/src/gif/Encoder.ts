@@ -1,6 +1,6 @@
 import type { Rect, Size } from '@video-stamp/model';
 import type { Bytes } from '../context';
-import { frameBytes, headBytes, paletteBytes } from './blocks';
+import { frameHead, headBytes, paletteBytes } from './blocks';
 import { DISPOSAL, type Disposal, type Gif } from './format';
 import { indexFrame, roomFor, type IndexedFrame, type Room } from './indexFrame';
 import { encodeLzw } from './lzwEncode';
@@ -75,18 +75,18 @@ export class Encoder {
     });
   }
 
-  /** Answers with the frame before this one. */
-  add(picture: GifPicture, delayMs: number): Bytes {
+  /** Answers with the frame before this one, in pieces. */
+  add(picture: GifPicture, delayMs: number): Uint8Array[] {
     const isFirst = !this.pending;
-    const bytes = isFirst ? new Uint8Array() : this.flush(picture);
+    const pieces = isFirst ? [] : this.flush(picture);
     copyRect(this.wanted, picture.raster, isFirst ? this.stale : picture.changed);
     this.stale = union(this.stale, picture.changed);
     this.pending = { origin: picture.origin, delayMs, isFirst };
-    return bytes;
+    return pieces;
   }
 
   /** The last frame that was added. */
-  flush(next?: GifPicture): Bytes {
+  flush(next?: GifPicture): Uint8Array[] {
     const { wanted, standing } = this;
     const { origin, delayMs } = this.pending!;
     const { rect, disposal } = this.layOut(next);
@@ -100,18 +100,20 @@ export class Encoder {
     const isShared = count <= this.gif.palette.length / 3 && used.every((i) => colours[i] === this.shared[i]);
     if (isShared) for (const index of used) this.sharedInUse.add(index);
     const source = origin?.intact && indexed.isAsSource ? origin.frame : undefined;
-    return frameBytes({
+    const head = frameHead({
       rect: origin?.surround ? origin.frame.rect : rect,
       disposal,
       delayMs,
       transparent,
       palette: isShared ? new Uint8Array() : paletteBytes(colours, used, count),
       interlaced: source?.interlaced ?? false,
-      data:
-        source?.data ??
-        origin?.surround?.encode(indexed.indices, indexed.standIns) ??
-        encodeLzw(indexed.indices, count, areaOf(rect) === origin?.indices.length ? origin.intact : undefined),
     });
+    if (source) return [head, source.data];
+    if (origin?.surround) return [head, ...origin.surround.encode(indexed.indices, indexed.standIns)];
+    return [
+      head,
+      encodeLzw(indexed.indices, count, areaOf(rect) === origin?.indices.length ? origin.intact : undefined),
+    ];
   }
 
   private layOut(next?: GifPicture): { rect: Rect; disposal: Disposal } {

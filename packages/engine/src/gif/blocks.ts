@@ -23,8 +23,8 @@ export function headBytes({ size, palette, loopCount, note }: Omit<Gif, 'frames'
   return concat(...parts);
 }
 
-/** A frame whose palette is empty uses the file's. */
-export function frameBytes({ rect, palette, transparent, disposal, delayMs, interlaced, data }: Frame): Bytes {
+/** All that comes before a frame's data. A frame whose palette is empty uses the file's. */
+export function frameHead({ rect, palette, transparent, disposal, delayMs, interlaced }: Omit<Frame, 'data'>): Bytes {
   const flags = Uint8Array.of((disposal << 2) | Number(transparent !== NO_INDEX));
   return concat(
     extension(toBlock(LABEL.control, concat(flags, u16s(delayMs / 10), Uint8Array.of(Math.max(0, transparent))))),
@@ -32,7 +32,6 @@ export function frameBytes({ rect, palette, transparent, disposal, delayMs, inte
     u16s(rect.x, rect.y, rect.width, rect.height),
     Uint8Array.of(paletteFlags(palette) | (interlaced ? 0x40 : 0)),
     palette,
-    data,
   );
 }
 

@@ -91,13 +91,17 @@ export function flipsFor(standIns: Uint8Array): Uint8Array {
   return flips;
 }
 
-/** Changes a span's root codes in place. Every string is built from them, and so follows. */
-export function flipRoots({ rootBits, view }: Packed, { start, length }: Span, flips: Uint8Array): void {
+/** Changes a span's root codes in place, and tells at which bits. Every string is built from them, and so follows. */
+export function flipRoots({ rootBits, view }: Packed, { start, length }: Span, flips: Uint8Array): number[] {
+  const flipped: number[] = [];
   let bit = start;
   for (let bits = rootBits + 1, n = 0; n < length; bits++) {
     for (const most = Math.min(length, codesWithin(bits, rootBits)); n < most; n++, bit += bits) {
       const flip = flips[bitsAt(view, bit, bits)]!;
-      if (flip !== 0) view.setInt32(bit >> 3, view.getInt32(bit >> 3, true) ^ (flip << (bit & 7)), true);
+      if (flip === 0) continue;
+      flipped.push(bit);
+      view.setInt32(bit >> 3, view.getInt32(bit >> 3, true) ^ (flip << (bit & 7)), true);
     }
   }
+  return flipped;
 }

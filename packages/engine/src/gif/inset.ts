@@ -2,17 +2,20 @@ import type { Rect } from '@video-stamp/model';
 import { flipRoots, flipsFor, reusedBytes, unpack, type Packed } from './codes';
 import { DISPOSAL, MAX_COLOURS, NO_INDEX, type Frame, type Gif } from './format';
 import { decodeLzw } from './lzw';
-import { joinLzw } from './lzwEncode';
 import { pacer } from './pacer';
 import type { GifPicture, Origin } from './picture';
 import { areaOf, blankRaster, eachRow, inksOf, wholeOf } from './raster';
 import { drawRow } from './Screen';
+import { spliceLzw } from './splice';
 import { surveyLzw, type Survey } from './survey';
 
 export type Surveyed = Survey & { frame: Frame };
 
 /** A frame with this many more free places than one before it could put back colours that had to make way there. */
 const ROOM_TO_MEND = 64;
+
+/** Any sub-block may become a piece of its own, and a frame's pieces are passed as arguments. */
+const MOST_SUB_BLOCKS = 16_384;
 
 const hasSameInks = (a: Frame, b: Frame): boolean =>
   a.transparent === b.transparent &&
@@ -39,7 +42,9 @@ export async function surveyForInset({ size, frames }: Gif, signal: AbortSignal)
   const room = reusedBytes();
   let mostUsed = 0;
   for (const frame of frames) {
-    const survey = surveyLzw(unpack(frame.data, room), areaOf(size));
+    const packed = unpack(frame.data, room);
+    const survey =
+      frame.data.length - packed.view.byteLength > MOST_SUB_BLOCKS ? null : surveyLzw(packed, areaOf(size));
     if (!survey) return null;
     // Over transparent ground, an old clock can be taken away only by clearing.
     if (surveyed.length === 0 && survey.counts[frame.transparent]! > 0) return null;
@@ -52,12 +57,21 @@ export async function surveyForInset({ size, frames }: Gif, signal: AbortSignal)
   return surveyed;
 }
 
+function evictFrom(runs: Survey['runs'], packed: Packed, standIns: Uint8Array): number[] {
+  const evicted = [...standIns.keys()].filter((index) => standIns[index] !== index);
+  const flips = flipsFor(standIns);
+  return runs
+    .filter(({ uses }) => evicted.some((index) => uses[index]! > 0))
+    .flatMap(({ span }) => flipRoots(packed, span, flips));
+}
+
 /** Decodes only the runs that cross `area`. */
 function originOf({ frame, runs, counts }: Surveyed, area: Rect, packed: Packed): Origin {
   const { width } = frame.rect;
   const before = runs.filter(({ to }) => to <= area.y * width + area.x);
   const after = runs.filter(({ from }) => from >= (area.y + area.height - 1) * width + area.x + area.width);
-  const { from, span } = runs[before.length]!;
+  const first = runs[before.length]!;
+  const { from, span } = first;
   const intact = decodeLzw(packed, (after[0]?.from ?? areaOf(frame.rect)) - from, span.start);
   const band = intact.indices;
 
@@ -65,14 +79,11 @@ function originOf({ frame, runs, counts }: Surveyed, area: Rect, packed: Packed)
   const placeOf = (y: number): number => (y - area.y) * area.width;
   eachRow(frame.rect, area, (start, end, y) => indices.set(band.subarray(start - from, end - from), placeOf(y)));
 
-  function encode(drawn: Uint8Array, standIns?: Uint8Array): Uint8Array {
-    if (standIns) {
-      const flips = flipsFor(standIns);
-      for (const run of [...before, ...after]) flipRoots(packed, run.span, flips);
-      for (let at = 0; at < band.length; at++) band[at] = standIns[band[at]!]!;
-    }
+  function encode(drawn: Uint8Array, standIns?: Uint8Array): Uint8Array[] {
+    const flipped = standIns ? evictFrom([...before, ...after], packed, standIns) : [];
+    if (standIns) for (let at = 0; at < band.length; at++) band[at] = standIns[band[at]!]!;
     eachRow(frame.rect, area, (start, _, y) => band.set(drawn.subarray(placeOf(y), placeOf(y + 1)), start - from));
-    return joinLzw([...before, band, ...after], packed.rootBits, packed);
+    return spliceLzw(frame.data, packed, flipped, { indices: band, first, next: after[0] });
   }
   return { frame, rect: wholeOf(area), indices, intact, surround: { counts, encode } };
 }

@@ -9,9 +9,9 @@ const table = new Int32Array(1 << HASH_BITS);
 
 const writersRoom = reusedBytes();
 
-class BitWriter {
+export class BitWriter {
   private readonly view: DataView;
-  private bit = 0;
+  bit = 0;
 
   constructor(mostBytes: number) {
     this.view = new DataView(writersRoom(mostBytes + 16).buffer);
@@ -42,7 +42,7 @@ class BitWriter {
 }
 
 /** Codes `indices` with an empty table, and ends with the code `last`. */
-function putCodes(writer: BitWriter, indices: Uint8Array, rootBits: number, last: number): void {
+export function putCodes(writer: BitWriter, indices: Uint8Array, rootBits: number, last: number): void {
   const clear = 1 << rootBits;
   let bits = rootBits + 1;
   let next = clear + 2;
@@ -95,7 +95,7 @@ function isAlike(a: Uint8Array, b: Uint8Array, start: number, end: number): bool
 }
 
 /** A frame's data, from pieces in order: indices to be coded, and runs of `source`'s codes to be copied. */
-export function joinLzw(pieces: (Uint8Array | Run)[], rootBits: number, source?: Packed): Uint8Array {
+function joinLzw(pieces: (Uint8Array | Run)[], rootBits: number, source?: Packed): Uint8Array {
   const clear = 1 << rootBits;
   const mostBytes = pieces.map((piece) => 2 * ('span' in piece ? piece.span : piece).length + 2);
   const writer = new BitWriter(mostBytes.reduce((sum, bytes) => sum + bytes));

@@ -4,9 +4,10 @@ import { xmpDates } from '../metadata/videoXmp';
 import type { Gif } from './format';
 import { parseGif } from './parse';
 
-export async function readGif(file: ReadableFile): Promise<Gif> {
+export async function readGif(file: ReadableFile): Promise<Gif & { bytes: Uint8Array }> {
   checkGifLimits({ bytes: file.size });
-  return parseGif(await file.read(0, file.size));
+  const bytes = await file.read(0, file.size);
+  return { ...parseGif(bytes), bytes };
 }
 
 export function describeGif({ size, frames, note, xmp }: Gif, source: SourceFile, bytes: number): GifInfo {

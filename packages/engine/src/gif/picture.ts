@@ -7,8 +7,8 @@ import type { Raster } from './raster';
 export type Surround = {
   /** Roughly, the whole frame's pixels that use each index. */
   counts: Int32Array;
-  /** The whole frame's data, with these indices in the picture and any stand-ins around it. */
-  encode(indices: Uint8Array, standIns?: Uint8Array): Uint8Array;
+  /** The whole frame's data in pieces, with these indices in the picture and any stand-ins around it. */
+  encode(indices: Uint8Array, standIns?: Uint8Array): Uint8Array[];
 };
 
 /** The source's frame where it lands in the export. `intact` is its data, if that still gives these indices. */

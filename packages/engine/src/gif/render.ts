@@ -33,10 +33,17 @@ import { areaOf, NOWHERE, ONE_PIXEL, union, wholeOf } from './raster';
 import { framePainter } from './scene';
 import { Screen } from './Screen';
 import { stamper } from './stamper';
-import { writeGif } from './write';
+import { writeGif, type GifSource } from './write';
 
 /** `clocks` has the time that each kept frame shows, and `capture` is that of the first. */
-type Export = { job: RenderJob; plan: GifPlan; overlays: Overlays; clocks: SourceMs[]; capture: CaptureTime | null };
+type Export = {
+  job: RenderJob;
+  source: GifSource;
+  plan: GifPlan;
+  overlays: Overlays;
+  clocks: SourceMs[];
+  capture: CaptureTime | null;
+};
 
 async function* picturesOf(
   gif: Gif,
@@ -86,10 +93,11 @@ async function saveAnimation(gif: Gif, work: Export, context: Context): Promise<
   const made = { ...gif, size: plan.size, frames, note: capture ? captureNote(capture) : undefined };
   const blurs = await blursOf(job.edit, plan.size, io);
   const isOnlyStamped = job.edit.rotation === 0 && areaOf(plan.size) === areaOf(gif.size) && blurs.length === 0;
+  const files = { source: work.source, uri: job.output.uri, io };
   const surveyed = isOnlyStamped ? await surveyForInset(made, signal) : null;
-  if (!surveyed) return writeGif(made, plan.size, picturesOf(gif, work, blurs, context), job.output.uri, io);
+  if (!surveyed) return writeGif(made, plan.size, picturesOf(gif, work, blurs, context), files);
   const area = await coveredArea(work, signal);
-  return writeGif(made, area, insetsOf(surveyed, area, work, context), job.output.uri, io);
+  return writeGif(made, area, insetsOf(surveyed, area, work, context), files);
 }
 
 async function saveFirstFrame(gif: Gif, work: Export, context: Context): Promise<number> {
@@ -126,7 +134,8 @@ export async function renderGif(
   const overlays = await prepareOverlays(job, capture, plan.size, context, { firstShown: start });
   const clocks = gifClocks(info.delaysMs, plan.frames);
   const save = job.output.format === 'gif' ? saveAnimation : saveFirstFrame;
-  const bytes = await save(gif, { job, plan, overlays, clocks, capture: captureAt(capture, start) }, context);
+  const source = { uri: job.sources[0].uri, bytes: gif.bytes };
+  const bytes = await save(gif, { job, source, plan, overlays, clocks, capture: captureAt(capture, start) }, context);
   context.onProgress(1);
   return { bytes, notices: overlays.notices };
 }

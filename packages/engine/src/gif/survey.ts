@@ -1,13 +1,17 @@
 import { MAX_CODES, spansOf, type Packed, type Run } from './codes';
 import { MAX_COLOURS } from './format';
 
+/** `uses` is above 0 for each index that the run has. */
+type SurveyedRun = Run & { uses: Uint8ClampedArray };
+
 /**
  * `counts` are 0 for just those indices that no pixel uses, since an index first appears as a root code. The others
  * are estimates: all of a string's pixels are put down to its first index.
  */
-export type Survey = { runs: Run[]; counts: Int32Array };
+export type Survey = { runs: SurveyedRun[]; counts: Int32Array };
 
-const LEAST_RUN_BITS = 1024;
+/** Of any run but the last. Shorter ones would take more memory to list than their codes do. */
+const LEAST_CODES = 512;
 
 /** For each code, its string's length and then 8 bits of its first index. */
 const table = new Int32Array(MAX_CODES).map((_, code) => (1 << 8) | (code & 255));
@@ -28,14 +32,15 @@ function countStrings(codes: Uint16Array, length: number, strings: Int32Array, c
 
 /** Walks a frame's codes, whose roots are 8 bits, and makes no pixel. Null unless they are sound and give just `pixels`. */
 export function surveyLzw(packed: Packed, pixels: number): Survey | null {
-  const [runs, counts]: [Run[], Int32Array] = [[], new Int32Array(MAX_COLOURS)];
+  const runs: SurveyedRun[] = [];
+  const [counts, inRun] = [new Int32Array(MAX_COLOURS), new Int32Array(MAX_COLOURS)];
   let to = 0;
   for (const { span, codes } of spansOf(packed)) {
     const from = to;
-    to += countStrings(codes, span.length, table, counts);
-    // A run takes more memory to list than a few codes do, so very short ones are left to be decoded.
-    if (to > pixels || runs.length * LEAST_RUN_BITS > span.start) return null;
-    runs.push({ span, from, to });
+    to += countStrings(codes, span.length, table, inRun.fill(0));
+    if (to > pixels || (to < pixels && span.length < LEAST_CODES)) return null;
+    runs.push({ span, from, to, uses: new Uint8ClampedArray(inRun) });
+    for (let index = 0; index < counts.length; index++) counts[index]! += inRun[index]!;
   }
   return to === pixels ? { runs, counts } : null;
 }

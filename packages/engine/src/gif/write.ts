@@ -1,5 +1,5 @@
 import { ProblemError, type Size } from '@video-stamp/model';
-import type { Bytes, Io } from '../context';
+import type { ByteRange, Bytes, Io, WritableFile } from '../context';
 import { concat } from '../metadata/bytes';
 import { Encoder } from './Encoder';
 import { BLOCK, type Gif } from './format';
@@ -7,6 +7,11 @@ import type { GifPicture } from './picture';
 
 /** Each write crosses the bridge, so small frames go together. */
 const WRITE_BYTES = 1024 * 1024;
+
+const MOST_COPIED = 4 * WRITE_BYTES;
+
+/** Each piece is a step for the host, which is not worth taking to save fewer bytes than this. */
+const PIECE_COST = 1024;
 
 /** Reading all of a large file back would cost as much as making it, so its length and both its ends are compared. */
 async function checkOutput(uri: string, length: number, head: Bytes, tail: Bytes, io: Io): Promise<void> {
@@ -18,33 +23,50 @@ async function checkOutput(uri: string, length: number, head: Bytes, tail: Bytes
     throw new ProblemError('output-check-failed', { detail: 'not the frames that were written' });
 }
 
+/** The file that the frames were read from, and all of its bytes. */
+export type GifSource = { uri: string; bytes: Uint8Array };
+
+const lengthOf = (pieces: Uint8Array[]): number => pieces.reduce((sum, piece) => sum + piece.length, 0);
+
+/** The host copies the pieces that are views of the source, unless there is little to gain. */
+function append(file: WritableFile, position: number, pieces: Uint8Array[], source: GifSource): Promise<void> {
+  const isCopied = ({ buffer }: Uint8Array): boolean => buffer === source.bytes.buffer;
+  const length = lengthOf(pieces);
+  const least = Math.max(length / 2, pieces.length * PIECE_COST);
+  if (length > MOST_COPIED || lengthOf(pieces.filter(isCopied)) < least) return file.write(position, concat(...pieces));
+  const ranged = pieces.map((piece): ByteRange | Bytes => {
+    const start = piece.byteOffset - source.bytes.byteOffset;
+    return isCopied(piece) ? [start, start + piece.length] : (piece as Bytes);
+  });
+  return file.appendFrom(source.uri, ranged);
+}
+
 /** Writes one picture of `size` for each of `gif`'s frames, and opens the file again to check it. Gives its length. */
 export async function writeGif(
   gif: Gif,
   size: Size,
   pictures: AsyncIterable<GifPicture>,
-  uri: string,
-  io: Io,
+  { source, uri, io }: { source: GifSource; uri: string; io: Io },
 ): Promise<number> {
   const encoder = new Encoder(gif, size);
   const file = await io.create(uri);
-  const waiting: Bytes[] = [encoder.head()];
+  const waiting: Uint8Array[] = [encoder.head()];
   let [length, index] = [0, 0];
   let writing = Promise.resolve();
   /** Starts a write once the last is done. The next frames are made meanwhile. */
   async function write(): Promise<void> {
-    const [position, bytes] = [length, concat(...waiting.splice(0))];
-    length += bytes.length;
+    const [position, pieces] = [length, waiting.splice(0)];
+    length += lengthOf(pieces);
     await writing;
-    writing = file.write(position, bytes);
+    writing = append(file, position, pieces, source);
     // A failure is met at the next `await writing`.
     writing.catch(() => {});
   }
   for await (const picture of pictures) {
-    waiting.push(encoder.add(picture, gif.frames[index++]!.delayMs));
-    if (waiting.reduce((sum, piece) => sum + piece.length, 0) >= WRITE_BYTES) await write();
+    waiting.push(...encoder.add(picture, gif.frames[index++]!.delayMs));
+    if (lengthOf(waiting) >= WRITE_BYTES) await write();
   }
-  const tail = concat(encoder.flush(), Uint8Array.of(BLOCK.trailer));
+  const tail = concat(...encoder.flush(), Uint8Array.of(BLOCK.trailer));
   const head = encoder.head();
   waiting.push(tail);
   await write();
