@@ -58,6 +58,11 @@ export class EditorStore {
     return this.steps.present.edit;
   }
 
+  /** Whether a move, such as a slider's, has not been settled yet. */
+  get moving(): boolean {
+    return this.steps.history.open;
+  }
+
   get canUndo(): boolean {
     return this.steps.canUndo;
   }

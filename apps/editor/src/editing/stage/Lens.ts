@@ -19,13 +19,20 @@ export class Lens {
   rest: Zoom = FIT;
   live: Zoom = FIT;
   comparing = false;
+  touched = false;
   viewport: Viewport | null = null;
 
-  constructor() {
-    makeAutoObservable(this, { rest: observableRef, live: observableRef, viewport: false }, { autoBind: true });
+  constructor(private readonly editor: { moving: boolean }) {
+    makeAutoObservable<this, 'editor'>(
+      this,
+      { editor: false, rest: observableRef, live: observableRef, viewport: false },
+      { autoBind: true },
+    );
   }
 
+  /** A slider needs quick answers more than sharp ones. A finger on the picture needs to see where it is. */
   get detail(): number {
+    if (this.editor.moving && !this.touched) return 1;
     return DETAILS.find((detail) => detail >= this.rest.scale) ?? MAX_ZOOM;
   }
 
@@ -40,12 +47,17 @@ export class Lens {
     if (!compareStructural(kept, this.rest)) this.rest = this.live = kept;
   }
 
+  touch(): void {
+    this.touched = true;
+  }
+
   follow(zoom: Zoom): void {
     this.live = zoom;
   }
 
   settle(): void {
     this.rest = this.live;
+    this.touched = false;
   }
 
   fit(): void {

@@ -19,6 +19,7 @@ export class LensFingers {
 
   down(touches: readonly Touch[]): void {
     for (const { id, x, y } of touches) this.fingers.set(id, { from: { x, y }, to: { x, y } });
+    this.lens.touch();
     this.stopHolding();
     if (this.doing.kind === 'dragging') this.doing.drag.end(false);
     if (this.fingers.size > 1) return this.regrip();

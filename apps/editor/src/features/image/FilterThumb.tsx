@@ -10,7 +10,8 @@ import { engine } from '../../platform/engine';
 import { radius, space } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 
-const SIDE = space.xxl + space.md;
+/** On common phones, this leaves a thumbnail cut by the edge, which shows that there are more. */
+const SIDE = 2 * space.xl;
 
 type Props = { editor: EditorStore; name: FilterName };
 

@@ -23,7 +23,7 @@ import { MarkUpStore } from './MarkUpStore';
 
 const ImageEditor = observer(function ImageEditor({ editor }: { editor: EditorStore }): ReactElement {
   const { t } = useTranslation('image');
-  const [lens] = useState(() => new Lens());
+  const [lens] = useState(() => new Lens(editor));
   const [blurs] = useState(() => new BlurStore(editor, lens));
   const [marks] = useState(() => new MarkUpStore(editor, lens));
   const tools: Tool[] = [
