@@ -57,19 +57,20 @@ export function nearestAmong(colours: Int32Array, indices: number[]): (colour: n
   const sorted = new Int32Array(indices.map((index) => (lightOf(colours[index]!) << 8) | index)).sort();
   return (colour, except = NO_INDEX) => {
     const light = lightOf(colour);
-    let best = 0;
-    let least = 1 << 20;
-    for (let up = placeIn(sorted, light << 8), down = up - 1; down >= 0 || up < sorted.length;) {
-      const goesUp = down < 0 || (up < sorted.length && (sorted[up]! >> 8) + (sorted[down]! >> 8) < 2 * light);
-      const entry = sorted[goesUp ? up++ : down--]!;
-      const gap = (entry >> 8) - light;
-      // Colours are nearest for a gap in lightness when their three channels share it equally.
-      if (gap * gap >= 3 * least) break;
-      const apart = distance(colour, colours[entry & 255]!);
-      if (apart >= least || (entry & 255) === except) continue;
-      least = apart;
-      best = entry & 255;
+    const middle = placeIn(sorted, light << 8);
+    // A distance and then 8 bits of index, so that the least is kept with no branch to guess wrong.
+    let best = 1 << 28;
+    for (let way = -1; way <= 1; way += 2) {
+      for (let at = way < 0 ? middle - 1 : middle; at >= 0 && at < sorted.length; at += way) {
+        const index = sorted[at]! & 255;
+        const gap = (sorted[at]! >> 8) - light;
+        // Colours are nearest for a gap in lightness when their three channels share it equally.
+        if (gap * gap > 3 * (best >> 8)) break;
+        if (index === except) continue;
+        const gain = ((distance(colour, colours[index]!) << 8) | index) - best;
+        best += gain & (gain >> 31);
+      }
     }
-    return best;
+    return best & 255;
   };
 }

@@ -6,9 +6,9 @@ import { BLOCK, type Gif } from './format';
 import type { GifPicture } from './picture';
 
 /** Each write crosses the bridge, so small frames go together. */
-const WRITE_BYTES = 1024 * 1024;
+const WRITE_BYTES = 3 * 1024 * 1024;
 
-const MOST_COPIED = 4 * WRITE_BYTES;
+const MOST_COPIED = 2 * WRITE_BYTES;
 
 /** Each piece is a step for the host, which is not worth taking to save fewer bytes than this. */
 const PIECE_COST = 1024;
