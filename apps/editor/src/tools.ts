@@ -2,8 +2,10 @@ import {
   DEFAULT_STYLE,
   DEFAULT_TIMESTAMP,
   EMPTY_EDIT,
+  readableSizePt,
   type EditSpec,
   type MediaKind,
+  type Size,
   type TimestampLayer,
 } from '@video-stamp/model';
 import type { LucideIcon } from 'lucide-react-native';
@@ -23,12 +25,12 @@ export type Tool = {
   /** What Import offers to pick. */
   kinds: readonly MediaKind[];
   editor: 'Timestamp' | 'Watermark' | 'Video' | 'Gif' | 'Slideshow' | 'Image';
-  firstEdit(settings: Settings): EditSpec;
+  firstEdit(settings: Settings, picture: Size): EditSpec;
 };
 
-export const newStamp = ({ defaultFormat: format, defaultZone: zone }: Settings): TimestampLayer => ({
+export const newStamp = ({ defaultFormat: format, defaultZone: zone }: Settings, picture: Size): TimestampLayer => ({
   ...DEFAULT_TIMESTAMP,
-  style: { ...DEFAULT_STYLE, format, zone },
+  style: { ...DEFAULT_STYLE, format, zone, sizePt: readableSizePt(picture) },
 });
 
 /** In the order of Home. Their names are in the catalogue, under `tools`. */
@@ -38,7 +40,7 @@ export const TOOLS: readonly Tool[] = [
     icon: Clock,
     kinds: ['image', 'video', 'gif'],
     editor: 'Timestamp',
-    firstEdit: (settings) => ({ ...EMPTY_EDIT, overlays: [newStamp(settings)] }),
+    firstEdit: (settings, picture) => ({ ...EMPTY_EDIT, overlays: [newStamp(settings, picture)] }),
   },
   {
     id: 'watermark',

@@ -38,9 +38,9 @@ test('parts of another file are added in the order given', async () => {
   for (const path of [source, PATH]) await hostFiles.create(path);
   await hostFiles.append(source, base64('0123456789'));
   await hostFiles.append(PATH, base64('ab'));
-  await hostFiles.appendFrom(PATH, source, [[7, 10], base64('-'), [1, 3]]);
-  expect(await hostFiles.read(PATH, 0, 20)).toBe(base64('ab789-12'));
-  await expect(hostFiles.appendFrom(PATH, source, [[8, 12]])).rejects.toMatchObject({
+  await hostFiles.appendFrom(PATH, source, { pieces: [[7, 10], 1, [1, 3], 2], base64: base64('-yz') });
+  expect(await hostFiles.read(PATH, 0, 20)).toBe(base64('ab789-12yz'));
+  await expect(hostFiles.appendFrom(PATH, source, { pieces: [[8, 12]], base64: '' })).rejects.toMatchObject({
     problem: { code: 'damaged-file' },
   });
 });

@@ -1,4 +1,4 @@
-import type { HostFiles } from '@video-stamp/engine/client';
+import type { Batch, HostFiles } from '@video-stamp/engine/client';
 import { assets } from '@video-stamp/engine/dist/assets.js';
 import { ProblemError } from '@video-stamp/model';
 import { Asset } from 'expo-asset';
@@ -23,24 +23,41 @@ function at<T>(uri: string, mode: FileMode, position: number, work: (handle: Fil
   }
 }
 
-/** A handle gives only bytes, and Hermes is too slow to encode them, so a scratch file does it. */
-async function readFar(uri: string, position: number, length: number): Promise<string> {
-  const bytes = at(uri, FileMode.ReadOnly, position, (handle) => handle.readBytes(length));
+/** A handle takes and gives only bytes, and Hermes is too slow to turn them into base64 or back, so a file does it. */
+async function withScratch<T>(work: (scratch: File) => Promise<T>): Promise<T> {
   const scratch = new File(Paths.cache, `range-${randomUUID()}`);
   scratch.create();
   try {
-    scratch.write(bytes);
-    return await scratch.base64();
+    return await work(scratch);
   } finally {
     scratch.delete();
   }
 }
 
-function appendRange(uri: string, source: string, [start, end]: readonly [number, number]): void {
-  const bytes = at(source, FileMode.ReadOnly, start, (handle) => handle.readBytes(end - start));
-  if (bytes.length < end - start) throw new ProblemError('damaged-file');
-  at(uri, FileMode.ReadWrite, new File(uri).size, (handle) => handle.writeBytes(bytes));
-}
+const readFar = (uri: string, position: number, length: number): Promise<string> =>
+  withScratch((scratch) => {
+    scratch.write(at(uri, FileMode.ReadOnly, position, (handle) => handle.readBytes(length)));
+    return scratch.base64();
+  });
+
+const appendBatch = (uri: string, source: string, { pieces, base64 }: Batch): Promise<void> =>
+  withScratch(async (scratch) => {
+    await writeAsStringAsync(scratch.uri, base64, BASE64);
+    const own = at(scratch.uri, FileMode.ReadOnly, 0, (handle) => handle.readBytes(scratch.size));
+    let taken = 0;
+    const parts = at(source, FileMode.ReadOnly, 0, (handle) =>
+      pieces.map((piece) => {
+        if (!Array.isArray(piece)) return own.subarray(taken, (taken += piece));
+        handle.offset = piece[0];
+        const part = handle.readBytes(piece[1] - piece[0]);
+        if (part.length < piece[1] - piece[0]) throw new ProblemError('damaged-file');
+        return part;
+      }),
+    );
+    const bytes = new Uint8Array(parts.reduce((sum, part) => sum + part.length, 0));
+    parts.reduce((position, part) => (bytes.set(part, position), position + part.length), 0);
+    at(uri, FileMode.ReadWrite, new File(uri).size, (handle) => handle.writeBytes(bytes));
+  });
 
 export const hostFiles: HostFiles = {
   size: files.size,
@@ -55,13 +72,7 @@ export const hostFiles: HostFiles = {
   append: (path, base64) =>
     reportingFullDisk(() => writeAsStringAsync(toUri(path), base64, { ...BASE64, append: true })),
 
-  appendFrom: (path, source, pieces) =>
-    reportingFullDisk(async () => {
-      for (const piece of pieces) {
-        if (Array.isArray(piece)) appendRange(toUri(path), toUri(source), piece);
-        else await hostFiles.append(path, piece);
-      }
-    }),
+  appendFrom: (path, source, batch) => reportingFullDisk(() => appendBatch(toUri(path), toUri(source), batch)),
 
   async patch(path, position, base64) {
     const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));

@@ -1,7 +1,7 @@
 import { mkdirSync, readSync, writeFileSync } from 'node:fs';
 import { open, readFile, rm, stat, type FileHandle } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
-import type { Piece } from '@video-stamp/engine/client';
+import type { Batch } from '@video-stamp/engine/client';
 import { ProblemError } from '@video-stamp/model';
 import { ENGINE_DIST } from '../paths';
 
@@ -52,15 +52,18 @@ export const disk = {
       }
     }),
 
-  appendFrom: (path: string, source: string, pieces: Piece[]): Promise<void> =>
+  appendFrom: (path: string, source: string, { pieces, base64 }: Batch): Promise<void> =>
     withFile(source, 'r', ({ fd }) => {
-      const lengthOf = (piece: Piece): number =>
-        Array.isArray(piece) ? piece[1] - piece[0] : Buffer.byteLength(piece, 'base64');
-      const bytes = Buffer.allocUnsafe(pieces.reduce((sum, piece) => sum + lengthOf(piece), 0));
-      // There can be thousands of small ranges, and a trip to the thread pool would cost more than each read.
-      const fill = (piece: Piece, at: number): number =>
-        Array.isArray(piece) ? readSync(fd, bytes, at, lengthOf(piece), piece[0]) : bytes.write(piece, at, 'base64');
-      if (pieces.reduce((at, piece) => at + fill(piece, at), 0) < bytes.length) throw new ProblemError('damaged-file');
+      const lengthOf = (piece: Batch['pieces'][number]): number => (Array.isArray(piece) ? piece[1] - piece[0] : piece);
+      const bytes = Buffer.allocUnsafe(pieces.reduce<number>((sum, piece) => sum + lengthOf(piece), 0));
+      const own = Buffer.from(base64, 'base64');
+      let [at, taken] = [0, 0];
+      for (const piece of pieces) {
+        // There can be thousands of small ranges, and a trip to the thread pool would cost more than each read.
+        if (Array.isArray(piece)) at += readSync(fd, bytes, at, lengthOf(piece), piece[0]);
+        else at += own.copy(bytes, at, taken, (taken += piece));
+      }
+      if (at < bytes.length) throw new ProblemError('damaged-file');
       return disk.write(path, 'end', bytes);
     }),
 

@@ -1,5 +1,5 @@
 import { buffer, json } from 'node:stream/consumers';
-import type { Loans, Piece } from '@video-stamp/engine/client';
+import type { Batch, Loans } from '@video-stamp/engine/client';
 import { ProblemError } from '@video-stamp/model';
 import { disk } from '../files/disk';
 import type { Reply, Routes } from './host';
@@ -38,8 +38,8 @@ export const fileRoutes =
       case 'POST appendFrom': {
         const source = query.get('source') ?? '';
         loans.checkRead(source);
-        const pieces = (await json(request)) as Piece[];
-        return change(() => disk.appendFrom(uri, source, pieces));
+        const batch = (await json(request)) as Batch;
+        return change(() => disk.appendFrom(uri, source, batch));
       }
       case 'POST remove':
         return change(() => disk.remove(uri));

@@ -17,9 +17,9 @@ export function fileHandlers(files: HostFiles, loans: Loans): Handlers<FileCalls
     },
     create: ({ uri }) => loans.write(uri, () => files.create(uri)),
     append: ({ uri, base64 }) => loans.write(uri, () => files.append(uri, base64)),
-    async appendFrom({ uri, source, pieces }) {
+    async appendFrom({ uri, source, batch }) {
       loans.checkRead(source);
-      return loans.write(uri, () => files.appendFrom(uri, source, pieces));
+      return loans.write(uri, () => files.appendFrom(uri, source, batch));
     },
     patch: ({ uri, position, base64 }) => loans.write(uri, () => files.patch(uri, position, base64)),
     remove: ({ uri }) => loans.write(uri, () => files.remove(uri)),

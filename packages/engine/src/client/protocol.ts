@@ -1,4 +1,4 @@
-import type { Piece } from './hostFiles';
+import type { Batch } from './hostFiles';
 import type { PeerMessage } from './peer';
 
 /** Where a worker finds its files. */
@@ -24,7 +24,7 @@ export type FileCalls = {
   read: { request: { uri: string; position: number; length: number }; result: string };
   create: { request: { uri: string }; result: void };
   append: { request: { uri: string; base64: string }; result: void };
-  appendFrom: { request: { uri: string; source: string; pieces: Piece[] }; result: void };
+  appendFrom: { request: { uri: string; source: string; batch: Batch }; result: void };
   patch: { request: { uri: string; position: number; base64: string }; result: void };
   remove: { request: { uri: string }; result: void };
   /** One chunk of the asset's base64 text, and how many it has. */

@@ -1,7 +1,8 @@
+import { clamp, lengthScale, type Size } from '../geometry/shapes';
 import { NO_ADJUSTMENTS } from '../image/colour';
 import { NO_CLOCK_FIX } from '../time/clockFix';
 import { STAMP_FORMATS } from '../time/format';
-import { EDIT_VERSION, type EditSpec, type StampStyle, type TimestampLayer } from './types';
+import { EDIT_VERSION, SIZE_PT_RANGE, type EditSpec, type StampStyle, type TimestampLayer } from './types';
 
 export const DEFAULT_STYLE: StampStyle = {
   font: 'sans',
@@ -13,6 +14,12 @@ export const DEFAULT_STYLE: StampStyle = {
   source: 'fileTime',
   running: true,
 };
+
+const LEAST_READABLE_PIXELS = 13;
+
+/** The usual size, or as much more as a small picture needs for its stamp to be read. */
+export const readableSizePt = (picture: Size): number =>
+  clamp(Math.ceil(LEAST_READABLE_PIXELS / lengthScale(picture)), DEFAULT_STYLE.sizePt, SIZE_PT_RANGE.max);
 
 export const DEFAULT_TIMESTAMP: TimestampLayer = {
   kind: 'timestamp',

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { OverlayLayer } from '@video-stamp/model';
+import { framedSize, type OverlayLayer } from '@video-stamp/model';
 import { settingsStore } from '../../stores/settings';
 import { newStamp } from '../../tools';
 import type { EditorStore } from '../EditorStore';
@@ -40,7 +40,8 @@ export function useHandOff(editor: EditorStore, own: Kind | undefined, restart: 
     add(kind) {
       // A watermark joins the edit only once it has something to show.
       if (kind === 'watermark') editor.select(kind);
-      else editor.put(editor.edit.overlays.length, newStamp(settingsStore.values));
+      else
+        editor.put(editor.edit.overlays.length, newStamp(settingsStore.values, framedSize(editor.info, editor.edit)));
       goTo(kind);
     },
   };

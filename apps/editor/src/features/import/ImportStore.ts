@@ -1,4 +1,4 @@
-import { SLIDE_COUNT, toProblem, type Problem } from '@video-stamp/model';
+import { EMPTY_EDIT, SLIDE_COUNT, toProblem, type Problem } from '@video-stamp/model';
 import { action, makeObservable, observableRef } from 'mobx';
 import type { Adoption, AdoptionProgress } from '../../editing/slides/adoptPhotos';
 import { picker } from '../../platform/picker';
@@ -51,7 +51,7 @@ export class ImportStore {
   async proceed(): Promise<void> {
     const { signal } = this.attempt;
     try {
-      const project = await this.batch?.create(this.tool.firstEdit(settingsStore.values));
+      const project = await this.batch?.create(EMPTY_EDIT);
       if (project && !signal.aborted) this.onImported(project.id);
     } catch (error) {
       this.show({ status: 'failed', problem: toProblem(error) }, signal);
@@ -79,7 +79,7 @@ export class ImportStore {
       const project = await importFile(picked, {
         type: this.tool.id,
         kinds: this.tool.kinds,
-        edit: this.tool.firstEdit(settingsStore.values),
+        editFor: (picture) => this.tool.firstEdit(settingsStore.values, picture),
         signal,
         onCopied: () => this.show({ status: 'reading', name }, signal),
       });

@@ -1,4 +1,4 @@
-import { ProblemError, type EditSpec, type MediaKind } from '@video-stamp/model';
+import { ProblemError, type EditSpec, type MediaKind, type Size } from '@video-stamp/model';
 import { newProjectId, projectFolder, sourcePath } from '../../data/paths';
 import { projects } from '../../data/projects';
 import type { Project, ProjectType } from '../../data/projects.types';
@@ -9,7 +9,7 @@ import type { PickedFile } from '../../platform/picker.types';
 type Options = {
   type: ProjectType;
   kinds: readonly MediaKind[];
-  edit: EditSpec;
+  editFor(picture: Size): EditSpec;
   signal: AbortSignal;
   onCopied(): void;
 };
@@ -17,7 +17,7 @@ type Options = {
 /** Makes a draft project of a picked file. If that fails or is aborted, no copy is left. */
 export async function importFile(
   picked: PickedFile,
-  { type, kinds, edit, signal, onCopied }: Options,
+  { type, kinds, editFor, signal, onCopied }: Options,
 ): Promise<Project> {
   const id = newProjectId();
   const source = { ...picked, uri: sourcePath(id, picked.name) };
@@ -27,7 +27,7 @@ export async function importFile(
     const info = await engine.inspect(source, { signal });
     // A picker's filter goes by a file's name, and can be switched off.
     if (!kinds.includes(info.kind)) throw new ProblemError(kinds.includes('gif') ? 'not-a-gif' : 'not-a-video');
-    return await projects.create({ id, type, sources: [{ ...source, info }], edit });
+    return await projects.create({ id, type, sources: [{ ...source, info }], edit: editFor(info) });
   } catch (error) {
     await files.remove(projectFolder(id));
     throw error;

@@ -1,5 +1,6 @@
-import type { Piece } from '../../client/hostFiles';
+import type { Batch } from '../../client/hostFiles';
 import type { ByteRange, Bytes } from '../../context';
+import { concat } from '../../metadata/bytes';
 
 /** `String.fromCharCode` takes its bytes as arguments, and the stack holds only so many. */
 const ARGUMENTS_AT_ONCE = 8192;
@@ -15,7 +16,13 @@ export function toBase64(bytes: Bytes): string {
   return btoa(text);
 }
 
-export const toPiece = (piece: ByteRange | Bytes): Piece => (Array.isArray(piece) ? piece : toBase64(piece));
+export function toBatch(pieces: (ByteRange | Bytes)[]): Batch {
+  const own = pieces.filter((piece) => piece instanceof Uint8Array);
+  return {
+    pieces: pieces.map((piece) => (Array.isArray(piece) ? piece : piece.length)),
+    base64: toBase64(concat(...own)),
+  };
+}
 
 export function fromBase64(base64: string): Bytes {
   if (typeof Uint8Array.fromBase64 === 'function') return Uint8Array.fromBase64(base64);

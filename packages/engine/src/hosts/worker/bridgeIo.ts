@@ -1,9 +1,8 @@
 import { ProblemError } from '@video-stamp/model';
-import type { Piece } from '../../client/hostFiles';
 import type { Calls } from '../../client/peer';
 import { CHUNK_BYTES, type FileCalls } from '../../client/protocol';
 import type { ByteRange, Bytes, Io, WritableFile } from '../../context';
-import { fromBase64, toBase64, toPiece } from './base64';
+import { fromBase64, toBase64, toBatch } from './base64';
 
 /** The files of a phone, which the app reads and writes for us. */
 export function bridgeIo(callApp: Calls<FileCalls>): Io {
@@ -34,11 +33,11 @@ export function bridgeIo(callApp: Calls<FileCalls>): Io {
       }
     }
     async function appendFrom(source: string, pieces: (ByteRange | Bytes)[]): Promise<void> {
-      const batch: Piece[] = [];
+      const batch: typeof pieces = [];
       let room = CHUNK_BYTES;
       const send = async (): Promise<void> => {
         room = CHUNK_BYTES;
-        await callApp('appendFrom', { uri, source, pieces: batch.splice(0) });
+        await callApp('appendFrom', { uri, source, batch: toBatch(batch.splice(0)) });
       };
       for (const piece of pieces) {
         const isRange = Array.isArray(piece);
@@ -47,7 +46,7 @@ export function bridgeIo(callApp: Calls<FileCalls>): Io {
           await write(size, piece);
           continue;
         }
-        batch.push(toPiece(piece));
+        batch.push(piece);
         room -= isRange ? 0 : piece.length;
         size += isRange ? piece[1] - piece[0] : piece.length;
       }

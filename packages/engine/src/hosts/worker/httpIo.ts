@@ -1,6 +1,6 @@
 import { ProblemError, type Problem } from '@video-stamp/model';
 import type { Io } from '../../context';
-import { toPiece } from './base64';
+import { toBatch } from './base64';
 import { fetchAsset } from './fetchAsset';
 
 /** The files of the command line's server. `baseUrl` ends in a slash, and a refusal's body is a `Problem`. */
@@ -32,7 +32,7 @@ export function httpIo(baseUrl: string): Io {
           await ask('write', { uri, position: String(position) }, { method: 'POST', body });
         },
         async appendFrom(source, pieces) {
-          await ask('appendFrom', { uri, source }, { method: 'POST', body: JSON.stringify(pieces.map(toPiece)) });
+          await ask('appendFrom', { uri, source }, { method: 'POST', body: JSON.stringify(toBatch(pieces)) });
         },
         close: () => Promise.resolve(),
       };
