@@ -1,6 +1,7 @@
 import { parseEdit, parseTemplateFile, stampClock } from '@video-stamp/model';
 import stored from '../../test/fixtures/database-v1.json';
 import storedDrafts from '../../test/fixtures/drafts-v1.json';
+import fullEdit from '../../test/fixtures/edit-v1.json';
 import templateFile from '../../test/fixtures/template-v1.json';
 import storedTemplates from '../../test/fixtures/templates-v1.json';
 import watermarks from '../../test/fixtures/watermarks-v1.json';
@@ -73,6 +74,10 @@ test('a template opens with its design and its placement', async () => {
     createdAt: row.created_at,
     updatedAt: row.updated_at,
   });
+});
+
+test('an edit opens with its cut, framing, sound, colours, blurs and mark-up', () => {
+  expect(parseEdit(fullEdit)).toMatchObject(fullEdit);
 });
 
 test('an edit opens with each kind of watermark', () => {
