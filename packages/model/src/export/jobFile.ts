@@ -1,7 +1,7 @@
 import Joi from 'joi';
 import { editSchema } from '../edit/schema';
 import type { EditSpec } from '../edit/types';
-import type { BlurLayer } from '../image/blurs';
+import { BLUR_RADIUS_RANGE, type BlurLayer } from '../image/blurs';
 import { ProblemError } from '../problem';
 import { SLIDE_COUNT, SLIDE_MS, slideshowSchema, type Slideshow } from '../slideshow/settings';
 import { validate } from '../validate';
@@ -49,6 +49,8 @@ export function parseJobFile(value: unknown, nowMs: number): JobFile {
   const invalid = (detail: string): ProblemError => new ProblemError('invalid-edit', { detail });
   const stray = job.edit.blurs.findIndex(startsOutside);
   if (stray >= 0) throw invalid(`"edit.blurs[${stray}]" lies outside the picture; give its place in fractions of it`);
+  const wide = job.edit.blurs.findIndex((blur) => blur.shape !== 'box' && blur.radius > BLUR_RADIUS_RANGE.max);
+  if (wide >= 0) throw invalid(`"edit.blurs[${wide}].radius" must be less than or equal to ${BLUR_RADIUS_RANGE.max}`);
   if (!job.slideshow) return job;
   const { durationsMs = job.sources.map(() => SLIDE_MS.usual) } = job.slideshow as Partial<Slideshow>;
   if (durationsMs.length !== job.sources.length)

@@ -1,4 +1,4 @@
-import { turnSize, type Rotation } from './orientation';
+import { turnBack, turnSize, type Rotation } from './orientation';
 import { clamp, type Rect, type Size } from './shapes';
 
 /** A part of a picture, in fractions of it. */
@@ -39,4 +39,19 @@ export function turnRegion(region: Region, rotation: Rotation): Region {
   return rotation === 0
     ? region
     : turnRegion({ x: Math.round((1 - y - h) * 1e12) / 1e12 + 0, y: x, w: h, h: w }, (rotation - 90) as Rotation);
+}
+
+export const turnBetween = (from: Framing, to: Framing): Rotation => addRotations(turnBack(from.rotation), to.rotation);
+
+/** Where a part of one frame lies on another frame of the same picture. It may lie outside it. */
+export function reframeRegion({ x, y, w, h }: Region, from: Framing, to: Framing): Region {
+  const [before, after] = [from.crop ?? WHOLE, to.crop ?? WHOLE];
+  const whole = { x: before.x + x * before.w, y: before.y + y * before.h, w: w * before.w, h: h * before.h };
+  const turned = turnRegion(whole, turnBetween(from, to));
+  return {
+    x: (turned.x - after.x) / after.w,
+    y: (turned.y - after.y) / after.h,
+    w: turned.w / after.w,
+    h: turned.h / after.h,
+  };
 }

@@ -1,9 +1,9 @@
-import type { EditSpec } from '../edit/types';
-import { turnBack } from '../geometry/orientation';
-import { addRotations, framedSize, turnRegion, WHOLE, type Framing, type Region } from '../geometry/framing';
+import { framedSize, reframeRegion, type Framing, type Region } from '../geometry/framing';
 import { clamp, lengthScale, type Size } from '../geometry/shapes';
 
 export const BLUR_RADIUS_RANGE = { min: 1, max: 50 } as const;
+/** A closer crop takes a radius past its range, up to the frame's short side, where no detail is left. */
+export const MAX_REFRAMED_RADIUS = 1080;
 export const BRUSH_WIDTH_RANGE = { min: 10, max: 300 } as const;
 export const MAX_BLURS = 64;
 export const MAX_BRUSH_POINTS = 2000;
@@ -23,36 +23,16 @@ export type BlurLayer = Readonly<
   | { shape: 'box'; rect: Region; color: string }
 >;
 
-/** The same blurs, on the same subjects of an upright picture, after its framing has changed. */
+/** The same blurs, on the same subjects of an upright picture and as strong there, after its framing has changed. */
 export function reframeBlurs(blurs: readonly BlurLayer[], upright: Size, from: Framing, to: Framing): BlurLayer[] {
-  const [before, after] = [from.crop ?? WHOLE, to.crop ?? WHOLE];
-  const turn = addRotations(turnBack(from.rotation), to.rotation);
-  const move = ({ x, y, w, h }: Region): Region => {
-    const whole = { x: before.x + x * before.w, y: before.y + y * before.h, w: w * before.w, h: h * before.h };
-    const turned = turnRegion(whole, turn);
-    return {
-      x: (turned.x - after.x) / after.w,
-      y: (turned.y - after.y) / after.h,
-      w: turned.w / after.w,
-      h: turned.h / after.h,
-    };
-  };
+  const move = (region: Region): Region => reframeRegion(region, from, to);
   const zoom = lengthScale(framedSize(upright, from)) / lengthScale(framedSize(upright, to));
   return blurs.map((blur) => {
-    if (blur.shape === 'whole') return blur;
-    // A closer crop must not make a blur weaker on its subject, as far as the radius can go.
-    const radius =
-      blur.shape === 'box' ? {} : { radius: clamp(blur.radius * zoom, BLUR_RADIUS_RANGE.min, BLUR_RADIUS_RANGE.max) };
-    if (blur.shape !== 'brush') return { ...blur, ...radius, rect: move(blur.rect) };
+    if (blur.shape === 'box') return { ...blur, rect: move(blur.rect) };
+    const radius = clamp(blur.radius * zoom, BLUR_RADIUS_RANGE.min, MAX_REFRAMED_RADIUS);
+    if (blur.shape === 'whole') return { ...blur, radius };
+    if (blur.shape === 'rect') return { ...blur, radius, rect: move(blur.rect) };
     const points = blur.points.map(([x, y]) => move({ x, y, w: 0, h: 0 })).map(({ x, y }): BrushPoint => [x, y]);
-    return { ...blur, ...radius, points, width: blur.width * zoom };
+    return { ...blur, radius, points, width: blur.width * zoom };
   });
 }
-
-/** The edit under another framing, with its blurs still on their subjects. */
-export const withFraming = (edit: EditSpec, upright: Size, { rotation, crop }: Framing): EditSpec => ({
-  ...edit,
-  rotation,
-  crop,
-  blurs: reframeBlurs(edit.blurs, upright, edit, { rotation, crop }),
-});

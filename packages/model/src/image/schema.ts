@@ -1,6 +1,6 @@
 import Joi from 'joi';
 import { colour } from '../edit/fields';
-import { BLUR_RADIUS_RANGE, MAX_BLURS, MAX_BRUSH_POINTS } from './blurs';
+import { BLUR_RADIUS_RANGE, MAX_BLURS, MAX_BRUSH_POINTS, MAX_REFRAMED_RADIUS } from './blurs';
 import { ADJUSTMENTS, FILTERS } from './colour';
 
 /** Far enough outside the frame for the closest crop of the largest photo. */
@@ -15,7 +15,7 @@ const blur = Joi.object({
   shape: Joi.valid('whole', 'rect', 'brush', 'box').required(),
   radius: forShapes(
     ['whole', 'rect', 'brush'],
-    Joi.number().min(BLUR_RADIUS_RANGE.min).max(BLUR_RADIUS_RANGE.max).default(20),
+    Joi.number().min(BLUR_RADIUS_RANGE.min).max(MAX_REFRAMED_RADIUS).default(20),
   ),
   rect: forShapes(['rect', 'box'], rect.required()),
   points: forShapes(

@@ -1,4 +1,4 @@
-import { BLUR_RADIUS_RANGE, BRUSH_WIDTH_RANGE, MAX_BLURS, type BlurLayer } from '@video-stamp/model';
+import { BLUR_RADIUS_RANGE, BRUSH_WIDTH_RANGE, clamp, MAX_BLURS, type BlurLayer } from '@video-stamp/model';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +20,8 @@ function Length({ store, name, value, onChange }: LengthProps): ReactElement {
   return (
     <Slider
       label={t(`blur.${name}`)}
-      value={whole}
+      // A crop can take a length past its range.
+      value={clamp(whole, RANGES[name].min, RANGES[name].max)}
       valueText={String(whole)}
       {...RANGES[name]}
       onChange={onChange}
