@@ -84,6 +84,12 @@ describe('a slideshow', () => {
     ).toBeLessThanOrEqual(3);
   });
 
+  test('a see-through letterbox shows nothing of the slide before', async () => {
+    const sources = [plain('white', { size: '400x400' }), plain('white')];
+    const { outputUri } = await show(sources, { aspect: 'square', letterboxColor: '#00000080' });
+    expect(Math.max(...pixels(frameOf(outputUri, 4), '-crop', '1x1+9+9'))).toBeLessThanOrEqual(3);
+  });
+
   test('each slide is as sharp in its first frame as in its last', async () => {
     const sources = ['mandelbrot', 'testsrc2'].map((picture) =>
       makePhoto({ name: 'a.png', picture, size: '1080x1080' }),
@@ -130,6 +136,15 @@ describe('a slideshow', () => {
     expect(frames.map((frame) => readStamp(frame))).toEqual(['2021-05-06 07:08:09', '', '2024-03-05 14:07:00']);
     expect(frames.map((frame) => readStamp(frame, 8))).toEqual(Array(3).fill('North site'));
     expect(notices).toEqual([{ code: 'slide-has-no-time', file: 'scan.jpg' }]);
+  });
+
+  test('a photo with only a modified time is named, and not stamped unasked', async () => {
+    const sources = [
+      plain('black', { tags: { DateTimeOriginal: '2021:05:06 07:08:09' } }),
+      plain('black', { name: 'scan.jpg' }),
+    ];
+    const edit = { overlays: [plainStamp({ source: 'fileTime' })] };
+    await expect(show(sources, {}, { edit })).rejects.toThrow('scan.jpg');
   });
 
   function broken(name) {

@@ -40,10 +40,11 @@ export async function slidePictures(
     using _ = encoder;
     let startMs = 0;
     for await (const { source, durationMs, scene, inFile } of decodeSlides(slides, look, size, context.io)) {
-      const capture = jobCapture({ ...job, sources: [source] }, inFile, Date.now());
+      const own: RenderJob = { ...job, sources: [source] };
+      const capture = jobCapture(own, inFile, Date.now());
       const shown = slideOverlays(job.edit, capture);
       const edit = { ...EMPTY_EDIT, overlays: shown };
-      const overlays = await prepareOverlays({ ...job, edit }, capture, size, context, { marks });
+      const overlays = await prepareOverlays({ ...own, edit }, capture, size, context, { marks });
       const about =
         shown.length < job.edit.overlays.length ? [{ code: 'slide-has-no-time' } as const] : overlays.notices;
       notices.push(...about.map((notice) => ({ ...notice, file: source.name })));

@@ -23,5 +23,6 @@ export async function slideScene(
       context.restore();
     },
   };
-  return { ...onGround(placed, letterboxColor), [Symbol.dispose]: decoded[Symbol.dispose] };
+  // Under a see-through letterbox there is black, not the slide before.
+  return { ...onGround(onGround(placed, letterboxColor), '#000000'), [Symbol.dispose]: decoded[Symbol.dispose] };
 }

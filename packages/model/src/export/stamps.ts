@@ -23,7 +23,7 @@ export function jobCapture(
 
 /** What each stamp of a job will read. It refuses a job that has no time to show, or only one it may not use. */
 export function planStamps(
-  { edit, allowModified }: Pick<RenderJob, 'edit' | 'allowModified'>,
+  { edit, allowModified, sources }: Pick<RenderJob, 'edit' | 'allowModified' | 'sources'>,
   capture: CaptureTime | null,
   rules: ZoneRules,
   firstShown?: SourceMs,
@@ -31,7 +31,7 @@ export function planStamps(
   const layers = stampsOf(edit);
   const usesFileTime = layers.some(({ style }) => style.source === 'fileTime');
   if (usesFileTime && capture?.source === 'modified' && !allowModified) {
-    throw new ProblemError('modified-time-not-allowed');
+    throw new ProblemError('modified-time-not-allowed', { file: sources[0].name });
   }
   const notices = layers.flatMap(({ style }) => stampNotices(style, capture, rules));
   return {

@@ -40,7 +40,7 @@ export const problems = {
   'template-image-broken': "This template can't be imported. Its image “{{name}}” is damaged or not a picture.",
   'no-capture-time': 'This file does not say when it was taken. Enter the time yourself.',
   'modified-time-not-allowed':
-    "This file has no capture time, only a modified time. Give a custom time, or pass --allow-modified to stamp the file's modified time.",
+    "“{{file}}” has no capture time, only a modified time. Give a custom time, or pass --allow-modified to stamp the file's modified time.",
   'shift-out-of-range': 'The shifted time must be between 1970 and one year from now.',
   'pattern-empty': 'The pattern shows no date or time. Try DD.MM.YYYY.',
   'pattern-too-long': 'A pattern is one line of up to {{most}} characters.',
