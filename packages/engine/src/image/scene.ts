@@ -1,4 +1,4 @@
-import { colourMatrix, type EditSpec, type Size } from '@video-stamp/model';
+import { colourMatrix, type EditSpec } from '@video-stamp/model';
 import type { Io } from '../context';
 import { blursOf } from '../draw/blurs';
 import type { Context2d } from '../draw/canvas';
