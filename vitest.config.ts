@@ -36,5 +36,10 @@ const slowProject = {
 };
 
 export default defineConfig(({ mode }) => ({
-  test: { globalSetup: 'e2e/support/ownTempFolder.ts', projects: mode === 'slow' ? [slowProject] : quickProjects },
+  test: {
+    globalSetup: 'e2e/support/ownTempFolder.ts',
+    // By default one core is left free, which on two cores runs the files one by one.
+    maxWorkers: '100%',
+    projects: mode === 'slow' ? [slowProject] : quickProjects,
+  },
 }));

@@ -1,11 +1,16 @@
 import { defineConfig } from '@playwright/test';
 import { findBrowser } from '../../packages/cli/src/browser/findBrowser';
 
+const SLOW = '**/*.slow.spec.ts';
+
 const port = Number(process.env.SCREENS_PORT ?? 4781);
 const baseURL = `http://127.0.0.1:${port}`;
 
 export default defineConfig({
-  testMatch: '**/*.spec.ts',
+  projects: [
+    { name: 'quick', testMatch: '**/*.spec.ts', testIgnore: SLOW },
+    { name: 'slow', testMatch: SLOW },
+  ],
   outputDir: `../../test-results/screens-${port}`,
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
