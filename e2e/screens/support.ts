@@ -55,8 +55,7 @@ export async function exportFile(page: Page) {
   return runExport(page);
 }
 
-/** The path of every file in the app's own folder. */
-export const storedFiles = (page: Page) =>
+const listFiles = (page: Page) =>
   page.evaluate(async () => {
     const paths: string[] = [];
     const folders = [{ path: '', handle: await navigator.storage.getDirectory() }];
@@ -68,3 +67,10 @@ export const storedFiles = (page: Page) =>
     }
     return paths;
   });
+
+/** The path of every file in the app's own folder. It starts again if the app removes a folder while it is being listed. */
+export async function storedFiles(page: Page) {
+  let paths: string[];
+  await expect(async () => (paths = await listFiles(page))).toPass({ timeout: 5000 });
+  return paths;
+}

@@ -1,11 +1,11 @@
 import { cpSync } from 'node:fs';
 import { join } from 'node:path';
-import { APP, expo, inScratchFolder } from './expo.mjs';
+import { APP, expo, exportBundles, inScratchFolder } from './expo.mjs';
 import { checkBundles } from './phones/bundles.mjs';
 import { checkAndroid, checkIos } from './phones/permissions.mjs';
 
 await inScratchFolder(async (folder) => {
-  expo(['export', '--platform', 'android', '--platform', 'ios', '--output-dir', folder]);
+  exportBundles(['android', 'ios'], folder);
   checkBundles(folder);
 });
 
