@@ -5,6 +5,7 @@ import { bridgeIo } from '../hosts/worker/bridgeIo';
 import { createBridge } from './bridge';
 import { createPeer } from './peer';
 import { CHUNK_BYTES, CHUNK_CHARS } from './protocol';
+import { fromWire } from './wire';
 
 const JOB = { sources: [{ uri: 'in', name: 'in' }], output: { uri: 'out', format: 'mp4' } };
 const SOURCE = JOB.sources[0];
@@ -31,7 +32,7 @@ function setUp(initial = { in: noise(10) }) {
     queueMicrotask(() => deliver(text));
   };
   let page;
-  const bridge = createBridge({ files, send: (text) => cross(text, () => page.receive(JSON.parse(text))) });
+  const bridge = createBridge({ files, send: (text) => cross(text, () => page.receive(fromWire(text))) });
 
   function startPage(calls) {
     const io = bridgeIo((...call) => page.call(...call));

@@ -5,6 +5,7 @@ import { createLoans } from './loans';
 import { createPeer, type Peer } from './peer';
 import type { FileCalls, PageMessage } from './protocol';
 import { toEngine } from './toEngine';
+import { fromWire } from './wire';
 
 export type BridgeOptions = {
   files: HostFiles;
@@ -50,7 +51,7 @@ export function createBridge({ files, send }: BridgeOptions): Bridge {
   }
 
   function receive(text: string): void {
-    const message = JSON.parse(text) as PageMessage;
+    const message = fromWire<PageMessage>(text);
     if (message.type === 'ready') return pageIsReady();
     if (message.type === 'stopped') {
       session.outbox = null;

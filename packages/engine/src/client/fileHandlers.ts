@@ -13,11 +13,11 @@ export function fileHandlers(files: HostFiles, loans: Loans): Handlers<FileCalls
     },
     async read({ uri, position, length }) {
       loans.checkRead(uri);
-      return files.read(uri, position, length);
+      return { base64: await files.read(uri, position, length) };
     },
     create: ({ uri }) => loans.write(uri, () => files.create(uri)),
     append: ({ uri, base64 }) => loans.write(uri, () => files.append(uri, base64)),
-    async appendFrom({ uri, source, batch }) {
+    async appendFrom({ uri, source, ...batch }) {
       loans.checkRead(source);
       return loans.write(uri, () => files.appendFrom(uri, source, batch));
     },

@@ -1,5 +1,6 @@
 import { ProblemError, toProblem, type Problem } from '@video-stamp/model';
 import type { CallOptions } from '../api';
+import { toWire } from './wire';
 
 export type CallTable = Record<string, { request: unknown; result: unknown }>;
 
@@ -46,7 +47,7 @@ export function createPeer<Remote extends CallTable, Local extends CallTable>(
   let closed = false;
 
   function post(message: PeerMessage): void {
-    if (!closed) send(JSON.stringify(message));
+    if (!closed) send(toWire(message));
   }
 
   const call: Calls<Remote> = async (name, request, options = {}) => {

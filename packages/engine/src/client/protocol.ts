@@ -21,10 +21,10 @@ export const CHUNK_BYTES = (CHUNK_CHARS / 4) * 3;
 /** What the phone's page asks of the app. */
 export type FileCalls = {
   size: { request: { uri: string }; result: number | null };
-  read: { request: { uri: string; position: number; length: number }; result: string };
+  read: { request: { uri: string; position: number; length: number }; result: { base64: string } };
   create: { request: { uri: string }; result: void };
   append: { request: { uri: string; base64: string }; result: void };
-  appendFrom: { request: { uri: string; source: string; batch: Batch }; result: void };
+  appendFrom: { request: { uri: string; source: string } & Batch; result: void };
   patch: { request: { uri: string; position: number; base64: string }; result: void };
   remove: { request: { uri: string }; result: void };
   /** One chunk of the asset's base64 text, and how many it has. */

@@ -10,7 +10,7 @@ export function bridgeIo(callApp: Calls<FileCalls>): Io {
     const bytes = new Uint8Array(end - start);
     for (let position = start; position < end;) {
       const length = Math.min(CHUNK_BYTES, end - position);
-      const chunk = fromBase64(await callApp('read', { uri, position, length }));
+      const chunk = fromBase64((await callApp('read', { uri, position, length })).base64);
       if (chunk.length === 0) throw new ProblemError('damaged-file');
       bytes.set(chunk, position - start);
       position += chunk.length;
@@ -37,7 +37,7 @@ export function bridgeIo(callApp: Calls<FileCalls>): Io {
       let room = CHUNK_BYTES;
       const send = async (): Promise<void> => {
         room = CHUNK_BYTES;
-        await callApp('appendFrom', { uri, source, batch: toBatch(batch.splice(0)) });
+        await callApp('appendFrom', { uri, source, ...toBatch(batch.splice(0)) });
       };
       for (const piece of pieces) {
         const isRange = Array.isArray(piece);

@@ -1,6 +1,7 @@
 import type { EngineCalls } from '../../api';
 import { createPeer, type Calls, type Peer, type PeerMessage } from '../../client/peer';
 import type { FileCalls, PageMessage, StartMessage } from '../../client/protocol';
+import { fromWire } from '../../client/wire';
 import type { Io } from '../../context';
 import { bridgeIo } from './bridgeIo';
 import { engineHandlers } from './engineHandlers';
@@ -23,7 +24,7 @@ function start({ data, ports: [page] }: MessageEvent<string>): void {
   const { files } = JSON.parse(data) as StartMessage;
   const io: Io = { ...openIo(files, (...call) => peer.call(...call)), decodeSoundFile: page && decodeOnPage(page) };
   const peer: Peer<FileCalls> = createPeer<FileCalls, EngineCalls>(engineHandlers(io), (text) => postMessage(text));
-  addEventListener('message', (event: MessageEvent<string>) => peer.receive(JSON.parse(event.data) as PeerMessage));
+  addEventListener('message', (event: MessageEvent<string>) => peer.receive(fromWire<PeerMessage>(event.data)));
   if (files.kind === 'bridge') postMessage(JSON.stringify({ type: 'ready' } satisfies PageMessage));
 }
 
