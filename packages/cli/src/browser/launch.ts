@@ -50,8 +50,8 @@ const FLAGS = [
   // A container's /dev/shm is too small for video frames.
   '--disable-dev-shm-usage',
   '--password-store=basic',
-  // V8's space for new objects would otherwise keep growing through a long export.
-  '--js-flags=--max-semi-space-size=8 --scavenger-max-new-space-capacity-mb=8',
+  // V8's space for new objects would grow through a long export, and used packets are freed only when it fills.
+  '--js-flags=--max-semi-space-size=2 --scavenger-max-new-space-capacity-mb=2',
   '--use-mock-keychain',
   // Chromium's sandbox refuses to run as root.
   ...(process.getuid?.() === 0 ? ['--no-sandbox'] : []),

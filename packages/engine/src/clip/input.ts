@@ -15,19 +15,23 @@ import {
   type InputFormat,
 } from 'mediabunny';
 import type { ReadableFile } from '../context';
+import { withReadAhead } from './readAhead';
 
 const CLIP_FORMATS: InputFormat[] = [MP4, QTFF, MATROSKA, WEBM, MPEG_TS];
 /** MP3 is last, since other bytes can pass for it. */
 export const SOUND_FORMATS = [...CLIP_FORMATS, WAVE, OGG, FLAC, ADTS, MP3];
+
+const CACHE_BYTES = 512 * 1024;
 
 export const openInput = (file: ReadableFile, formats = CLIP_FORMATS): Input =>
   new Input({
     formats,
     source: new CustomSource({
       getSize: () => file.size,
-      read: (start, end) => file.read(start, end),
-      // Every read crosses the bridge on a phone, and this profile makes few of them.
-      prefetchProfile: 'network',
+      read: withReadAhead(file).read,
+      // Mediabunny's own long read-ahead takes a new 8 MB buffer for every read.
+      prefetchProfile: 'fileSystem',
+      maxCacheSize: CACHE_BYTES,
       // A read-ahead that fails is asked for again when it is needed, and fails there.
       handleUnhandledError: () => {},
     }),

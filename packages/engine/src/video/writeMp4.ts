@@ -4,7 +4,8 @@ import { pace, type Sound } from '../audio/sound';
 import type { Splicer } from '../clip/Splicer';
 import type { Context } from '../context';
 import type { videoTags } from '../metadata/video';
-import { createMp4, streamTo } from './mp4Output';
+import { fileTarget } from './fileTarget';
+import { createMp4 } from './mp4Output';
 import { verifyClip } from './verify';
 
 /** An export's pictures. */
@@ -35,7 +36,7 @@ export async function writeMp4(
 ): Promise<{ bytes: number; notices: Notice[] }> {
   const writeSoundUntil = sound && pace(sound);
   const target = await io.create(uri);
-  const output = createMp4(splicer?.targetFor(target) ?? streamTo(target), tags);
+  const output = createMp4(splicer?.targetFor(target) ?? fileTarget(target), tags);
   output.addVideoTrack(pictures.source, { rotation: pictures.rotation });
   if (sound) output.addAudioTrack(sound.source);
 
