@@ -6,7 +6,7 @@ import { frameHead, headBytes } from './blocks';
 import { Encoder } from './Encoder';
 import { framer } from './framer';
 import { encodeLzw } from './lzwEncode';
-import { parseGif } from './parse';
+import { GifParser } from './parse';
 import { OPAQUE, TOUCHED, wholeOf } from './raster';
 import { Screen } from './Screen';
 
@@ -59,6 +59,8 @@ function shown({ palette: shared, frames }) {
     return picture;
   });
 }
+
+const parseGif = (bytes) => new GifParser(bytes).finish(bytes);
 
 function played(file) {
   const gif = parseGif(file);

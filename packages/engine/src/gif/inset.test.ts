@@ -7,13 +7,14 @@ import { Encoder } from './Encoder';
 import { framer } from './framer';
 import { insetPlayer, surveyForInset } from './inset';
 import { encodeLzw } from './lzwEncode';
-import { parseGif } from './parse';
+import { GifParser } from './parse';
 import { eachRow, OPAQUE, TOUCHED, wholeOf } from './raster';
 import { Screen } from './Screen';
 
 const size = { width: 120, height: 130 };
 const GREEN = 0x00ff00;
 const upTo = (max, min = 0) => fc.integer({ min, max });
+const parseGif = (bytes) => new GifParser(bytes).finish(bytes);
 const survey = (gif) => surveyForInset(gif, new AbortController().signal);
 
 /** Noise in steps of red, where each frame has several runs. Each of `changes` makes one frame. */

@@ -1,4 +1,4 @@
-import type { Rect } from '@video-stamp/model';
+import type { Rect, Size } from '@video-stamp/model';
 import { flipRoots, flipsFor, reusedBytes, unpack, type Packed } from './codes';
 import { DISPOSAL, MAX_COLOURS, NO_INDEX, type Frame, type Gif } from './format';
 import { decodeLzw } from './lzw';
@@ -22,29 +22,48 @@ const hasSameInks = (a: Frame, b: Frame): boolean =>
   a.palette.length === b.palette.length &&
   (a.palette === b.palette || a.palette.every((byte, at) => byte === b.palette[at]));
 
+const isPlain = ({ rect, disposal, interlaced, data }: Frame, size: Size): boolean =>
+  rect.x + rect.y === 0 &&
+  rect.width === size.width &&
+  rect.height === size.height &&
+  disposal === DISPOSAL.keep &&
+  !interlaced &&
+  1 << data[0]! === MAX_COLOURS;
+
+function mayInset({ size, frames }: Gif): boolean {
+  const isSolid = frames.every(({ transparent }) => transparent === NO_INDEX);
+  return frames.every((frame) => isPlain(frame, size) && (isSolid || hasSameInks(frame, frames[0]!)));
+}
+
+const surveys = new WeakMap<Frame, Survey | null>();
+const surveyRoom = reusedBytes();
+
+function surveyOf(frame: Frame): Survey | null {
+  if (!surveys.has(frame)) {
+    const packed = unpack(frame.data, surveyRoom);
+    const hasTooMany = frame.data.length - packed.view.byteLength > MOST_SUB_BLOCKS;
+    surveys.set(frame, hasTooMany ? null : surveyLzw(packed, areaOf(frame.rect)));
+  }
+  return surveys.get(frame)!;
+}
+
+/** Does the work of `surveyForInset` for the frames of a file that is still being read. */
+export function surveyAhead(soFar: Gif): void {
+  if (mayInset(soFar)) soFar.frames.every(surveyOf);
+}
+
 /**
  * Surveys the frames, if one area of them can be redrawn while the codes around it stay. Each must fill the screen,
  * stay there, and have codes for any index. Whatever shows through a frame must have a colour in its palette.
  */
-export async function surveyForInset({ size, frames }: Gif, signal: AbortSignal): Promise<Surveyed[] | null> {
-  const isPlain = ({ rect, disposal, interlaced, data }: Frame): boolean =>
-    rect.x + rect.y === 0 &&
-    rect.width === size.width &&
-    rect.height === size.height &&
-    disposal === DISPOSAL.keep &&
-    !interlaced &&
-    1 << data[0]! === MAX_COLOURS;
-  const isSolid = frames.every(({ transparent }) => transparent === NO_INDEX);
-  if (!frames.every((frame) => isPlain(frame) && (isSolid || hasSameInks(frame, frames[0]!)))) return null;
-
+export async function surveyForInset(gif: Gif, signal: AbortSignal): Promise<Surveyed[] | null> {
+  if (!mayInset(gif)) return null;
+  const isSolid = gif.frames[0]!.transparent === NO_INDEX;
   const surveyed: Surveyed[] = [];
   const pause = pacer(signal);
-  const room = reusedBytes();
   let mostUsed = 0;
-  for (const frame of frames) {
-    const packed = unpack(frame.data, room);
-    const survey =
-      frame.data.length - packed.view.byteLength > MOST_SUB_BLOCKS ? null : surveyLzw(packed, areaOf(size));
+  for (const frame of gif.frames) {
+    const survey = surveyOf(frame);
     if (!survey) return null;
     // Over transparent ground, an old clock can be taken away only by clearing.
     if (surveyed.length === 0 && survey.counts[frame.transparent]! > 0) return null;

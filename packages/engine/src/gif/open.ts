@@ -1,13 +1,37 @@
 import { checkGifLimits, photoTime, type GifInfo, type SourceFile } from '@video-stamp/model';
-import type { ReadableFile } from '../context';
+import { CHUNK_BYTES } from '../client/protocol';
+import type { Bytes, ReadableFile } from '../context';
 import { xmpDates } from '../metadata/videoXmp';
 import type { Gif } from './format';
-import { parseGif } from './parse';
+import { GifParser } from './parse';
 
-export async function readGif(file: ReadableFile): Promise<Gif & { bytes: Uint8Array }> {
-  checkGifLimits({ bytes: file.size });
-  const bytes = await file.read(0, file.size);
-  return { ...parseGif(bytes), bytes };
+const READS_AT_ONCE = 4;
+
+/** `meanwhile` gets the frames found so far, while the host reads more. */
+export async function readGif(
+  file: ReadableFile,
+  meanwhile?: (soFar: Gif) => void,
+  pieceBytes: number = 2 * CHUNK_BYTES,
+): Promise<Gif & { bytes: Uint8Array }> {
+  const { size } = file;
+  checkGifLimits({ bytes: size });
+  const bytes = new Uint8Array(size);
+  const reads: Promise<Bytes>[] = [];
+  let parser: GifParser | undefined;
+  for (let asked = 0, filled = 0; filled < size;) {
+    for (; asked < size && reads.length < READS_AT_ONCE; asked += pieceBytes) {
+      reads.push(file.read(asked, Math.min(asked + pieceBytes, size)));
+      // A failure is met when its turn comes.
+      reads.at(-1)!.catch(() => {});
+    }
+    const piece = await reads.shift()!;
+    bytes.set(piece, filled);
+    filled += piece.length;
+    parser ??= new GifParser(bytes);
+    parser.advance(bytes.subarray(0, filled));
+    if (filled < size) meanwhile?.(parser.gif);
+  }
+  return { ...(parser ?? new GifParser(bytes)).finish(bytes), bytes };
 }
 
 export function describeGif({ size, frames, note, xmp }: Gif, source: SourceFile, bytes: number): GifInfo {

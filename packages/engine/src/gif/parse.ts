@@ -14,13 +14,20 @@ const LONGEST_NOTE = 1024;
 
 const u16At = (bytes: Uint8Array, at: number): number => (bytes[at] ?? 0) | ((bytes[at + 1] ?? 0) << 8);
 
-class Reader {
-  at = 0;
+class CutShort extends ProblemError {
+  constructor() {
+    super('damaged-file');
+  }
+}
 
-  constructor(readonly bytes: Uint8Array) {}
+class Reader {
+  constructor(
+    readonly bytes: Uint8Array,
+    public at = 0,
+  ) {}
 
   take(count: number): Uint8Array {
-    if (this.at + count > this.bytes.length) throw new ProblemError('damaged-file');
+    if (this.at + count > this.bytes.length) throw new CutShort();
     return this.bytes.subarray(this.at, (this.at += count));
   }
 
@@ -69,22 +76,57 @@ function checkPixels({ size, frames }: Gif): void {
   checkGifLimits({ side: Math.max(...sides), pixels: covered.reduce((sum, pixels) => sum + pixels) });
 }
 
-/** Finds a GIF's frames and holds it to the limits, without decoding any. */
-export function parseGif(bytes: Uint8Array): Gif {
-  const reader = new Reader(bytes);
-  const head = reader.take(13);
-  const size = { width: u16At(head, 6), height: u16At(head, 8) };
-  const gif: Gif = { size, palette: reader.palette(head[10]!) ?? new Uint8Array(), frames: [] };
-  let control = NO_CONTROL;
-  while (reader.at < bytes.length) {
-    const kind = bytes[reader.at++];
-    if (kind === BLOCK.trailer) break;
-    if (kind === BLOCK.image) {
-      checkGifLimits({ frames: gif.frames.push(readFrame(reader, control, gif.palette)) });
-      control = NO_CONTROL;
+/** Finds a GIF's frames as its bytes come, and holds it to the limits, without decoding any. */
+export class GifParser {
+  /** So far. */
+  readonly gif: Gif;
+  private control = NO_CONTROL;
+  private at: number;
+  private hasEnded = false;
+
+  /** `start` holds the header and the file's palette. */
+  constructor(start: Uint8Array) {
+    const reader = new Reader(start);
+    const head = reader.take(13);
+    const size = { width: u16At(head, 6), height: u16At(head, 8) };
+    this.gif = { size, palette: reader.palette(head[10]!) ?? new Uint8Array(), frames: [] };
+    this.at = reader.at;
+  }
+
+  /** `bytes` are all that have come, from the first. */
+  advance(bytes: Uint8Array): void {
+    const reader = new Reader(bytes, this.at);
+    try {
+      for (; !this.hasEnded && this.at < bytes.length; this.at = reader.at) this.readBlock(reader);
+    } catch (error) {
+      if (!(error instanceof CutShort)) throw error;
+    }
+  }
+
+  finish(bytes: Uint8Array): Gif {
+    this.advance(bytes);
+    if (!this.hasEnded && this.at < bytes.length) throw new CutShort();
+    const { gif } = this;
+    const first = gif.frames[0]?.rect;
+    if (first && gif.size.width * gif.size.height === 0)
+      gif.size = { width: first.x + first.width, height: first.y + first.height };
+    if (!first || gif.size.width * gif.size.height === 0 || gif.frames.some(({ palette }) => palette.length === 0))
+      throw new ProblemError('damaged-file');
+    checkPixels(gif);
+    return gif;
+  }
+
+  /** Changes nothing unless the block is whole. */
+  private readBlock(reader: Reader): void {
+    const { gif } = this;
+    const kind = reader.bytes[reader.at++];
+    if (kind === BLOCK.trailer) this.hasEnded = true;
+    else if (kind === BLOCK.image) {
+      checkGifLimits({ frames: gif.frames.push(readFrame(reader, this.control, gif.palette)) });
+      this.control = NO_CONTROL;
     } else if (kind === BLOCK.extension) {
       const block = reader.block();
-      if (block[0] === LABEL.control && block[1]! >= 4) control = controlIn(block);
+      if (block[0] === LABEL.control && block[1]! >= 4) this.control = controlIn(block);
       if (block[0] === LABEL.application && block[1] === 11) readApplication(block, gif);
       if (block[0] === LABEL.comment && block[1]! > NOTE_START.length && commentIn(block).startsWith(NOTE_START))
         gif.note ??= commentIn(block);
@@ -93,11 +135,4 @@ export function parseGif(bytes: Uint8Array): Gif {
       throw new ProblemError('damaged-file');
     }
   }
-  const first = gif.frames[0]?.rect;
-  if (first && size.width * size.height === 0)
-    gif.size = { width: first.x + first.width, height: first.y + first.height };
-  if (!first || gif.size.width * gif.size.height === 0 || gif.frames.some(({ palette }) => palette.length === 0))
-    throw new ProblemError('damaged-file');
-  checkPixels(gif);
-  return gif;
 }

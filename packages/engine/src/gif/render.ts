@@ -25,7 +25,7 @@ import { exifBlock } from '../metadata/exifBlock';
 import { blurrer, scaler } from './filters';
 import type { Gif } from './format';
 import { framer } from './framer';
-import { insetPlayer, surveyForInset, type Surveyed } from './inset';
+import { insetPlayer, surveyAhead, surveyForInset, type Surveyed } from './inset';
 import { describeGif, readGif } from './open';
 import { pacer } from './pacer';
 import type { GifPicture } from './picture';
@@ -126,7 +126,9 @@ export async function renderGif(
   file: ReadableFile,
   context: Context,
 ): Promise<{ bytes: number; notices: Notice[] }> {
-  const gif = await readGif(file);
+  const { rotation, crop, frames } = job.edit;
+  const keepsAll = job.output.format === 'gif' && rotation === 0 && !crop && !frames;
+  const gif = await readGif(file, keepsAll ? surveyAhead : undefined);
   const info = describeGif(gif, job.sources[0], file.size);
   const plan = planGif(info, job.export, job.edit);
   const start = frameStart(info.delaysMs, plan.frames.start);
