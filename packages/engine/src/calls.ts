@@ -4,7 +4,7 @@ import type { Context, ReadableFile } from './context';
 import { loadFont } from './draw/fonts';
 import { designPicture, markSprites } from './draw/mark/sprites';
 import { toPicture } from './draw/picture';
-import { drawStampSprite } from './draw/stampSprite';
+import { stampSprite } from './draw/stampSprite';
 import { inspectGif } from './gif/open';
 import { gifFrame } from './gif/preview';
 import { renderGif } from './gif/render';
@@ -56,8 +56,8 @@ export const calls: Calls = {
 
   async sprite({ text, style, frame }, { io }) {
     await loadFont(style.font, io);
-    const { canvas, bleed } = drawStampSprite(text, style, frame);
-    return { ...(await toPicture(canvas, 'image/png')), bleed };
+    const { draw, bleed } = stampSprite(text, style, frame);
+    return { ...(await toPicture(draw(), 'image/png')), bleed };
   },
 
   mark: markSprites,

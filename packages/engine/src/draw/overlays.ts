@@ -16,7 +16,7 @@ import type { Context2d } from './canvas';
 import type { Drawing } from './drawing';
 import { loadFont } from './fonts';
 import { drawMark } from './mark';
-import { drawStampSprite } from './stampSprite';
+import { stampSprite } from './stampSprite';
 
 export type Overlays = {
   notices: Notice[];
@@ -30,15 +30,16 @@ export type Overlays = {
 export type MarkCache = Map<MarkLayer, Drawing>;
 
 function drawStamp(text: string, layer: TimestampLayer, frame: Size): Drawing {
-  const { canvas, box, bleed } = drawStampSprite(text, layer.style, frame);
+  let canvas: OffscreenCanvas | undefined;
+  const { size, box, bleed, draw } = stampSprite(text, layer.style, frame);
   const corner = place(layer, box, frame);
   const [x, y] = [Math.round(corner.x) - bleed, Math.round(corner.y) - bleed];
   return {
-    bounds: { x, y, width: canvas.width, height: canvas.height },
+    bounds: { x, y, ...size },
     paint(context) {
       context.save();
       context.globalAlpha = layer.opacity;
-      context.drawImage(canvas, x, y);
+      context.drawImage((canvas ??= draw()), x, y);
       context.restore();
     },
   };

@@ -48,8 +48,8 @@ function surveyOf(frame: Frame): Survey | null {
 }
 
 /** Does the work of `surveyForInset` for the frames of a file that is still being read. */
-export function surveyAhead(soFar: Gif): void {
-  if (mayInset(soFar)) soFar.frames.every(surveyOf);
+export function surveyAhead({ size, frames }: Gif): void {
+  frames.every((frame) => isPlain(frame, size) && surveyOf(frame));
 }
 
 /**

@@ -2,10 +2,11 @@ import { bitsAt, MAX_BITS, MAX_CODES, reusedBytes, type Packed, type Run } from 
 import type { Decoded } from './lzw';
 
 const SUB_BLOCK = 255;
-const HASH_BITS = 14;
+const HASH_BITS = 15;
+const PROBE_STEP = 4099;
 
 /** Each entry is a prefix's code, the index after it and the code of both, in 12, 8 and 12 bits. 0 is empty. */
-const table = new Int32Array(1 << HASH_BITS);
+const strings = new Int32Array(1 << HASH_BITS);
 
 const writersRoom = reusedBytes();
 
@@ -46,14 +47,17 @@ export function putCodes(writer: BitWriter, indices: Uint8Array, rootBits: numbe
   const clear = 1 << rootBits;
   let bits = rootBits + 1;
   let next = clear + 2;
-  table.fill(0);
+  // The bundler makes a variable of every constant at the top, which would be loaded and checked at each step.
+  const table = strings.fill(0);
   for (let from = 0; from < indices.length;) {
     let code = indices[from++]!;
     for (; from < indices.length; from++) {
       const key = (code << 8) | indices[from]!;
-      let slot = Math.imul(key, 0x9e3779b1) >>> (32 - HASH_BITS);
+      // Only the index is hashed, which need not wait for the step before.
+      let slot = code ^ (Math.imul(indices[from]!, 0x9e3779b1) >>> (32 - HASH_BITS));
       let entry = table[slot]!;
-      while (entry !== 0 && entry >>> MAX_BITS !== key) entry = table[(slot = (slot + 1) & ((1 << HASH_BITS) - 1))]!;
+      while (entry !== 0 && entry >>> MAX_BITS !== key)
+        entry = table[(slot = (slot + PROBE_STEP) & ((1 << HASH_BITS) - 1))]!;
       if (entry === 0) {
         if (next < MAX_CODES) table[slot] = (key << MAX_BITS) | next;
         break;

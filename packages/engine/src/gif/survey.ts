@@ -16,18 +16,20 @@ const LEAST_CODES = 512;
 /** For each code, its string's length and then 8 bits of its first index. */
 const table = new Int32Array(MAX_CODES).map((_, code) => (1 << 8) | (code & 255));
 
-/** Answers with the pixels that the codes give, or infinity if one is not in the table. */
-function countStrings(codes: Uint16Array, length: number, strings: Int32Array, counts: Int32Array): number {
-  let pixels = 0;
-  for (let n = 0, next = MAX_COLOURS + 2; n < length; n++, next++) {
+/** Adds up the pixels that the codes give. False if one is not in the table. */
+function countStrings(codes: Uint16Array, length: number, strings: Int32Array, counts: Int32Array): boolean {
+  const first = MAX_COLOURS + 2;
+  const adding = Math.min(length, MAX_CODES - first);
+  let leastRoom = 0;
+  for (let n = 0; n < adding; n++) {
     const code = codes[n]!;
-    if (code >= next) return Infinity;
     const string = strings[code]!;
-    if (next < strings.length) strings[next] = string + (1 << 8);
+    leastRoom |= first + n - code - 1;
+    strings[first + n] = string + (1 << 8);
     counts[string & 255]! += string >> 8;
-    pixels += string >> 8;
   }
-  return pixels;
+  for (let n = adding; n < length; n++) counts[strings[codes[n]!]! & 255]! += strings[codes[n]!]! >> 8;
+  return leastRoom >= 0;
 }
 
 /** Walks a frame's codes, whose roots are 8 bits, and makes no pixel. Null unless they are sound and give just `pixels`. */
@@ -37,10 +39,13 @@ export function surveyLzw(packed: Packed, pixels: number): Survey | null {
   let to = 0;
   for (const { span, codes } of spansOf(packed)) {
     const from = to;
-    to += countStrings(codes, span.length, table, inRun.fill(0));
+    if (!countStrings(codes, span.length, table, inRun.fill(0))) return null;
+    for (let index = 0; index < counts.length; index++) {
+      counts[index]! += inRun[index]!;
+      to += inRun[index]!;
+    }
     if (to > pixels || (to < pixels && span.length < LEAST_CODES)) return null;
     runs.push({ span, from, to, uses: new Uint8ClampedArray(inRun) });
-    for (let index = 0; index < counts.length; index++) counts[index]! += inRun[index]!;
   }
   return to === pixels ? { runs, counts } : null;
 }

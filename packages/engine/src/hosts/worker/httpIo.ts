@@ -32,7 +32,9 @@ export function httpIo(baseUrl: string): Io {
           await ask('write', { uri, position: String(position) }, { method: 'POST', body });
         },
         async appendFrom(source, pieces) {
-          await ask('appendFrom', { uri, source }, { method: 'POST', body: JSON.stringify(toBatch(pieces)) });
+          // Given a long text, `fetch` holds up the worker for longer.
+          const body = new Blob([JSON.stringify(toBatch(pieces))]);
+          await ask('appendFrom', { uri, source }, { method: 'POST', body });
         },
         close: () => Promise.resolve(),
       };
