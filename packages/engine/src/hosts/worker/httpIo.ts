@@ -27,12 +27,12 @@ export function httpIo(baseUrl: string): Io {
     },
     async create(uri) {
       await ask('create', { uri }, { method: 'POST' });
+      // Given anything but a blob, `fetch` holds up the worker while it passes the body on.
       return {
-        async write(position, body) {
-          await ask('write', { uri, position: String(position) }, { method: 'POST', body });
+        async write(position, bytes) {
+          await ask('write', { uri, position: String(position) }, { method: 'POST', body: new Blob([bytes]) });
         },
         async appendFrom(source, pieces) {
-          // Given a long text, `fetch` holds up the worker for longer.
           const body = new Blob([JSON.stringify(toBatch(pieces))]);
           await ask('appendFrom', { uri, source }, { method: 'POST', body });
         },

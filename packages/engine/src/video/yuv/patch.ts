@@ -64,10 +64,6 @@ function over255(even: number, odd: number): number {
   return (((low + ((low >> 8) & EVEN_BYTES)) >> 8) & EVEN_BYTES) | ((high + ((high >> 8) & EVEN_BYTES)) & ~EVEN_BYTES);
 }
 
-/** Each byte of `word` times the same share of 255. */
-const scaleAll = (word: number, share: number): number =>
-  over255(Math.imul(word & EVEN_BYTES, share), Math.imul((word >> 8) & EVEN_BYTES, share));
-
 /** Each byte of `word` times its own share. */
 const scaleEach = (word: number, shares: number): number =>
   over255(
@@ -79,13 +75,25 @@ const scaleEach = (word: number, shares: number): number =>
 const wordsOf = ({ buffer, byteOffset, length }: Uint8Array): Int32Array =>
   new Int32Array(buffer, byteOffset, (length + 3) >> 2);
 
+/**
+ * A grid can cover every word of every frame, so this loop counts in 256ths, which need no division. A byte comes out
+ * at most one level from the exact one, and never carries into the next.
+ */
+function applyStretch(words: Int32Array, at: number, end: number, colours: Int32Array, i: number, cover: number): void {
+  const keep = Math.round(((255 - cover) * 256) / 255);
+  for (; at < end; at++, i++) {
+    const word = words[at]!;
+    const even = ((Math.imul(word & EVEN_BYTES, keep) + 0x00800080) >> 8) & EVEN_BYTES;
+    const odd = (Math.imul((word >> 8) & EVEN_BYTES, keep) + 0x00800080) & ~EVEN_BYTES;
+    words[at] = ((even | odd) + colours[i]!) | 0;
+  }
+}
+
 export function applyPatch(data: Uint8Array, { stretches, colours, singles }: Patch): void {
   const words = wordsOf(data);
   for (let next = 0, i = 0; next < stretches.length; next += 3) {
-    const keep = 255 - stretches[next + 2]!;
-    for (let at = stretches[next]!, end = stretches[next + 1]!; at < end; at++, i++) {
-      words[at] = scaleAll(words[at]!, keep) + colours[i]!;
-    }
+    applyStretch(words, stretches[next]!, stretches[next + 1]!, colours, i, stretches[next + 2]!);
+    i += stretches[next + 1]! - stretches[next]!;
   }
   for (let i = 0; i < singles.length; i += 3) {
     const at = singles[i]!;
