@@ -19,6 +19,8 @@ export type StackParams = {
   Designer: { templateId?: string; forProjectId?: string } | undefined;
   Export: { projectId: string };
   Viewer: { projectId: string };
+  /** Opens over the screen that asked for it, whose unsaved work stays. */
+  Upgrade: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

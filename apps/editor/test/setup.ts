@@ -1,11 +1,13 @@
 import { configure } from '@testing-library/react-native';
 import { disk } from './doubles/disk';
 import { phone } from './doubles/phone';
+import { keychain } from './doubles/secureStore';
 
 jest.mock('expo-file-system', () => require('./doubles/fileSystem'));
 jest.mock('expo-file-system/legacy', () => require('./doubles/legacyFileSystem'));
 jest.mock('expo-image-picker', () => require('./doubles/imagePicker'));
 jest.mock('expo-media-library', () => require('./doubles/mediaLibrary'));
+jest.mock('expo-secure-store', () => require('./doubles/secureStore'));
 jest.mock('expo-sharing', () => ({ isAvailableAsync: async () => true, shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('@react-native-documents/picker', () => require('./doubles/documentPicker'));
@@ -30,6 +32,7 @@ beforeEach(() => {
   jest.clearAllMocks();
   disk.reset();
   phone.reset();
+  keychain.clear();
 });
 
 afterAll(() => disk.destroy());

@@ -17,6 +17,8 @@ export * from './geometry/pose';
 export * from './geometry/shapes';
 export * from './media';
 export * from './gifLimits';
+export * from './payments/contract';
+export * from './payments/sandbox';
 export * from './photoLimits';
 export * from './messages/notices';
 export * from './messages/problems';
