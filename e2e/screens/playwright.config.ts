@@ -20,6 +20,10 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL,
+    storageState: {
+      cookies: [],
+      origins: [{ origin: baseURL, localStorage: [{ name: 'entitlement', value: '{"isPro":true}' }] }],
+    },
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: 'en-GB',

@@ -3,6 +3,9 @@ import { scratch } from '../support/tools';
 
 export { expect };
 
+/** Tests start with Pro. `test.use(FREE_USER)` starts those of a file or group without it. */
+export const FREE_USER = { storageState: { cookies: [], origins: [] } };
+
 /** Opens Home with nothing stored, and fails the test on any error that the page does not handle. */
 export const test = base.extend({
   page: async ({ page }, provide) => {

@@ -28,11 +28,12 @@ require('@nozbe/watermelondb/utils/common/logger').default.silence();
 // A screen's first render compiles its modules, which takes seconds on a cold cache.
 configure({ asyncUtilTimeout: 20_000 });
 
-beforeEach(() => {
+beforeEach(async () => {
   jest.clearAllMocks();
   disk.reset();
   phone.reset();
   keychain.clear();
+  await require('./doubles/user').bePro();
 });
 
 afterAll(() => disk.destroy());
