@@ -10,6 +10,7 @@ import { ImageScreen } from '../features/image/ImageScreen';
 import { ImportScreen } from '../features/import/ImportScreen';
 import { SlideshowScreen } from '../features/slideshow/SlideshowScreen';
 import { TimestampScreen } from '../features/timestamp/TimestampScreen';
+import { UpgradeScreen } from '../features/upgrade/UpgradeScreen';
 import { VideoScreen } from '../features/video/VideoScreen';
 import { WatermarkScreen } from '../features/watermark/WatermarkScreen';
 import type { StackParams } from '../navigation';
@@ -45,6 +46,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Designer" component={DesignerScreen} options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="Viewer" component={ViewerScreen} />
+        <Stack.Screen name="Upgrade" component={UpgradeScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

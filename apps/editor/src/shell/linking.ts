@@ -20,6 +20,7 @@ export const linking: LinkingOptions<StackParams> = {
       Designer: 'designer/:templateId?',
       Export: 'export/:projectId',
       Viewer: 'view/:projectId',
+      Upgrade: 'upgrade',
     },
   },
 };

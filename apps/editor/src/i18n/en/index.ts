@@ -14,6 +14,7 @@ import { slideshow } from './slideshow';
 import { templates } from './templates';
 import { timestamp } from './timestamp';
 import { tools } from './tools';
+import { upgrade } from './upgrade';
 import { video } from './video';
 import { watermark } from './watermark';
 
@@ -35,6 +36,7 @@ export const en = {
   templates,
   timestamp,
   tools,
+  upgrade,
   video,
   watermark,
 };
