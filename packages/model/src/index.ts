@@ -15,6 +15,7 @@ export * from './geometry/nudge';
 export * from './geometry/placement';
 export * from './geometry/pose';
 export * from './geometry/shapes';
+export * from './language';
 export * from './media';
 export * from './gifLimits';
 export * from './payments/contract';

@@ -1,8 +1,8 @@
 import { appSchema, tableSchema } from '@nozbe/watermelondb';
-import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
+import { addColumns, schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 
 export const schema = appSchema({
-  version: 1,
+  version: 2,
   tables: [
     tableSchema({
       name: 'projects',
@@ -73,10 +73,27 @@ export const schema = appSchema({
       columns: [
         { name: 'default_format', type: 'string', isOptional: true },
         { name: 'default_zone', type: 'string', isOptional: true },
+        { name: 'language', type: 'string', isOptional: true },
+        { name: 'remove_exported_originals', type: 'boolean', isOptional: true },
       ],
     }),
   ],
 });
 
 /** Every new schema version needs a step here: WatermelonDB erases a database that it cannot migrate. */
-export const migrations = schemaMigrations({ migrations: [] });
+export const migrations = schemaMigrations({
+  migrations: [
+    {
+      toVersion: 2,
+      steps: [
+        addColumns({
+          table: 'settings',
+          columns: [
+            { name: 'language', type: 'string', isOptional: true },
+            { name: 'remove_exported_originals', type: 'boolean', isOptional: true },
+          ],
+        }),
+      ],
+    },
+  ],
+});

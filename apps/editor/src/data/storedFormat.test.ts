@@ -1,5 +1,6 @@
 import { parseEdit, parseTemplateFile, stampClock } from '@video-stamp/model';
 import stored from '../../test/fixtures/database-v1.json';
+import storedSettings from '../../test/fixtures/settings-v2.json';
 import storedDrafts from '../../test/fixtures/drafts-v1.json';
 import fullEdit from '../../test/fixtures/edit-v1.json';
 import templateFile from '../../test/fixtures/template-v1.json';
@@ -13,7 +14,7 @@ import { migrations, schema } from './schema';
 import { settings } from './settings';
 import { templates } from './templates';
 
-// The fixture is what version 1 left on users' devices, so it never changes. A later format adds its own.
+// A fixture is what its version left on users' devices, so it never changes. A later format adds its own.
 const [video, photo, slideshow] = stored.projects;
 
 const stampOf = ({ edit, sources }, at) =>
@@ -21,7 +22,7 @@ const stampOf = ({ edit, sources }, at) =>
 
 beforeAll(() =>
   write(async () => {
-    for (const [name, rows] of Object.entries({ ...stored, ...storedTemplates })) {
+    for (const [name, rows] of Object.entries({ ...stored, ...storedTemplates, ...storedSettings })) {
       for (const { id, ...columns } of rows) await table(name).insert(id, columns);
     }
   }),
@@ -103,7 +104,12 @@ test('a draft opens after a start, which keeps its image and clears any other', 
 });
 
 test('the settings open', async () => {
-  expect(await settings.load()).toEqual({ defaultFormat: 'dd/MM/yyyy HH:mm', defaultZone: 'gmt' });
+  expect(await settings.load()).toEqual({
+    defaultFormat: 'd MMM yyyy HH:mm',
+    defaultZone: 'local',
+    language: 'de',
+    removeExportedOriginals: true,
+  });
 });
 
 test('migrations lead from the first version to the present one', () => {

@@ -1,11 +1,7 @@
-import { DEFAULT_STYLE } from '@video-stamp/model';
 import { observable, runInAction } from 'mobx';
-import { settings, type Settings } from '../data/settings';
+import { DEFAULT_SETTINGS, settings, type Settings } from '../data/settings';
 
-const current = observable.box<Settings>(
-  { defaultFormat: DEFAULT_STYLE.format, defaultZone: DEFAULT_STYLE.zone },
-  { deep: false },
-);
+const current = observable.box<Settings>(DEFAULT_SETTINGS, { deep: false });
 
 /** Always what is on disk, so a change that could not be saved never shows as made. */
 export const settingsStore = {
