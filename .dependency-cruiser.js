@@ -1,18 +1,23 @@
 const APP = '^apps/editor/src';
+const BACKEND = '^apps/payments/src';
 const TESTS = String.raw`\.(test|spec)\.tsx?$|/(test|testing)/`;
 
 /** From the top down. A folder may import from its own layer and from those below. */
 const APP_LAYERS = ['shell', 'features', 'editing|components|stores', 'data|platform'];
+const BACKEND_LAYERS = ['routes', 'purchases', 'processor', 'storage'];
 
 const forbid = (name, from, to) => ({ name, severity: 'error', from, to });
 
-const layerRules = APP_LAYERS.slice(1).map((layer, index) =>
-  forbid(
-    'app-layers-import-downwards',
-    { path: `${APP}/(${layer})/`, pathNot: TESTS },
-    { path: `${APP}/(${APP_LAYERS.slice(0, index + 1).join('|')})/` },
-  ),
-);
+const layerRules = (root, layers) =>
+  layers
+    .slice(1)
+    .map((layer, index) =>
+      forbid(
+        'layers-import-downwards',
+        { path: `${root}/(${layer})/`, pathNot: TESTS },
+        { path: `${root}/(${layers.slice(0, index + 1).join('|')})/` },
+      ),
+    );
 
 export default {
   forbidden: [
@@ -29,14 +34,21 @@ export default {
       { dependencyTypes: ['core'] },
     ),
     forbid('engine-imports-only-model', { path: '^packages/engine/' }, { path: '^(apps|packages/(?!model/|engine/))' }),
-    forbid('cli-imports-no-app', { path: '^packages/cli/' }, { path: '^apps/' }),
+    forbid(
+      'cli-imports-only-the-backends-entry',
+      { path: '^packages/cli/' },
+      { path: '^apps/', pathNot: `${BACKEND}/index` },
+    ),
+    forbid('backend-imports-only-model', { path: '^apps/payments/' }, { path: '^(apps/editor|packages/(?!model/))' }),
+    forbid('app-imports-no-backend', { path: APP, pathNot: TESTS }, { path: '^apps/payments/' }),
     forbid(
       'app-uses-engine-through-client',
       { path: '^apps/' },
       { path: '^packages/', pathNot: '^packages/(model/|engine/(src/client|dist|types)/)' },
     ),
 
-    ...layerRules,
+    ...layerRules(BACKEND, BACKEND_LAYERS),
+    ...layerRules(APP, APP_LAYERS),
     forbid(
       'app-basics-import-no-layer',
       { path: `${APP}/[^/]+/`, pathNot: [`${APP}/(${APP_LAYERS.join('|')})/`, TESTS] },

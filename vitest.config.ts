@@ -8,7 +8,7 @@ const quickProjects = [
   {
     test: {
       name: 'unit',
-      include: ['{packages,scripts,bench}/**/*.test.ts'],
+      include: ['{packages,apps/payments,scripts,bench}/**/*.test.ts'],
       exclude: [...NOT_OURS, SLOW],
       testTimeout: MINUTE / 2,
     },

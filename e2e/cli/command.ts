@@ -18,7 +18,7 @@ export function workspace(files: Record<string, string> = {}) {
   function start(args: string[], env = {}) {
     const child = spawn(process.execPath, [BIN, ...args], {
       cwd: folder,
-      env: { ...process.env, TMPDIR: temp, ...env },
+      env: { ...process.env, TMPDIR: temp, VIDEO_STAMP_DATABASE_URL: '', ...env },
     });
     const printed = { stdout: '', stderr: '' };
     child.stdout.setEncoding('utf8').on('data', (text) => (printed.stdout += text));

@@ -1,9 +1,11 @@
 import { expect, test } from 'vitest';
 import { workspace } from './command';
 
-test('serves the app and its engine on loopback, and explains a port that is taken', async ({ onTestFinished }) => {
+test('serves the app, its engine and the backend on loopback, and explains a port that is taken', async ({
+  onTestFinished,
+}) => {
   const { start, run } = workspace();
-  const { child, printed } = start(['--port', '0', '--no-open']);
+  const { child, printed } = start(['--port', '0', '--no-open', '--data', 'data']);
   onTestFinished(() => void child.kill());
   await expect.poll(() => printed.stdout + printed.stderr, { timeout: 30_000 }).not.toBe('');
   expect(printed.stderr).toBe('');
@@ -12,8 +14,10 @@ test('serves the app and its engine on loopback, and explains a port that is tak
   expect(await (await fetch(url)).text()).toContain('<div id="root">');
   expect((await fetch(`${url}engine/worker.js`)).headers.get('content-type')).toContain('javascript');
   expect((await fetch(`${url}engine/assets/missing.woff2`)).status).toBe(404);
+  expect(await (await fetch(`${url}api/product`)).json()).toMatchObject({ productId: 'pro_lifetime', sandbox: true });
+  expect((await fetch(`${url}api/missing`)).status).toBe(404);
 
-  const second = await run(['--port', port, '--no-open']);
+  const second = await run(['--port', port, '--no-open', '--data', 'data']);
   expect(second.stderr).toContain(`Port ${port} is in use`);
   expect(second.status).toBe(1);
 });

@@ -69,15 +69,15 @@ describe.each(Object.keys(SOURCES))('from %s', (source) => {
       command = await INSTALLS[install](await SOURCES[source]());
     });
 
-    test('it holds the built parts and needs no other package', () => {
+    test('it holds the built parts and depends only on the SQLite driver', () => {
       const installed = join(realpathSync(command), '../../../..');
       expect(readdirSync(join(installed, 'packages/cli')).sort()).toEqual(['bin', 'dist']);
-      expect(existsSync(join(installed, 'node_modules'))).toBe(false);
-      expect(JSON.parse(readFileSync(join(installed, 'package.json'), 'utf8')).dependencies).toBeUndefined();
+      const { dependencies } = JSON.parse(readFileSync(join(installed, 'package.json'), 'utf8'));
+      expect(Object.keys(dependencies)).toEqual(['libsql']);
     });
 
     test('it serves the app', async ({ onTestFinished }) => {
-      const server = spawn(command, ['--port', '0', '--no-open'], { cwd: emptyFolder(), env });
+      const server = spawn(command, ['--port', '0', '--no-open', '--data', 'data'], { cwd: emptyFolder(), env });
       onTestFinished(() => void server.kill());
       const [said] = await Promise.race([once(server.stdout, 'data'), once(server.stderr, 'data')]);
       expect(String(said)).toContain('http://127.0.0.1:');
@@ -94,6 +94,7 @@ describe.each(Object.keys(SOURCES))('from %s', (source) => {
       await page.waitForLoadState('networkidle');
       expect(faults).toEqual([]);
       expect((await fetch(`${url}engine/worker.js`)).headers.get('content-type')).toContain('javascript');
+      expect(await (await fetch(`${url}api/entitlement?deviceId=new-device`)).json()).toEqual({ isPro: false });
     });
 
     test.each(['worker', 'webview'])('it stamps a clip on the %s host', async (host) => {

@@ -4,6 +4,8 @@ import { findBrowser } from '../../packages/cli/src/browser/findBrowser';
 const SLOW = '**/*.slow.spec.ts';
 
 const port = Number(process.env.SCREENS_PORT ?? 4781);
+// Playwright empties it before each run.
+const output = `test-results/screens-${port}`;
 const baseURL = `http://127.0.0.1:${port}`;
 
 export default defineConfig({
@@ -11,7 +13,7 @@ export default defineConfig({
     { name: 'quick', testMatch: '**/*.spec.ts', testIgnore: SLOW },
     { name: 'slow', testMatch: SLOW },
   ],
-  outputDir: `../../test-results/screens-${port}`,
+  outputDir: `../../${output}`,
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
   workers: 2,
@@ -34,5 +36,10 @@ export default defineConfig({
     // Playwright's own Chromium has no H.264.
     launchOptions: { executablePath: findBrowser() },
   },
-  webServer: { command: `node packages/cli/bin/video-stamp.js --no-open --port ${port}`, cwd: '../..', url: baseURL },
+  webServer: {
+    // Every test comes from one address, so a rate limit would throttle them.
+    command: `node packages/cli/bin/video-stamp.js --no-open --port ${port} --rate-limit 0 --data ${output}/payments`,
+    cwd: '../..',
+    url: baseURL,
+  },
 });

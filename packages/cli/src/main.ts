@@ -1,10 +1,13 @@
 import { constants } from 'node:os';
 import { Command, InvalidArgumentError, Option } from 'commander';
 import { version } from '../package.json';
+import { DEFAULT_DATA, DEFAULT_RATE_LIMIT } from './backend';
 import { inspect } from './commands/inspect';
+import { DEFAULT_PAYMENTS_PORT, payments } from './commands/payments';
 import { render } from './commands/render';
 import { DEFAULT_PORT, serve } from './commands/serve';
 import { DEFAULT_HOST, HOSTS } from './hosts/table';
+import { LOOPBACK } from './listen';
 import { say, wordError } from './messages';
 
 const MAX_PORT = 65535;
@@ -13,6 +16,19 @@ function parsePort(text: string): number {
   if (!/^\d+$/.test(text) || Number(text) > MAX_PORT) throw new InvalidArgumentError(say('bad-port'));
   return Number(text);
 }
+
+function parseRateLimit(text: string): number {
+  if (!/^\d+$/.test(text)) throw new InvalidArgumentError(say('bad-rate-limit'));
+  return Number(text);
+}
+
+const dataOption = new Option('--data <dir>', "the folder of the payment backend's database").default(DEFAULT_DATA);
+const rateLimitOption = new Option(
+  '--rate-limit <number>',
+  'payment requests a minute per address and route; 0 is no limit',
+)
+  .argParser(parseRateLimit)
+  .default(DEFAULT_RATE_LIMIT);
 
 // By default these end the process without its `exit` event, which is what removes partial files.
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const) {
@@ -28,6 +44,8 @@ const program = new Command('video-stamp')
   .enablePositionalOptions()
   .option('--port <number>', 'the port to serve the app on; projects are kept per port', parsePort, DEFAULT_PORT)
   .option('--no-open', 'serve the app without opening a browser')
+  .addOption(dataOption)
+  .addOption(rateLimitOption)
   .action(serve);
 
 program
@@ -44,6 +62,19 @@ program
   .option('--force', 'replace outputs that exist; a source is never replaced')
   .option('--allow-modified', "stamp a file's modified time if it has no capture time")
   .action(render);
+
+program
+  .command('payments')
+  .description('run the sandbox payment backend by itself')
+  .option('--port <number>', 'the port to listen on', parsePort, DEFAULT_PAYMENTS_PORT)
+  .option('--host <address>', 'the address to listen on; any but loopback needs TLS', LOOPBACK)
+  .addOption(dataOption)
+  .addOption(new Option('--database-url <url>', 'use PostgreSQL in place of --data').env('VIDEO_STAMP_DATABASE_URL'))
+  .option('--tls-cert <file>', 'the certificate chain, in PEM')
+  .option('--tls-key <file>', 'its private key, in PEM')
+  .addOption(rateLimitOption)
+  .option('--trust-proxy <addresses>', 'proxies whose X-Forwarded-For names the client')
+  .action(payments);
 
 await program.parseAsync().catch((error: unknown) => {
   process.stderr.write(`${wordError(error)}\n`);

@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import { join } from 'node:path';
 import open from 'open';
 import sirv from 'sirv';
+import { startBackend, type BackendFlags } from '../backend';
 import { errorCode } from '../files/disk';
 import { listenOnLoopback, loopbackUrl } from '../listen';
 import { CliError, say } from '../messages';
@@ -11,13 +12,24 @@ import { APP_DIST } from '../paths';
 /** A browser keeps projects per origin, so they are found again only if the port stays the same. */
 export const DEFAULT_PORT = 4780;
 
-export type ServeFlags = { port: number; open: boolean };
+const API = '/api';
+
+export type ServeFlags = BackendFlags & { port: number; open: boolean };
 
 export async function serve(flags: ServeFlags): Promise<void> {
   const index = join(APP_DIST, 'index.html');
   if (!existsSync(index)) throw new CliError('not-built', { path: index });
+  const backend = await startBackend({
+    database: { folder: flags.data },
+    rateLimit: flags.rateLimit,
+    prefix: API,
+    log: { stream: process.stderr, level: 'error' },
+  });
   // `dev` makes the browser ask again each time, so that an upgrade never mixes old files with new.
-  const server = createServer(sirv(APP_DIST, { single: true, dev: true, etag: true }));
+  const app = sirv(APP_DIST, { single: true, dev: true, etag: true });
+  const server = createServer((request, response) =>
+    (request.url?.startsWith(`${API}/`) ? backend.handle : app)(request, response),
+  );
   const url = await listenOnLoopback(server, flags.port).catch((error: unknown) => {
     if (errorCode(error) !== 'EADDRINUSE') throw error;
     throw new CliError('port-in-use', { port: flags.port, url: loopbackUrl(flags.port) });
