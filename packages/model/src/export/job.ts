@@ -1,4 +1,5 @@
 import type { EditSpec } from '../edit/types';
+import type { Language } from '../language';
 import type { SourceFile } from '../media';
 import type { Notice } from '../problem';
 import type { Slideshow } from '../slideshow/settings';
@@ -27,6 +28,8 @@ export type RenderJob = Readonly<{
   /** Makes one video of all the sources. Of the edit, only the clock and the overlays then apply. */
   slideshow?: Slideshow;
   export: ExportOptions;
+  /** Of the words in stamps. Left out, they are English. */
+  language?: Language;
   /** Whether a file's modified time may be stamped. The app shows its warning before export, so it allows this. */
   allowModified: boolean;
 }>;

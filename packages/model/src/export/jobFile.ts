@@ -2,6 +2,7 @@ import Joi from 'joi';
 import { editSchema } from '../edit/schema';
 import type { EditSpec } from '../edit/types';
 import { BLUR_RADIUS_RANGE, type BlurLayer } from '../image/blurs';
+import { LANGUAGES, type Language } from '../language';
 import { ProblemError } from '../problem';
 import { SLIDE_COUNT, SLIDE_MS, slideshowSchema, type Slideshow } from '../slideshow/settings';
 import { validate } from '../validate';
@@ -14,6 +15,7 @@ export type JobFile = {
   edit: EditSpec;
   slideshow?: Slideshow;
   export: ExportOptions;
+  language?: Language;
 };
 
 const jobFileSchema = Joi.object<JobFile>({
@@ -30,6 +32,7 @@ const jobFileSchema = Joi.object<JobFile>({
   slideshow: slideshowSchema,
   output: Joi.string().required(),
   edit: editSchema.default(),
+  language: Joi.valid(...LANGUAGES),
   export: Joi.object({
     resolution: Joi.valid(...RESOLUTIONS).default(DEFAULT_EXPORT.resolution),
     quality: Joi.valid(...QUALITIES).default(DEFAULT_EXPORT.quality),

@@ -23,7 +23,7 @@ export function jobCapture(
 
 /** What each stamp of a job will read. It refuses a job that has no time to show, or only one it may not use. */
 export function planStamps(
-  { edit, allowModified, sources }: Pick<RenderJob, 'edit' | 'allowModified' | 'sources'>,
+  { edit, allowModified, sources, language }: Pick<RenderJob, 'edit' | 'allowModified' | 'sources' | 'language'>,
   capture: CaptureTime | null,
   rules: ZoneRules,
   firstShown?: SourceMs,
@@ -35,7 +35,7 @@ export function planStamps(
   }
   const notices = layers.flatMap(({ style }) => stampNotices(style, capture, rules));
   return {
-    clocks: new Map(layers.map((layer) => [layer, stampClock(layer.style, capture, rules, firstShown)])),
+    clocks: new Map(layers.map((layer) => [layer, stampClock(layer.style, capture, rules, firstShown, language)])),
     notices: [...new Map(notices.map((notice) => [notice.code, notice])).values()],
   };
 }

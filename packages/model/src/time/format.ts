@@ -1,3 +1,4 @@
+import type { Language } from '../language';
 import { ProblemError, type Problem } from '../problem';
 import { epochOf, toIso, wallAt, wholeSecond, type Moment, type ZoneRules } from './moment';
 import { parsePattern } from './pattern/parse';
@@ -39,10 +40,29 @@ export function formatProblem(format: string): Problem | null {
   return 'code' in pattern ? pattern : null;
 }
 
-export function formatMoment(moment: Moment, format: string, zone: StampZone, rules: ZoneRules): string {
+/** Presets with words, where a language lays them out its own way. An all-digit date keeps its order in every language. */
+const LOCAL_PRESETS: Partial<Record<Language, ReadonlyMap<string, string>>> = {
+  de: new Map([
+    ['d MMM yyyy HH:mm', 'd. MMM yyyy HH:mm'],
+    ['d MMM yyyy', 'd. MMM yyyy'],
+  ]),
+  ja: new Map([
+    ['d MMM yyyy HH:mm', 'yyyy年M月d日 HH:mm'],
+    ['d MMM yyyy', 'yyyy年M月d日'],
+    ['MM/dd/yyyy hh:mm a', 'MM/dd/yyyy a hh:mm'],
+  ]),
+};
+
+export function formatMoment(
+  moment: Moment,
+  format: string,
+  zone: StampZone,
+  rules: ZoneRules,
+  language: Language = 'en',
+): string {
   const shown = wholeSecond(inZone(moment, zone, rules));
   if (format === ISO_FORMAT) return toIso(shown);
-  const pattern = parsePattern(format);
+  const pattern = parsePattern(LOCAL_PRESETS[language]?.get(format) ?? format);
   if ('code' in pattern) throw new ProblemError(pattern.code, pattern.values);
-  return printPattern(pattern, shown);
+  return printPattern(pattern, shown, language);
 }

@@ -1,4 +1,5 @@
 import type { StampStyle } from '../edit/types';
+import type { Language } from '../language';
 import { ProblemError, type Notice, type NoticeCode } from '../problem';
 import { SECOND_MS, type SourceMs } from '../units';
 import { aheadAt, type CaptureTime } from './capture';
@@ -24,6 +25,7 @@ export function stampClock(
   capture: CaptureTime | null,
   rules: ZoneRules,
   firstShown: SourceMs = 0 as SourceMs,
+  language?: Language,
 ): StampClock {
   const given = stampStart(style, capture);
   if (!given) throw new ProblemError('no-capture-time');
@@ -40,7 +42,7 @@ export function stampClock(
       const second = secondAt(at);
       if (second !== last.second) {
         const moment = advance(start, second * SECOND_MS - start.wallMs);
-        last = { second, text: formatMoment(moment, style.format, style.zone, rules) };
+        last = { second, text: formatMoment(moment, style.format, style.zone, rules, language) };
       }
       return last.text;
     },

@@ -11,6 +11,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { problemText } from '../../i18n';
+import { useLanguage } from '../../i18n/language';
 import { space } from '../../theme/tokens';
 import { Text } from '../Text';
 import { Sheet } from './Sheet';
@@ -29,6 +30,7 @@ type Props = {
 /** Where users write a date pattern of their own. */
 export function PatternSheet({ format, example, zone, onChange, onClose }: Props): ReactElement {
   const { t } = useTranslation('timestamp');
+  const language = useLanguage();
   const [opened] = useState(() => ({ format, now: instant(Date.now()) }));
   const [typed, setTyped] = useState(format === ISO_FORMAT ? 'YYYY-MM-DDTHH:mm:ssZ' : format);
   const problem = formatProblem(typed);
@@ -36,7 +38,7 @@ export function PatternSheet({ format, example, zone, onChange, onClose }: Props
     <Sheet title={t('pattern.title')} onClose={onClose}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.rows}>
         <Text role="status" variant="title" tone={problem ? 'muted' : 'accentText'} style={styles.sample}>
-          {problem ? t('pattern.noSample') : formatMoment(example ?? opened.now, typed, zone, deviceZone)}
+          {problem ? t('pattern.noSample') : formatMoment(example ?? opened.now, typed, zone, deviceZone, language)}
         </Text>
         <TextField
           label={t('pattern.field')}

@@ -2,6 +2,7 @@ import { deviceZone, stampClock, type CaptureTime, type Size, type TimestampLaye
 import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useMemo, type ReactElement } from 'react';
+import { useLanguage } from '../../i18n/language';
 import { engine } from '../../platform/engine';
 import { useLatestAnswer } from '../useLatestAnswer';
 import type { LayerHandling } from './handling';
@@ -26,17 +27,18 @@ export const Stamp = observer(function Stamp({
   frame,
   handling,
 }: Props): ReactElement | null {
+  const language = useLanguage();
   const { style } = layer;
   const { start, end } = playhead.stretch;
   // Computed, so that this renders when the text changes rather than at every frame of the clip.
   const text = useMemo(() => {
-    const clock = stampClock(style, capture, deviceZone, start);
+    const clock = stampClock(style, capture, deviceZone, start, language);
     const second = computed(() => clock.nextTickAfter(playhead.clockMs));
     return {
       now: computed(() => clock.textAt(playhead.clockMs)),
       next: computed(() => clock.textAt(second.get() <= end ? second.get() : start)),
     };
-  }, [style, capture, playhead, start, end]);
+  }, [style, capture, playhead, start, end, language]);
 
   const pixels = toDevicePixels(frame);
   const { answer, problem, retry } = useLatestAnswer(

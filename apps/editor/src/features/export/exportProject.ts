@@ -12,6 +12,7 @@ import { outputPath } from '../../data/paths';
 import { projects } from '../../data/projects';
 import type { Project } from '../../data/projects.types';
 import { toSlideshow } from '../../data/shows';
+import { currentLanguage } from '../../i18n/language';
 import { engine } from '../../platform/engine';
 import { files } from '../../platform/files';
 import { formatOf } from './forecast';
@@ -26,6 +27,7 @@ function jobFor(project: Project, options: ExportOptions): RenderJob {
     edit: parseEdit(edit),
     ...(show && { slideshow: toSlideshow(show) }),
     export: options,
+    language: currentLanguage(),
     allowModified: true,
   };
 }

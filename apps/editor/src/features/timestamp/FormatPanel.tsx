@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Option } from '../../components/controls/Option';
 import { PatternSheet } from '../../components/controls/PatternSheet';
 import { Text } from '../../components/Text';
+import { useLanguage } from '../../i18n/language';
 import { space } from '../../theme/tokens';
 import type { TimestampStore } from './TimestampStore';
 
@@ -40,9 +41,11 @@ function FormatRow({ name, sample, chosen, onChoose }: RowProps): ReactElement {
 
 export const FormatPanel = observer(function FormatPanel({ stamp }: { stamp: TimestampStore }): ReactElement {
   const { t } = useTranslation('timestamp');
+  const language = useLanguage();
   const [writing, setWriting] = useState(false);
   const { start, style } = stamp;
-  const sampleOf = (format: string): string => (start ? formatMoment(start, format, style.zone, deviceZone) : format);
+  const sampleOf = (format: string): string =>
+    start ? formatMoment(start, format, style.zone, deviceZone, language) : format;
   const isOwn = !isPreset(style.format);
   return (
     <View role="radiogroup" aria-label={t('tools.format')} style={styles.list}>

@@ -14,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
+import { useLanguage } from '../../i18n/language';
 import { space, TARGET } from '../../theme/tokens';
 import { ClockSheet } from './ClockSheet';
 import type { TimestampStore } from './TimestampStore';
@@ -30,6 +31,7 @@ function originText(t: TFunction<'timestamp'>, { source, doubts, shiftedMs }: Ca
 /** The stamp's time, large enough to check, where it came from, and the way to correct it. */
 export const TimeOrigin = observer(function TimeOrigin({ stamp }: { stamp: TimestampStore }): ReactElement | null {
   const { t } = useTranslation('timestamp');
+  const language = useLanguage();
   const [correcting, setCorrecting] = useState(false);
   const { start, style } = stamp;
   const capture = style.source === 'fileTime' ? stamp.capture : null;
@@ -44,7 +46,7 @@ export const TimeOrigin = observer(function TimeOrigin({ stamp }: { stamp: Times
   return (
     <View style={styles.row}>
       <View accessible style={[styles.words, !capture && styles.centred]}>
-        <Text variant="title">{formatMoment(start, format, style.zone, deviceZone)}</Text>
+        <Text variant="title">{formatMoment(start, format, style.zone, deviceZone, language)}</Text>
         <Text variant="caption" tone={stamp.notices.length > 0 ? 'accentText' : 'muted'}>
           {capture ? originText(t, capture) : t('origin.now')}
         </Text>

@@ -1,7 +1,7 @@
-import { UTCDateMini } from '@date-fns/utc/date/mini';
-import { format } from 'date-fns/format';
+import type { Language } from '../../language';
 import { formatOffset, toIso, type Moment } from '../moment';
 import type { Field, Pattern, Unit } from './parse';
+import { fieldText } from './words';
 
 const UNKNOWN_UNITS: Record<Moment['precision'], Unit[]> = {
   day: ['hour', 'minute', 'second', 'half', 'zone'],
@@ -25,19 +25,21 @@ function closeGap(left: string, right: string, isFirst: boolean): string {
   return (JOINT.test(left.slice(suffix.length)) ? suffix : left.trimEnd()) + rest;
 }
 
-function valueOf({ unit, token }: Field, { wallMs, zone }: Moment): string | null {
-  if (unit !== 'zone') return format(new UTCDateMini(wallMs), token);
+function zoneText({ token }: Field, { zone }: Moment): string | null {
   if (zone === 'unknown') return null;
   if (token === 'offset') return formatOffset(zone === 'utc' ? 0 : zone);
   return zone === 'utc' ? 'GMT' : `GMT${formatOffset(zone)}`;
 }
 
 /** A moment's clock face in a pattern. A field that is not known is left out, with the marks that joined it on. */
-export function printPattern({ fields, after }: Pattern, moment: Moment): string {
+export function printPattern(pattern: Pattern, moment: Moment, language: Language): string {
+  const { fields, after } = pattern;
+  const valueOf = (field: Field): string | null =>
+    field.unit === 'zone' ? zoneText(field, moment) : fieldText(pattern, field, moment.wallMs, language);
   let printed = '';
   let pending = fields[0]?.before ?? '';
   for (const [i, field] of fields.entries()) {
-    const value = UNKNOWN_UNITS[moment.precision].includes(field.unit) ? null : valueOf(field, moment);
+    const value = UNKNOWN_UNITS[moment.precision].includes(field.unit) ? null : valueOf(field);
     const following = fields[i + 1]?.before ?? after;
     if (value !== null) printed += pending + value;
     pending = value === null ? closeGap(pending, following, printed === '') : following;
