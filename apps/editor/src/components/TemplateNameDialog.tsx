@@ -5,6 +5,7 @@ import { problemText } from '../i18n';
 import { Button } from './Button';
 import { TextField } from './controls/TextField';
 import { Dialog, dialogAction } from './Dialog';
+import { UpgradePrompt } from './UpgradePrompt';
 
 type Props = {
   initialName: string;
@@ -37,6 +38,7 @@ function NameForm({ initialName, onSave, onCancel }: Props): ReactElement {
     setSaving(false);
   }
 
+  if (problem?.code === 'template-limit') return <UpgradePrompt reason="templates" onClose={() => setProblem(null)} />;
   return (
     <Dialog
       title={t('name.title')}

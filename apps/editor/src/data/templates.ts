@@ -1,8 +1,12 @@
 import {
+  FREE_LIMITS,
   imagesOf,
+  mayAddTemplate,
+  NOT_BOUGHT,
   parseTemplateDraft,
   ProblemError,
   type Design,
+  type Entitlement,
   type Template,
   type TemplateDraft,
 } from '@video-stamp/model';
@@ -45,16 +49,27 @@ const describeImages = (id: string, design: Design): Promise<AssetColumns[]> =>
     }),
   );
 
-/** Every template is added here, whether it was designed, duplicated or imported. */
-function prepareNew(id: string, columns: Partial<TemplateColumns>): Row<TemplateColumns> {
-  return rows.prepareInsert(id, { ...columns, created_at: columns.updated_at });
+/** Every new template passes here. Only inside `write`, so that two saves cannot both take the last place. */
+async function checkRoom(entitlement: Entitlement): Promise<void> {
+  // A row that cannot be read cannot be deleted either, so it does not count.
+  const count = (await rows.all()).flatMap(readable).length;
+  if (!mayAddTemplate(entitlement, count)) throw new ProblemError('template-limit', { most: FREE_LIMITS.templates });
 }
 
-function writeRows(id: string, draft: TemplateDraft, previewUri: string, images: AssetColumns[]): Promise<Template> {
+function writeRows(
+  id: string,
+  draft: TemplateDraft,
+  previewUri: string,
+  images: AssetColumns[],
+  entitlement: Entitlement,
+): Promise<Template> {
   return write(async () => {
     const [old, oldImages] = [await rows.find(id), await assetsOf(id)];
+    if (!old) await checkRoom(entitlement);
     const columns = { ...draftColumns(draft), preview_uri: previewUri, updated_at: Date.now() };
-    const row = old ? old.prepareUpdate(() => old.assign(columns)) : prepareNew(id, columns);
+    const row = old
+      ? old.prepareUpdate(() => old.assign(columns))
+      : rows.prepareInsert(id, { ...columns, created_at: columns.updated_at });
     await batch([
       row,
       ...oldImages.map((image) => image.prepareDestroyPermanently()),
@@ -71,7 +86,7 @@ const isExporting = async (id: string): Promise<boolean> =>
 
 export const templates: Templates = {
   // Images that a new design drops stay until `recover`, since an undo in the designer may bring them back.
-  async save(given, id = randomUUID()) {
+  async save(given, id = randomUUID(), entitlement = NOT_BOUGHT) {
     const draft = parseTemplateDraft(given);
     const preview = await drawDesign(draft.design, PREVIEW_SIZE);
     const folder = templateFolder(id);
@@ -80,7 +95,7 @@ export const templates: Templates = {
       const design = await copyImages(draft.design, (uri) => (folderOf(uri) === folder ? uri : newPathIn(folder, uri)));
       const previewUri = newPathIn(folder, '.png');
       await files.write(previewUri, preview, 'base64');
-      return await writeRows(id, { ...draft, design }, previewUri, await describeImages(id, design));
+      return await writeRows(id, { ...draft, design }, previewUri, await describeImages(id, design), entitlement);
     } catch (error) {
       await emptyExcept(folder, before);
       throw error;

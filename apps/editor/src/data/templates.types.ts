@@ -1,9 +1,12 @@
-import type { Template, TemplateDraft, WatermarkLayer } from '@video-stamp/model';
+import type { Entitlement, Template, TemplateDraft, WatermarkLayer } from '@video-stamp/model';
 
 /** Each write is on disk when its promise resolves. One that fails changes nothing. */
 export type Templates = {
-  /** Makes a template, or replaces the one with `id`. It takes its own copies of the design's images. */
-  save(draft: TemplateDraft, id?: string): Promise<Template>;
+  /**
+   * Makes a template, or replaces the one with `id`. It takes its own copies of the design's images. A new one past the
+   * limit of `entitlement`, which is Free unless given, rejects with `template-limit`.
+   */
+  save(draft: TemplateDraft, id?: string, entitlement?: Entitlement): Promise<Template>;
   /** Changes nothing else, so the template keeps its place in the list. */
   rename(id: string, name: string): Promise<void>;
   find(id: string): Promise<Template | null>;

@@ -1,10 +1,13 @@
 import {
+  appMarkOn,
   deviceZone,
+  keptCorner,
   place,
   planStamps,
   type CaptureTime,
   type MarkLayer,
   type Notice,
+  type Point,
   type RenderJob,
   type Size,
   type SourceMs,
@@ -29,10 +32,10 @@ export type Overlays = {
 /** Marks that were drawn already for a frame of the same size. */
 export type MarkCache = Map<MarkLayer, Drawing>;
 
-function drawStamp(text: string, layer: TimestampLayer, frame: Size): Drawing {
+function drawStamp(text: string, layer: TimestampLayer, frame: Size, kept?: Point): Drawing {
   let canvas: OffscreenCanvas | undefined;
   const { size, box, bleed, draw } = stampSprite(text, layer.style, frame);
-  const corner = place(layer, box, frame);
+  const corner = place(layer, box, frame, kept);
   const [x, y] = [Math.round(corner.x) - bleed, Math.round(corner.y) - bleed];
   return {
     bounds: { x, y, ...size },
@@ -45,11 +48,11 @@ function drawStamp(text: string, layer: TimestampLayer, frame: Size): Drawing {
   };
 }
 
-function stampOverlay(layer: TimestampLayer, clock: StampClock, frame: Size): (at: SourceMs) => Drawing {
+function stampOverlay(layer: TimestampLayer, clock: StampClock, frame: Size, kept?: Point): (at: SourceMs) => Drawing {
   let last: { text: string; drawing: Drawing } | undefined;
   return (at) => {
     const text = clock.textAt(at);
-    if (last?.text !== text) last = { text, drawing: drawStamp(text, layer, frame) };
+    if (last?.text !== text) last = { text, drawing: drawStamp(text, layer, frame, kept) };
     return last.drawing;
   };
 }
@@ -63,15 +66,20 @@ export async function prepareOverlays(
 ): Promise<Overlays> {
   const { clocks, notices } = planStamps(job, capture, deviceZone, firstShown);
   const overlays: ((at: SourceMs) => Drawing)[] = [];
+  const kept = keptCorner(job.edit, frame);
   for (const layer of job.edit.overlays) {
     if (layer.kind === 'timestamp') {
       await loadFont(layer.style.font, io);
-      overlays.push(stampOverlay(layer, clocks.get(layer)!, frame));
+      overlays.push(stampOverlay(layer, clocks.get(layer)!, frame, kept));
     } else {
-      const mark = marks.get(layer) ?? (await drawMark(layer, frame, io));
+      const mark = marks.get(layer) ?? (await drawMark(layer, frame, io, kept));
       marks.set(layer, mark);
       overlays.push(() => mark);
     }
+  }
+  if (job.edit.appMark) {
+    const mark = await drawMark(appMarkOn(frame), frame, io);
+    overlays.push(() => mark);
   }
   const drawingsAt = (at: SourceMs): Drawing[] => overlays.map((overlay) => overlay(at));
   return {

@@ -43,7 +43,7 @@ export async function slidePictures(
       const own: RenderJob = { ...job, sources: [source] };
       const capture = jobCapture(own, inFile, Date.now());
       const shown = slideOverlays(job.edit, capture);
-      const edit = { ...EMPTY_EDIT, overlays: shown };
+      const edit = { ...EMPTY_EDIT, overlays: shown, appMark: job.edit.appMark };
       const overlays = await prepareOverlays({ ...own, edit }, capture, size, context, { marks });
       const about =
         shown.length < job.edit.overlays.length ? [{ code: 'slide-has-no-time' } as const] : overlays.notices;

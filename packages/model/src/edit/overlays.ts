@@ -1,5 +1,5 @@
 import { placementOfPose, type Pose } from '../geometry/pose';
-import { clamp, type Size } from '../geometry/shapes';
+import { clamp, type Point, type Size } from '../geometry/shapes';
 import { designOf, markCentre, markSize, SCALE_RANGE, type MarkLayer, type WatermarkLayer } from '../mark/watermark';
 import { EMPTY_EDIT } from './defaults';
 import type { EditSpec, OverlayLayer, TimestampLayer } from './types';
@@ -34,12 +34,14 @@ export const pictureEditOf = (edit: EditSpec): EditSpec => ({
   adjust: edit.adjust,
   blurs: edit.blurs,
   overlays: blurringMarksOf(edit),
+  // It moves those marks, and their blurs with them.
+  appMark: edit.appMark,
 });
 
 /** How a mark whose tile has this `shape` lies on a frame. */
-export function poseOfMark(layer: MarkLayer, shape: Size, frame: Size): Pose {
+export function poseOfMark(layer: MarkLayer, shape: Size, frame: Size, kept?: Point): Pose {
   const size = markSize(layer, shape, frame);
-  return { centre: markCentre(layer, size, frame), size, rotationDeg: layer.rotationDeg };
+  return { centre: markCentre(layer, size, frame, kept), size, rotationDeg: layer.rotationDeg };
 }
 
 /** The mark after fingers took it from `start` to `end`. A text that was shrunk to fit keeps its scale if only moved. */

@@ -58,4 +58,6 @@ export type EditSpec = Framing &
     adjust: Adjustments;
     blurs: readonly BlurLayer[];
     overlays: readonly OverlayLayer[];
+    /** Only the policy sets this, for a preview or a job. The schema refuses it, so no stored edit has it. */
+    appMark?: true;
   }>;

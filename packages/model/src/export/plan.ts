@@ -66,6 +66,7 @@ export function planVideo(source: VideoInfo, { resolution, quality }: ExportOpti
     sound: planSound(source, edit),
     keepsPixels:
       edit.overlays.length === 0 &&
+      !edit.appMark &&
       edit.blurs.length === 0 &&
       edit.speed === 1 &&
       size.width === whole.width &&

@@ -29,13 +29,33 @@ export function keepInside(start: number, free: number): number {
   return free < 0 ? free / 2 : clamp(start, 0, free);
 }
 
-/** The top left corner of an overlay's box, which never leaves the frame. */
-export function place({ anchor, offsetX, offsetY }: Placement, box: Size, frame: Size): Point {
+/** Pixels on a frame whose short side is 1080. Overlays keep `gap` away from the mark. */
+const APP_MARK = { width: 210, height: 48, gap: 8 };
+
+export const appMarkWidth = (frame: Size): number => APP_MARK.width * lengthScale(frame);
+
+/** Where the corner that an edit keeps for the app mark starts, if it has the mark. All right of it and below is kept. */
+export function keptCorner({ appMark }: { appMark?: boolean }, frame: Size): Point | undefined {
+  const from = (side: keyof Size): number =>
+    frame[side] - (MARGIN + APP_MARK[side] + APP_MARK.gap) * lengthScale(frame);
+  return appMark ? { x: from('width'), y: from('height') } : undefined;
+}
+
+/** A box that reaches into the kept corner rises until it is clear. One that is too tall for that stays. */
+export function clearOf(kept: Point | undefined, { x, y }: Point, box: Size): Point {
+  'worklet';
+  if (!kept || x + box.width <= kept.x || box.height > kept.y) return { x, y };
+  return { x, y: Math.min(y, kept.y - box.height) };
+}
+
+/** The top left corner of an overlay's box, which never leaves the frame, and stays out of a `kept` corner. */
+export function place({ anchor, offsetX, offsetY }: Placement, box: Size, frame: Size, kept?: Point): Point {
   const { x, y } = anchored(anchor, box, frame);
-  return {
+  const corner = {
     x: keepInside(x + offsetX * frame.width, frame.width - box.width),
     y: keepInside(y + offsetY * frame.height, frame.height - box.height),
   };
+  return clearOf(kept, corner, box);
 }
 
 /**

@@ -1,5 +1,5 @@
 // What is marked 'worklet', here and in what this imports, runs on a phone's UI thread while fingers move.
-import { anchorStop, keepInside, placementAt, type Placement } from './placement';
+import { anchorStop, clearOf, keepInside, placementAt, type Placement } from './placement';
 import { clamp, turnedBounds, type Point, type Size } from './shapes';
 
 /** A box on a frame. `size` is measured before it is turned clockwise about its centre. */
@@ -9,6 +9,8 @@ export type PoseRules = Readonly<{
   frame: Size;
   /** With it, the box stays in the frame and snaps to the nine anchors. Without, it snaps only to the middle. */
   anchorMargin?: number;
+  /** The corner that the box stays out of. */
+  kept?: Point;
   /** Without it, the box keeps its size and angle. */
   widths?: Readonly<{ min: number; max: number }>;
 }>;
@@ -58,7 +60,7 @@ function snapAlong(centre: number, size: number, side: number, margin?: number):
 }
 
 /** Where a box goes that fingers took from `start` to `wanted`. What they left alone is not snapped. */
-export function snapPose(start: Pose, wanted: Pose, { frame, anchorMargin, widths }: PoseRules): SnappedPose {
+export function snapPose(start: Pose, wanted: Pose, { frame, anchorMargin, kept, widths }: PoseRules): SnappedPose {
   'worklet';
   const resized = widths !== undefined && wanted.size.width !== start.size.width;
   const turned = widths !== undefined && wanted.rotationDeg !== start.rotationDeg;
@@ -68,7 +70,9 @@ export function snapPose(start: Pose, wanted: Pose, { frame, anchorMargin, width
   const bounds = turnedBounds(size, rotationDeg);
   const x = snapAlong(wanted.centre.x, bounds.width, frame.width, anchorMargin);
   const y = snapAlong(wanted.centre.y, bounds.height, frame.height, anchorMargin);
-  return { centre: { x: x.at, y: y.at }, size, rotationDeg, column: x.line, row: y.line };
+  const top = y.at - bounds.height / 2;
+  const rise = top - clearOf(kept, { x: x.at - bounds.width / 2, y: top }, bounds).y;
+  return { centre: { x: x.at, y: y.at - rise }, size, rotationDeg, column: x.line, row: rise > 0 ? null : y.line };
 }
 
 /** Covers the rounding of a snapped corner. */

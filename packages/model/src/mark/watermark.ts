@@ -90,10 +90,14 @@ export function markSize(layer: MarkLayer, shape: Size, frame: Size): Size {
   return { width: asked.width * fit, height: asked.height * fit };
 }
 
+/** A grid covers the whole frame, so no corner is kept from it. */
+export const keptFrom = ({ repeat }: MarkPlacement, kept?: Point): Point | undefined =>
+  repeat === 'grid' ? undefined : kept;
+
 /** Where the centre of a mark of this size lies. A grid has one of its tiles there. */
-export function markCentre(layer: MarkPlacement, size: Size, frame: Size): Point {
+export function markCentre(layer: MarkPlacement, size: Size, frame: Size, kept?: Point): Point {
   const bounds = turnedBounds(size, layer.rotationDeg);
-  const { x, y } = place(layer, bounds, frame);
+  const { x, y } = place(layer, bounds, frame, keptFrom(layer, kept));
   return { x: x + bounds.width / 2, y: y + bounds.height / 2 };
 }
 

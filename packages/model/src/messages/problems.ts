@@ -28,6 +28,7 @@ export const problems = {
   'photos-denied': 'The app may not see your photos. Allow access to photos in Settings.',
   'template-name-empty': 'Give the template a name.',
   'template-name-too-long': "A template's name can have up to {{most}} characters.",
+  'template-limit': 'Free keeps up to {{most}} templates. Delete one, or upgrade to Pro.',
   'template-in-use': "This template can't be deleted now. An export is using it, so try again when that has finished.",
   'template-file-too-large': "This template can't be imported. Template files can be up to {{megabytes}} MB.",
   'template-file-empty': "This template can't be imported. The file is empty.",

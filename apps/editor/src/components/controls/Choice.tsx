@@ -7,7 +7,8 @@ import { Option } from './Option';
 type Props<Value> = {
   /** Names the group for screen readers. */
   label: string;
-  options: readonly { value: Value; label: string }[];
+  /** A `tag` is one small word after the label. */
+  options: readonly { value: Value; label: string; tag?: string }[];
   value: Value | null;
   onChange(value: Value): void;
 };
@@ -21,14 +22,19 @@ export function Choice<Value extends string | number>({ label, options, value, o
       {options.map((option) => (
         <Option
           key={option.value}
-          label={option.label}
+          label={option.tag ? `${option.label}, ${option.tag}` : option.label}
           chosen={option.value === value}
           onChoose={() => onChange(option.value)}
-          style={[styles.pill, { minWidth: share }]}
+          style={[styles.pill, option.tag !== undefined && styles.tagged, { minWidth: share }]}
         >
           <Text variant="label" tone={option.value === value ? 'accentText' : 'text'}>
             {option.label}
           </Text>
+          {option.tag && (
+            <Text variant="eyebrow" tone="muted">
+              {option.tag}
+            </Text>
+          )}
         </Option>
       ))}
     </View>
@@ -38,4 +44,5 @@ export function Choice<Value extends string | number>({ label, options, value, o
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   pill: { flexGrow: 1, paddingHorizontal: space.sm },
+  tagged: { flexDirection: 'row', gap: space.xs },
 });

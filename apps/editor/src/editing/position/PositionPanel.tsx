@@ -1,4 +1,4 @@
-import { frameOf, nudge, withOverlay, type Anchor, type Point } from '@video-stamp/model';
+import { allowedEdit, frameOf, keptCorner, nudge, withOverlay, type Anchor, type Point } from '@video-stamp/model';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
+import { entitlementStore } from '../../stores/entitlement';
 import { space } from '../../theme/tokens';
 import type { EditorStore } from '../EditorStore';
 import { Panel } from '../Panel';
@@ -29,10 +30,11 @@ export const PositionPanel = observer(function PositionPanel({ editor, index, ba
 
   const isOffset = layer.offsetX !== 0 || layer.offsetY !== 0;
   const anchorAt = (anchor: Anchor): void => editor.place(index, { anchor, offsetX: 0, offsetY: 0 });
-  const nudgeBy = (steps: Point): void =>
-    editor.adjust(
-      withOverlay(editor.edit, index, { ...layer, ...nudge(layer, steps, frameOf(editor.info, editor.edit)) }),
-    );
+  const nudgeBy = (steps: Point): void => {
+    const frame = frameOf(editor.info, editor.edit);
+    const kept = keptCorner(allowedEdit(entitlementStore.value, editor.edit), frame);
+    editor.adjust(withOverlay(editor.edit, index, { ...layer, ...nudge(layer, steps, frame, kept) }));
+  };
   return (
     <Panel>
       <View style={styles.halves}>

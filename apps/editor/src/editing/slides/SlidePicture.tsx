@@ -1,5 +1,6 @@
 import {
   fixClock,
+  keptCorner,
   pictureEditOf,
   stampStart,
   type EditSpec,
@@ -12,6 +13,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Slide } from '../../data/projects.types';
 import { engine } from '../../platform/engine';
+import { AppMark } from '../stage/AppMark';
 import { EnginePicture } from '../stage/EnginePicture';
 import { handlingOf, type Handling, type LayerHandling } from '../stage/handling';
 import { Mark } from '../stage/Mark';
@@ -26,9 +28,11 @@ const STILL = { clockMs: START, stretch: { start: START, end: START, speed: 1 } 
 
 type StampProps = { slide: Slide; edit: EditSpec; layer: TimestampLayer; frame: Size; handling?: LayerHandling };
 
-function SlideStamp({ slide: { source }, edit: { clock }, ...stamp }: StampProps): ReactElement | null {
+function SlideStamp({ slide: { source }, edit, ...stamp }: StampProps): ReactElement | null {
+  const { clock } = edit;
+  const kept = keptCorner(edit, stamp.frame);
   const capture = useMemo(() => fixClock(source.info.capture, clock), [source, clock]);
-  return stampStart(stamp.layer.style, capture) && <Stamp {...stamp} capture={capture} playhead={STILL} />;
+  return stampStart(stamp.layer.style, capture) && <Stamp {...stamp} kept={kept} capture={capture} playhead={STILL} />;
 }
 
 type Props = { playhead: SlidePlayhead; edit: EditSpec; frame: Size; handling?: Handling };
@@ -56,7 +60,8 @@ export const SlidePicture = observer(function SlidePicture({ playhead, edit, fra
       <EnginePicture latest={latest} framing={edit} frame={frame} />
       {edit.overlays.map((layer, index) => {
         const handled = handling && handlingOf(handling, edit, index);
-        if (layer.kind !== 'timestamp') return <Mark key={index} layer={layer} frame={frame} handling={handled} />;
+        if (layer.kind !== 'timestamp')
+          return <Mark key={index} layer={layer} frame={frame} kept={keptCorner(edit, frame)} handling={handled} />;
         return stamped.map((slide) => (
           <View
             key={`${index} ${slide.id}`}
@@ -67,6 +72,7 @@ export const SlidePicture = observer(function SlidePicture({ playhead, edit, fra
           </View>
         ));
       })}
+      {edit.appMark && <AppMark frame={frame} />}
     </>
   );
 });

@@ -1,9 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
-import { fitInside, musicVolume, SECOND_MS, sizeOfAspect, type EditSpec, type Size } from '@video-stamp/model';
+import {
+  allowedEdit,
+  fitInside,
+  musicVolume,
+  SECOND_MS,
+  sizeOfAspect,
+  type EditSpec,
+  type Size,
+} from '@video-stamp/model';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { entitlementStore } from '../../stores/entitlement';
 import { onStage, space } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { SoundTrack } from '../sound/SoundTrack';
@@ -63,7 +72,7 @@ export const SlideStage = observer(function SlideStage(props: Props): ReactEleme
               { left: onPixel((room.width - frame.width) / 2), top: onPixel((room.height - frame.height) / 2) },
             ]}
           >
-            <SlidePicture {...props} frame={frame} />
+            <SlidePicture {...props} edit={allowedEdit(entitlementStore.value, props.edit)} frame={frame} />
           </View>
         )}
       </View>

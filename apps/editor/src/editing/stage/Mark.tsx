@@ -1,4 +1,12 @@
-import { markAtPose, poseOfMark, SCALE_RANGE, type Size, type MarkLayer } from '@video-stamp/model';
+import {
+  keptFrom,
+  markAtPose,
+  poseOfMark,
+  SCALE_RANGE,
+  type Point,
+  type Size,
+  type MarkLayer,
+} from '@video-stamp/model';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +21,7 @@ import { Posed } from './Posed';
 import { StageProblem } from './StageProblem';
 import { Transformable } from './Transformable';
 
-type Props = { layer: MarkLayer; frame: Size; handling?: LayerHandling };
+type Props = { layer: MarkLayer; frame: Size; kept?: Point; label?: string; handling?: LayerHandling };
 
 /** Leaves out what the stage does by itself, so that a change to that asks the engine for nothing. */
 const drawnPartOf = (layer: MarkLayer): MarkLayer => ({
@@ -23,7 +31,7 @@ const drawnPartOf = (layer: MarkLayer): MarkLayer => ({
 });
 
 /** A watermark, text or sticker where the export will put it. A grid is handled by one of its tiles. */
-export const Mark = observer(function Mark({ layer, frame, handling }: Props): ReactElement | null {
+export const Mark = observer(function Mark({ layer, frame, kept, label, handling }: Props): ReactElement | null {
   const { t } = useTranslation('editor');
   const request = { layer: drawnPartOf(layer), frame: toDevicePixels(frame) };
   const { answer, problem, retry } = useLatestAnswer(engine.mark, request);
@@ -36,8 +44,13 @@ export const Mark = observer(function Mark({ layer, frame, handling }: Props): R
       <Bitmap uri={uri} />
     </View>
   );
-  const pose = poseOfMark(layer, size, frame);
-  const posed = { label: layerName(t, layer), pose, children: faded(tile.uri), pattern: grid && faded(grid.uri) };
+  const pose = poseOfMark(layer, size, frame, kept);
+  const posed = {
+    label: label ?? layerName(t, layer),
+    pose,
+    children: faded(tile.uri),
+    pattern: grid && faded(grid.uri),
+  };
   if (!handling) return <Posed {...posed} />;
   return (
     <Transformable
@@ -45,6 +58,7 @@ export const Mark = observer(function Mark({ layer, frame, handling }: Props): R
       {...handling}
       anchored
       frame={frame}
+      kept={keptFrom(layer, kept)}
       widths={{ min: SCALE_RANGE.min * frame.width, max: SCALE_RANGE.max * frame.width }}
       onChange={(end) => handling.onChange(markAtPose(layer, pose, end, frame))}
     />

@@ -1,5 +1,5 @@
 import type { Sprite } from '@video-stamp/engine/client';
-import { place, placementOfPose, type Size, type TimestampLayer } from '@video-stamp/model';
+import { place, placementOfPose, type Point, type Size, type TimestampLayer } from '@video-stamp/model';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Bitmap } from '../Bitmap';
@@ -14,15 +14,16 @@ type Props = {
   scale: number;
   layer: TimestampLayer;
   frame: Size;
+  kept?: Point;
   handling?: LayerHandling;
 };
 
 /** A sprite where the export will put it. */
-export function Overlay({ label, sprite, scale, layer, frame, handling }: Props): ReactElement {
+export function Overlay({ label, sprite, scale, layer, frame, kept, handling }: Props): ReactElement {
   const bleed = sprite.bleed * scale;
   const whole = { width: sprite.width * scale, height: sprite.height * scale };
   const size = { width: whole.width - 2 * bleed, height: whole.height - 2 * bleed };
-  const { x, y } = place(layer, size, frame);
+  const { x, y } = place(layer, size, frame, kept);
   const pose = { centre: { x: x + size.width / 2, y: y + size.height / 2 }, size, rotationDeg: 0 };
 
   const children = (
@@ -38,6 +39,7 @@ export function Overlay({ label, sprite, scale, layer, frame, handling }: Props)
       {...handling}
       anchored
       frame={frame}
+      kept={kept}
       onChange={(end) => handling.onChange({ ...layer, ...placementOfPose(end, frame) })}
     />
   );

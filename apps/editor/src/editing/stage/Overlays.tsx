@@ -1,6 +1,7 @@
-import { stampStart, type CaptureTime, type EditSpec, type Size } from '@video-stamp/model';
+import { keptCorner, stampStart, type CaptureTime, type EditSpec, type Size } from '@video-stamp/model';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AppMark } from './AppMark';
 import { handlingOf, type Handling } from './handling';
 import { Mark } from './Mark';
 import type { Playhead } from './Playhead';
@@ -20,7 +21,7 @@ type Props = {
 export const Overlays = ({ edit, frame, capture, playhead, handling, hidden }: Props): ReactElement => (
   <View style={[styles.sheet, hidden && styles.hidden]}>
     {edit.overlays.map((layer, index) => {
-      const shared = { frame, handling: handling && handlingOf(handling, edit, index) };
+      const shared = { frame, kept: keptCorner(edit, frame), handling: handling && handlingOf(handling, edit, index) };
       if (layer.kind !== 'timestamp') return <Mark key={index} layer={layer} {...shared} />;
       return (
         stampStart(layer.style, capture) && (
@@ -28,6 +29,7 @@ export const Overlays = ({ edit, frame, capture, playhead, handling, hidden }: P
         )
       );
     })}
+    {edit.appMark && <AppMark frame={frame} />}
   </View>
 );
 

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import {
+  allowedEdit,
   blurringMarksOf,
   EMPTY_EDIT,
   exactFraming,
@@ -18,6 +19,7 @@ import { useEffect, useLayoutEffect, useMemo, useState, type ReactElement } from
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ProjectSource } from '../../data/projects.types';
+import { entitlementStore } from '../../stores/entitlement';
 import { space } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { Clip } from './Clip';
@@ -65,7 +67,9 @@ export const Stage = observer(function Stage({
 }: Props): ReactElement {
   const { t } = useTranslation('editor');
   const palette = usePalette();
-  const edit = overWhole ? { ...withFraming(full, info, { rotation: full.rotation }), overlays: [] } : full;
+  const edit = overWhole
+    ? { ...withFraming(full, info, { rotation: full.rotation }), overlays: [] }
+    : allowedEdit(entitlementStore.value, full);
   const playhead = usePlayhead(info, full, given);
   const needsFrames = blurringMarksOf(edit).length > 0;
   useLayoutEffect(() => playhead.needFrames(needsFrames), [playhead, needsFrames]);

@@ -1,4 +1,11 @@
-import { deviceZone, stampClock, type CaptureTime, type Size, type TimestampLayer } from '@video-stamp/model';
+import {
+  deviceZone,
+  stampClock,
+  type CaptureTime,
+  type Point,
+  type Size,
+  type TimestampLayer,
+} from '@video-stamp/model';
 import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useMemo, type ReactElement } from 'react';
@@ -16,6 +23,7 @@ type Props = {
   capture: CaptureTime | null;
   playhead: Pick<Playhead, 'clockMs' | 'stretch'>;
   frame: Size;
+  kept?: Point;
   handling?: LayerHandling;
 };
 
@@ -25,6 +33,7 @@ export const Stamp = observer(function Stamp({
   capture,
   playhead,
   frame,
+  kept,
   handling,
 }: Props): ReactElement | null {
   const language = useLanguage();
@@ -55,6 +64,7 @@ export const Stamp = observer(function Stamp({
         scale={frame.width / answer.request.frame.width}
         layer={layer}
         frame={frame}
+        kept={kept}
         handling={handling}
       />
     )

@@ -14,6 +14,7 @@ type Props = PosedProps & {
   frame: Size;
   /** Keeps it in the frame and snaps it to the nine anchors. Otherwise it snaps only to the middle. */
   anchored?: boolean;
+  kept?: PoseRules['kept'];
   /** Lets it be turned, and resized between these widths. */
   widths?: PoseRules['widths'];
   /** Shows its outline and corner handle, and takes a pinch from anywhere on the frame. */
@@ -46,6 +47,7 @@ function knobOf({ centre, size, rotationDeg }: Pose, frame: Size): Point {
 export function Transformable({
   frame,
   anchored,
+  kept,
   widths,
   selected,
   onPress,
@@ -57,7 +59,7 @@ export function Transformable({
   const { pose, pattern, children } = posed;
   const knob = knobOf(pose, frame);
   const arm = { x: knob.x - pose.centre.x, y: knob.y - pose.centre.y };
-  const rules = { frame, widths, anchorMargin: anchored ? marginOf(frame) : undefined };
+  const rules = { frame, kept, widths, anchorMargin: anchored ? marginOf(frame) : undefined };
   const { lifted, live, gestures } = useFingers({ pose, rules, arm, onPress, onTap, onTapBeside, onChange });
 
   const reach = (side: number): number => Math.max(side + 2 * space.sm, TARGET);

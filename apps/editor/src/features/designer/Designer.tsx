@@ -13,11 +13,11 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { LeaveGuard } from '../../components/LeaveGuard';
 import { TemplateNameDialog } from '../../components/TemplateNameDialog';
 import { DRAFT_IMAGES_FOLDER } from '../../data/paths';
-import { templates } from '../../data/templates';
 import { TextSheet } from '../../editing/design/TextSheet';
 import { Workbench } from '../../editing/Workbench';
 import { problemText } from '../../i18n';
 import { pickImage } from '../../stores/pickImage';
+import { saveTemplate } from '../../stores/saveTemplate';
 import { space } from '../../theme/tokens';
 import { BackgroundPanel } from './BackgroundPanel';
 import { Canvas } from './Canvas';
@@ -111,7 +111,7 @@ export const Designer = observer(function Designer({ template, draft, onSaved }:
         <TemplateNameDialog
           visible={naming}
           initialName={template?.name ?? ''}
-          onSave={(name) => templates.save({ name, design, placement }, template?.id).then(finish)}
+          onSave={(name) => saveTemplate({ name, design, placement }, template?.id).then(finish)}
           onCancel={() => setNaming(false)}
         />
       )}

@@ -1,4 +1,6 @@
 import {
+  allowedEdit,
+  allowedOptions,
   DEFAULT_EXPORT,
   stampsOf,
   stampStart,
@@ -9,6 +11,7 @@ import {
 } from '@video-stamp/model';
 import { makeAutoObservable, observableRef } from 'mobx';
 import type { Project } from '../../data/projects.types';
+import { entitlementStore } from '../../stores/entitlement';
 import { Delivery } from './Delivery';
 import { exportProject } from './exportProject';
 import { forecast, type Forecast } from './forecast';
@@ -21,16 +24,21 @@ export type ExportState =
   | { status: 'done'; result: RenderResult; delivery: Delivery };
 
 export class ExportStore {
-  options: ExportOptions = DEFAULT_EXPORT;
+  /** It may need Pro, and then takes effect once that is bought. */
+  wanted: ExportOptions = DEFAULT_EXPORT;
   state: ExportState;
 
   constructor(readonly project: Project) {
     this.state = project.state.status === 'failed' ? project.state : { status: 'draft' };
-    makeAutoObservable(this, { project: false, options: observableRef, state: observableRef });
+    makeAutoObservable(this, { project: false, wanted: observableRef, state: observableRef });
+  }
+
+  get options(): ExportOptions {
+    return allowedOptions(entitlementStore.value, this.wanted);
   }
 
   get forecast(): Forecast {
-    return forecast(this.project, this.options);
+    return forecast({ ...this.project, edit: allowedEdit(entitlementStore.value, this.project.edit) }, this.options);
   }
 
   /** Whether a stamp has no time to show, on any source. */
@@ -40,7 +48,7 @@ export class ExportStore {
   }
 
   choose(patch: Partial<ExportOptions>): void {
-    this.options = { ...this.options, ...patch };
+    this.wanted = { ...this.wanted, ...patch };
   }
 
   async start(): Promise<void> {

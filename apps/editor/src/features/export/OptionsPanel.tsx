@@ -1,13 +1,16 @@
-import { QUALITIES } from '@video-stamp/model';
+import { mayExportAt, needsAppMark, QUALITIES, type Resolution } from '@video-stamp/model';
 import { observer } from 'mobx-react-lite';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Choice } from '../../components/controls/Choice';
 import { Toggle } from '../../components/controls/Toggle';
 import { Text } from '../../components/Text';
+import { UpgradePrompt, type UpgradeReason } from '../../components/UpgradePrompt';
 import { lengthText } from '../../i18n/times';
+import { entitlementStore } from '../../stores/entitlement';
 import { space } from '../../theme/tokens';
 import type { ExportStore } from './ExportStore';
 import { formatOf } from './forecast';
@@ -32,12 +35,18 @@ function Group({ name, result, children }: { name: string; result: string; child
 }
 
 export const OptionsPanel = observer(function OptionsPanel({ store }: { store: ExportStore }): ReactElement {
-  const { t } = useTranslation(['exporting', 'slideshow']);
+  const { t } = useTranslation(['exporting', 'slideshow', 'limits']);
+  const [prompt, setPrompt] = useState<UpgradeReason | null>(null);
   const { project, options } = store;
   const { plan, bytes, resolutions, hasLocation } = store.forecast;
   const format = formatOf(project);
   const lossless = format === 'png' || format === 'gif';
   const start = t(store.state.status === 'failed' ? 'retry' : 'start');
+  const isLocked = (resolution: Resolution): boolean => !mayExportAt(entitlementStore.value, resolution);
+  const chooseResolution = (resolution: Resolution): void => {
+    store.choose({ resolution });
+    if (isLocked(resolution)) setPrompt('resolution');
+  };
   return (
     <Panel
       actions={<Button variant="primary" label={start} disabled={store.lacksTime} onPress={() => void store.start()} />}
@@ -61,9 +70,13 @@ export const OptionsPanel = observer(function OptionsPanel({ store }: { store: E
         {resolutions.length > 1 && (
           <Choice
             label={t('resolution.label')}
-            options={resolutions.map((value) => ({ value, label: t(`resolution.${value}`) }))}
+            options={resolutions.map((value) => ({
+              value,
+              label: t(`resolution.${value}`),
+              tag: isLocked(value) ? t('limits:pro') : undefined,
+            }))}
             value={options.resolution}
-            onChange={(resolution) => store.choose({ resolution })}
+            onChange={chooseResolution}
           />
         )}
       </Group>
@@ -88,6 +101,14 @@ export const OptionsPanel = observer(function OptionsPanel({ store }: { store: E
           onChange={(keepLocation) => store.choose({ keepLocation })}
         />
       )}
+      {needsAppMark(entitlementStore.value) && (
+        <Banner
+          kind="info"
+          text={t('limits:marked')}
+          action={{ label: t('limits:removeMark'), onPress: () => setPrompt('mark') }}
+        />
+      )}
+      {prompt && <UpgradePrompt reason={prompt} onClose={() => setPrompt(null)} />}
     </Panel>
   );
 });

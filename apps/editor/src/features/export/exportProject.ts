@@ -1,5 +1,6 @@
 import type { CallOptions } from '@video-stamp/engine/client';
 import {
+  allowedJob,
   parseEdit,
   ProblemError,
   toProblem,
@@ -15,13 +16,14 @@ import { toSlideshow } from '../../data/shows';
 import { currentLanguage } from '../../i18n/language';
 import { engine } from '../../platform/engine';
 import { files } from '../../platform/files';
+import { entitlementStore } from '../../stores/entitlement';
 import { formatOf } from './forecast';
 
 function jobFor(project: Project, options: ExportOptions): RenderJob {
   const { id, sources, edit, show } = project;
   const [first, ...rest] = sources;
   const format = formatOf(project);
-  return {
+  return allowedJob(entitlementStore.value, {
     sources: [toJobSource(first), ...rest.map(toJobSource)],
     output: { uri: outputPath(id, show ? 'slideshow' : first.name, format), format },
     edit: parseEdit(edit),
@@ -29,7 +31,7 @@ function jobFor(project: Project, options: ExportOptions): RenderJob {
     export: options,
     language: currentLanguage(),
     allowModified: true,
-  };
+  });
 }
 
 /**

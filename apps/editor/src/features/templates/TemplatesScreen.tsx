@@ -13,6 +13,7 @@ import { IconButton } from '../../components/IconButton';
 import { PageTitle } from '../../components/PageTitle';
 import { BlankPrint } from '../../components/Print';
 import { Screen } from '../../components/Screen';
+import { UpgradePrompt } from '../../components/UpgradePrompt';
 import { useTemplates } from '../../stores/useTemplates';
 import { CONTENT_WIDTH, space } from '../../theme/tokens';
 import { TemplateOptions } from './TemplateOptions';
@@ -73,6 +74,7 @@ export function TemplatesScreen(): ReactElement {
           )}
         </View>
       )}
+      {actions.needsPro && <UpgradePrompt reason="templates" onClose={actions.dismiss} />}
       {chosen && (
         <TemplateOptions
           template={chosen}

@@ -9,9 +9,9 @@ import {
 } from '@video-stamp/model';
 import { checkImage } from '../../data/designImages';
 import { newPathIn, SCRATCH_FOLDER } from '../../data/paths';
-import { templates } from '../../data/templates';
 import { files } from '../../platform/files';
 import { picker } from '../../platform/picker';
+import { saveTemplate } from '../../stores/saveTemplate';
 
 const rewording =
   (from: ProblemCode, to: ProblemError) =>
@@ -33,7 +33,7 @@ async function unpack(path: string, folder: string): Promise<Template> {
     );
     paths.set(name, image);
   }
-  return templates.save({ ...draft, design: mapImages(draft.design, (name) => paths.get(name)!) });
+  return saveTemplate({ ...draft, design: mapImages(draft.design, (name) => paths.get(name)!) });
 }
 
 /** Adds the template in a file that the user picks. Null if none is picked. A failure changes nothing. */

@@ -1,8 +1,10 @@
-import { nameOfCopy, toProblem, type Template } from '@video-stamp/model';
+import { mayAddTemplate, nameOfCopy, toProblem, type Template } from '@video-stamp/model';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { templates } from '../../data/templates';
 import { problemText } from '../../i18n';
+import { entitlementStore } from '../../stores/entitlement';
+import { saveTemplate } from '../../stores/saveTemplate';
 import { exportTemplate } from './exportTemplate';
 import { importTemplate } from './importTemplate';
 
@@ -13,6 +15,8 @@ type Actions = Record<'duplicate' | 'export' | 'remove', (template: Template) =>
   busy: boolean;
   /** What there is to say of the last action. */
   outcome: Outcome | null;
+  /** Whether the last action was refused for want of Pro. */
+  needsPro: boolean;
   dismiss(): void;
 };
 
@@ -20,13 +24,20 @@ export function useTemplateActions(all: readonly Template[]): Actions {
   const { t } = useTranslation('templates');
   const [running, setRunning] = useState(0);
   const [outcome, setOutcome] = useState<Outcome | null>(null);
+  const [needsPro, setNeedsPro] = useState(false);
+
+  function fail(error: unknown): void {
+    const problem = toProblem(error);
+    if (problem.code === 'template-limit') setNeedsPro(true);
+    else setOutcome({ kind: 'error', text: problemText(problem) });
+  }
 
   function run(work: () => Promise<string | void>): void {
     setOutcome(null);
     setRunning((count) => count + 1);
     work()
       .then((text) => text && setOutcome({ kind: 'info', text }))
-      .catch((error: unknown) => setOutcome({ kind: 'error', text: problemText(toProblem(error)) }))
+      .catch(fail)
       .finally(() => setRunning((count) => count - 1));
   }
 
@@ -35,12 +46,16 @@ export function useTemplateActions(all: readonly Template[]): Actions {
   return {
     busy: running > 0,
     outcome,
-    dismiss: () => setOutcome(null),
+    needsPro,
+    dismiss() {
+      setOutcome(null);
+      setNeedsPro(false);
+    },
     remove: ({ id }) => run(() => templates.remove(id)),
     duplicate: (template) =>
       run(async () => {
         const taken = all.map(({ name }) => name);
-        await templates.save({ ...template, name: nameOfCopy(template.name, taken, ending) });
+        await saveTemplate({ ...template, name: nameOfCopy(template.name, taken, ending) });
       }),
     export: (template) =>
       run(async () => {
@@ -48,6 +63,8 @@ export function useTemplateActions(all: readonly Template[]): Actions {
       }),
     import: () =>
       run(async () => {
+        // Saves the user from looking for a file that would then be refused.
+        if (!mayAddTemplate(entitlementStore.value, all.length)) return setNeedsPro(true);
         const template = await importTemplate();
         if (template) return t('imported', { name: template.name });
       }),

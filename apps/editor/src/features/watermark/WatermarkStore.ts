@@ -26,6 +26,7 @@ import { templates } from '../../data/templates';
 import { QUICK_STYLE } from '../../editing/design/quickStyle';
 import type { EditorStore } from '../../editing/EditorStore';
 import { pickImage } from '../../stores/pickImage';
+import { saveTemplate } from '../../stores/saveTemplate';
 
 /** The selected watermark of an edit, or the one that is about to be added. */
 export class WatermarkStore {
@@ -117,7 +118,7 @@ export class WatermarkStore {
   async saveAsTemplate(name: string): Promise<void> {
     const { layer } = this;
     if (!layer) return;
-    await templates.save({ name, design: await designToKeep(layer), placement: markPlacementOf(layer) });
+    await saveTemplate({ name, design: await designToKeep(layer), placement: markPlacementOf(layer) });
     runInAction(() => (this.saved = { name, layer }));
   }
 
@@ -126,7 +127,7 @@ export class WatermarkStore {
     const { layer } = this;
     return this.attempt(async () => {
       if (!layer) return;
-      await templates.save({ name, design, placement: markPlacementOf(layer) }, id);
+      await saveTemplate({ name, design, placement: markPlacementOf(layer) }, id);
       runInAction(() => (this.saved = { name, layer }));
     });
   }

@@ -8,6 +8,7 @@ import { gif } from './gif';
 import { home } from './home';
 import { image } from './image';
 import { importing } from './importing';
+import { limits } from './limits';
 import { projects } from './projects';
 import { settings } from './settings';
 import { slideshow } from './slideshow';
@@ -28,6 +29,7 @@ export const en = {
   home,
   image,
   importing,
+  limits,
   notices,
   problems,
   projects,

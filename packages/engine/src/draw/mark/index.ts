@@ -2,8 +2,10 @@ import {
   backdropRadius,
   blurringMarksOf,
   designOf,
+  keptCorner,
   markSize,
   type EditSpec,
+  type Point,
   type Size,
   type MarkLayer,
 } from '@video-stamp/model';
@@ -25,9 +27,9 @@ export async function drawTile(layer: MarkLayer, frame: Size, io: Io): Promise<{
   return { tile: await design.draw(canvasSizeFor(size)), size };
 }
 
-export async function drawMark(layer: MarkLayer, frame: Size, io: Io): Promise<Drawing> {
+export async function drawMark(layer: MarkLayer, frame: Size, io: Io, kept?: Point): Promise<Drawing> {
   const { tile, size } = await drawTile(layer, frame, io);
-  return layMark(tile, size, layer, frame);
+  return layMark(tile, size, layer, frame, kept);
 }
 
 /** The blurs behind an edit's marks. They are made before any overlay is drawn, so they blur only the picture. */
@@ -37,7 +39,7 @@ export function backdropsOf(edit: EditSpec, frame: Size, io: Io): Promise<Blur[]
       const design = await openDesign(designOf(layer), io);
       const size = markSize(layer, design.extent, frame);
       return {
-        mask: layMark(design.silhouette(canvasSizeFor(size)), size, layer, frame),
+        mask: layMark(design.silhouette(canvasSizeFor(size)), size, layer, frame, keptCorner(edit, frame)),
         radius: backdropRadius(frame),
       };
     }),

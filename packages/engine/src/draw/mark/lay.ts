@@ -1,9 +1,9 @@
-import { gridPitch, markCentre, turnedBounds, type MarkPlacement, type Size } from '@video-stamp/model';
+import { gridPitch, markCentre, turnedBounds, type MarkPlacement, type Point, type Size } from '@video-stamp/model';
 import { createCanvas, canvasSizeFor } from '../canvas';
 import type { Drawing } from '../drawing';
 
-function layOnce(tile: OffscreenCanvas, size: Size, layer: MarkPlacement, frame: Size): Drawing {
-  const { x, y } = markCentre(layer, size, frame);
+function layOnce(tile: OffscreenCanvas, size: Size, layer: MarkPlacement, frame: Size, kept?: Point): Drawing {
+  const { x, y } = markCentre(layer, size, frame, kept);
   const bounds = turnedBounds(size, layer.rotationDeg);
   // On whole pixels, a mark that is not turned is copied and not resampled.
   const isSquareOn = layer.rotationDeg % 90 === 0;
@@ -65,5 +65,5 @@ function layGrid(tile: OffscreenCanvas, size: Size, layer: MarkPlacement, frame:
 }
 
 /** Lays a tile on the frame as the layer says. `size` is the tile's on the frame. */
-export const layMark = (tile: OffscreenCanvas, size: Size, layer: MarkPlacement, frame: Size): Drawing =>
-  (layer.repeat === 'grid' ? layGrid : layOnce)(tile, size, layer, frame);
+export const layMark = (tile: OffscreenCanvas, size: Size, layer: MarkPlacement, frame: Size, kept?: Point): Drawing =>
+  layer.repeat === 'grid' ? layGrid(tile, size, layer, frame) : layOnce(tile, size, layer, frame, kept);
