@@ -5,6 +5,7 @@ import { button, expect, exportFile, importFile, pickFile, test } from './suppor
 import { openTool, stampOf, typeTime } from './timestampSupport';
 import { centreOf, slider, touch } from './watermarkSupport';
 
+// As a Pro user, since it also compares every pixel with the source's.
 test('8. GIF trim: frames 10 to 30 give 21 frames with the original delays', async ({ page }) => {
   const source = makeGif({ frames: 40, delays: [4, 0, 12, 7, 30] });
   await importFile(page, source, 'GIF Edit');

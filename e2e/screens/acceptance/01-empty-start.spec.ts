@@ -1,4 +1,6 @@
-import { button, expect, openTab, test } from '../support';
+import { button, expect, FREE_USER, openTab, test } from '../support';
+
+test.use(FREE_USER);
 
 test('on a fresh install, Templates and Projects show their empty states', async ({ page }) => {
   await openTab(page, 'Templates');

@@ -1,7 +1,9 @@
 import { makePhoto } from '../../support/fixtures';
 import { readStamp } from '../../support/readers';
-import { choose, expect, exportFile, importFile, test } from '../support';
+import { choose, expect, exportFile, FREE_USER, importFile, test } from '../support';
 import { openTool, typeTime } from '../timestampSupport';
+
+test.use(FREE_USER);
 
 test('2. Custom timestamp', async ({ page }) => {
   await importFile(page, makePhoto({ picture: 'color=c=navy', tags: { DateTimeOriginal: '2021:08:09 10:11:12' } }));
@@ -14,5 +16,5 @@ test('2. Custom timestamp', async ({ page }) => {
 
   const file = await exportFile(page);
   expect(readStamp(file, 0, '50%x15%')).toBe('2024-03-05 14:07:00 GMT');
-  expect(readStamp(file, 8, '100%x80%')).toBe('');
+  expect(readStamp(file, 8, '100%x80%')).toBe('Video Stamp');
 });

@@ -1,8 +1,10 @@
 import { makeClip } from '../../support/fixtures';
 import { frameOf, probe, readStamp } from '../../support/readers';
-import { button, choose, expect, exportFile, test } from '../support';
+import { button, choose, expect, exportFile, FREE_USER, test } from '../support';
 import { openTool } from '../timestampSupport';
 import { importClip } from '../videoSupport';
+
+test.use(FREE_USER);
 
 test('3. Running clock with speed', async ({ page }) => {
   await importClip(

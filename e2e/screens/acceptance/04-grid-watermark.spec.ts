@@ -1,8 +1,10 @@
 import { BT709, makeClip, makePhoto } from '../../support/fixtures';
 import { frameOf, pixels } from '../../support/readers';
-import { choose, expect, exportFile, test } from '../support';
+import { choose, expect, exportFile, FREE_USER, test } from '../support';
 import { openTool } from '../timestampSupport';
 import { markWithImage, slideTo } from '../watermarkSupport';
+
+test.use(FREE_USER);
 
 test('4. Grid watermark', async ({ page }) => {
   const clip = makeClip({ picture: 'color=c=black', fps: 5, args: BT709 });

@@ -1,22 +1,26 @@
 import { makePhoto } from '../../support/fixtures';
 import { inkBox, readStamp, tagsOf } from '../../support/readers';
 import { addText, openDesigner, saveAs } from '../designerSupport';
-import { button, choose, expect, exportFile, importFile, openTab, test } from '../support';
+import { button, choose, expect, exportFile, FREE_USER, importFile, openTab, test } from '../support';
 
 const photo = () => makePhoto({ picture: 'color=c=black' });
 
-test('5. Template reuse', async ({ page }) => {
-  await openDesigner(page);
-  await addText(page, 'Corner Shop');
-  await saveAs(page, 'Shop');
+test.describe('as a free user', () => {
+  test.use(FREE_USER);
 
-  await page.goto('/');
-  await importFile(page, photo(), 'Watermark');
-  await choose(page, 'Shop');
-  await expect(page.getByRole('radio', { name: 'Shop' })).toBeChecked();
+  test('5. Template reuse', async ({ page }) => {
+    await openDesigner(page);
+    await addText(page, 'Corner Shop');
+    await saveAs(page, 'Shop');
 
-  const file = await exportFile(page);
-  expect(readStamp(file, 4, '100%x100%')).toBe('Corner Shop');
+    await page.goto('/');
+    await importFile(page, photo(), 'Watermark');
+    await choose(page, 'Shop');
+    await expect(page.getByRole('radio', { name: 'Shop' })).toBeChecked();
+
+    const file = await exportFile(page);
+    expect(readStamp(file, 4, '100%x60%')).toBe('Corner Shop');
+  });
 });
 
 test("a design begun in the Watermark Editor goes on at once, in its starter's place", async ({ page }) => {

@@ -1,7 +1,9 @@
 import { probe } from '../../support/readers';
 import { ffmpeg, scratch } from '../../support/tools';
 import { colourAt, importPhotos, plainPhoto, slide, step } from '../slideshowSupport';
-import { choose, expect, openExport, openTab, pickFile, runExport, test } from '../support';
+import { choose, expect, FREE_USER, openExport, openTab, pickFile, runExport, test } from '../support';
+
+test.use(FREE_USER);
 
 test('7. Slideshow duration and ratio', async ({ page }) => {
   const music = scratch('tune.mp3');
@@ -24,7 +26,7 @@ test('7. Slideshow duration and ratio', async ({ page }) => {
   await expect(page.getByText('6 s, with music')).toBeVisible();
   const file = await runExport(page);
   const { video, audio, width, height } = probe(file);
-  expect([width, height]).toEqual([1440, 1080]);
+  expect([width, height]).toEqual([960, 720]);
   expect(Number(video.duration)).toBeCloseTo(6, 2);
   expect(Number(audio.duration)).toBeCloseTo(6, 1);
   expect([0.9, 1, 2.9, 3].map((at) => colourAt(file, at))).toEqual(['red', 'green', 'green', 'blue']);

@@ -1,8 +1,10 @@
 import { makeClip } from '../../support/fixtures';
 import { probe } from '../../support/readers';
-import { choose, expect, exportFile, test } from '../support';
+import { choose, expect, exportFile, FREE_USER, test } from '../support';
 import { openTool } from '../timestampSupport';
 import { importClip } from '../videoSupport';
+
+test.use(FREE_USER);
 
 test('9. Muted audio', async ({ page }) => {
   await importClip(page, makeClip({ size: '320x180' }));

@@ -1,8 +1,10 @@
 import { makeClip } from '../../support/fixtures';
 import { tagsOf } from '../../support/readers';
 import { scratch } from '../../support/tools';
-import { button, expect, test } from '../support';
+import { button, expect, FREE_USER, test } from '../support';
 import { importClip, likestFrame, stepper, stripBox } from '../videoSupport';
+
+test.use(FREE_USER);
 
 test('12. Thumbnail extraction', async ({ page }) => {
   const clip = makeClip({ seconds: 4, fps: 10, created: '2024-03-05T14:07:00+01:00' });

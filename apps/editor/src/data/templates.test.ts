@@ -2,12 +2,14 @@ import { DEFAULT_MARK_PLACEMENT, EMPTY_EDIT, imagesOf, ProblemError } from '@vid
 import { shareAsync } from 'expo-sharing';
 import { disk } from '../../test/doubles/disk';
 import { phone } from '../../test/doubles/phone';
+import { beFree } from '../../test/doubles/user';
 import templateFile from '../../test/fixtures/template-v1.json';
 import { exportTemplate } from '../features/templates/exportTemplate';
 import { importTemplate } from '../features/templates/importTemplate';
 import { engine } from '../platform/engine';
 import { files } from '../platform/files';
 import { pickImage } from '../stores/pickImage';
+import { saveTemplate } from '../stores/saveTemplate';
 import { table } from './database';
 import { DRAFT_IMAGES_FOLDER, newProjectId, sourcePath } from './paths';
 import { projects } from './projects';
@@ -112,4 +114,44 @@ test.each([
     [],
     [],
   ]);
+});
+
+describe('the free limit', () => {
+  const add = async (count) => {
+    const made = [];
+    for (let i = 0; i < count; i++) made.push(await saveTemplate(await draftWith(`logo ${i}`)));
+    return made;
+  };
+
+  test('of saves at the same moment, only one takes the last place, and the others leave nothing', async () => {
+    await beFree();
+    const [first] = await add(2);
+    const results = await Promise.allSettled([1, 2, 3].map(() => saveTemplate(first)));
+    expect(results.flatMap(({ reason }) => (reason ? [reason.problem.code] : []))).toEqual(
+      Array(2).fill('template-limit'),
+    );
+    expect(await rowsOf('watermark_templates')).toHaveLength(3);
+    expect(await rowsOf('template_assets')).toHaveLength(3);
+  });
+
+  test('an import counts', async () => {
+    await beFree();
+    await add(3);
+    phone.choice = [{ name: 'a.template.json', contents: JSON.stringify(templateFile) }];
+    await expect(importTemplate()).rejects.toMatchObject(failure('template-limit'));
+    expect(await rowsOf('watermark_templates')).toHaveLength(3);
+  });
+
+  test('someone with more keeps and edits them all, and has room again below three', async () => {
+    const made = await add(4);
+    await beFree();
+    await templates.recover();
+    for (const template of made) await saveTemplate({ ...template, name: 'Edited' }, template.id);
+    expect((await rowsOf('watermark_templates')).map(({ name }) => name)).toEqual(Array(4).fill('Edited'));
+
+    await templates.remove(made[3].id);
+    await expect(add(1)).rejects.toMatchObject(failure('template-limit'));
+    await templates.remove(made[2].id);
+    expect(await add(1)).toHaveLength(1);
+  });
 });

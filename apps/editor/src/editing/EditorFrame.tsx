@@ -68,6 +68,7 @@ export const EditorFrame = observer(function EditorFrame({
     onTap: open,
     onTapBeside: tool?.overlays?.deselect,
     onChange: editor.put,
+    onMeasure: editor.measure,
   };
 
   const openExport = async (): Promise<void> => {

@@ -6,6 +6,7 @@ import {
   type MediaInfo,
   type OverlayLayer,
   type Placement,
+  type Size,
 } from '@video-stamp/model';
 import { makeAutoObservable, runInAction } from 'mobx';
 import type { Project, Projects, Show } from '../data/projects.types';
@@ -27,6 +28,8 @@ export class EditorStore {
   readonly slidePlayhead: SlidePlayhead | undefined;
   /** For each kind, the overlay that was last chosen, or that one is about to be added. */
   private readonly selection = new Map<Kind, number | 'new'>();
+  /** Each overlay's box as it was last drawn, in fractions of the frame. */
+  private readonly shares = new Map<number, Size>();
   private readonly steps: Steps<State>;
   private saved: State;
   private saving = Promise.resolve(true);
@@ -40,9 +43,18 @@ export class EditorStore {
     this.saved = { edit, show };
     this.steps = new Steps(this.saved);
     this.slidePlayhead = show && new SlidePlayhead(() => this.steps.present.show ?? show);
-    makeAutoObservable<this, 'steps' | 'saved' | 'saving' | 'timer' | 'storage'>(
+    makeAutoObservable<this, 'steps' | 'shares' | 'saved' | 'saving' | 'timer' | 'storage'>(
       this,
-      { steps: false, slidePlayhead: false, project: false, storage: false, saved: false, saving: false, timer: false },
+      {
+        steps: false,
+        shares: false,
+        slidePlayhead: false,
+        project: false,
+        storage: false,
+        saved: false,
+        saving: false,
+        timer: false,
+      },
       { autoBind: true },
     );
   }
@@ -96,6 +108,16 @@ export class EditorStore {
   place(index: number, placement: Placement): void {
     const layer = this.edit.overlays[index];
     if (layer) this.put(index, { ...layer, ...placement });
+  }
+
+  measure(index: number, share: Size): void {
+    this.shares.set(index, share);
+  }
+
+  /** The size of an overlay's box on `frame`. It is nothing until the overlay has been drawn. */
+  boxOf(index: number, frame: Size): Size {
+    const { width = 0, height = 0 } = this.shares.get(index) ?? {};
+    return { width: width * frame.width, height: height * frame.height };
   }
 
   /** The overlay that this kind's editor works on: the chosen one, or else the top one. Past the last, it is new. */

@@ -4,19 +4,8 @@ import { clamp, lengthScale, type Point, type Size } from './shapes';
 /** Pixels on a frame whose short side is 1080. */
 const STEP = 8;
 
-/**
- * Gives an overlay at the bottom right the offset at which it is shown, where that is above a kept corner. Otherwise
- * its first steps up would not be seen. That anchor fixes the box's lower right corner, whatever its size.
- */
-function asShown(placement: Placement, frame: Size, kept?: Point): Placement {
-  const right = frame.width - marginOf(frame) + placement.offsetX * frame.width;
-  if (!kept || placement.anchor !== 8 || right <= kept.x) return placement;
-  return { ...placement, offsetY: Math.min(placement.offsetY, (kept.y + marginOf(frame)) / frame.height - 1) };
-}
-
 /** Moves an overlay by whole small steps. It stops at the frame's edge, so that a step back is seen at once. */
-export function nudge(placement: Placement, steps: Point, frame: Size, kept?: Point): Placement {
-  const { anchor, offsetX, offsetY } = asShown(placement, frame, kept);
+export function nudge({ anchor, offsetX, offsetY }: Placement, steps: Point, frame: Size): Placement {
   const along = (offset: number, count: number, line: number, length: number): number => {
     if (count === 0) return offset;
     const margin = marginOf(frame) / length;

@@ -58,6 +58,14 @@ export function place({ anchor, offsetX, offsetY }: Placement, box: Size, frame:
   return clearOf(kept, corner, box);
 }
 
+/** The placement with its rise over a kept corner made part of its offset, so that a small step from there is seen. */
+export function asShown(placement: Placement, box: Size, frame: Size, kept?: Point): Placement {
+  const { anchor, offsetX, offsetY } = placement;
+  const { y } = place(placement, box, frame, kept);
+  const rose = y < place(placement, box, frame).y;
+  return { anchor, offsetX, offsetY: rose ? (y - anchored(anchor, box, frame).y) / frame.height : offsetY };
+}
+
 /**
  * The placement that puts a box's corner at `corner`: the nearest anchor, and what is left over.
  * Within `snap` pixels of an anchor's row or column, nothing is left over.

@@ -91,8 +91,8 @@ export function markSize(layer: MarkLayer, shape: Size, frame: Size): Size {
 }
 
 /** A grid covers the whole frame, so no corner is kept from it. */
-export const keptFrom = ({ repeat }: MarkPlacement, kept?: Point): Point | undefined =>
-  repeat === 'grid' ? undefined : kept;
+export const keptFrom = (layer: Placement | MarkPlacement, kept?: Point): Point | undefined =>
+  'repeat' in layer && layer.repeat === 'grid' ? undefined : kept;
 
 /** Where the centre of a mark of this size lies. A grid has one of its tiles there. */
 export function markCentre(layer: MarkPlacement, size: Size, frame: Size, kept?: Point): Point {

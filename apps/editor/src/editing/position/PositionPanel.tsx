@@ -1,4 +1,14 @@
-import { allowedEdit, frameOf, keptCorner, nudge, withOverlay, type Anchor, type Point } from '@video-stamp/model';
+import {
+  allowedEdit,
+  asShown,
+  frameOf,
+  keptCorner,
+  keptFrom,
+  nudge,
+  withOverlay,
+  type Anchor,
+  type Point,
+} from '@video-stamp/model';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
@@ -33,7 +43,8 @@ export const PositionPanel = observer(function PositionPanel({ editor, index, ba
   const nudgeBy = (steps: Point): void => {
     const frame = frameOf(editor.info, editor.edit);
     const kept = keptCorner(allowedEdit(entitlementStore.value, editor.edit), frame);
-    editor.adjust(withOverlay(editor.edit, index, { ...layer, ...nudge(layer, steps, frame, kept) }));
+    const from = asShown(layer, editor.boxOf(index, frame), frame, keptFrom(layer, kept));
+    editor.adjust(withOverlay(editor.edit, index, { ...layer, ...nudge(from, steps, frame) }));
   };
   return (
     <Panel>

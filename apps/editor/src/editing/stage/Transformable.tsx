@@ -1,6 +1,6 @@
-import { clamp, marginOf, type Point, type Pose, type PoseRules, type Size } from '@video-stamp/model';
+import { clamp, marginOf, turnedBounds, type Point, type Pose, type PoseRules, type Size } from '@video-stamp/model';
 import MoveDiagonal from 'lucide-react-native/icons/move-diagonal-2';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Icon } from '../../components/Icon';
@@ -26,6 +26,7 @@ type Props = PosedProps & {
   onTapBeside?(): void;
   /** Called once, when the last finger lifts. */
   onChange(pose: Pose): void;
+  onMeasure?(share: Size): void;
 };
 
 const KNOB = 24;
@@ -54,9 +55,14 @@ export function Transformable({
   onTap,
   onTapBeside,
   onChange,
+  onMeasure,
   ...posed
 }: Props): ReactElement {
   const { pose, pattern, children } = posed;
+  useEffect(() => {
+    const { width, height } = turnedBounds(pose.size, pose.rotationDeg);
+    onMeasure?.({ width: width / frame.width, height: height / frame.height });
+  }, [onMeasure, pose, frame]);
   const knob = knobOf(pose, frame);
   const arm = { x: knob.x - pose.centre.x, y: knob.y - pose.centre.y };
   const rules = { frame, kept, widths, anchorMargin: anchored ? marginOf(frame) : undefined };

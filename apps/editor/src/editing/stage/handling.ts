@@ -20,6 +20,8 @@ export type Handling = {
   /** A tap on the picture, away from the selected overlay. */
   onTapBeside?(): void;
   onChange(index: number, layer: OverlayLayer): void;
+  /** Gives the size of the upright box around an overlay, in fractions of the frame. */
+  onMeasure(index: number, share: Size): void;
 };
 
 export type LayerHandling = {
@@ -28,6 +30,7 @@ export type LayerHandling = {
   onTap(): void;
   onTapBeside?(): void;
   onChange(layer: OverlayLayer): void;
+  onMeasure(share: Size): void;
 };
 
 export const handlingOf = (handling: Handling, { overlays }: EditSpec, index: number): LayerHandling => ({
@@ -37,4 +40,5 @@ export const handlingOf = (handling: Handling, { overlays }: EditSpec, index: nu
   onTap: () => handling.onTap(index),
   onTapBeside: handling.onTapBeside,
   onChange: (layer) => handling.onChange(index, layer),
+  onMeasure: (share) => handling.onMeasure(index, share),
 });

@@ -1,4 +1,5 @@
 import { DEFAULT_TIMESTAMP, EMPTY_EDIT, instant, ProblemError } from '@video-stamp/model';
+import { beFree, bePro } from '../../../test/doubles/user';
 import { newProjectId } from '../../data/paths';
 import { projects } from '../../data/projects';
 import { engine } from '../../platform/engine';
@@ -50,6 +51,21 @@ test('the job carries the time that was read at import', async () => {
     allowModified: true,
     output: { format: 'jpg' },
   });
+});
+
+test("a free user's job is capped and marked, and the choice that was locked holds once Pro is bought", async () => {
+  await beFree();
+  const store = await openStore();
+  store.choose({ resolution: '1080p' });
+  const free = await start(store);
+  expect(free.job).toMatchObject({ export: { resolution: '720p' }, edit: { appMark: true } });
+  await free.finish();
+  expect((await projects.find(store.project.id)).edit).not.toHaveProperty('appMark');
+
+  await bePro();
+  const { job } = await start(store);
+  expect(job.export.resolution).toBe('1080p');
+  expect(job.edit).not.toHaveProperty('appMark');
 });
 
 test('a file with no time at all cannot be exported with its own', async () => {
