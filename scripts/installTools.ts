@@ -1,5 +1,5 @@
 import { run } from './run.js';
-import { canRun, SYSTEM_TOOLS, type SystemTool } from './systemTools';
+import { canRun, SLOW_SUITE_TOOLS, SYSTEM_TOOLS, type SystemTool } from './systemTools';
 
 type Command = [string, ...string[]];
 
@@ -17,7 +17,8 @@ function commandsToInstall(tools: SystemTool[]): Command[] {
   return [];
 }
 
-const missingTools = (): SystemTool[] => SYSTEM_TOOLS.filter((tool) => !tool.isInstalled());
+const needed = process.argv.includes('--slow') ? [...SYSTEM_TOOLS, ...SLOW_SUITE_TOOLS] : SYSTEM_TOOLS;
+const missingTools = (): SystemTool[] => needed.filter((tool) => !tool.isInstalled());
 const namesOf = (tools: SystemTool[]): string => tools.map((tool) => tool.name).join(', ');
 
 const missing = missingTools();

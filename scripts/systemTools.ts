@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { findBrowser } from '../packages/cli/src/browser/findBrowser';
+import { findPostgres } from './postgres';
 
 export type SystemTool = { name: string; apt: string; brew: string; isInstalled(): boolean };
 
@@ -43,8 +44,13 @@ export const SYSTEM_TOOLS: SystemTool[] = [
   program('heif-enc', '--help', 'libheif-examples', 'libheif'),
   program('cwebp', '-version', 'webp', 'webp'),
   program('avifenc', '--version', 'libavif-bin', 'libavif'),
+  program('openssl', 'version', 'openssl', 'openssl'),
   program('fc-list', '--version', 'fontconfig', 'fontconfig'),
   font('Noto Sans', 'fonts-noto-core', 'font-noto-sans'),
   font('Noto Sans CJK JP', 'fonts-noto-cjk', 'font-noto-sans-cjk'),
   font('Noto Color Emoji', 'fonts-noto-color-emoji', 'font-noto-color-emoji'),
+];
+
+export const SLOW_SUITE_TOOLS: SystemTool[] = [
+  { name: 'PostgreSQL', apt: 'postgresql', brew: 'postgresql', isInstalled: () => findPostgres() !== undefined },
 ];

@@ -1,0 +1,4 @@
+import { sqliteStore } from './stores';
+import { describeBackend } from './suite';
+
+describeBackend(sqliteStore);
