@@ -12,7 +12,8 @@ test('serves the app, its engine and the backend on loopback, and explains a por
   const [url, port] = /http:\/\/127\.0\.0\.1:(\d+)\//.exec(printed.stdout);
 
   expect(await (await fetch(url)).text()).toContain('<div id="root">');
-  expect((await fetch(`${url}engine/worker.js`)).headers.get('content-type')).toContain('javascript');
+  const [engine] = /_expo\/engine\/\w+/.exec(await (await fetch(url)).text());
+  expect((await fetch(`${url}${engine}/worker.js`)).headers.get('content-type')).toContain('javascript');
   expect((await fetch(`${url}engine/assets/missing.woff2`)).status).toBe(404);
   expect(await (await fetch(`${url}api/product`)).json()).toMatchObject({ productId: 'pro_lifetime', sandbox: true });
   expect((await fetch(`${url}api/missing`)).status).toBe(404);

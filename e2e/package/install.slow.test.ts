@@ -93,7 +93,8 @@ describe.each(Object.keys(SOURCES))('from %s', (source) => {
       await page.getByText('Timestamp').first().waitFor();
       await page.waitForLoadState('networkidle');
       expect(faults).toEqual([]);
-      expect((await fetch(`${url}engine/worker.js`)).headers.get('content-type')).toContain('javascript');
+      const [engine] = /_expo\/engine\/\w+/.exec(await (await fetch(url)).text());
+      expect((await fetch(`${url}${engine}/worker.js`)).headers.get('content-type')).toContain('javascript');
       expect(await (await fetch(`${url}api/entitlement?deviceId=new-device`)).json()).toEqual({ isPro: false });
     });
 

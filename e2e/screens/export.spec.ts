@@ -92,7 +92,7 @@ test('Cancel and leaving both stop an export, and leave a draft and no file', as
 test('a failed export gives its reason, which the project keeps, and Retry finishes it', async ({ page }) => {
   await importFile(page, makePhoto({ tags }));
   await openExport(page);
-  const [source] = await storedFiles(page);
+  const source = (await storedFiles(page)).find((path) => path.includes('/source.'));
   await renameStored(page, source, 'away');
   await button(page, 'Export').click();
   await expect(page.getByText('The export failed. Original file missing.')).toBeVisible();

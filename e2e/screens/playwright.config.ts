@@ -28,6 +28,8 @@ export default defineConfig({
     },
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    // Each test would otherwise cache the whole build.
+    serviceWorkers: 'block',
     locale: 'en-GB',
     // Not UTC, so that a time shown in the wrong zone differs from the right one.
     timezoneId: 'America/New_York',

@@ -6,6 +6,7 @@
     <meta name="color-scheme" content="dark light" />
     <meta name="theme-color" content="#12100e" media="(prefers-color-scheme: dark)" />
     <meta name="theme-color" content="#faf7f2" media="(prefers-color-scheme: light)" />
+    <meta name="engine-folder" content="%ENGINE_FOLDER%" />
     <title>%WEB_TITLE%</title>
     <link rel="icon" href="/favicon.svg" type="image/svg+xml" />
     <style>

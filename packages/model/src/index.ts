@@ -2,6 +2,7 @@ export * from './edit/defaults';
 export * from './edit/fonts';
 export * from './edit/history';
 export * from './edit/overlays';
+export * from './edit/refind';
 export * from './edit/reframe';
 export * from './edit/schema';
 export * from './edit/trim';

@@ -23,6 +23,9 @@ const modelClasses = Object.keys(schema.tables).map(
     },
 );
 
+// Claimed before the rows are read, so that no other copy of the app can change them afterwards. Start-up shows a refusal.
+store.claim().catch(() => undefined);
+
 const database = new Database({ adapter: store.open({ dbName: 'video-stamp', schema, migrations }), modelClasses });
 
 export type Table<C extends Columns> = {
@@ -71,6 +74,7 @@ export const values = database.localStorage;
 
 /** Runs `work` after every earlier write, and resolves when its changes are on disk. */
 export async function write<T>(work: () => Promise<T>): Promise<T> {
+  await store.claim();
   const result = await database.write(work);
   await store.flush(database);
   return result;

@@ -30,6 +30,11 @@ export const projectImagesFolder = (id: string): string => `${projectFolder(id)}
 
 export const slidesFolder = (id: string): string => `${projectFolder(id)}/slides`;
 
+/** For originals that were found again. */
+export const originalsFolder = (id: string): string => `${projectFolder(id)}/originals`;
+
+export const soundsFolder = (id: string): string => `${projectFolder(id)}/sounds`;
+
 export const templateFolder = (id: string): string => `${TEMPLATES_FOLDER}/${id}`;
 
 const extensionOf = (name: string): string => EXTENSION.exec(name)?.[0].toLowerCase() ?? '';
@@ -49,7 +54,7 @@ export const templateFilePath = (name: string): string =>
 
 /** Keeps the name, which is what the user knows a sound by. */
 export const soundPath = (id: string, name: string): string =>
-  `${newPathIn(`${projectFolder(id)}/sounds`)}/${safeStem(name.replace(EXTENSION, ''))}${extensionOf(name)}`;
+  `${newPathIn(soundsFolder(id))}/${safeStem(name.replace(EXTENSION, ''))}${extensionOf(name)}`;
 
 export const thumbnailPath = (sourceName: string, atMs: number): string =>
   `${newPathIn(SCRATCH_FOLDER)}/${safeStem(sourceName.replace(EXTENSION, ''))}-${Math.round(atMs)}ms.jpg`;

@@ -37,7 +37,7 @@ function readState({ status, output_uri, error_msg }: ProjectColumns): ProjectSt
   return { status: status === 'exporting' ? status : 'draft' };
 }
 
-function readSources(columns: ProjectColumns): Project['sources'] {
+export function readSources(columns: ProjectColumns): Project['sources'] {
   const details = JSON.parse(columns.source_details_json) as Omit<ProjectSource, 'uri'>[];
   const [first, ...rest] = (JSON.parse(columns.source_uris) as string[]).map((uri, index) => {
     const detail = details[index];

@@ -25,7 +25,7 @@ const stateOf = async (id) => (await projects.find(id)).state;
 
 function watched() {
   const seen = { list: [] };
-  const stop = projects.watch((list) => (seen.list = list));
+  const stop = projects.watch((list) => (seen.list = list.flatMap(({ read }) => read() ?? [])));
   return Object.assign(seen, { stop });
 }
 

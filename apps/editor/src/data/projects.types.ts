@@ -3,7 +3,11 @@ import type { EditSpec, MediaInfo, Problem, SlideshowSettings, SourceFile } from
 export type ProjectType = 'timestamp' | 'watermark' | 'video' | 'gif' | 'image' | 'slideshow';
 
 /** `uri` is a path in the app's folder. `info` was read once, at import. */
-export type ProjectSource = SourceFile & { info: MediaInfo };
+export type ProjectSource = SourceFile & {
+  info: MediaInfo;
+  /** Set when the app removed its copy after an export, as the user's settings asked. */
+  removed?: true;
+};
 
 export type Slide = Readonly<{ id: string; source: ProjectSource; durationMs: number }>;
 
@@ -28,21 +32,33 @@ export type Project = Readonly<{
   updatedAt: number;
 }>;
 
+/** A project in a list. Checking an edit takes time, so it is read when first asked for: null if it cannot be. */
+export type ListedProject = Readonly<{ id: string; read(): Project | null }>;
+
 /** Each write is on disk when its promise resolves. */
 export type Projects = {
   create(project: Pick<Project, 'id' | 'type' | 'sources' | 'edit' | 'show'>): Promise<Project>;
   find(id: string): Promise<Project | null>;
+  has(id: string): Promise<boolean>;
   /** Also returns the project to draft. */
   saveEdit(id: string, edit: EditSpec): Promise<void>;
   /** `saveEdit` for a slideshow. All of it is written, or none. */
   saveShow(id: string, edit: EditSpec, show: Show): Promise<void>;
   setState(id: string, state: ProjectState): Promise<void>;
+  /** Puts sources in the place of those at the given paths. With `edit`, the project also returns to draft. */
+  replaceSources(id: string, found: ReadonlyMap<string, ProjectSource>, edit?: EditSpec): Promise<void>;
+  /** Removes the app's copies of the sources, if the export is done and its file is there. */
+  removeOriginals(id: string): Promise<void>;
+  /** The ids of those that `removeOriginals` has work for. */
+  exportedWithOriginals(): Promise<string[]>;
+  /** Has the next `recover` look into this project's folder. */
+  noteOpened(id: string): Promise<void>;
   /** Also removes the project's folder. */
   remove(id: string): Promise<void>;
   /** Those whose export is running. */
   exporting(): Promise<Project[]>;
   /** Calls back with all projects, newest first, now and after each change. Returns how to stop. */
-  watch(listener: (projects: Project[]) => void): () => void;
+  watch(listener: (projects: ListedProject[]) => void): () => void;
   /** Run at start-up: an export that was cut off returns to draft, and its partial file goes. */
   recover(): Promise<void>;
 };

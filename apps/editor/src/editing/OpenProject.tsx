@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from '../components/Button';
@@ -11,7 +11,8 @@ import { Screen } from '../components/Screen';
 import { problemText } from '../i18n';
 import { usePalette } from '../theme/usePalette';
 import type { EditorStore } from './EditorStore';
-import { holdEditor, type Opening } from './openEditor';
+import { MissingFiles } from './missing/MissingFiles';
+import { holdEditor, type HeldEditor, type Opening } from './openEditor';
 
 type Props = { projectId: string; children(editor: EditorStore): ReactElement };
 
@@ -21,12 +22,18 @@ export function OpenProject({ projectId, children }: Props): ReactElement {
   const { muted } = usePalette();
   const navigation = useNavigation();
   const [opening, setOpening] = useState<Opening>({ status: 'loading' });
+  const held = useRef<HeldEditor>(null);
 
   useEffect(() => {
-    const held = holdEditor(projectId);
-    void held.opening.then(setOpening);
-    return held.release;
+    held.current = holdEditor(projectId);
+    void held.current.opening.then(setOpening);
+    return held.current.release;
   }, [projectId]);
+
+  function reopen(despiteMissing: boolean): void {
+    setOpening({ status: 'loading' });
+    void held.current?.reopen(despiteMissing).then(setOpening);
+  }
 
   if (opening.status === 'open') return children(opening.editor);
   return (
@@ -34,6 +41,13 @@ export function OpenProject({ projectId, children }: Props): ReactElement {
       <Header />
       {opening.status === 'loading' ? (
         <ActivityIndicator aria-label={t('common:loading')} color={muted} style={styles.fill} />
+      ) : opening.status === 'missing' ? (
+        <MissingFiles
+          key={JSON.stringify(opening.missing)}
+          project={opening.project}
+          missing={opening.missing}
+          onReopen={reopen}
+        />
       ) : (
         <EmptyState
           picture={<Icon icon={ImageOff} size="lg" tone="accentText" />}

@@ -1,5 +1,6 @@
 import { ProblemError } from '@video-stamp/model';
 
+const LOCK = 'video-stamp';
 // After a reload the page before this one may hold the lock a moment longer.
 const HANDOVER_MS = 2000;
 
@@ -8,15 +9,11 @@ let claim: Promise<void> | undefined;
 /** Rejects while another tab has the app open, and reloads this one when that closes. */
 export const claimSoleTab = (): Promise<void> =>
   (claim ??= new Promise((resolve, reject) => {
-    let onGranted = resolve;
-    const timer = setTimeout(() => {
-      // What this tab loaded goes stale while it waits.
-      onGranted = () => location.reload();
-      reject(new ProblemError('open-in-another-tab'));
-    }, HANDOVER_MS);
-    void navigator.locks.request('video-stamp', () => {
-      clearTimeout(timer);
-      onGranted();
-      return new Promise<never>(() => {});
+    void navigator.locks.request(LOCK, { ifAvailable: true }, (lock) => {
+      if (lock) return new Promise<never>(() => resolve());
+      setTimeout(() => reject(new ProblemError('open-in-another-tab')), HANDOVER_MS);
+      // However short the wait, the rows that this tab has loaded may be stale by its end.
+      void navigator.locks.request(LOCK, () => {}).then(() => location.reload());
+      return undefined;
     });
   }));

@@ -1,8 +1,15 @@
 import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
+import { ProblemError } from '@video-stamp/model';
 import { claimSoleTab } from './soleTab.web';
 import type { Store } from './store.types';
 
 type Loki = { saveDatabase(done: (error?: unknown) => void): void };
+
+/** LokiJS passes on IndexedDB's event, whose target has the error. */
+function toError(failure: unknown): unknown {
+  const cause = (failure as { target?: { error?: Error } }).target?.error;
+  return cause?.name === 'QuotaExceededError' ? new ProblemError('no-space', undefined, { cause }) : (cause ?? failure);
+}
 
 export const store: Store = {
   open: (options) =>
@@ -19,7 +26,7 @@ export const store: Store = {
   // LokiJS's own autosave runs every 500 ms, and a quicker reload would lose the write.
   flush: (database) =>
     new Promise((resolve, reject) => {
-      const save = (loki: Loki): void => loki.saveDatabase((error) => (error ? reject(error) : resolve()));
+      const save = (loki: Loki): void => loki.saveDatabase((error) => (error ? reject(toError(error)) : resolve()));
       database.adapter.unsafeExecute({ loki: save }).catch(reject);
     }),
 };

@@ -8,7 +8,7 @@ import { picker } from '../../platform/picker';
 import type { PickedFile } from '../../platform/picker.types';
 
 /** Copies a file into a project, and checks that an export can use its sound. A failure leaves no file. */
-async function adoptSound(picked: PickedFile, projectId: string): Promise<string> {
+export async function adoptSound(picked: PickedFile, projectId: string): Promise<string> {
   const uri = soundPath(projectId, picked.name);
   try {
     await files.adopt(picked, uri);

@@ -9,11 +9,13 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { gallery } from '../../platform/gallery';
 import { nameOf } from '../../platform/pathParts';
+import { settingsStore } from '../../stores/settings';
 import { space } from '../../theme/tokens';
 import type { Delivery } from './Delivery';
 import { DeliveryTrouble } from './DeliveryTrouble';
@@ -32,7 +34,7 @@ const OUTCOMES = {
 type Props = { projectId: string; result: RenderResult; delivery: Delivery };
 
 export const DonePanel = observer(function DonePanel({ projectId, result, delivery }: Props): ReactElement {
-  const { t } = useTranslation('exporting');
+  const { t } = useTranslation(['exporting', 'projects']);
   const navigation = useNavigation();
   const outcome = OUTCOMES[delivery.status];
   const unsaved = outcome === NOT_SAVED;
@@ -69,6 +71,7 @@ export const DonePanel = observer(function DonePanel({ projectId, result, delive
       </View>
       <DeliveryTrouble delivery={delivery} />
       <Notices notices={result.notices} />
+      {settingsStore.values.removeExportedOriginals && <Banner kind="info" text={t('projects:willRemove')} />}
     </Panel>
   );
 });

@@ -9,6 +9,7 @@ import { BlankPrint } from '../../components/Print';
 import { LeaveGuard } from '../../components/LeaveGuard';
 import { Screen } from '../../components/Screen';
 import type { Project } from '../../data/projects.types';
+import { holdProject } from '../../editing/holdProject';
 import { Preview } from '../../editing/Preview';
 import type { ScreenProps } from '../../navigation';
 import { usePalette } from '../../theme/usePalette';
@@ -48,6 +49,7 @@ function Export({ project }: { project: Project }): ReactElement {
   const { stage } = usePalette();
   const [store] = useState(() => new ExportStore(project));
   useEffect(() => () => store.cancel(), [store]);
+  useEffect(() => holdProject(project.id).release, [project.id]);
   return (
     <>
       <View style={[styles.stage, { backgroundColor: stage }]}>

@@ -3,6 +3,7 @@ import type { Notice } from '@video-stamp/model';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { problemText } from '../../i18n';
 import { noticeTexts } from '../../i18n/byFiles';
@@ -22,7 +23,13 @@ export const Warnings = observer(function Warnings({ store }: { store: ExportSto
   const { t } = useTranslation('exporting');
   const navigation = useNavigation();
   const [freeBytes, setFreeBytes] = useState(Infinity);
-  useEffect(() => void files.freeBytes().then(setFreeBytes, console.warn), []);
+  useEffect(() => {
+    const measure = (): void => void files.freeBytes().then(setFreeBytes, console.warn);
+    measure();
+    // The user may have left to free some.
+    const returns = AppState.addEventListener('change', measure);
+    return () => returns.remove();
+  }, []);
   const { state, project, forecast } = store;
   return (
     <>

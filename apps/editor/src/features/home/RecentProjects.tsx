@@ -5,10 +5,10 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { projectName, resultKind } from '../../components/projects/describe';
 import { ProjectPicture } from '../../components/projects/ProjectPicture';
-import { useThumbnail } from '../../components/projects/thumbnails';
+import { useProjectThumbnail } from '../../components/projects/thumbnails';
 import { useOpenProject } from '../../components/projects/useOpenProject';
 import { Text } from '../../components/Text';
-import type { Project } from '../../data/projects.types';
+import type { ListedProject, Project } from '../../data/projects.types';
 import { DISABLED_OPACITY, radius, space } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 
@@ -17,9 +17,8 @@ const FRAMES = 4;
 function Frame({ project }: { project: Project }): ReactElement {
   const { t } = useTranslation('projects');
   const open = useOpenProject();
-  const [{ uri }] = project.sources;
   const name = projectName(project);
-  const thumbnail = useThumbnail(uri);
+  const thumbnail = useProjectThumbnail(project);
   return (
     <Pressable
       role="button"
@@ -33,7 +32,7 @@ function Frame({ project }: { project: Project }): ReactElement {
 }
 
 /** A strip of film, whose frames fill as projects are made. */
-export function RecentProjects({ all }: { all: readonly Project[] }): ReactElement {
+export function RecentProjects({ all }: { all: readonly ListedProject[] }): ReactElement {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const { raised } = usePalette();
@@ -52,7 +51,7 @@ export function RecentProjects({ all }: { all: readonly Project[] }): ReactEleme
         />
       </View>
       <View style={styles.strip}>
-        {Array.from({ length: FRAMES }, (_, index) => all[index]).map((project, index) =>
+        {Array.from({ length: FRAMES }, (_, index) => all[index]?.read()).map((project, index) =>
           project ? (
             <Frame key={project.id} project={project} />
           ) : (

@@ -2,35 +2,42 @@ import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
 import Eye from 'lucide-react-native/icons/eye';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { projectName, resultKind } from '../../components/projects/describe';
 import { ProjectPicture } from '../../components/projects/ProjectPicture';
-import { useThumbnail } from '../../components/projects/thumbnails';
+import { useProjectThumbnail } from '../../components/projects/thumbnails';
 import { useOpenProject } from '../../components/projects/useOpenProject';
 import { Text } from '../../components/Text';
 import type { Project } from '../../data/projects.types';
-import { problemText } from '../../i18n';
 import { space } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { findTool } from '../../tools';
+import { useStatus } from './useStatus';
 
-const STATUS_TONES = { draft: 'muted', exporting: 'accentText', done: 'good', failed: 'danger' } as const;
+const STATUS_TONES = {
+  draft: 'muted',
+  exporting: 'accentText',
+  done: 'good',
+  removed: 'good',
+  failed: 'danger',
+  missing: 'danger',
+} as const;
 
-export function ProjectRow({ project, onDelete }: { project: Project; onDelete(): void }): ReactElement {
+type Props = { project: Project; onDelete(project: Project): void };
+
+export const ProjectRow = memo(function ProjectRow({ project, onDelete }: Props): ReactElement {
   const { t } = useTranslation(['projects', 'tools']);
   const navigation = useNavigation();
   const open = useOpenProject();
   const palette = usePalette();
-  const [{ uri }] = project.sources;
   const name = projectName(project);
-  const thumbnail = useThumbnail(uri);
+  const thumbnail = useProjectThumbnail(project);
   const tool = findTool(project.type);
-  const { status } = project.state;
-  const missing = thumbnail.status === 'failed' && thumbnail.problem.code === 'source-missing';
-  const statusText = missing ? problemText(thumbnail.problem) : t(`status.${status}`);
+  const status = useStatus(project);
+  const statusText = t(`status.${status}`);
 
   return (
     <View role="listitem" style={[styles.row, { borderColor: palette.hairline }]}>
@@ -53,14 +60,14 @@ export function ProjectRow({ project, onDelete }: { project: Project; onDelete()
           </Text>
           <Text variant="caption" tone="muted">
             {tool && `${t(`tools:${tool.id}.name`)} · `}
-            <Text variant="caption" tone={missing ? 'danger' : STATUS_TONES[status]}>
+            <Text variant="caption" tone={STATUS_TONES[status]}>
               {statusText}
             </Text>
           </Text>
         </View>
       </Pressable>
       <View style={styles.actions}>
-        {status === 'done' && (
+        {project.state.status === 'done' && (
           <IconButton
             icon={Eye}
             tone="muted"
@@ -68,11 +75,11 @@ export function ProjectRow({ project, onDelete }: { project: Project; onDelete()
             onPress={() => navigation.navigate('Viewer', { projectId: project.id })}
           />
         )}
-        <IconButton icon={Trash} tone="muted" label={t('remove.label', { name })} onPress={onDelete} />
+        <IconButton icon={Trash} tone="muted" label={t('remove.label', { name })} onPress={() => onDelete(project)} />
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', marginHorizontal: space.lg, borderTopWidth: 1 },

@@ -40,7 +40,7 @@ export function ProjectsScreen(): ReactElement {
           <Banner kind="error" text={problemText(problem)} />
         </View>
       )}
-      {all?.length === 0 ? (
+      {all?.every(({ read }) => !read()) ? (
         <EmptyState picture={<BlankPrint icon={Film} />} title={t('empty.title')} text={t('empty.text')}>
           <Button
             variant="primary"
@@ -54,7 +54,10 @@ export function ProjectsScreen(): ReactElement {
           data={all}
           windowSize={5}
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <ProjectRow project={item} onDelete={() => setDoomed(item)} />}
+          renderItem={({ item }) => {
+            const project = item.read();
+            return project && <ProjectRow project={project} onDelete={setDoomed} />;
+          }}
         />
       )}
       {doomed && (

@@ -11,10 +11,6 @@ export const editor = {
     leave: 'Leave',
   },
   home: 'Go to Home',
-  missing: {
-    title: 'Original file missing',
-    text: 'The photo or clip behind this project is no longer in the app. Import it again to start a new edit.',
-  },
   gone: { title: 'Project not found', text: 'It may have been deleted.' },
   failed: { title: "This project can't be opened" },
   stage: {

@@ -1,0 +1,120 @@
+import { editForOtherFile, pairFiles, ProblemError, toProblem, type Pair, type Problem } from '@video-stamp/model';
+import { makeAutoObservable, observableRef } from 'mobx';
+import type { Missing } from '../../data/missing';
+import { newPathIn, originalsFolder } from '../../data/paths';
+import { projects } from '../../data/projects';
+import type { Project, ProjectSource } from '../../data/projects.types';
+import { engine } from '../../platform/engine';
+import { files } from '../../platform/files';
+import { picker } from '../../platform/picker';
+import type { PickedFile } from '../../platform/picker.types';
+import { adoptSound } from '../sound/useSoundPicker';
+
+type Pairs = Pair<ProjectSource>[];
+
+export type SearchState =
+  | { status: 'waiting' | 'reading' | 'unmatched' }
+  | { status: 'asking'; pairs: Pairs }
+  | { status: 'failed'; problem: Problem };
+
+const WRONG_KIND = { image: 'not-a-photo', video: 'not-a-video', gif: 'not-a-gif' } as const;
+
+/** Finds a project's missing files again. A file always comes with the time that is read from it now. */
+export class Search {
+  state: SearchState = { status: 'waiting' };
+  /** Copies that the project does not own. */
+  private copies: string[] = [];
+
+  constructor(
+    private readonly project: Project,
+    private readonly missing: Missing,
+    private readonly onFound: () => void,
+  ) {
+    makeAutoObservable<this, 'project' | 'missing' | 'onFound' | 'copies'>(
+      this,
+      { state: observableRef, project: false, missing: false, onFound: false, copies: false },
+      { autoBind: true },
+    );
+  }
+
+  findSources(from: 'fromLibrary' | 'fromFiles'): Promise<void> {
+    return this.attempt(async () => {
+      const { sources } = this.missing;
+      if (from === 'fromLibrary' && (await picker.requestAccess()) === 'denied')
+        throw new ProblemError('photos-denied');
+      const picked = await picker[from]({ kinds: [this.project.sources[0].info.kind], limit: sources.length });
+      if (picked.length === 0) return { status: 'waiting' };
+      const pairs = pairFiles(sources, await this.read(picked));
+      if (pairs.length === 0) return { status: 'unmatched' };
+      return pairs.every(({ same }) => same) ? this.use(pairs) : { status: 'asking', pairs };
+    });
+  }
+
+  /** Answers whether files that differ from the lost ones are to be used. */
+  answer(pairs: Pairs, yes: boolean): Promise<void> {
+    this.state = { status: 'reading' };
+    return this.attempt(() => this.use(pairs.filter(({ same }) => same || yes)));
+  }
+
+  findSound(): Promise<void> {
+    return this.attempt(async () => {
+      const picked = await picker.sound();
+      if (!picked) return { status: 'waiting' };
+      this.show({ status: 'reading' });
+      const { id, edit, show } = this.project;
+      const uri = await adoptSound(picked, id);
+      await (show
+        ? projects.saveShow(id, edit, { ...show, settings: { ...show.settings, musicUri: uri } })
+        : projects.saveEdit(id, { ...edit, audioUri: uri }));
+      this.onFound();
+      return { status: 'reading' };
+    });
+  }
+
+  /** Among several files, one that cannot be used costs only itself. */
+  private async read(picked: PickedFile[]): Promise<ProjectSource[]> {
+    this.show({ status: 'reading' });
+    const { kind } = this.project.sources[0].info;
+    const [found, errors]: [ProjectSource[], unknown[]] = [[], []];
+    for (const file of picked) {
+      const source = { ...file, uri: newPathIn(originalsFolder(this.project.id), file.name) };
+      this.copies.push(source.uri);
+      try {
+        await files.adopt(file, source.uri);
+        const info = await engine.inspect(source);
+        if (info.kind !== kind) throw new ProblemError(WRONG_KIND[kind]);
+        found.push({ ...source, info });
+      } catch (error) {
+        errors.push(error);
+      }
+    }
+    if (found.length === 0) throw errors[0];
+    return found;
+  }
+
+  private async use(pairs: Pairs): Promise<SearchState> {
+    if (pairs.length === 0) return { status: 'waiting' };
+    const { id, edit, show } = this.project;
+    const same = pairs.every((pair) => pair.same);
+    const found = new Map(pairs.map((pair) => [pair.lost.uri, pair.found]));
+    // A save that fails may yet go through with the next. If it does not, start-up clears these.
+    this.copies = this.copies.filter((uri) => !pairs.some((pair) => pair.found.uri === uri));
+    // A slideshow's edit is that of all its photos.
+    await projects.replaceSources(id, found, same ? undefined : show ? edit : editForOtherFile(edit));
+    this.onFound();
+    return { status: 'reading' };
+  }
+
+  private async attempt(step: () => Promise<SearchState>): Promise<void> {
+    const state = await step().catch((error: unknown): SearchState => ({
+      status: 'failed',
+      problem: toProblem(error),
+    }));
+    if (state.status !== 'asking') await Promise.allSettled(this.copies.splice(0).map((uri) => files.remove(uri)));
+    this.show(state);
+  }
+
+  private show(state: SearchState): void {
+    this.state = state;
+  }
+}
