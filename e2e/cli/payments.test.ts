@@ -54,3 +54,8 @@ test.each([
   expect({ status, stdout, stderr }).toEqual({ status: 1, stdout: '', stderr: expect.stringContaining(words) });
   expect(list()).toEqual([]);
 });
+
+test('refuses --data before the command, where it would be ignored', async () => {
+  const { status, stderr } = await workspace().run(['--data', 'meant', 'payments', '--port', '0', '--data', 'data']);
+  expect({ status, stderr }).toEqual({ status: 1, stderr: expect.stringContaining('after "payments"') });
+});

@@ -74,6 +74,10 @@ program
   .option('--tls-key <file>', 'its private key, in PEM')
   .addOption(rateLimitOption)
   .option('--trust-proxy <addresses>', 'proxies whose X-Forwarded-For names the client')
+  .hook('preAction', (command) => {
+    // Before the command's name it is the app's option, and purchases would go to the default folder unnoticed.
+    if (program.getOptionValueSource('data') === 'cli') command.error(say('data-before-command'));
+  })
   .action(payments);
 
 await program.parseAsync().catch((error: unknown) => {

@@ -14,6 +14,7 @@ const cli = {
   'serving-payments': 'The sandbox payment backend is at {{url}} (Ctrl-C stops it). It takes no money.',
   'bad-rate-limit': 'A rate limit is a whole number of requests a minute, or 0 for no limit.',
   'needs-tls': 'Plain HTTP is served on loopback only. To listen on {{host}}, pass --tls-cert and --tls-key.',
+  'data-before-command': 'Put --data after "payments".',
   'half-of-tls': 'Pass both --tls-cert and --tls-key.',
   'backend-failed': 'The payment backend cannot start with its data in {{place}}: {{detail}}',
   'cannot-listen': 'The payment backend cannot listen on {{host}}, port {{port}}: {{detail}}',
