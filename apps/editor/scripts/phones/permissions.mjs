@@ -14,6 +14,9 @@ const ANDROID_PERMISSIONS = [
   'WRITE_EXTERNAL_STORAGE up to API 32',
 ];
 
+/** expo-secure-store depends on androidx.biometric, whose manifest is not among the packages, and which asks for these. */
+const ANDROID_BLOCKED = ['USE_BIOMETRIC', 'USE_FINGERPRINT'];
+
 const IOS_USAGE_TEXTS = {
   NSPhotoLibraryUsageDescription:
     'Video Stamp opens the photos and videos that you choose, and reads when they were taken. They stay on this device.',
@@ -52,6 +55,7 @@ export async function checkAndroid(project) {
     .map(([name, { 'android:maxSdkVersion': last }]) => (last ? `${name} up to API ${last}` : name));
 
   assert.deepEqual(permissions.sort(), ANDROID_PERMISSIONS);
+  for (const name of ANDROID_BLOCKED) assert.equal(merged.get(name)?.['tools:node'], 'remove', `${name} is not blocked`);
   assert.equal(app.application[0].$['android:allowBackup'], 'false', 'Media would go into cloud backups');
 }
 

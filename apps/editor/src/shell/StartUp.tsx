@@ -6,6 +6,7 @@ import { templates } from '../data/templates';
 import { removeAllExportedOriginals } from '../editing/holdProject';
 import { keepForOffline } from '../platform/offline';
 import { entitlementStore } from '../stores/entitlement';
+import { purchases } from '../stores/purchases';
 import { settingsStore } from '../stores/settings';
 
 /** Leaves the first screen time to draw, and to take hold of its project. */
@@ -14,6 +15,7 @@ const CHORES_AFTER_MS = 2000;
 /** Starts what no screen waits for. Returns how to stop. */
 function startChores(): () => void {
   keepForOffline();
+  void purchases.settle();
   let timer: ReturnType<typeof setTimeout> | undefined;
   const stop = reaction(
     () => settingsStore.values.removeExportedOriginals,

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { space } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
@@ -13,9 +13,12 @@ type Props = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur' | 'onChange' | 
   onChange(text: string): void;
   /** Called when the user leaves the field. */
   onSettle?(): void;
+  /** The event behind a change, just before `onChange`. */
+  onEdit?: TextInputProps['onChange'];
+  ref?: Ref<TextInput>;
 };
 
-export function TextField({ label, error, invalid, onChange, onSettle, ...input }: Props): ReactElement {
+export function TextField({ label, error, invalid, onChange, onSettle, onEdit, ...input }: Props): ReactElement {
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
   const faulty = invalid ?? error !== undefined;
@@ -28,6 +31,7 @@ export function TextField({ label, error, invalid, onChange, onSettle, ...input 
           returnKeyType="done"
           placeholderTextColor={palette.muted}
           selectionColor={palette.accent}
+          onChange={onEdit}
           onChangeText={onChange}
           onFocus={() => setFocused(true)}
           onBlur={() => {

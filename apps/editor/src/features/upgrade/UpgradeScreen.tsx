@@ -1,15 +1,36 @@
-import type { ReactElement } from 'react';
+import { observer } from 'mobx-react-lite';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
-import { Benefits } from './Benefits';
+import { entitlementStore } from '../../stores/entitlement';
+import { purchases } from '../../stores/purchases';
+import { Checkout } from './Checkout';
+import { Receipt } from './Receipt';
+import { RestoreDialog } from './RestoreDialog';
 
-export function UpgradeScreen(): ReactElement {
+export const UpgradeScreen = observer(function UpgradeScreen(): ReactElement {
   const { t } = useTranslation('upgrade');
+  const [restoring, setRestoring] = useState(false);
+  useEffect(() => void purchases.settle(), []);
+
+  const { value: entitlement, unsaved } = entitlementStore;
+  if (entitlement.isPro) {
+    return (
+      <Screen>
+        <Header title={t('receipt.title')} />
+        <Receipt entitlement={entitlement} unsaved={unsaved} />
+      </Screen>
+    );
+  }
   return (
     <Screen>
-      <Header title={t('title')} />
-      <Benefits />
+      <Header title={t('title')}>
+        <Button compact variant="quiet" label={t('restore.open')} onPress={() => setRestoring(true)} />
+      </Header>
+      <Checkout />
+      {restoring && <RestoreDialog onClose={() => setRestoring(false)} />}
     </Screen>
   );
-}
+});

@@ -1,0 +1,48 @@
+import Joi from 'joi';
+import { PRO_PRODUCT_ID, type Entitlement, type EntitlementReply, type Product, type PurchaseReply } from './contract';
+
+const text = Joi.string().max(500);
+/** The greatest value is the last that a `Date` holds. */
+const instant = Joi.number().min(0).max(8.64e15);
+
+const product = Joi.object<Product>({
+  productId: Joi.valid(PRO_PRODUCT_ID).required(),
+  amount: Joi.number().integer().min(0).required(),
+  currency: Joi.string()
+    .pattern(/^[A-Za-z]{3}$/)
+    .required(),
+  sandbox: Joi.boolean().required(),
+});
+
+const purchase = Joi.alternatives<PurchaseReply>(
+  Joi.object({
+    status: Joi.valid('approved').required(),
+    transactionId: text.required(),
+    purchasedAt: instant.required(),
+    restoreCode: text.required(),
+  }),
+  Joi.object({ status: Joi.valid('declined').required(), message: text.required() }),
+);
+
+const entitlement = Joi.object<Entitlement>({
+  isPro: Joi.boolean().required(),
+  transactionId: text,
+  purchasedAt: instant,
+  lastVerifiedAt: instant,
+  restoreCode: text,
+});
+
+const entitlementReply = entitlement.keys({ transactionId: text.when('isPro', { is: true, then: Joi.required() }) });
+
+/** Gives null for anything else. Unknown fields are dropped, so that a backend may add some and none is stored. */
+const reader =
+  <Value>(schema: Joi.AnySchema<Value>) =>
+  (data: unknown): Value | null => {
+    const result = schema.required().validate(data, { convert: false, stripUnknown: true });
+    return result.error ? null : result.value;
+  };
+
+export const readProduct = reader<Product>(product);
+export const readPurchaseReply = reader<PurchaseReply>(purchase);
+export const readEntitlementReply = reader<EntitlementReply>(entitlementReply);
+export const readEntitlement = reader<Entitlement>(entitlement);
