@@ -1,0 +1,18 @@
+import { expect, test } from '../support';
+import { buyWithTestCard, expectNoPro, FREE, receipt } from '../upgradeSupport';
+
+test.use(FREE);
+
+test('offline, Purchase says "No connection, try again" and changes nothing', async ({ page, context }) => {
+  await page.route('**/api/product', (route) => route.abort('internetdisconnected'));
+  await page.goto('/upgrade');
+  await expect(page.getByText('The price could not be loaded')).toBeVisible();
+  await context.setOffline(true);
+  await buyWithTestCard(page);
+  await expect(page.getByText('No connection, try again', { exact: true })).toBeVisible();
+  await expectNoPro(page);
+
+  await context.setOffline(false);
+  await buyWithTestCard(page);
+  await expect(receipt(page)).toBeVisible();
+});
