@@ -4,9 +4,9 @@ import { DateBack } from '../../components/DateBack';
 import { Print } from '../../components/Print';
 import { onStage, radius, space } from '../../theme/tokens';
 
-const SHARE_OF_WINDOW = 0.16;
+const SHARE_OF_WINDOW = 0.19;
 /** In a lower window, the form needs the room. */
-const LEAST_WINDOW = 700;
+const LEAST_WINDOW = 760;
 const FRAMES = [
   { lines: '720', size: '36%', digits: 11, line: onStage.outline, opacity: 0.5 },
   { lines: '1080', size: '64%', digits: 15, line: onStage.muted, opacity: 0.75 },
