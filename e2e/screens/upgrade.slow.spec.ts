@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
-import { button, expect, test } from './support';
-import { buyWithTestCard, expectNoPro, field, FREE, receipt } from './upgradeSupport';
+import { addText, drawnLayer, openDesigner, saveAs } from './designerSupport';
+import { answerPrompt } from './freeSupport';
+import { button, expect, FREE_USER, test } from './support';
+import { buyWithTestCard, expectNoPro, field, receipt } from './upgradeSupport';
 
-test.use(FREE);
+test.use(FREE_USER);
 
 /** The first purchase reaches the backend, and its answer never reaches the app. */
 async function loseFirstAnswer(page: Page) {
@@ -63,4 +65,28 @@ test('the caret stays where the user is editing, and faults show beside their fi
     'Enter 3 digits',
   ]);
   await expect(number).toBeFocused();
+});
+
+test('buying from the prompt comes back to the unsaved design, which can then be saved', async ({ page }) => {
+  await openDesigner(page);
+  await addText(page, 'Corner Shop');
+  await saveAs(page, 'Shop');
+  for (const count of [2, 3]) {
+    await button(page, 'More for Shop').click();
+    await button(page, 'Duplicate').click();
+    await expect(page.getByRole('listitem')).toHaveCount(count);
+  }
+  await button(page, 'New').click();
+  await addText(page, 'Market Stall');
+  await button(page, 'Save').click();
+  await field(page, 'Name').fill('Stall');
+  await field(page, 'Name').press('Enter');
+  await answerPrompt(page, 'Keep more templates with Pro', 'Upgrade');
+  await buyWithTestCard(page);
+  await button(page, 'Done').click();
+
+  await expect(field(page, 'Name')).toHaveValue('Stall');
+  await expect(drawnLayer(page, 'Market Stall')).toBeVisible();
+  await field(page, 'Name').press('Enter');
+  await expect(page.getByRole('listitem')).toHaveCount(4);
 });

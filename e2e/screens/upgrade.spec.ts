@@ -1,7 +1,7 @@
-import { button, expect, test } from './support';
-import { everythingStored, expectNoPro, field, FREE, receipt } from './upgradeSupport';
+import { button, expect, FREE_USER, test } from './support';
+import { everythingStored, expectNoPro, field, receipt } from './upgradeSupport';
 
-test.use({ ...FREE, permissions: ['clipboard-read', 'clipboard-write'] });
+test.use({ ...FREE_USER, permissions: ['clipboard-read', 'clipboard-write'] });
 
 test('a decline, a purchase that keeps no card, then a wipe and a restore', async ({ page }) => {
   const logged: string[] = [];

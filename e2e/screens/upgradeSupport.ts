@@ -1,8 +1,6 @@
 import type { Page } from '@playwright/test';
 import { button, expect } from './support';
 
-export const FREE = { storageState: { cookies: [], origins: [] } };
-
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
 export const receipt = (page: Page) => page.getByRole('heading', { name: 'You have Pro' });

@@ -1,7 +1,7 @@
-import { expect, test } from '../support';
-import { buyWithTestCard, expectNoPro, FREE, receipt } from '../upgradeSupport';
+import { expect, FREE_USER, test } from '../support';
+import { buyWithTestCard, expectNoPro, receipt } from '../upgradeSupport';
 
-test.use(FREE);
+test.use(FREE_USER);
 
 test('offline, Purchase says "No connection, try again" and changes nothing', async ({ page, context }) => {
   await page.route('**/api/product', (route) => route.abort('internetdisconnected'));

@@ -55,7 +55,8 @@ export async function checkAndroid(project) {
     .map(([name, { 'android:maxSdkVersion': last }]) => (last ? `${name} up to API ${last}` : name));
 
   assert.deepEqual(permissions.sort(), ANDROID_PERMISSIONS);
-  for (const name of ANDROID_BLOCKED) assert.equal(merged.get(name)?.['tools:node'], 'remove', `${name} is not blocked`);
+  for (const name of ANDROID_BLOCKED)
+    assert.equal(merged.get(name)?.['tools:node'], 'remove', `${name} is not blocked`);
   assert.equal(app.application[0].$['android:allowBackup'], 'false', 'Media would go into cloud backups');
 }
 

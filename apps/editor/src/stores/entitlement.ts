@@ -27,7 +27,10 @@ export const entitlementStore = {
   /** It holds until the app closes even if it cannot be written. */
   async save(entitlement: Entitlement): Promise<void> {
     runInAction(() => current.set(entitlement));
-    const failed = await vault.set(KEY, JSON.stringify(entitlement)).then(() => false, () => true);
+    const failed = await vault.set(KEY, JSON.stringify(entitlement)).then(
+      () => false,
+      () => true,
+    );
     runInAction(() => unsaved.set(failed));
   },
 };

@@ -9,13 +9,7 @@ export type PaymentService = {
 };
 
 export type FailureReason =
-  | 'offline'
-  | 'timeout'
-  | 'too-many-tries'
-  | 'bad-reply'
-  | 'no-backend'
-  | 'insecure-backend'
-  | 'storage';
+  'offline' | 'timeout' | 'too-many-tries' | 'bad-reply' | 'no-backend' | 'insecure-backend' | 'storage';
 
 /** It carries no cause, since a request's error may quote the card or the device's id. */
 export class PaymentFailure extends Error {

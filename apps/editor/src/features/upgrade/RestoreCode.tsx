@@ -27,7 +27,12 @@ export function RestoreCode({ code }: { code: string }): ReactElement {
       <Text variant="caption" tone="muted">
         {t('receipt.codeUse')}
       </Text>
-      <Button compact icon={copied ? Check : Copy} label={t(copied ? 'receipt.copied' : 'receipt.copy')} onPress={copy} />
+      <Button
+        compact
+        icon={copied ? Check : Copy}
+        label={t(copied ? 'receipt.copied' : 'receipt.copy')}
+        onPress={copy}
+      />
       {copied === false && <Banner kind="error" text={t('receipt.copyFailed')} />}
     </View>
   );
