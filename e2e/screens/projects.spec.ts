@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { makePhoto } from '../support/fixtures';
 import { readStamp } from '../support/readers';
-import { button, expect, exportFile, importFile, openTab, storedFiles, test } from './support';
+import { button, changeSetting, expect, exportFile, importFile, openTab, storedFiles, test } from './support';
 
 const photo = (name?: string) =>
   makePhoto({
@@ -12,10 +12,9 @@ const photo = (name?: string) =>
 
 test('a project starts with the defaults of Settings, and is the same after a reload', async ({ page }) => {
   await openTab(page, 'Settings');
-  for (const name of ['dd/MM/yyyy HH:mm', /^GMT/]) {
-    await page.getByRole('radio', { name }).click();
-    await expect(page.getByRole('radio', { name })).toBeChecked();
-  }
+  await changeSetting(page, 'Default format', /Day first/);
+  await changeSetting(page, 'Default time zone', /^GMT/);
+  await expect(button(page, 'Default time zone, GMT')).toBeVisible();
   await page.reload();
   await openTab(page, 'Home');
   await importFile(page, photo());

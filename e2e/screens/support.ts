@@ -23,6 +23,12 @@ export const openTab = (page: Page, name: string) => page.getByRole('tab', { nam
 
 export const choose = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
 
+/** In Settings, opens the row that `name` starts and chooses one of its options. */
+export async function changeSetting(page: Page, name: string, option: string | RegExp) {
+  await page.getByRole('button', { name: new RegExp(`^${name}`) }).click();
+  await page.getByRole('radio', { name: option }).click();
+}
+
 /** Presses a button that opens the picker, and picks `file`. */
 export async function pickFile(page: Page, buttonName: string, file: string) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, buttonName).click()]);

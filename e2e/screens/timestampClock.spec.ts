@@ -1,5 +1,5 @@
 import { makeClip, makePhoto } from '../support/fixtures';
-import { button, choose, expect, exportFile, importFile, openTab, test } from './support';
+import { button, changeSetting, choose, expect, exportFile, importFile, openTab, test } from './support';
 import { dateField, openTool, stampOf, timeField, typeTime } from './timestampSupport';
 
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
@@ -57,10 +57,10 @@ test("either of a repeated hour's times can be chosen, from the file or typed", 
 
 test('a date alone, and a pattern of their own, which can be the default', async ({ page }) => {
   await openTab(page, 'Settings');
-  await page.getByRole('radio', { name: 'Own pattern' }).click();
+  await changeSetting(page, 'Default format', 'Own pattern');
   await field(page, 'Pattern').fill('DD.MM.YYYY');
   await button(page, 'Done').click();
-  await expect(page.getByRole('radio', { name: 'DD.MM.YYYY', checked: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Default format, \d\d\.\d\d\.\d{4}$/ })).toBeVisible();
   await openTab(page, 'Home');
   await importFile(page, photoAt('2024:12:30 14:07:00'));
   await expect(stampOf(page)).toHaveAccessibleName('30.12.2024');

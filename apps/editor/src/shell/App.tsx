@@ -8,6 +8,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { EngineHost } from '../platform/engine';
 import { usePalette } from '../theme/usePalette';
 import { CrashScreen } from './CrashScreen';
+import { LanguageSwitch } from './LanguageSwitch';
 import { Navigator } from './Navigator';
 import { StartUp } from './StartUp';
 
@@ -15,6 +16,7 @@ export function App(): ReactElement {
   const { ground } = usePalette();
   return (
     <GestureHandlerRootView style={[styles.root, { backgroundColor: ground }]}>
+      <LanguageSwitch />
       <EngineHost />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="auto" />

@@ -26,3 +26,24 @@ const OPTICAL_SCALE: Partial<Record<MarkFont, number>> = { camcorder: 1.25, lcd:
 /** A font at the layout size. The system's fonts draw the scripts that ours lack. */
 export const cssFont = (font: MarkFont): string =>
   `${LAYOUT_SIZE * (OPTICAL_SCALE[font] ?? 1)}px ${familyOf(font, false)}, ${familyOf(font, true)}, sans-serif`;
+
+export type TextRun = { text: string; font: string };
+
+const JAPANESE = /([\u3000-\u30ff\u4e00-\u9fff]+)/;
+/** Makes its characters about as tall as the digits beside them. */
+const JAPANESE_SCALE = 0.85;
+
+/** A stamp's text in runs, each with the font that draws it. */
+export function stampRuns(text: string, font: MarkFont): TextRun[] {
+  // Segments cannot show accents, and one letter in another face would stand out of "MÄRZ" or "AOÛT".
+  const shown =
+    font === 'lcd'
+      ? text
+          .normalize('NFD')
+          .replace(/([a-z])[\u0300-\u036f]+/gi, '$1')
+          .normalize()
+      : text;
+  // Japanese comes from the system's font, which our faces' optical scale would shrink or push out of the stamp.
+  const japanese = `${LAYOUT_SIZE * JAPANESE_SCALE}px 'Hiragino Sans', 'Noto Sans CJK JP', 'Yu Gothic', sans-serif`;
+  return shown.split(JAPANESE).map((run, i) => ({ text: run, font: i % 2 ? japanese : cssFont(font) }));
+}

@@ -1,6 +1,6 @@
 import { lengthScale, marginOf, type Size, type StampStyle } from '@video-stamp/model';
 import { createCanvas } from './canvas';
-import { cssFont, LAYOUT_SIZE } from './fonts';
+import { LAYOUT_SIZE, stampRuns } from './fonts';
 import { castShadows } from './shadow';
 
 /** A stamp's measures. Its pixels reach `bleed` past `box` on every side, and are drawn only when asked for. */
@@ -13,9 +13,14 @@ const ruler = createCanvas({ width: 1, height: 1 });
 
 /** Lays out a stamp for a frame of this size, smaller than asked only where it would not fit. Its font must be loaded. */
 export function stampSprite(text: string, style: StampStyle, frame: Size): StampSprite {
-  const font = cssFont(style.font);
-  ruler.font = font;
-  const widthEm = ruler.measureText(text).width / LAYOUT_SIZE + 2 * EM.padding;
+  let width = 0;
+  const runs = stampRuns(text, style.font).map((run) => {
+    const x = width;
+    ruler.font = run.font;
+    width += ruler.measureText(run.text).width;
+    return { ...run, x };
+  });
+  const widthEm = width / LAYOUT_SIZE + 2 * EM.padding;
   const em = Math.min(style.sizePt * lengthScale(frame), (frame.width - 2 * marginOf(frame)) / widthEm);
   const box = { width: Math.max(1, Math.round(widthEm * em)), height: Math.max(1, Math.round(EM.height * em)) };
   const bleed = style.shadow ? Math.ceil(EM.bleed * em) : 0;
@@ -31,9 +36,13 @@ export function stampSprite(text: string, style: StampStyle, frame: Size): Stamp
     }
     context.translate(EM.padding * em, (box.height + EM.digitHeight * em) / 2);
     context.scale(em / LAYOUT_SIZE, em / LAYOUT_SIZE);
-    context.font = font;
     context.fillStyle = style.color;
-    const fill = (): void => context.fillText(text, 0, 0);
+    const fill = (): void => {
+      for (const run of runs) {
+        context.font = run.font;
+        context.fillText(run.text, run.x, 0);
+      }
+    };
     if (style.shadow) castShadows(context, fill);
     fill();
     return context.canvas;

@@ -2,6 +2,7 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, StyleSheet } from 'react-native';
+import { useLanguage } from '../../i18n/language';
 import { usePalette } from '../../theme/usePalette';
 import { Text } from '../Text';
 import type { DateFieldProps } from './DateField.types';
@@ -16,6 +17,7 @@ const dayOf = (date: Date): string =>
 
 export function DateField({ label, value, invalid, onChange, onSettle }: DateFieldProps): ReactElement {
   const { t } = useTranslation('editor');
+  const language = useLanguage();
   const palette = usePalette();
   const [open, setOpen] = useState(false);
   const shown = value || t('controls.chooseDate');
@@ -28,6 +30,7 @@ export function DateField({ label, value, invalid, onChange, onSettle }: DateFie
       <Sheet title={label} onClose={close}>
         <DateTimePicker
           display="inline"
+          locale={language}
           accentColor={palette.accentText}
           value={noonOf(value)}
           onValueChange={(_, date) => onChange(dayOf(date))}

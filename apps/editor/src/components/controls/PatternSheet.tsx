@@ -22,20 +22,21 @@ type Props = {
   /** The time in the sample. Without one, it shows the present. */
   example: Moment | null;
   zone: StampZone;
+  dims?: boolean;
   /** Gets each pattern that is valid. While the typed one is not, it gets the format that the sheet opened with. */
   onChange(format: string): void;
   onClose(): void;
 };
 
 /** Where users write a date pattern of their own. */
-export function PatternSheet({ format, example, zone, onChange, onClose }: Props): ReactElement {
+export function PatternSheet({ format, example, zone, dims, onChange, onClose }: Props): ReactElement {
   const { t } = useTranslation('timestamp');
   const language = useLanguage();
   const [opened] = useState(() => ({ format, now: instant(Date.now()) }));
   const [typed, setTyped] = useState(format === ISO_FORMAT ? 'YYYY-MM-DDTHH:mm:ssZ' : format);
   const problem = formatProblem(typed);
   return (
-    <Sheet title={t('pattern.title')} onClose={onClose}>
+    <Sheet dims={dims} title={t('pattern.title')} onClose={onClose}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.rows}>
         <Text role="status" variant="title" tone={problem ? 'muted' : 'accentText'} style={styles.sample}>
           {problem ? t('pattern.noSample') : formatMoment(example ?? opened.now, typed, zone, deviceZone, language)}

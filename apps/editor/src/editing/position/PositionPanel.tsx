@@ -16,6 +16,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
+import { decimalText } from '../../i18n';
 import { entitlementStore } from '../../stores/entitlement';
 import { space } from '../../theme/tokens';
 import type { EditorStore } from '../EditorStore';
@@ -23,7 +24,8 @@ import { Panel } from '../Panel';
 import { AnchorGrid } from './AnchorGrid';
 import { NudgePad } from './NudgePad';
 
-const signedPercent = (fraction: number): string => `${fraction < 0 ? '−' : '+'}${Math.abs(100 * fraction).toFixed(1)}`;
+const signedPercent = (fraction: number): string =>
+  `${fraction < 0 ? '−' : '+'}${decimalText(Math.abs(100 * fraction).toFixed(1))}`;
 
 type Props = {
   editor: EditorStore;

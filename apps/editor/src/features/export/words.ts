@@ -1,5 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '@video-stamp/model';
 import type { TFunction } from 'i18next';
+import { decimalText } from '../../i18n';
 
 type Translate = TFunction<'exporting'>;
 
@@ -11,7 +12,7 @@ const UNITS = [
 export function sizeText(t: Translate, bytes: number): string {
   const [unit, size] = UNITS.find(([, least]) => bytes >= least) ?? (['kB', 1e3] as const);
   const amount = Math.max(1, bytes / size);
-  return t(`size.${unit}`, { value: amount.toFixed(amount < 10 && unit !== 'kB' ? 1 : 0) });
+  return t(`size.${unit}`, { value: decimalText(amount.toFixed(amount < 10 && unit !== 'kB' ? 1 : 0)) });
 }
 
 export function timeLeftText(t: Translate, leftMs: number | null): string {

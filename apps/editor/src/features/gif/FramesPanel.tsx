@@ -10,6 +10,7 @@ import { Panel } from '../../editing/Panel';
 import type { GifPlayhead } from '../../editing/stage/GifPlayhead';
 import type { Edge, Range } from '../../editing/trim/range';
 import { TrimRange } from '../../editing/trim/TrimRange';
+import { decimalText } from '../../i18n';
 
 type Props = { editor: EditorStore; playhead: GifPlayhead };
 
@@ -54,7 +55,7 @@ export const FramesPanel = observer(function FramesPanel({ editor, playhead }: P
       />
       <View style={styles.summary}>
         <Text variant="label" tone="muted" style={styles.words}>
-          {t('kept', { count: end - start, total, seconds: (playedMs / SECOND_MS).toFixed(2) })}
+          {t('kept', { count: end - start, total, seconds: decimalText((playedMs / SECOND_MS).toFixed(2)) })}
         </Text>
         <Button
           compact

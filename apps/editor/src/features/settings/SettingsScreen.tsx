@@ -1,38 +1,38 @@
-import {
-  deviceZone,
-  formatMoment,
-  instant,
-  isPreset,
-  PRESET_FORMATS,
-  STAMP_ZONES,
-  toProblem,
-  type Problem,
-} from '@video-stamp/model';
+import { LANGUAGES, STAMP_ZONES, toProblem, type Language, type Problem } from '@video-stamp/model';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import app from '../../../app.json';
 import { Banner } from '../../components/Banner';
-import { PatternSheet } from '../../components/controls/PatternSheet';
+import { Toggle } from '../../components/controls/Toggle';
 import { PageTitle } from '../../components/PageTitle';
 import { Screen } from '../../components/Screen';
 import type { Settings } from '../../data/settings';
 import { problemText } from '../../i18n';
 import { settingsStore } from '../../stores/settings';
+import { useDeviceLanguage } from '../../stores/useDeviceLanguage';
 import { space } from '../../theme/tokens';
-import { RuledChoice } from './RuledChoice';
+import { ChoiceRow } from './ChoiceRow';
+import { FormatRow } from './FormatRow';
+import { Group } from './Group';
+import { PlanRow } from './PlanRow';
+import { SettingRow } from './SettingRow';
 
-const OWN = 'own';
+/** Each in its own words, so that anyone can find theirs. */
+const LANGUAGE_NAMES: Record<Language, string> = {
+  en: 'English',
+  es: 'Español',
+  de: 'Deutsch',
+  fr: 'Français',
+  ja: '日本語',
+};
 
 export const SettingsScreen = observer(function SettingsScreen(): ReactElement {
-  const { t } = useTranslation(['settings', 'common', 'timestamp']);
-  const [example] = useState(() => instant(Date.now()));
+  const { t } = useTranslation(['settings', 'common']);
+  const deviceLanguage = useDeviceLanguage();
   const [problem, setProblem] = useState<Problem | null>(null);
-  const { defaultFormat, defaultZone } = settingsStore.values;
-  /** The pattern being written. It is saved when its sheet closes. */
-  const [draft, setDraft] = useState<string | null>(null);
-  const isOwn = !isPreset(defaultFormat);
-  const sampleOf = (format: string): string => formatMoment(example, format, defaultZone, deviceZone);
+  const { values } = settingsStore;
 
   function change(patch: Partial<Settings>): void {
     setProblem(null);
@@ -48,47 +48,53 @@ export const SettingsScreen = observer(function SettingsScreen(): ReactElement {
         </View>
       )}
       <ScrollView contentContainerStyle={styles.groups}>
-        <RuledChoice
-          label={t('format')}
-          value={isOwn ? OWN : defaultFormat}
-          onChange={(format) => (format === OWN ? setDraft(defaultFormat) : change({ defaultFormat: format }))}
-          options={[
-            ...PRESET_FORMATS.map((value) => ({ value, label: sampleOf(value), hint: value })),
-            {
-              value: OWN,
-              label: isOwn ? sampleOf(defaultFormat) : t('timestamp:pattern.title'),
-              hint: isOwn ? defaultFormat : t('patternHint'),
-            },
-          ]}
-        />
-        <RuledChoice
-          label={t('zone')}
-          value={defaultZone}
-          onChange={(zone) => change({ defaultZone: zone })}
-          options={STAMP_ZONES.map((value) => ({
-            value,
-            label: t(`common:zone.${value}`),
-            hint: t(`zoneHint.${value}`),
-          }))}
-        />
+        <PlanRow />
+        <Group title={t('groups.stamps')}>
+          <FormatRow
+            format={values.defaultFormat}
+            zone={values.defaultZone}
+            onChange={(defaultFormat) => change({ defaultFormat })}
+          />
+          <ChoiceRow
+            name={t('zone')}
+            value={values.defaultZone}
+            onChange={(defaultZone) => change({ defaultZone })}
+            options={STAMP_ZONES.map((value) => ({
+              value,
+              label: t(`common:zone.${value}`),
+              hint: t(`zoneHint.${value}`),
+            }))}
+          />
+        </Group>
+        <Group title={t('groups.app')}>
+          <ChoiceRow
+            name={t('language')}
+            value={values.language}
+            onChange={(language) => change({ language })}
+            options={[
+              { value: 'device', label: t('deviceLanguage'), hint: LANGUAGE_NAMES[deviceLanguage] },
+              ...LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
+            ]}
+          />
+          <View style={styles.toggle}>
+            <Toggle
+              label={t('cache')}
+              hint={t('cacheHint')}
+              value={values.removeExportedOriginals}
+              onChange={(removeExportedOriginals) => change({ removeExportedOriginals })}
+            />
+          </View>
+        </Group>
+        <Group title={t('groups.about')}>
+          <SettingRow name={t('version')} value={app.expo.version} />
+        </Group>
       </ScrollView>
-      {draft !== null && (
-        <PatternSheet
-          format={defaultFormat}
-          example={example}
-          zone={defaultZone}
-          onChange={setDraft}
-          onClose={() => {
-            change({ defaultFormat: draft });
-            setDraft(null);
-          }}
-        />
-      )}
     </Screen>
   );
 });
 
 const styles = StyleSheet.create({
   problem: { paddingHorizontal: space.lg, paddingBottom: space.md },
-  groups: { gap: space.xl, paddingTop: space.sm, paddingBottom: space.xl },
+  groups: { gap: space.xl, paddingHorizontal: space.lg, paddingBottom: space.xl },
+  toggle: { paddingVertical: space.md },
 });

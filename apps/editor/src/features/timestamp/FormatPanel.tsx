@@ -1,27 +1,15 @@
-import { deviceZone, formatMoment, ISO_FORMAT, isPreset, PRESET_FORMATS } from '@video-stamp/model';
+import { deviceZone, formatMoment, isPreset, PRESET_FORMATS } from '@video-stamp/model';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { FORMAT_NAMES } from '../../components/controls/formatNames';
 import { Option } from '../../components/controls/Option';
 import { PatternSheet } from '../../components/controls/PatternSheet';
 import { Text } from '../../components/Text';
 import { useLanguage } from '../../i18n/language';
 import { space } from '../../theme/tokens';
 import type { TimestampStore } from './TimestampStore';
-
-/** 05/03 and 03/05 look alike, so each sample also says its order. */
-const NAMES = {
-  'yyyy-MM-dd HH:mm:ss': 'yearFirst',
-  'dd/MM/yyyy HH:mm': 'dayFirst',
-  'MM/dd/yyyy hh:mm a': 'monthFirst',
-  'd MMM yyyy HH:mm': 'monthName',
-  [ISO_FORMAT]: 'iso',
-  'yyyy-MM-dd': 'dateYearFirst',
-  'dd/MM/yyyy': 'dateDayFirst',
-  'MM/dd/yyyy': 'dateMonthFirst',
-  'd MMM yyyy': 'dateMonthName',
-} as const;
 
 type RowProps = { name: string; sample: string; chosen: boolean; onChoose(): void };
 
@@ -52,7 +40,7 @@ export const FormatPanel = observer(function FormatPanel({ stamp }: { stamp: Tim
       {PRESET_FORMATS.map((format) => (
         <FormatRow
           key={format}
-          name={t(`formats.${NAMES[format]}`)}
+          name={t(`formats.${FORMAT_NAMES[format]}`)}
           sample={sampleOf(format)}
           chosen={format === style.format}
           onChoose={() => stamp.setStyle({ format })}

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Option } from '../../components/controls/Option';
 import { Text } from '../../components/Text';
 import { Panel } from '../../editing/Panel';
-import { noticeText } from '../../i18n';
+import { decimalText, noticeText } from '../../i18n';
 import { lengthText } from '../../i18n/times';
 import { space, TARGET } from '../../theme/tokens';
 import { Note } from '../../editing/Note';
@@ -26,7 +26,7 @@ export const SpeedPanel = observer(function SpeedPanel({ video }: { video: Video
       </View>
       <View role="radiogroup" aria-label={t('tools.speed')} style={styles.speeds}>
         {SPEEDS.map((speed) => {
-          const [label, chosen] = [t('speed.times', { speed }), speed === stretch.speed];
+          const [label, chosen] = [t('speed.times', { speed: decimalText(speed) }), speed === stretch.speed];
           return (
             <Option
               key={speed}

@@ -5,6 +5,7 @@ export const common = {
   retry: 'Retry',
   loading: 'Loading',
   openSettings: 'Open Settings',
+  decimalMark: '.',
   tabs: { Home: 'Home', Templates: 'Templates', Projects: 'Projects', Settings: 'Settings' },
   zone: { recorded: 'As recorded', local: 'Local', gmt: 'GMT' },
 } as const;
