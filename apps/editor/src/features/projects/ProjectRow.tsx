@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { format } from 'date-fns/format';
 import Eye from 'lucide-react-native/icons/eye';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactElement } from 'react';
@@ -12,6 +11,7 @@ import { useProjectThumbnail } from '../../components/projects/thumbnails';
 import { useOpenProject } from '../../components/projects/useOpenProject';
 import { Text } from '../../components/Text';
 import type { Project } from '../../data/projects.types';
+import { whenText } from '../../i18n/dates';
 import { space } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { findTool } from '../../tools';
@@ -56,7 +56,7 @@ export const ProjectRow = memo(function ProjectRow({ project, onDelete }: Props)
             {name}
           </Text>
           <Text variant="caption" tone="muted" numberOfLines={1}>
-            {t('edited', { when: format(project.updatedAt, 'd MMM, HH:mm') })}
+            {t('edited', { when: whenText(project.updatedAt) })}
           </Text>
           <Text variant="caption" tone="muted">
             {tool && `${t(`tools:${tool.id}.name`)} · `}
