@@ -1,6 +1,7 @@
 import { LANGUAGES, problems } from '@video-stamp/model';
 import { i18n, problemParts, problemText } from '.';
 import app from '../../app.json';
+import { whenText } from './dates';
 import { en } from './en';
 import { lengthText, pointText } from './times';
 
@@ -60,6 +61,17 @@ test('numbers take the decimal mark of the language', async () => {
   await i18n.changeLanguage('de');
   expect([lengthText(2500), pointText(63_200)]).toEqual(['2,5 s', '1:03,20']);
   expect(problemText({ code: 'music-offset-past-end', values: { seconds: '2.5' } })).toContain('2,5 Sekunden');
+});
+
+test.each([
+  ['en', '5 Mar, 14:07'],
+  ['es', '5 mar, 14:07'],
+  ['de', '5. März, 14:07'],
+  ['fr', '5 mars, 14:07'],
+  ['ja', '3月5日 14:07'],
+])('a date in %s reads %s', async (language, text) => {
+  await i18n.changeLanguage(language);
+  expect(whenText(new Date(2024, 2, 5, 14, 7).getTime())).toBe(text);
 });
 
 test('the phones are told of every language, with its permission texts', () => {
