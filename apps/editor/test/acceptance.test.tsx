@@ -8,8 +8,11 @@ import { hostFiles } from '../src/platform/hostFiles';
 import { App } from '../src/shell/App';
 import { disk } from './doubles/disk';
 import { phone } from './doubles/phone';
+import { beFree } from './doubles/user';
 
 jest.mock('../src/platform/engine', () => ({ engine: require('./doubles/engine').engine, EngineHost: () => null }));
+
+beforeEach(beFree);
 
 async function tap(name, role = 'button') {
   const control = await screen.findByRole(role, { name });
