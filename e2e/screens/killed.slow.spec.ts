@@ -93,7 +93,7 @@ test('a disk that fills during an export is warned of, and the failure outlives 
   await importFile(page, longClip(600));
   await leaveFree(page, 150_000);
   await openExport(page);
-  await expect(page.getByText(/is free, which may not be enough/)).toBeVisible();
+  await expect(page.getByText('Free space is low')).toBeVisible();
   await button(page, 'Export').click();
   await expect(page.getByText('The export failed. There is not enough free space.')).toBeVisible();
   expect(await filesLike(page, /exports/)).toEqual([]);

@@ -1,9 +1,10 @@
 import { DEFAULT_TIMESTAMP, EMPTY_EDIT } from '@video-stamp/model';
 import { waitFor } from '@testing-library/react-native';
 import { disk } from '../../test/doubles/disk';
+import removed from '../../test/fixtures/removed-original-v1.json';
 import { files } from '../platform/files';
-import { table, write } from './database';
-import { newProjectId, outputPath, projectFolder, sourcePath } from './paths';
+import { table, values, write } from './database';
+import { newProjectId, outputPath, projectFolder, soundPath, sourcePath } from './paths';
 import { projects } from './projects';
 
 const INFO = { kind: 'image', codec: 'jpeg', width: 4, height: 3, bytes: 5, capture: null, hasLocation: false };
@@ -115,4 +116,40 @@ test.each([
   seen.stop();
   expect(await projects.find(bad.id)).toBeNull();
   expect(await files.exists(bad.sources[0].uri)).toBe(true);
+});
+
+test("recovery clears an opened project's unused sound, and looks into no other folder", async () => {
+  const [opened] = [await create(), await create()];
+  const [used, unused] = [await put(soundPath(opened.id, 'a.mp3')), await put(soundPath(opened.id, 'b.mp3'))];
+  await projects.noteOpened(opened.id);
+  await projects.saveEdit(opened.id, { ...EDIT, audioUri: used });
+  const list = jest.spyOn(files, 'list');
+
+  await projects.recover();
+  expect(await Promise.all([used, unused].map(files.exists))).toEqual([true, false]);
+  expect(list.mock.calls.flat().filter((path) => !path.includes(opened.id))).toEqual(['projects']);
+});
+
+test('an original is removed only when its export is done and there', async () => {
+  const { id, sources } = await create();
+  const survives = () => projects.removeOriginals(id).then(() => files.exists(sources[0].uri));
+  expect(await survives()).toBe(true);
+  await projects.setState(id, { status: 'done', outputUri: outputPath(id, 'lost.jpg', 'jpg') });
+  expect(await survives()).toBe(true);
+  await projects.setState(id, { status: 'done', outputUri: await exportOf(id) });
+  expect(await projects.exportedWithOriginals()).toEqual([id]);
+  expect(await survives()).toBe(false);
+  expect(await projects.exportedWithOriginals()).toEqual([]);
+});
+
+test('a stored project whose original was removed opens with its export', async () => {
+  const { id, ...columns } = removed.project;
+  await write(async () => {
+    await table('projects').insert(id, columns);
+    for (const [key, value] of Object.entries(removed.values)) await values.set(key, value);
+  });
+  const paths = [await put(columns.output_uri), await exportOf(id)];
+  await projects.recover();
+  expect(await projects.find(id)).toMatchObject({ sources: [{ removed: true }], state: { status: 'done' } });
+  expect(await Promise.all(paths.map(files.exists))).toEqual([true, false]);
 });

@@ -39,3 +39,8 @@ test('a folder is removed whole, and what is missing is said to be', async () =>
 test.each(['', '../database', 'projects/../..', '/etc', 'file:///a', 'projects/'])('"%s" is no path', async (path) => {
   await expect(files.remove(path)).rejects.toThrow("Not a path in the app's folder");
 });
+
+test('there is room for what is free, and no more', async () => {
+  disk.freeBytes = 100;
+  expect([await files.hasRoom(100), await files.hasRoom(101)]).toEqual([true, false]);
+});

@@ -45,5 +45,5 @@ export const files: Files = {
     return { uri: toUri(path), release: () => {} };
   },
 
-  freeBytes: async () => Paths.availableDiskSpace,
+  hasRoom: async (bytes) => Paths.availableDiskSpace >= bytes,
 };

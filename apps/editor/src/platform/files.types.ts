@@ -21,5 +21,6 @@ export type Files = {
   remove(path: string): Promise<void>;
   /** A URI that an image or a player can show, until `release` is called. Never store it. */
   lend(path: string): Promise<{ uri: string; release(): void }>;
-  freeBytes(): Promise<number>;
+  /** Whether so many bytes could be written now. */
+  hasRoom(bytes: number): Promise<boolean>;
 };

@@ -1,4 +1,5 @@
 import { ProblemError } from '@video-stamp/model';
+import { newPathIn, SCRATCH_FOLDER } from '../data/paths';
 import type { Files } from './files.types';
 import { isDomError, openFile, openFolder, readFile, unlessMissing } from './opfs.web';
 import { folderOf, nameOf } from './pathParts';
@@ -53,8 +54,19 @@ export const files: Files = {
     return { uri, release: () => URL.revokeObjectURL(uri) };
   },
 
-  async freeBytes() {
-    const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
-    return quota - usage;
+  // Against fingerprinting, Chromium's `storage.estimate` always reports 10 GiB free. So this asks for the room itself,
+  // as a file that is given a length and never written.
+  async hasRoom(bytes) {
+    const path = newPathIn(SCRATCH_FOLDER);
+    try {
+      const trial = await (await openFile(path, { create: true })).createWritable();
+      await trial.truncate(Math.ceil(bytes)).finally(() => trial.abort());
+      return true;
+    } catch (error) {
+      if (isDomError(error, 'QuotaExceededError')) return false;
+      throw error;
+    } finally {
+      await files.remove(path);
+    }
   },
 };

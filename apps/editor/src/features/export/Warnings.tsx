@@ -1,14 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Notice } from '@video-stamp/model';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { problemText } from '../../i18n';
 import { noticeTexts } from '../../i18n/byFiles';
-import { files } from '../../platform/files';
 import type { ExportStore } from './ExportStore';
+import { useRoom } from './useRoom';
 import { sizeText } from './words';
 
 /** A file is written once in the app and once more in the gallery. */
@@ -22,15 +21,9 @@ export const Notices = ({ notices }: { notices: readonly Notice[] }): ReactEleme
 export const Warnings = observer(function Warnings({ store }: { store: ExportStore }): ReactElement {
   const { t } = useTranslation('exporting');
   const navigation = useNavigation();
-  const [freeBytes, setFreeBytes] = useState(Infinity);
-  useEffect(() => {
-    const measure = (): void => void files.freeBytes().then(setFreeBytes, console.warn);
-    measure();
-    // The user may have left to free some.
-    const returns = AppState.addEventListener('change', measure);
-    return () => returns.remove();
-  }, []);
   const { state, project, forecast } = store;
+  const needed = COPIES * forecast.bytes;
+  const hasRoom = useRoom(needed);
   return (
     <>
       {state.status === 'failed' && <Banner kind="error" text={t('failed', { reason: problemText(state.problem) })} />}
@@ -45,9 +38,7 @@ export const Warnings = observer(function Warnings({ store }: { store: ExportSto
         />
       )}
       <Notices notices={forecast.notices} />
-      {freeBytes < COPIES * forecast.bytes && (
-        <Banner kind="warning" text={t('lowSpace', { size: sizeText(t, freeBytes) })} />
-      )}
+      {!hasRoom && <Banner kind="warning" text={t('lowSpace', { size: sizeText(t, needed) })} />}
     </>
   );
 });

@@ -18,7 +18,7 @@ export const exporting = {
   estimate: '{{format}}, about {{size}}',
   summary: '{{name}} · {{size}}',
   size: { kB: '{{value}} kB', MB: '{{value}} MB', GB: '{{value}} GB' },
-  lowSpace: 'Only {{size}} is free, which may not be enough. Free some space or choose a smaller size.',
+  lowSpace: 'Free space is low: this export may need {{size}}. Free some space or choose a smaller size.',
   working: 'Exporting',
   left: {
     unknown: 'Working out the time left',
