@@ -44,6 +44,7 @@ export * from './time/typedTime';
 export * from './units';
 export * from './export/frames';
 export * from './export/gifClocks';
+export * from './export/stampLines';
 export * from './export/stamps';
 export * from './geometry/orientation';
 export * from './videoLimits';

@@ -6,8 +6,17 @@ export type MediaKind = 'video' | 'image' | 'gif';
 /** A file as it was handed to us. `name` and the times belong to the original, never to a picker's copy. */
 export type SourceFile = { uri: string; name: string; modifiedMs?: number; libraryMs?: number };
 
+/** Degrees north and east, and metres above the sea. */
+export type Location = { latitude: number; longitude: number; altitude?: number };
+
 /** `width` and `height` are those of the upright picture, in square pixels. */
-type Facts = Size & { bytes: number; capture: CaptureTime | null; hasLocation: boolean };
+type Facts = Size & {
+  bytes: number;
+  capture: CaptureTime | null;
+  hasLocation: boolean;
+  /** A stored project may have `hasLocation` without this. Inspecting its file again gives it. */
+  location?: Location;
+};
 
 export type ImageInfo = Facts & {
   kind: 'image';

@@ -40,6 +40,7 @@ export async function openPhoto(source: SourceFile, file: ReadableFile): Promise
     bytes: file.size,
     capture: metadata.capture,
     hasLocation: metadata.location !== null,
+    ...(metadata.location && { location: metadata.location }),
   };
   return { info, metadata, stored };
 }

@@ -1,7 +1,7 @@
-import { photoTimeFields, type Size } from '@video-stamp/model';
+import { photoTimeFields, type Size, type Location } from '@video-stamp/model';
 import type { Bytes } from '../context';
 import { utf8 } from './bytes';
-import type { FileMetadata, Location } from './fileMetadata';
+import type { FileMetadata } from './fileMetadata';
 import {
   byteValue,
   longValue,

@@ -1,7 +1,4 @@
-import type { CaptureTime } from '@video-stamp/model';
-
-/** Degrees north and east, and metres above the sea. */
-export type Location = { latitude: number; longitude: number; altitude?: number };
+import type { CaptureTime, Location } from '@video-stamp/model';
 
 /** All that an export may take over from its source. Whatever is not named here is left behind. */
 export type FileMetadata = { capture: CaptureTime | null; location: Location | null; make?: string; model?: string };

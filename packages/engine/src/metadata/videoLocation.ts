@@ -1,5 +1,6 @@
+import type { Location } from '@video-stamp/model';
 import { viewOf } from '../probe/boxes';
-import { locationAt, type Location } from './fileMetadata';
+import { locationAt } from './fileMetadata';
 
 /** ISO 6709 in degrees, as phones write it: `+32.0929+034.8620+028.516/`. */
 export function parseIso6709(text: string = ''): Location | null {

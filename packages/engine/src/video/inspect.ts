@@ -33,6 +33,7 @@ export async function describeClip(
     },
     capture: metadata.capture && withCuts(metadata.capture, cutsIn(clip)),
     hasLocation: Boolean(metadata.location),
+    ...(metadata.location && { location: metadata.location }),
   };
   return { info, metadata };
 }

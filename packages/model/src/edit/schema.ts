@@ -11,7 +11,15 @@ import { validate } from '../validate';
 import { DEFAULT_STYLE, DEFAULT_TIMESTAMP, EMPTY_EDIT } from './defaults';
 import { colour, ignored, placementKeys, region } from './fields';
 import { STAMP_FONTS } from './fonts';
-import { AUDIO_MODES, EDIT_VERSION, MAX_OVERLAYS, SIZE_PT_RANGE, TIME_SOURCES, type EditSpec } from './types';
+import {
+  AUDIO_MODES,
+  EDIT_VERSION,
+  MAX_NOTE_LENGTH,
+  MAX_OVERLAYS,
+  SIZE_PT_RANGE,
+  TIME_SOURCES,
+  type EditSpec,
+} from './types';
 
 const nowOf = (helpers: Joi.CustomHelpers): number | undefined => helpers.prefs.context?.nowMs as number | undefined;
 
@@ -46,6 +54,11 @@ const style = Joi.object({
     ],
   }),
   running: Joi.boolean().default(DEFAULT_STYLE.running),
+  note: Joi.string().max(MAX_NOTE_LENGTH).empty(['', null]),
+  showName: Joi.boolean(),
+  showCounter: Joi.boolean(),
+  showCoordinates: Joi.boolean(),
+  markChanged: Joi.boolean(),
 }).default();
 
 const timestamp = Joi.object({

@@ -14,6 +14,8 @@ export type TimeSource = (typeof TIME_SOURCES)[number];
 
 export const SIZE_PT_RANGE = { min: 12, max: 200 } as const;
 
+export const MAX_NOTE_LENGTH = 200;
+
 export type StampStyle = Readonly<{
   font: StampFont;
   /** Pixels on a frame whose short side is 1080. */
@@ -28,6 +30,14 @@ export type StampStyle = Readonly<{
   /** The typed time for `custom`; for `now`, the time at which it was chosen. */
   customEpochMs?: number;
   running: boolean;
+  /** This and the fields below add lines under the time. Each is off when left out. */
+  note?: string;
+  showName?: boolean;
+  showCounter?: boolean;
+  /** Those in the file. They are printed whether or not the export keeps its location. */
+  showCoordinates?: boolean;
+  /** Says so if the time was typed or shifted. */
+  markChanged?: boolean;
 }>;
 
 export type TimestampLayer = Placement & Readonly<{ kind: 'timestamp'; opacity: number; style: StampStyle }>;

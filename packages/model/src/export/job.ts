@@ -21,6 +21,9 @@ export type OutputFormat = keyof typeof OUTPUT_TYPES;
 /** `capture` is the time that was read at import. Left out, the engine reads it from the file. */
 export type JobSource = SourceFile & { capture?: CaptureTime | null };
 
+/** A file's place in its batch, counted from 1. */
+export type Counter = Readonly<{ number: number; total: number }>;
+
 export type RenderJob = Readonly<{
   sources: readonly [JobSource, ...JobSource[]];
   output: { uri: string; format: OutputFormat };
@@ -30,6 +33,8 @@ export type RenderJob = Readonly<{
   export: ExportOptions;
   /** Of the words in stamps. Left out, they are English. */
   language?: Language;
+  /** For a stamp's counter line, which a job without one leaves out. A slideshow counts its own slides. */
+  counter?: Counter;
   /** Whether a file's modified time may be stamped. The app shows its warning before export, so it allows this. */
   allowModified: boolean;
 }>;

@@ -6,7 +6,7 @@ import { LANGUAGES, type Language } from '../language';
 import { ProblemError } from '../problem';
 import { SLIDE_COUNT, SLIDE_MS, slideshowSchema, type Slideshow } from '../slideshow/settings';
 import { validate } from '../validate';
-import { DEFAULT_EXPORT, QUALITIES, RESOLUTIONS, type ExportOptions } from './job';
+import { DEFAULT_EXPORT, QUALITIES, RESOLUTIONS, type Counter, type ExportOptions } from './job';
 
 /** A job as people write it for `video-stamp render`. */
 export type JobFile = {
@@ -16,6 +16,7 @@ export type JobFile = {
   slideshow?: Slideshow;
   export: ExportOptions;
   language?: Language;
+  counter?: Counter;
 };
 
 const jobFileSchema = Joi.object<JobFile>({
@@ -33,6 +34,10 @@ const jobFileSchema = Joi.object<JobFile>({
   output: Joi.string().required(),
   edit: editSchema.default(),
   language: Joi.valid(...LANGUAGES),
+  counter: Joi.object({
+    number: Joi.number().integer().min(1).required(),
+    total: Joi.number().integer().min(Joi.ref('number')).required(),
+  }),
   export: Joi.object({
     resolution: Joi.valid(...RESOLUTIONS).default(DEFAULT_EXPORT.resolution),
     quality: Joi.valid(...QUALITIES).default(DEFAULT_EXPORT.quality),
