@@ -1,3 +1,4 @@
+export * from './batch/item';
 export * from './edit/defaults';
 export * from './edit/fonts';
 export * from './edit/history';

@@ -32,6 +32,7 @@ test('a database of version 1 keeps every row, gains the new settings, and saves
   for (const [name, rows] of rowsOfVersion1) {
     for (const row of rows) expect((await table(name).find(row.id)).columns).toMatchObject(row);
   }
+  expect(await table('batch_items').all()).toEqual([]);
   const kept = { defaultFormat: 'dd/MM/yyyy HH:mm', defaultZone: 'gmt' };
   expect(await settings.load()).toEqual({ ...kept, language: 'device', removeExportedOriginals: false });
 

@@ -30,6 +30,9 @@ export const projectImagesFolder = (id: string): string => `${projectFolder(id)}
 
 export const slidesFolder = (id: string): string => `${projectFolder(id)}/slides`;
 
+/** For the copies of a batch's files. */
+export const itemsFolder = (id: string): string => `${projectFolder(id)}/items`;
+
 /** For originals that were found again. */
 export const originalsFolder = (id: string): string => `${projectFolder(id)}/originals`;
 

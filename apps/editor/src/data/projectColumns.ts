@@ -12,6 +12,8 @@ export type ProjectColumns = {
   error_msg: string | null;
   created_at: number;
   updated_at: number;
+  batch_size: number | null;
+  batch_export_json: string | null;
 };
 
 export const sourceColumns = (sources: Project['sources']): Partial<ProjectColumns> => ({
@@ -54,6 +56,7 @@ export const readProject = (columns: ProjectColumns & { id: string }): Project =
   type: columns.type,
   sources: readSources(columns),
   edit: parseEdit(JSON.parse(columns.edit_json)),
+  ...(columns.batch_size ? { batchSize: columns.batch_size } : {}),
   state: readState(columns),
   createdAt: columns.created_at,
   updatedAt: columns.updated_at,

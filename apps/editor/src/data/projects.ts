@@ -1,5 +1,6 @@
 import { files } from '../platform/files';
 import { store } from '../platform/store';
+import { prepareItemRemoval, prepareItems } from './batches';
 import { batch, table, values, write, type Row } from './database';
 import { emptyExcept } from './emptyExcept';
 import { projectFolder, PROJECTS_FOLDER } from './paths';
@@ -38,7 +39,12 @@ async function update(id: string, columns: Partial<ProjectColumns>): Promise<voi
 const removeRows = (id: string): Promise<void> =>
   write(async () => {
     const row = await rows.find(id);
-    if (row) await batch([...(await prepareShow(id, null)), row.prepareDestroyPermanently()]);
+    if (row)
+      await batch([
+        ...(await prepareShow(id, null)),
+        ...(await prepareItemRemoval(id)),
+        row.prepareDestroyPermanently(),
+      ]);
   });
 
 const listings = new WeakMap<Row<ProjectColumns>, { version: unknown[]; listed: ListedProject }>();
@@ -57,13 +63,13 @@ function listed(row: Row<ProjectColumns>): ListedProject {
 const openedIds = async (): Promise<string[]> => (await values.get<string[]>(OPENED)) ?? [];
 
 export const projects: Projects = {
-  async create({ id, type, sources, edit, show }) {
+  async create({ id, type, sources, edit, show, items }) {
     const now = Date.now();
-    const columns = { type, ...sourceColumns(sources), ...editColumns(edit), ...DRAFT };
+    const columns = { type, ...sourceColumns(sources), ...editColumns(edit), ...DRAFT, batch_size: items?.length };
     const inserting = write(async () => {
       const slides = show ? await prepareShow(id, show) : [];
       const made = rows.prepareInsert(id, { ...columns, created_at: now, updated_at: now });
-      await batch([made, ...slides]);
+      await batch([made, ...slides, ...prepareItems(id, items ?? [])]);
       return made;
     });
     const row = await inserting.catch(async (error: unknown) => {

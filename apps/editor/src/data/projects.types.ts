@@ -1,4 +1,5 @@
 import type { EditSpec, MediaInfo, Problem, SlideshowSettings, SourceFile } from '@video-stamp/model';
+import type { ItemFile } from './batches.types';
 
 export type ProjectType = 'timestamp' | 'watermark' | 'video' | 'gif' | 'image' | 'slideshow';
 
@@ -27,6 +28,8 @@ export type Project = Readonly<{
   edit: EditSpec;
   /** A slideshow has it when it comes from `create` or `find`. Lists leave it out. */
   show?: Show;
+  /** Only a batch has it. Its files are in `batches`, its edit is the shared one, and its one source is its cover. */
+  batchSize?: number;
   state: ProjectState;
   createdAt: number;
   updatedAt: number;
@@ -37,7 +40,10 @@ export type ListedProject = Readonly<{ id: string; read(): Project | null }>;
 
 /** Each write is on disk when its promise resolves. */
 export type Projects = {
-  create(project: Pick<Project, 'id' | 'type' | 'sources' | 'edit' | 'show'>): Promise<Project>;
+  /** With `items`, it is a batch. */
+  create(
+    project: Pick<Project, 'id' | 'type' | 'sources' | 'edit' | 'show'> & { items?: readonly ItemFile[] },
+  ): Promise<Project>;
   find(id: string): Promise<Project | null>;
   has(id: string): Promise<boolean>;
   /** Also returns the project to draft. */

@@ -1,8 +1,37 @@
 import { appSchema, tableSchema } from '@nozbe/watermelondb';
-import { addColumns, schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
+import type { ColumnSchema, TableSchemaSpec } from '@nozbe/watermelondb/Schema';
+import { addColumns, createTable, schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
+
+const batchColumns: ColumnSchema[] = [
+  // How many files a batch has. Its sources hold only its cover, so that a list of projects reads no more.
+  { name: 'batch_size', type: 'number', isOptional: true },
+  { name: 'batch_export_json', type: 'string', isOptional: true },
+];
+
+const batchItems: TableSchemaSpec = {
+  name: 'batch_items',
+  columns: [
+    { name: 'project_id', type: 'string', isIndexed: true },
+    { name: 'order', type: 'number' },
+    { name: 'name', type: 'string' },
+    // A row has its source, or else the `Problem` that kept the file from being opened.
+    { name: 'source_json', type: 'string', isOptional: true },
+    { name: 'problem_json', type: 'string', isOptional: true },
+    { name: 'left_out', type: 'boolean' },
+    { name: 'adjustments_json', type: 'string', isOptional: true },
+    { name: 'status', type: 'string' },
+    { name: 'output_name', type: 'string', isOptional: true },
+    { name: 'output_uri', type: 'string', isOptional: true },
+    { name: 'error_msg', type: 'string', isOptional: true },
+    { name: 'source_sha256', type: 'string', isOptional: true },
+    { name: 'output_sha256', type: 'string', isOptional: true },
+    { name: 'delivered', type: 'boolean' },
+    { name: 'record_json', type: 'string', isOptional: true },
+  ],
+};
 
 export const schema = appSchema({
-  version: 2,
+  version: 3,
   tables: [
     tableSchema({
       name: 'projects',
@@ -21,8 +50,10 @@ export const schema = appSchema({
         { name: 'error_msg', type: 'string', isOptional: true },
         { name: 'created_at', type: 'number' },
         { name: 'updated_at', type: 'number' },
+        ...batchColumns,
       ],
     }),
+    tableSchema(batchItems),
     tableSchema({
       name: 'slides',
       columns: [
@@ -95,5 +126,6 @@ export const migrations = schemaMigrations({
         }),
       ],
     },
+    { toVersion: 3, steps: [addColumns({ table: 'projects', columns: batchColumns }), createTable(batchItems)] },
   ],
 });

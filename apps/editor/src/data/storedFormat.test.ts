@@ -1,4 +1,5 @@
-import { parseEdit, parseTemplateFile, stampClock } from '@video-stamp/model';
+import { itemEdit, parseEdit, parseTemplateFile, stampClock } from '@video-stamp/model';
+import storedBatch from '../../test/fixtures/batch-v3.json';
 import stored from '../../test/fixtures/database-v1.json';
 import storedSettings from '../../test/fixtures/settings-v2.json';
 import storedDrafts from '../../test/fixtures/drafts-v1.json';
@@ -7,6 +8,7 @@ import templateFile from '../../test/fixtures/template-v1.json';
 import storedTemplates from '../../test/fixtures/templates-v1.json';
 import watermarks from '../../test/fixtures/watermarks-v1.json';
 import { files } from '../platform/files';
+import { batches } from './batches';
 import { table, values, write } from './database';
 import { drafts } from './drafts';
 import { projects } from './projects';
@@ -22,7 +24,7 @@ const stampOf = ({ edit, sources }, at) =>
 
 beforeAll(() =>
   write(async () => {
-    for (const [name, rows] of Object.entries({ ...stored, ...storedTemplates, ...storedSettings })) {
+    for (const [name, rows] of [stored, storedTemplates, storedSettings, storedBatch].flatMap(Object.entries)) {
       for (const { id, ...columns } of rows) await table(name).insert(id, columns);
     }
   }),
@@ -62,6 +64,22 @@ test('a slideshow opens with its slides in order and its settings, and leaves no
   });
   await projects.remove(slideshow.id);
   expect([await table('slides').all(), await table('slideshow_settings').all()]).toEqual([[], []]);
+});
+
+test('a batch opens with each file and its own time, and leaves no row when it is deleted', async () => {
+  const { id, edit, batchSize } = await projects.find(storedBatch.projects[0].id);
+  const [adjusted, broken, leftOut] = await batches.items(id);
+  const stampOfItem = ({ source, adjustments }) =>
+    stampOf({ edit: itemEdit(edit, adjustments, source.info), sources: [source] }, 0);
+  expect([adjusted, leftOut].map(stampOfItem)).toEqual(['2024-03-01 00:00:00 GMT', '2024-03-05 14:07:00']);
+  expect([batchSize, broken.name, broken.problem, leftOut.leftOut]).toEqual([
+    3,
+    'Broken.jpg',
+    { code: 'no-space' },
+    true,
+  ]);
+  await projects.remove(id);
+  expect(await table('batch_items').all()).toEqual([]);
 });
 
 test('a template opens with its design and its placement', async () => {
