@@ -24,7 +24,9 @@ const stampOf = ({ edit, sources }, at) =>
 
 beforeAll(() =>
   write(async () => {
-    for (const [name, rows] of [stored, storedTemplates, storedSettings, storedBatch].flatMap(Object.entries)) {
+    for (const [name, rows] of [{ ...stored, ...storedTemplates, ...storedSettings }, storedBatch].flatMap(
+      Object.entries,
+    )) {
       for (const { id, ...columns } of rows) await table(name).insert(id, columns);
     }
   }),

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation';
+import { takeHandedFiles } from '../../stores/startImport';
 import { findTool } from '../../tools';
 import { ImportSteps } from './ImportSteps';
 import { ImportStore } from './ImportStore';
@@ -18,7 +19,9 @@ export function ImportScreen({ route, navigation }: ScreenProps<'Import'>): Reac
 
   useEffect(() => {
     if (!store) return navigation.goBack();
-    if (tapped) void (store.onlyGifs ? store.fromFiles() : store.fromLibrary());
+    const handed = takeHandedFiles();
+    if (handed) void store.fromHand(handed);
+    else if (tapped) void (store.onlyGifs ? store.fromFiles() : store.fromLibrary());
     return () => store.stop();
   }, [store, tapped, navigation]);
 

@@ -47,6 +47,10 @@ export class ImportStore {
     return this.take((request) => picker.fromFiles(request));
   }
 
+  fromHand(files: PickedFile[]): Promise<void> {
+    return this.take(async () => files);
+  }
+
   /** Makes a slideshow of the photos so far. */
   async proceed(): Promise<void> {
     const { signal } = this.attempt;
