@@ -66,6 +66,8 @@ export type EngineCalls = {
   sprite: { request: SpriteRequest; result: Sprite };
   mark: { request: MarkRequest; result: MarkSprites };
   design: { request: DesignRequest; result: DesignPicture };
+  /** Of any file's bytes, in lower-case hexadecimal. */
+  sha256: { request: { uri: string }; result: string };
   render: { request: RenderJob; result: RenderResult };
 };
 

@@ -12,6 +12,7 @@ import { inspectImage, renderImage } from './image';
 import { imageFrame, keptFrame } from './image/preview';
 import { withBlockCache } from './probe/cachedFile';
 import { sniff } from './probe/sniff';
+import { sha256 } from './sha256';
 import { renderSlideshow } from './slideshow/render';
 import { frameSpan } from './video/frameSpan';
 import { inspectVideo } from './video/inspect';
@@ -62,6 +63,7 @@ export const calls: Calls = {
 
   mark: markSprites,
   design: designPicture,
+  sha256,
 
   async render(job, context) {
     try {

@@ -16,6 +16,7 @@ import type * as ac3 from './fillins/ac3';
 import type * as flac from './fillins/flac';
 import type * as mp3 from './fillins/mp3';
 import type * as opus from './fillins/opus';
+import type * as sha256 from './fillins/sha256';
 import type * as vorbis from './fillins/vorbis';
 import type { Io } from './context';
 
@@ -26,6 +27,7 @@ type FillIns = {
   flac: typeof flac;
   mp3: typeof mp3;
   opus: typeof opus;
+  sha256: typeof sha256;
   vorbis: typeof vorbis;
   heic: typeof heic;
   jpegEncoder: typeof jpegEncoder;

@@ -1,4 +1,7 @@
 export * from './batch/item';
+export * from './batch/fileNames';
+export * from './batch/report';
+export * from './batch/run';
 export * from './edit/defaults';
 export * from './edit/fonts';
 export * from './edit/history';

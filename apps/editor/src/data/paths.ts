@@ -1,4 +1,4 @@
-import type { OutputFormat } from '@video-stamp/model';
+import { extensionOf, outputStem, safeStem, stemOf, type OutputFormat } from '@video-stamp/model';
 import { randomUUID } from 'expo-crypto';
 
 export const PROJECTS_FOLDER = 'projects';
@@ -7,18 +7,6 @@ export const TEMPLATES_FOLDER = 'templates';
 export const SCRATCH_FOLDER = 'scratch';
 /** For the images of a design that has not been saved. */
 export const DRAFT_IMAGES_FOLDER = 'drafts';
-
-// File systems allow 255 bytes, and a character takes up to 4.
-const MAX_STEM_CHARACTERS = 56;
-// It holds a letter, so that the end of `Visit 2024.03.05` is not taken for one.
-const EXTENSION = /\.(?=\d*[a-z])[a-z\d]{1,5}$/i;
-// What file systems forbid, what URIs give a meaning to, and marks that hide or reorder text.
-const UNSAFE = /[\p{Cc}\p{Cs}\p{Zl}\p{Zp}\u200e\u200f\u202a-\u202e\u2066-\u2069/\\:*?"<>|%#[\]^`{};]/gu;
-
-function safeStem(name: string): string {
-  const stem = name.replace(UNSAFE, '_').replace(/^[.\s]+/, '');
-  return [...stem].slice(0, MAX_STEM_CHARACTERS).join('').trim() || 'media';
-}
 
 export const newProjectId = (): string => randomUUID();
 
@@ -40,8 +28,6 @@ export const soundsFolder = (id: string): string => `${projectFolder(id)}/sounds
 
 export const templateFolder = (id: string): string => `${TEMPLATES_FOLDER}/${id}`;
 
-const extensionOf = (name: string): string => EXTENSION.exec(name)?.[0].toLowerCase() ?? '';
-
 /** Keeps only the extension of `name`, which players go by. */
 export const sourcePath = (id: string, name: string): string => `${projectFolder(id)}/source${extensionOf(name)}`;
 
@@ -50,14 +36,14 @@ export const newPathIn = (folder: string, name = ''): string => `${folder}/${ran
 
 /** A new path at each call, so that an export never writes over the one before it. */
 export const outputPath = (id: string, sourceName: string, format: OutputFormat): string =>
-  `${exportsFolder(id)}/${randomUUID()}/${safeStem(sourceName.replace(EXTENSION, ''))}-stamped.${format}`;
+  `${exportsFolder(id)}/${randomUUID()}/${outputStem(sourceName)}.${format}`;
 
 export const templateFilePath = (name: string): string =>
   `${newPathIn(SCRATCH_FOLDER)}/${safeStem(name)}.template.json`;
 
 /** Keeps the name, which is what the user knows a sound by. */
 export const soundPath = (id: string, name: string): string =>
-  `${newPathIn(soundsFolder(id))}/${safeStem(name.replace(EXTENSION, ''))}${extensionOf(name)}`;
+  `${newPathIn(soundsFolder(id))}/${stemOf(name)}${extensionOf(name)}`;
 
 export const thumbnailPath = (sourceName: string, atMs: number): string =>
-  `${newPathIn(SCRATCH_FOLDER)}/${safeStem(sourceName.replace(EXTENSION, ''))}-${Math.round(atMs)}ms.jpg`;
+  `${newPathIn(SCRATCH_FOLDER)}/${stemOf(sourceName)}-${Math.round(atMs)}ms.jpg`;

@@ -9,5 +9,6 @@ export const toEngine = (call: Calls<EngineCalls>): Engine => ({
   sprite: (request, options) => call('sprite', request, options),
   mark: (request, options) => call('mark', request, options),
   design: (request, options) => call('design', request, options),
+  sha256: (request, options) => call('sha256', request, options),
   render: (request, options) => call('render', request, options),
 });

@@ -56,6 +56,7 @@ export function engineHandlers(hostIo: Io): Handlers<EngineCalls> {
     sprite: handler(calls.sprite),
     mark: handler(calls.mark),
     design: handler(calls.design),
+    sha256: handler(calls.sha256),
     render: handler(calls.render),
   };
 }
