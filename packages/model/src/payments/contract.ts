@@ -21,7 +21,7 @@ export type Product = Readonly<{ productId: string; amount: number; currency: st
 export type PurchaseRequest = Readonly<{ productId: string; deviceId: string; card: Card }>;
 
 export type PurchaseReply =
-  | { status: 'approved'; transactionId: string; purchasedAt: number; restoreCode: string }
+  | { status: 'approved'; transactionId: string; purchasedAt?: number; restoreCode?: string }
   | { status: 'declined'; message: string };
 
 /** `POST /restore`, which gives this device the purchase that the code belongs to. */

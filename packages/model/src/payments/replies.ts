@@ -18,8 +18,9 @@ const purchase = Joi.alternatives<PurchaseReply>(
   Joi.object({
     status: Joi.valid('approved').required(),
     transactionId: text.required(),
-    purchasedAt: instant.required(),
-    restoreCode: text.required(),
+    // A buyer has paid by now, so a receipt that lacks these must not cost them Pro.
+    purchasedAt: instant,
+    restoreCode: text,
   }),
   Joi.object({ status: Joi.valid('declined').required(), message: text.required() }),
 );

@@ -49,6 +49,11 @@ test('fields that the app does not know are dropped', async () => {
   expect(fetched.mock.calls[0][0]).toBe('https://pay.test/entitlement?deviceId=a%26b');
 });
 
+test('an approval needs only its transaction', async () => {
+  answer(200, '{"transactionId":"t","status":"approved"}');
+  expect(await service.purchase({}, 'key')).toEqual({ status: 'approved', transactionId: 't' });
+});
+
 test('a network error is passed on without its text', async () => {
   fetched.mockRejectedValue(new Error('4242424242424242'));
   const error = await service.purchase({}, 'key').catch((thrown) => thrown);
