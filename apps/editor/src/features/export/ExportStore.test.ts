@@ -93,6 +93,27 @@ test.each([
   expect(remove.mock.calls).toEqual(Array(removals).fill([cancelled.job.output.uri]));
 });
 
+test('a cancel that comes while a second export is being stored leaves the project an export', async () => {
+  const store = await openStore();
+  const exportTo = async ({ job, finish }) => {
+    await files.write(job.output.uri, 'picture', 'utf8');
+    await finish();
+  };
+  await exportTo(await start(store));
+  const second = await start(store);
+  const { setState } = projects;
+  const writes = [];
+  jest.spyOn(projects, 'setState').mockImplementation((...call) => {
+    writes.push(setState(...call));
+    store.cancel();
+    return Promise.all(writes);
+  });
+  await exportTo(second);
+  projects.setState.mockRestore();
+  expect(await storedState(store)).toEqual({ status: 'done', outputUri: second.job.output.uri });
+  expect(await files.exists(second.job.output.uri)).toBe(true);
+});
+
 test('a denied save keeps the export, which can be saved again', async () => {
   gallery.save.mockResolvedValueOnce('denied');
   const store = await openStore();

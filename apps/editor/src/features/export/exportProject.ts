@@ -47,11 +47,14 @@ export async function exportProject(
   const leave = (state: Project['state']): void => void projects.setState(project.id, state).catch(console.warn);
   const before = (await projects.find(project.id))?.state;
   if (signal.aborted) throw new ProblemError('cancelled');
-  signal.addEventListener('abort', () => leave(before?.status === 'done' ? before : { status: 'draft' }));
+  const goBack = (): void => leave(before?.status === 'done' ? before : { status: 'draft' });
+  signal.addEventListener('abort', goBack);
   try {
     await projects.setState(project.id, { status: 'exporting' });
     const result = await engine.render(jobFor(project, options), { signal, onProgress });
     const { outputUri } = result;
+    // Storing this export removes the one before it, so from here there is nothing to go back to.
+    signal.removeEventListener('abort', goBack);
     await (signal.aborted ? files.remove(outputUri) : projects.setState(project.id, { status: 'done', outputUri }));
     return result;
   } catch (error) {
