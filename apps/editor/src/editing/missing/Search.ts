@@ -6,6 +6,7 @@ import { projects } from '../../data/projects';
 import type { Project, ProjectSource } from '../../data/projects.types';
 import { engine } from '../../platform/engine';
 import { files } from '../../platform/files';
+import { nameOf } from '../../platform/pathParts';
 import { picker } from '../../platform/picker';
 import type { PickedFile } from '../../platform/picker.types';
 import { adoptSound } from '../sound/useSoundPicker';
@@ -63,8 +64,10 @@ export class Search {
       this.show({ status: 'reading' });
       const { id, edit, show } = this.project;
       const uri = await adoptSound(picked, id);
+      // The start that was chosen in one song may lie past the end of another.
+      const start = nameOf(uri) === nameOf(this.missing.sound ?? '') ? {} : { musicOffsetMs: 0 };
       await (show
-        ? projects.saveShow(id, edit, { ...show, settings: { ...show.settings, musicUri: uri } })
+        ? projects.saveShow(id, edit, { ...show, settings: { ...show.settings, musicUri: uri, ...start } })
         : projects.saveEdit(id, { ...edit, audioUri: uri }));
       this.onFound();
       return { status: 'reading' };
