@@ -81,7 +81,8 @@ test('a new build takes over at the next start', async ({ page, site }) => {
 });
 
 test('a new build waits for someone who is at work, and a half-deployed one is refused', async ({ page, site }) => {
-  await openTab(page, 'Settings');
+  // As voice control does it, with no pointer and no key.
+  await page.getByRole('tab', { name: 'Settings' }).dispatchEvent('click');
   release(site, false);
   expect(await install(page)).toBe('redundant');
   release(site);

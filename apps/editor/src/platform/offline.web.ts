@@ -1,5 +1,7 @@
 let touched = false;
-for (const type of ['pointerdown', 'keydown']) addEventListener(type, () => (touched = true), { capture: true });
+// Voice control and screen readers can send a click alone.
+for (const type of ['pointerdown', 'keydown', 'click'])
+  addEventListener(type, () => (touched = true), { capture: true });
 
 /** Home holds nothing that is unsaved. */
 const canReload = (): boolean => !touched || (document.hidden && location.pathname === '/');
