@@ -1,11 +1,10 @@
 import {
-  DEFAULT_STYLE,
-  DEFAULT_TIMESTAMP,
   EMPTY_EDIT,
-  readableSizePt,
+  stampInLook,
   type EditSpec,
   type MediaKind,
   type Size,
+  type StampDefaults,
   type TimestampLayer,
 } from '@video-stamp/model';
 import type { LucideIcon } from 'lucide-react-native';
@@ -15,6 +14,7 @@ import Picture from 'lucide-react-native/icons/image';
 import ImagePlay from 'lucide-react-native/icons/image-play';
 import Images from 'lucide-react-native/icons/images';
 import Scissors from 'lucide-react-native/icons/scissors';
+import { lastStyle } from './data/lastStyle';
 import type { ProjectType } from './data/projects.types';
 import type { Settings } from './data/settings';
 import type { ToolId } from './navigation';
@@ -25,13 +25,16 @@ export type Tool = {
   /** What Import offers to pick. */
   kinds: readonly MediaKind[];
   editor: 'Timestamp' | 'Watermark' | 'Video' | 'Gif' | 'Slideshow' | 'Image';
-  firstEdit(settings: Settings, picture: Size): EditSpec;
+  firstEdit(settings: Settings, picture: Size, projectId: string): EditSpec | Promise<EditSpec>;
 };
 
-export const newStamp = ({ defaultFormat: format, defaultZone: zone }: Settings, picture: Size): TimestampLayer => ({
-  ...DEFAULT_TIMESTAMP,
-  style: { ...DEFAULT_STYLE, format, zone, sizePt: readableSizePt(picture) },
+export const stampDefaults = ({ defaultFormat: format, defaultZone: zone }: Settings): StampDefaults => ({
+  format,
+  zone,
 });
+
+export const newStamp = (settings: Settings, picture: Size): TimestampLayer =>
+  stampInLook(lastStyle.stamp, stampDefaults(settings), picture);
 
 /** In the order of Home. Their names are in the catalogue, under `tools`. */
 export const TOOLS: readonly Tool[] = [
@@ -47,7 +50,7 @@ export const TOOLS: readonly Tool[] = [
     icon: Droplet,
     kinds: ['image', 'video', 'gif'],
     editor: 'Watermark',
-    firstEdit: () => EMPTY_EDIT,
+    firstEdit: (_settings, _picture, projectId) => lastStyle.marksFor(projectId),
   },
   { id: 'video', icon: Scissors, kinds: ['video'], editor: 'Video', firstEdit: () => EMPTY_EDIT },
   { id: 'gif', icon: ImagePlay, kinds: ['gif'], editor: 'Gif', firstEdit: () => EMPTY_EDIT },

@@ -1,4 +1,5 @@
 import type {
+  Anchor,
   Design,
   EditSpec,
   MarkLayer,
@@ -36,8 +37,14 @@ export type FrameRequest = {
 /** Asks when the frame of a clip that is shown at `atMs` starts and ends. */
 export type FrameSpanRequest = { uri: string; atMs: SourceMs };
 
-/** A stamp as it is drawn on a frame of `frame` pixels. */
-export type SpriteRequest = { text: string; style: StampStyle; frame: Size };
+/** A stamp as it is drawn on a frame of `frame` pixels. `lines` go under the time, flush with the side of `anchor`. */
+export type SpriteRequest = {
+  text: string;
+  lines?: readonly string[];
+  anchor?: Anchor;
+  style: StampStyle;
+  frame: Size;
+};
 
 /** The picture reaches `bleed` pixels past the overlay's box on every side, to hold its shadow. */
 export type Sprite = Picture & { bleed: number };

@@ -1,10 +1,9 @@
 import type { EngineCalls } from './api';
 import { inspectSound } from './audio/soundFile';
 import type { Context, ReadableFile } from './context';
-import { loadFont } from './draw/fonts';
 import { designPicture, markSprites } from './draw/mark/sprites';
 import { toPicture } from './draw/picture';
-import { stampSprite } from './draw/stampSprite';
+import { loadStampFonts, stampSprite } from './draw/stampSprite';
 import { inspectGif } from './gif/open';
 import { gifFrame } from './gif/preview';
 import { renderGif } from './gif/render';
@@ -55,9 +54,9 @@ export const calls: Calls = {
 
   frameSpan: async (request, context) => frameSpan(request, (await open(request.uri, context)).file, context),
 
-  async sprite({ text, style, frame }, { io }) {
-    await loadFont(style.font, io);
-    const { draw, bleed } = stampSprite(text, style, frame);
+  async sprite(request, { io }) {
+    await loadStampFonts(request.style, request.lines, io);
+    const { draw, bleed } = stampSprite(request);
     return { ...(await toPicture(draw(), 'image/png')), bleed };
   },
 

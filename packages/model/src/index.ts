@@ -5,6 +5,7 @@ export * from './batch/run';
 export * from './edit/defaults';
 export * from './edit/fonts';
 export * from './edit/history';
+export * from './edit/lastStamp';
 export * from './edit/overlays';
 export * from './edit/refind';
 export * from './edit/reframe';

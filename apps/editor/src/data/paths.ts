@@ -7,6 +7,8 @@ export const TEMPLATES_FOLDER = 'templates';
 export const SCRATCH_FOLDER = 'scratch';
 /** For the images of a design that has not been saved. */
 export const DRAFT_IMAGES_FOLDER = 'drafts';
+/** For the images of the watermarks that were last used. */
+export const LAST_MARK_FOLDER = 'last-mark';
 
 export const newProjectId = (): string => randomUUID();
 

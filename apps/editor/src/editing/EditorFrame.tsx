@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import type { OverlayLayer } from '@video-stamp/model';
+import { frameOf, type OverlayLayer } from '@video-stamp/model';
 import Layers from 'lucide-react-native/icons/layers';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { lastStyle } from '../data/lastStyle';
 import type { EditorStore } from './EditorStore';
 import { LayersPanel } from './layers/LayersPanel';
 import { useHandOff } from './layers/useHandOff';
@@ -72,6 +73,7 @@ export const EditorFrame = observer(function EditorFrame({
   };
 
   const openExport = async (): Promise<void> => {
+    await lastStyle.remember(editor.edit, frameOf(editor.info, editor.edit));
     // Export reads the project from the database.
     if (await editor.save()) navigation.navigate('Export', { projectId: editor.project.id });
   };

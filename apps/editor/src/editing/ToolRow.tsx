@@ -31,6 +31,9 @@ export type Tool = {
 
 type Props = { tools: readonly Tool[]; chosen: number; onChoose(index: number): void };
 
+/** More pills of the usual width than this would not fit a small phone. */
+const ROOMY_COUNT = 6;
+
 export function ToolRow({ tools, chosen, onChoose }: Props): ReactElement {
   const { t } = useTranslation('editor');
   const palette = usePalette();
@@ -51,7 +54,13 @@ export function ToolRow({ tools, chosen, onChoose }: Props): ReactElement {
           >
             {({ pressed }) => (
               <>
-                <View style={[styles.pill, { backgroundColor: pressed ? palette.pressed : fill }]}>
+                <View
+                  style={[
+                    styles.pill,
+                    tools.length > ROOMY_COUNT && styles.narrow,
+                    { backgroundColor: pressed ? palette.pressed : fill },
+                  ]}
+                >
                   <Icon icon={icon} tone={tone} />
                   {warns && <View style={[styles.dot, { backgroundColor: palette.danger }]} />}
                 </View>
@@ -72,6 +81,7 @@ const styles = StyleSheet.create({
   // A long name takes a little room from the others.
   tool: { flexGrow: 1, flexShrink: 1, minHeight: TARGET, alignItems: 'center', paddingVertical: space.xs },
   pill: { paddingHorizontal: space.md + space.xs, paddingVertical: space.xs, borderRadius: radius.pill },
+  narrow: { paddingHorizontal: space.sm + space.xs / 2 },
   dot: {
     position: 'absolute',
     top: space.xs,

@@ -1,6 +1,7 @@
 import { reaction } from 'mobx';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
+import { lastStyle } from '../data/lastStyle';
 import { projects } from '../data/projects';
 import { templates } from '../data/templates';
 import { removeAllExportedOriginals } from '../editing/holdProject';
@@ -36,10 +37,12 @@ export function StartUp({ children }: { children: ReactNode }): ReactNode {
   const [ready, setReady] = useState(false);
   const { showBoundary } = useErrorBoundary();
   useEffect(() => {
-    Promise.all([projects.recover().then(templates.recover), settingsStore.load(), entitlementStore.load()]).then(
-      () => setReady(true),
-      showBoundary,
-    );
+    Promise.all([
+      projects.recover().then(templates.recover),
+      settingsStore.load(),
+      lastStyle.load(),
+      entitlementStore.load(),
+    ]).then(() => setReady(true), showBoundary);
   }, [showBoundary]);
   useEffect(() => (ready ? startChores() : undefined), [ready]);
   return ready ? children : null;

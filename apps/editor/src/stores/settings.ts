@@ -1,4 +1,5 @@
 import { observable, runInAction } from 'mobx';
+import { lastStyle } from '../data/lastStyle';
 import { DEFAULT_SETTINGS, settings, type Settings } from '../data/settings';
 
 const current = observable.box<Settings>(DEFAULT_SETTINGS, { deep: false });
@@ -15,6 +16,7 @@ export const settingsStore = {
   },
 
   async change(patch: Partial<Settings>): Promise<void> {
+    await lastStyle.overrule({ format: patch.defaultFormat, zone: patch.defaultZone });
     await settings.save(patch);
     await settingsStore.load();
   },

@@ -4,7 +4,7 @@ import {
   keptCorner,
   place,
   planStamps,
-  type CaptureTime,
+  stampLines,
   type MarkLayer,
   type Notice,
   type Point,
@@ -12,14 +12,14 @@ import {
   type Size,
   type SourceMs,
   type StampClock,
+  type StampSubject,
   type TimestampLayer,
 } from '@video-stamp/model';
 import type { Context } from '../context';
 import type { Context2d } from './canvas';
 import type { Drawing } from './drawing';
-import { loadFont } from './fonts';
 import { drawMark } from './mark';
-import { stampSprite } from './stampSprite';
+import { loadStampFonts, stampSprite } from './stampSprite';
 
 export type Overlays = {
   notices: Notice[];
@@ -32,9 +32,9 @@ export type Overlays = {
 /** Marks that were drawn already for a frame of the same size. */
 export type MarkCache = Map<MarkLayer, Drawing>;
 
-function drawStamp(text: string, layer: TimestampLayer, frame: Size, kept?: Point): Drawing {
+function drawStamp(text: string, lines: string[], layer: TimestampLayer, frame: Size, kept?: Point): Drawing {
   let canvas: OffscreenCanvas | undefined;
-  const { size, box, bleed, draw } = stampSprite(text, layer.style, frame);
+  const { size, box, bleed, draw } = stampSprite({ text, lines, anchor: layer.anchor, style: layer.style, frame });
   const corner = place(layer, box, frame, kept);
   const [x, y] = [Math.round(corner.x) - bleed, Math.round(corner.y) - bleed];
   return {
@@ -48,18 +48,24 @@ function drawStamp(text: string, layer: TimestampLayer, frame: Size, kept?: Poin
   };
 }
 
-function stampOverlay(layer: TimestampLayer, clock: StampClock, frame: Size, kept?: Point): (at: SourceMs) => Drawing {
+function stampOverlay(
+  layer: TimestampLayer,
+  clock: StampClock,
+  lines: string[],
+  frame: Size,
+  kept?: Point,
+): (at: SourceMs) => Drawing {
   let last: { text: string; drawing: Drawing } | undefined;
   return (at) => {
     const text = clock.textAt(at);
-    if (last?.text !== text) last = { text, drawing: drawStamp(text, layer, frame, kept) };
+    if (last?.text !== text) last = { text, drawing: drawStamp(text, lines, layer, frame, kept) };
     return last.drawing;
   };
 }
 
 export async function prepareOverlays(
   job: RenderJob,
-  capture: CaptureTime | null,
+  { capture, location }: Pick<StampSubject, 'capture' | 'location'>,
   frame: Size,
   { io }: Context,
   { firstShown, marks = new Map() }: { firstShown?: SourceMs; marks?: MarkCache } = {},
@@ -67,10 +73,12 @@ export async function prepareOverlays(
   const { clocks, notices } = planStamps(job, capture, deviceZone, firstShown);
   const overlays: ((at: SourceMs) => Drawing)[] = [];
   const kept = keptCorner(job.edit, frame);
+  const subject = { name: job.sources[0].name, capture, location, counter: job.counter };
   for (const layer of job.edit.overlays) {
     if (layer.kind === 'timestamp') {
-      await loadFont(layer.style.font, io);
-      overlays.push(stampOverlay(layer, clocks.get(layer)!, frame, kept));
+      const lines = stampLines(layer.style, subject, job.language);
+      await loadStampFonts(layer.style, lines, io);
+      overlays.push(stampOverlay(layer, clocks.get(layer)!, lines, frame, kept));
     } else {
       const mark = marks.get(layer) ?? (await drawMark(layer, frame, io, kept));
       marks.set(layer, mark);

@@ -133,7 +133,7 @@ export async function renderGif(
   const plan = planGif(info, job.export, job.edit);
   const start = frameStart(info.delaysMs, plan.frames.start);
   const capture = jobCapture(job, info.capture, Date.now());
-  const overlays = await prepareOverlays(job, capture, plan.size, context, { firstShown: start });
+  const overlays = await prepareOverlays(job, { capture }, plan.size, context, { firstShown: start });
   const clocks = gifClocks(info.delaysMs, plan.frames);
   const save = job.output.format === 'gif' ? saveAnimation : saveFirstFrame;
   const source = { uri: job.sources[0].uri, bytes: gif.bytes };

@@ -27,7 +27,7 @@ export async function renderImage(
   const photo = await openPhoto(source, file);
   const capture = jobCapture(job, photo.info.capture, Date.now());
   const { size, jpegQuality } = planImage(photo.info, job.export, job.edit);
-  const overlays = await prepareOverlays(job, capture, size, context);
+  const overlays = await prepareOverlays(job, { capture, location: photo.info.location }, size, context);
   context.signal.throwIfAborted();
   context.onProgress(0.1);
 

@@ -39,12 +39,15 @@ export async function slidePictures(
   async function* write(): AsyncGenerator<OutputMs> {
     using _ = encoder;
     let startMs = 0;
-    for await (const { source, durationMs, scene, inFile } of decodeSlides(slides, look, size, context.io)) {
-      const own: RenderJob = { ...job, sources: [source] };
-      const capture = jobCapture(own, inFile, Date.now());
+    let number = 0;
+    for await (const { source, durationMs, scene, info } of decodeSlides(slides, look, size, context.io)) {
+      const own: RenderJob = { ...job, sources: [source], counter: { number: ++number, total: slides.length } };
+      const capture = jobCapture(own, info.capture, Date.now());
       const shown = slideOverlays(job.edit, capture);
       const edit = { ...EMPTY_EDIT, overlays: shown, appMark: job.edit.appMark };
-      const overlays = await prepareOverlays({ ...own, edit }, capture, size, context, { marks });
+      const overlays = await prepareOverlays({ ...own, edit }, { capture, location: info.location }, size, context, {
+        marks,
+      });
       const about =
         shown.length < job.edit.overlays.length ? [{ code: 'slide-has-no-time' } as const] : overlays.notices;
       notices.push(...about.map((notice) => ({ ...notice, file: source.name })));

@@ -1,6 +1,6 @@
 import {
   toProblem,
-  type CaptureTime,
+  type ImageInfo,
   type JobSource,
   type ProblemCode,
   type Size,
@@ -14,7 +14,7 @@ import { slideScene } from './slideScene';
 
 export type Slide = { source: JobSource; durationMs: number };
 
-export type DecodedSlide = Slide & { scene: Scene & Disposable; inFile: CaptureTime | null };
+export type DecodedSlide = Slide & { scene: Scene & Disposable; info: ImageInfo };
 
 /** The fault lies with one photo, so the others can still be shown. */
 export class UnreadableSlide extends Error {
@@ -60,7 +60,7 @@ export async function* decodeSlides(
     const decoding = reading(slide, io, async (photo) => ({
       ...slide,
       scene: await slideScene(photo, look, size, io),
-      inFile: photo.info.capture,
+      info: photo.info,
     }));
     // Its failure is heard when its turn comes.
     decoding.catch(() => undefined);

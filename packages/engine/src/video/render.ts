@@ -27,7 +27,9 @@ export async function renderVideo(
   const { stretch, durationMs } = plan;
   const capture = jobCapture(job, info.capture, Date.now());
   const editor = await pictureEditor(clip, edit, io);
-  const overlays = await prepareOverlays(job, capture, editor.frame, context, { firstShown: stretch.start });
+  const overlays = await prepareOverlays(job, { capture, location: info.location }, editor.frame, context, {
+    firstShown: stretch.start,
+  });
   const copier = new Splicer(job.sources[0].uri, file);
   const copied = plan.keepsPixels ? await copyPictures(clip, plan, edit.rotation, copier) : null;
   const splicer = copied ? copier : undefined;

@@ -32,7 +32,9 @@ export async function renderStill(
   const { size, jpegQuality } = planStill(info, job.export, edit);
   const span = await spanAt(clip, edit.trimStartMs as SourceMs);
   const capture = jobCapture(job, info.capture, Date.now());
-  const overlays = await prepareOverlays(job, capture, size, context, { firstShown: span.start });
+  const overlays = await prepareOverlays(job, { capture, location: info.location }, size, context, {
+    firstShown: span.start,
+  });
   const editor = await pictureEditor(clip, edit, context.io);
 
   for await (const { sample } of decodeClip(clip, { start: span.start, end: clip.durationMs })) {

@@ -17,9 +17,9 @@ export const DEFAULT_STYLE: StampStyle = {
 
 const LEAST_READABLE_PIXELS = 13;
 
-/** The usual size, or as much more as a small picture needs for its stamp to be read. */
-export const readableSizePt = (picture: Size): number =>
-  clamp(Math.ceil(LEAST_READABLE_PIXELS / lengthScale(picture)), DEFAULT_STYLE.sizePt, SIZE_PT_RANGE.max);
+/** The wanted size, or as much more as a small picture needs for its stamp to be read. */
+export const readableSizePt = (picture: Size, wanted: number = DEFAULT_STYLE.sizePt): number =>
+  clamp(Math.ceil(LEAST_READABLE_PIXELS / lengthScale(picture)), wanted, SIZE_PT_RANGE.max);
 
 export const DEFAULT_TIMESTAMP: TimestampLayer = {
   kind: 'timestamp',

@@ -3,6 +3,7 @@ import {
   keptCorner,
   pictureEditOf,
   stampStart,
+  type Counter,
   type EditSpec,
   type Size,
   type SourceMs,
@@ -26,13 +27,24 @@ const START = 0 as SourceMs;
 /** A slide's clock does not run. */
 const STILL = { clockMs: START, stretch: { start: START, end: START, speed: 1 } };
 
-type StampProps = { slide: Slide; edit: EditSpec; layer: TimestampLayer; frame: Size; handling?: LayerHandling };
+type StampProps = {
+  slide: Slide;
+  counter: Counter;
+  edit: EditSpec;
+  layer: TimestampLayer;
+  frame: Size;
+  handling?: LayerHandling;
+};
 
 function SlideStamp({ slide: { source }, edit, ...stamp }: StampProps): ReactElement | null {
   const { clock } = edit;
   const kept = keptCorner(edit, stamp.frame);
   const capture = useMemo(() => fixClock(source.info.capture, clock), [source, clock]);
-  return stampStart(stamp.layer.style, capture) && <Stamp {...stamp} kept={kept} capture={capture} playhead={STILL} />;
+  return (
+    stampStart(stamp.layer.style, capture) && (
+      <Stamp {...stamp} source={source} kept={kept} capture={capture} playhead={STILL} />
+    )
+  );
 }
 
 type Props = { playhead: SlidePlayhead; edit: EditSpec; frame: Size; handling?: Handling };
@@ -68,7 +80,14 @@ export const SlidePicture = observer(function SlidePicture({ playhead, edit, fra
             pointerEvents="box-none"
             style={slide === shown ? StyleSheet.absoluteFill : styles.waiting}
           >
-            <SlideStamp slide={slide} edit={edit} layer={layer} frame={frame} handling={handled} />
+            <SlideStamp
+              slide={slide}
+              counter={{ number: slides.indexOf(slide) + 1, total: slides.length }}
+              edit={edit}
+              layer={layer}
+              frame={frame}
+              handling={handled}
+            />
           </View>
         ));
       })}

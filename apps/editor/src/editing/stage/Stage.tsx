@@ -11,6 +11,7 @@ import {
   pictureEditOf,
   planSound,
   withFraming,
+  type Counter,
   type EditSpec,
   type Size,
 } from '@video-stamp/model';
@@ -40,6 +41,8 @@ import { Zoomable } from './Zoomable';
 
 type Props = {
   source: ProjectSource;
+  /** The file's place in its batch. */
+  counter?: Counter;
   edit: EditSpec;
   /** For an editor whose tools move a clip's playhead. */
   playhead?: Playhead;
@@ -56,7 +59,8 @@ type Props = {
 
 /** The picture with its overlays, as large as its parent allows. */
 export const Stage = observer(function Stage({
-  source: { uri, info },
+  source,
+  counter,
   edit: full,
   playhead: given,
   gifPlayhead,
@@ -67,6 +71,7 @@ export const Stage = observer(function Stage({
 }: Props): ReactElement {
   const { t } = useTranslation('editor');
   const palette = usePalette();
+  const { uri, info } = source;
   const edit = overWhole
     ? { ...withFraming(full, info, { rotation: full.rotation }), overlays: [] }
     : allowedEdit(entitlementStore.value, full);
@@ -104,6 +109,8 @@ export const Stage = observer(function Stage({
         <Overlays
           edit={edit}
           frame={frame}
+          source={source}
+          counter={counter}
           capture={capture}
           playhead={gif ?? playhead}
           handling={surface?.drag ? undefined : handling}

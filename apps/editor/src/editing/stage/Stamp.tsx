@@ -1,7 +1,9 @@
 import {
   deviceZone,
   stampClock,
+  stampLines,
   type CaptureTime,
+  type Counter,
   type Point,
   type Size,
   type TimestampLayer,
@@ -9,6 +11,7 @@ import {
 import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useMemo, type ReactElement } from 'react';
+import type { ProjectSource } from '../../data/projects.types';
 import { useLanguage } from '../../i18n/language';
 import { engine } from '../../platform/engine';
 import { useLatestAnswer } from '../useLatestAnswer';
@@ -17,9 +20,12 @@ import { Overlay } from './Overlay';
 import { toDevicePixels } from './pixels';
 import type { Playhead } from './Playhead';
 import { StageProblem } from './StageProblem';
+import { useLocation } from './useLocation';
 
 type Props = {
   layer: TimestampLayer;
+  source: ProjectSource;
+  counter?: Counter;
   capture: CaptureTime | null;
   playhead: Pick<Playhead, 'clockMs' | 'stretch'>;
   frame: Size;
@@ -30,6 +36,8 @@ type Props = {
 /** A timestamp at the playhead. The next second is drawn ahead, so that the clock turns without waiting. */
 export const Stamp = observer(function Stamp({
   layer,
+  source,
+  counter,
   capture,
   playhead,
   frame,
@@ -49,17 +57,20 @@ export const Stamp = observer(function Stamp({
     };
   }, [style, capture, playhead, start, end, language]);
 
-  const pixels = toDevicePixels(frame);
+  const location = useLocation(source, style.showCoordinates ?? false);
+  const lines = stampLines(style, { name: source.name, capture, location, counter }, language);
+  // A lone time looks the same at every anchor, so moving it draws nothing anew.
+  const look = { style, frame: toDevicePixels(frame), ...(lines.length > 0 && { lines, anchor: layer.anchor }) };
   const { answer, problem, retry } = useLatestAnswer(
     engine.sprite,
-    { text: text.now.get(), style, frame: pixels },
-    { text: text.next.get(), style, frame: pixels },
+    { text: text.now.get(), ...look },
+    { text: text.next.get(), ...look },
   );
   if (problem) return <StageProblem problem={problem} onRetry={retry} />;
   return (
     answer && (
       <Overlay
-        label={answer.request.text}
+        label={[answer.request.text, ...(answer.request.lines ?? [])].join(', ')}
         sprite={answer.result}
         scale={frame.width / answer.request.frame.width}
         layer={layer}

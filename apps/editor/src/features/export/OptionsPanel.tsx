@@ -1,4 +1,4 @@
-import { mayExportAt, needsAppMark, QUALITIES, type Resolution } from '@video-stamp/model';
+import { mayExportAt, needsAppMark, QUALITIES, stampsOf, type Resolution } from '@video-stamp/model';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -42,6 +42,9 @@ export const OptionsPanel = observer(function OptionsPanel({ store }: { store: E
   const format = formatOf(project);
   const lossless = format === 'png' || format === 'gif';
   const start = t(store.state.status === 'failed' ? 'retry' : 'start');
+  const unkept = stampsOf(project.edit).some(({ style }) => style.showCoordinates)
+    ? 'locationPrinted'
+    : 'locationDropped';
   const isLocked = (resolution: Resolution): boolean => !mayExportAt(entitlementStore.value, resolution);
   const chooseResolution = (resolution: Resolution): void => {
     store.choose({ resolution });
@@ -96,7 +99,7 @@ export const OptionsPanel = observer(function OptionsPanel({ store }: { store: E
       {hasLocation && (
         <Toggle
           label={t('keepLocation')}
-          hint={t(options.keepLocation ? 'locationKept' : 'locationDropped')}
+          hint={t(options.keepLocation ? 'locationKept' : unkept)}
           value={options.keepLocation}
           onChange={(keepLocation) => store.choose({ keepLocation })}
         />

@@ -83,7 +83,7 @@ export class ImportStore {
       const project = await importFile(picked, {
         type: this.tool.id,
         kinds: this.tool.kinds,
-        editFor: (picture) => this.tool.firstEdit(settingsStore.values, picture),
+        editFor: (picture, id) => this.tool.firstEdit(settingsStore.values, picture, id),
         signal,
         onCopied: () => this.show({ status: 'reading', name }, signal),
       });

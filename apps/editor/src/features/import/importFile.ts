@@ -9,7 +9,7 @@ import type { PickedFile } from '../../platform/picker.types';
 type Options = {
   type: ProjectType;
   kinds: readonly MediaKind[];
-  editFor(picture: Size): EditSpec;
+  editFor(picture: Size, projectId: string): EditSpec | Promise<EditSpec>;
   signal: AbortSignal;
   onCopied(): void;
 };
@@ -27,7 +27,7 @@ export async function importFile(
     const info = await engine.inspect(source, { signal });
     // A picker's filter goes by a file's name, and can be switched off.
     if (!kinds.includes(info.kind)) throw new ProblemError(kinds.includes('gif') ? 'not-a-gif' : 'not-a-video');
-    return await projects.create({ id, type, sources: [{ ...source, info }], edit: editFor(info) });
+    return await projects.create({ id, type, sources: [{ ...source, info }], edit: await editFor(info, id) });
   } catch (error) {
     await files.remove(projectFolder(id));
     throw error;

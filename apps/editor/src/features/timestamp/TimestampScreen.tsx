@@ -1,5 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
+import List from 'lucide-react-native/icons/list';
 import Move from 'lucide-react-native/icons/move';
 import Palette from 'lucide-react-native/icons/palette';
 import Type from 'lucide-react-native/icons/type';
@@ -14,6 +15,7 @@ import type { ScreenProps } from '../../navigation';
 import { ColourPanel } from './ColourPanel';
 import { FontPanel } from './FontPanel';
 import { FormatPanel } from './FormatPanel';
+import { LinesPanel } from './LinesPanel';
 import { TimePanel } from './TimePanel';
 import { TimestampStore } from './TimestampStore';
 
@@ -24,6 +26,7 @@ const TimestampEditor = observer(function TimestampEditor({ editor }: { editor: 
   const tools = [
     { label: t('tools.time'), icon: Clock, panel: <TimePanel stamp={stamp} />, warns },
     { label: t('tools.format'), icon: CalendarDays, panel: <FormatPanel stamp={stamp} /> },
+    { label: t('tools.lines'), icon: List, panel: <LinesPanel stamp={stamp} /> },
     { label: t('tools.font'), icon: Type, panel: <FontPanel stamp={stamp} /> },
     { label: t('tools.colour'), icon: Palette, panel: <ColourPanel stamp={stamp} /> },
     { label: t('editor:position.title'), icon: Move, panel: <PositionPanel editor={editor} index={stamp.index} /> },

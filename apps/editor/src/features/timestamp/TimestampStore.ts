@@ -2,6 +2,8 @@ import {
   DEFAULT_TIMESTAMP,
   deviceZone,
   fixClock,
+  frameOf,
+  plainStamp,
   readTypedTime,
   REPEATS,
   stampNotices,
@@ -22,6 +24,8 @@ import {
 } from '@video-stamp/model';
 import { makeAutoObservable, observableRef } from 'mobx';
 import type { EditorStore } from '../../editing/EditorStore';
+import { settingsStore } from '../../stores/settings';
+import { stampDefaults } from '../../tools';
 
 const timeOf = ({ source, zone, customEpochMs }: StampStyle): string => `${source} ${zone} ${customEpochMs}`;
 
@@ -121,6 +125,11 @@ export class TimestampStore {
   /** Part of a move, which the editor's `settle` ends. */
   adjustStyle(change: Partial<StampStyle>): void {
     this.editor.adjust(this.edited(change));
+  }
+
+  makePlain(): void {
+    const { info, edit } = this.editor;
+    this.editor.put(this.index, plainStamp(this.layer, stampDefaults(settingsStore.values), frameOf(info, edit)));
   }
 
   setSource(source: TimeSource): void {

@@ -15,6 +15,7 @@ export const exporting = {
   keepLocation: 'Keep location',
   locationKept: 'The copy will say where it was shot.',
   locationDropped: 'The copy will not say where it was shot.',
+  locationPrinted: "The location is left out of the file's details, but the stamp prints it.",
   estimate: '{{format}}, about {{size}}',
   summary: '{{name}} · {{size}}',
   size: { kB: '{{value}} kB', MB: '{{value}} MB', GB: '{{value}} GB' },

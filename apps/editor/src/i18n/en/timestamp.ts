@@ -1,5 +1,5 @@
 export const timestamp = {
-  tools: { time: 'Time', format: 'Format', font: 'Font', colour: 'Colour' },
+  tools: { time: 'Time', format: 'Format', lines: 'Lines', font: 'Font', colour: 'Colour' },
   source: { label: 'Time source', fileTime: 'File time', now: 'Now', custom: 'Custom' },
   origin: {
     embedded: 'From the camera',
@@ -70,6 +70,21 @@ export const timestamp = {
       z: 'zone',
       '"…"': 'your own words',
     },
+  },
+  lines: {
+    note: 'Note',
+    noteExample: 'Site or job number',
+    showCoordinates: 'Coordinates',
+    showName: 'File name',
+    showCounter: 'Counter',
+    markChanged: 'Mark a changed time',
+    coordinatesShow: 'Printed coordinates show even if the export drops the location.',
+    noCoordinates: 'This file has no coordinates.',
+    noCoordinatesInLibrary:
+      'This file has no coordinates. The photo library hides them; choose from Files to keep them.',
+    noCounter: 'The counter shows when there are several files.',
+    notChanged: 'The mark shows once a time is typed or shifted.',
+    plain: 'Reset to the plain style',
   },
   formatOption: '{{name}}, {{sample}}',
   fontSample: '12:34',

@@ -1,0 +1,39 @@
+import { makePhoto } from '../support/fixtures';
+import { readStamp } from '../support/readers';
+import { button, expect, exportFile, importFile, test } from './support';
+import { openTool, stampOf, typeTime } from './timestampSupport';
+
+test.use({ viewport: { width: 360, height: 640 }, deviceScaleFactor: 2 });
+
+const GPS = { GPSLatitude: 48.85837, GPSLatitudeRef: 'N', GPSLongitude: 2.29448, GPSLongitudeRef: 'E' };
+const photo = (tags = {}) =>
+  makePhoto({ picture: 'color=c=navy', tags: { DateTimeOriginal: '2024:03:05 23:07:00', ...tags } });
+
+test('lines are previewed, undone and exported, and the next file starts with them and its own time', async ({
+  page,
+}) => {
+  const flip = (name: string) => page.getByRole('switch', { name }).click();
+  await importFile(page, photo(GPS));
+  await typeTime(page, '2023-01-02', '10:00:00');
+  await openTool(page, 'Lines');
+  await page.getByRole('textbox', { name: 'Note' }).fill('Job 4471');
+  await flip('Coordinates');
+  await flip('Mark a changed time');
+  await flip('File name');
+  await expect(stampOf(page)).toHaveAccessibleName(/photo\.jpg$/);
+  await page.screenshot({ path: '/tmp/lines/1.png' });
+  await button(page, 'Undo').click();
+  const lines = ['2023-01-02 10:00:00', 'Time set by hand', 'Job 4471', '48.85837° N, 2.29448° E'];
+  await expect(stampOf(page)).toHaveAccessibleName(lines.join(', '));
+  await expect(page.getByText('Printed coordinates show even if')).toBeVisible();
+  expect(readStamp(await exportFile(page), 8, '60%x40%')).toBe(lines.join(' '));
+
+  await page.goto('/');
+  await importFile(page, photo());
+  await expect(stampOf(page)).toHaveAccessibleName('2024-03-05 23:07:00, Job 4471');
+  await openTool(page, 'Lines');
+  await expect(page.getByText('This file has no coordinates.')).toBeVisible();
+  await page.screenshot({ path: '/tmp/lines/2.png' });
+  await button(page, 'Reset to the plain style').click();
+  await expect(stampOf(page)).toHaveAccessibleName('2024-03-05 23:07:00');
+});
