@@ -21,7 +21,6 @@ test('lines are previewed, undone and exported, and the next file starts with th
   await flip('Mark a changed time');
   await flip('File name');
   await expect(stampOf(page)).toHaveAccessibleName(/photo\.jpg$/);
-  await page.screenshot({ path: '/tmp/lines/1.png' });
   await button(page, 'Undo').click();
   const lines = ['2023-01-02 10:00:00', 'Time set by hand', 'Job 4471', '48.85837° N, 2.29448° E'];
   await expect(stampOf(page)).toHaveAccessibleName(lines.join(', '));
@@ -33,7 +32,6 @@ test('lines are previewed, undone and exported, and the next file starts with th
   await expect(stampOf(page)).toHaveAccessibleName('2024-03-05 23:07:00, Job 4471');
   await openTool(page, 'Lines');
   await expect(page.getByText('This file has no coordinates.')).toBeVisible();
-  await page.screenshot({ path: '/tmp/lines/2.png' });
   await button(page, 'Reset to the plain style').click();
   await expect(stampOf(page)).toHaveAccessibleName('2024-03-05 23:07:00');
 });
