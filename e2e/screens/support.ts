@@ -30,13 +30,13 @@ export async function changeSetting(page: Page, name: string, option: string | R
 }
 
 /** Presses a button that opens the picker, and picks `file`. */
-export async function pickFile(page: Page, buttonName: string, file: string) {
+export async function pickFile(page: Page, buttonName: string, file: string | string[]) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, buttonName).click()]);
   await chooser.setFiles(file);
 }
 
 /** From Home to a tool's editor. */
-export async function importFile(page: Page, file: string, tool = 'Timestamp') {
+export async function importFile(page: Page, file: string | string[], tool = 'Timestamp') {
   await pickFile(page, tool, file);
   await expect(button(page, 'Undo')).toBeVisible();
 }

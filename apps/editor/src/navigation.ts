@@ -17,6 +17,7 @@ export type StackParams = {
   Slideshow: { projectId: string };
   /** With `forProjectId`, the saved template is applied to that project. */
   Designer: { templateId?: string; forProjectId?: string } | undefined;
+  BatchTimes: { projectId: string };
   Export: { projectId: string };
   Viewer: { projectId: string };
   /** Opens over the screen that asked for it, whose unsaved work stays. */

@@ -1,4 +1,6 @@
 export * from './batch/item';
+export * from './batch/itemChange';
+export * from './batch/itemTime';
 export * from './batch/fileNames';
 export * from './batch/report';
 export * from './batch/run';

@@ -5,6 +5,7 @@ import type { BatchItem, ItemChoices, ItemExport, ItemFile, OpenedItem } from '.
 import { batch, table, write } from './database';
 import { parseJson } from './parseJson';
 import { editColumns, stateColumns, type ProjectColumns } from './projectColumns';
+import type { ProjectSource } from './projects.types';
 
 const itemRows = table<ItemColumns>('batch_items');
 const projectRows = table<ProjectColumns>('projects');
@@ -33,6 +34,10 @@ export const batches = {
     (await itemRows.where('project_id', projectId))
       .map(({ columns }) => readItem(columns))
       .sort((a, b) => a.order - b.order),
+
+  /** The sources of the files that opened. */
+  sources: async (projectId: string): Promise<ProjectSource[]> =>
+    (await batches.items(projectId)).filter(isOpened).map(({ source }) => source),
 
   /** Saves the shared edit and the choices that changed, by item id, and returns the project to draft. All or none. */
   async saveEdit(projectId: string, edit: EditSpec, changed: ReadonlyMap<string, ItemChoices>): Promise<void> {

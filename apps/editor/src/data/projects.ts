@@ -1,6 +1,7 @@
 import { files } from '../platform/files';
 import { store } from '../platform/store';
 import { prepareItemRemoval, prepareItems } from './batches';
+import { exportedItemSources, prepareItemSources } from './batchOriginals';
 import { batch, table, values, write, type Row } from './database';
 import { emptyExcept } from './emptyExcept';
 import { projectFolder, PROJECTS_FOLDER } from './paths';
@@ -115,7 +116,7 @@ export const projects: Projects = {
       };
       const { show } = project;
       const slides = show?.slides.map((slide) => ({ ...slide, source: swap(slide.source) })) ?? [];
-      const changes = show ? await prepareShow(id, { ...show, slides }) : [];
+      const changes = show ? await prepareShow(id, { ...show, slides }) : await prepareItemSources(id, found);
       await batch([...changes, row.prepareUpdate(() => row.assign(columns))]);
     }),
 
@@ -123,11 +124,17 @@ export const projects: Projects = {
     const doomed = await write(async () => {
       const row = await rows.find(id);
       const { status, output_uri } = row?.columns ?? {};
-      if (!row || status !== 'done' || !output_uri || !(await files.exists(output_uri))) return [];
+      if (!row || status !== 'done') return [];
       const [first, ...rest] = readSources(row.columns);
       const marked = (source: ProjectSource): ProjectSource => ({ ...source, removed: true });
-      await row.update(() => row.assign(sourceColumns([marked(first), ...rest.map(marked)])));
-      return [first, ...rest];
+      const items = row.columns.batch_size ? await exportedItemSources(id) : null;
+      if (items ? items.size === 0 : !output_uri || !(await files.exists(output_uri))) return [];
+      const columns = sourceColumns([marked(first), ...rest.map(marked)]);
+      await batch([
+        ...(items ? await prepareItemSources(id, items) : []),
+        row.prepareUpdate(() => row.assign(columns)),
+      ]);
+      return items ? [...items.values()] : [first, ...rest];
     });
     await Promise.all(doomed.map(({ uri }) => files.remove(uri)));
   },

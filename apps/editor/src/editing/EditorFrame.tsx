@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { frameOf, type OverlayLayer } from '@video-stamp/model';
+import { frameOf, ORDINARY_PICTURE, type OverlayLayer } from '@video-stamp/model';
 import Layers from 'lucide-react-native/icons/layers';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { lastStyle } from '../data/lastStyle';
+import { BatchBar } from './batch/BatchBar';
 import type { EditorStore } from './EditorStore';
 import { LayersPanel } from './layers/LayersPanel';
 import { useHandOff } from './layers/useHandOff';
@@ -63,7 +64,9 @@ export const EditorFrame = observer(function EditorFrame({
   const tools: Tool[] = [...own, { label: t('layers.title'), icon: Layers, ...layersAs, panel: layers }];
   const tool = tools.find(({ label }) => label === chosenLabel) ?? tools[0];
 
+  const { batch } = editor;
   const handling = {
+    onSwipe: batch && ((by: number): void => batch.show(batch.index + by)),
     selected: tool?.overlays?.selected ?? selected,
     onPress: toToolOr(editor.select),
     onTap: open,
@@ -73,15 +76,22 @@ export const EditorFrame = observer(function EditorFrame({
   };
 
   const openExport = async (): Promise<void> => {
-    await lastStyle.remember(editor.edit, frameOf(editor.info, editor.edit));
+    await (batch
+      ? lastStyle.remember(batch.shared, ORDINARY_PICTURE)
+      : lastStyle.remember(editor.edit, frameOf(editor.info, editor.edit)));
     // Export reads the project from the database.
-    if (await editor.save()) navigation.navigate('Export', { projectId: editor.project.id });
+    if (await editor.save())
+      navigation.navigate(batch?.doubtful.length ? 'BatchTimes' : 'Export', { projectId: editor.project.id });
   };
 
   return (
     <Workbench
       steps={editor}
-      action={{ label: t('export'), disabled: !canExport, onPress: () => void openExport() }}
+      action={{
+        label: t('export'),
+        disabled: !canExport || batch?.included.length === 0,
+        onPress: () => void openExport(),
+      }}
       tools={tools}
       chosenLabel={chosenLabel}
       onChoose={setChosenLabel}
@@ -90,7 +100,9 @@ export const EditorFrame = observer(function EditorFrame({
         <SlideStage playhead={editor.slidePlayhead} edit={editor.edit} handling={handling} />
       ) : (
         <Stage
-          source={editor.project.sources[0]}
+          key={batch?.file.id}
+          source={editor.source}
+          counter={batch?.counter}
           edit={editor.edit}
           playhead={playhead}
           gifPlayhead={gifPlayhead}
@@ -100,6 +112,7 @@ export const EditorFrame = observer(function EditorFrame({
           handling={handling}
         />
       )}
+      {batch && <BatchBar batch={batch} />}
       <Unsaved editor={editor} />
     </Workbench>
   );

@@ -9,14 +9,21 @@ import {
   type Size,
 } from '@video-stamp/model';
 import { makeAutoObservable, runInAction } from 'mobx';
-import type { Project, Projects, Show } from '../data/projects.types';
+import type { BatchItem, ItemChoices } from '../data/batches.types';
+import type { Project, Projects, ProjectSource, Show } from '../data/projects.types';
+import { BatchStore } from './batch/BatchStore';
 import { SlidePlayhead } from './slides/SlidePlayhead';
 import { Steps } from './Steps';
 
 type Kind = OverlayLayer['kind'];
 
 /** All that undo covers. */
-type State = Pick<Project, 'edit' | 'show'>;
+type State = Pick<Project, 'edit' | 'show'> & { choices: readonly ItemChoices[] };
+
+type StoredBatch = {
+  items: readonly BatchItem[];
+  save(projectId: string, edit: EditSpec, changed: ReadonlyMap<string, ItemChoices>): Promise<void>;
+};
 
 /** While a move goes on, the edit is saved this often rather than at every frame. */
 export const SAVE_EVERY_MS = 250;
@@ -26,6 +33,8 @@ export class EditorStore {
   saveFailed = false;
   /** Only a slideshow has one. Its editors share it, so each shows the same slide. */
   readonly slidePlayhead: SlidePlayhead | undefined;
+  /** Only a batch has one. `edit`, `source` and `info` are then those of the file that it shows. */
+  readonly batch: BatchStore | undefined;
   /** For each kind, the overlay that was last chosen, or that one is about to be added. */
   private readonly selection = new Map<Kind, number | 'new'>();
   /** Each overlay's box as it was last drawn, in fractions of the frame. */
@@ -38,12 +47,21 @@ export class EditorStore {
   constructor(
     readonly project: Project,
     private readonly storage: Pick<Projects, 'saveEdit' | 'saveShow'>,
+    private readonly storedBatch?: StoredBatch,
   ) {
     const { edit, show } = project;
-    this.saved = { edit, show };
+    const opened = storedBatch?.items.filter(({ source }) => source) ?? [];
+    this.saved = { edit, show, choices: opened.map(({ leftOut, adjustments }) => ({ leftOut, adjustments })) };
     this.steps = new Steps(this.saved);
+    this.batch =
+      storedBatch &&
+      new BatchStore(storedBatch.items, {
+        present: () => this.steps.present,
+        apply: (next) => this.step(() => this.steps.apply(next)),
+        settle: () => this.settle(),
+      });
     this.slidePlayhead = show && new SlidePlayhead(() => this.steps.present.show ?? show);
-    makeAutoObservable<this, 'steps' | 'shares' | 'saved' | 'saving' | 'timer' | 'storage'>(
+    makeAutoObservable<this, 'steps' | 'shares' | 'saved' | 'saving' | 'timer' | 'storage' | 'storedBatch'>(
       this,
       {
         steps: false,
@@ -51,6 +69,8 @@ export class EditorStore {
         slidePlayhead: false,
         project: false,
         storage: false,
+        storedBatch: false,
+        batch: false,
         saved: false,
         saving: false,
         timer: false,
@@ -59,15 +79,19 @@ export class EditorStore {
     );
   }
 
+  get source(): ProjectSource {
+    return this.batch?.file.source ?? this.project.sources[0];
+  }
+
   /** For a slideshow, that of the slide at the playhead, with the size of the frame around it. */
   get info(): MediaInfo {
-    if (!this.slidePlayhead) return this.project.sources[0].info;
+    if (!this.slidePlayhead) return this.source.info;
     const { slide, show } = this.slidePlayhead;
     return { ...slide.source.info, ...sizeOfAspect(show.settings.aspect) };
   }
 
   get edit(): EditSpec {
-    return this.steps.present.edit;
+    return this.batch?.editAt(this.batch.index) ?? this.steps.present.edit;
   }
 
   /** Whether a move, such as a slider's, has not been settled yet. */
@@ -85,7 +109,9 @@ export class EditorStore {
 
   /** A change within a move, such as a slider's. All of them until `settle` are one step to undo. */
   adjust(edit: EditSpec): void {
-    this.move({ edit });
+    const { past, present, open } = this.steps.history;
+    // Counted from where the move began, so that a value that it passed through is left on no file.
+    this.move(this.batch?.edited((open && past[past.length - 1]) || present, edit) ?? { edit });
   }
 
   adjustShow(show: Show): void {
@@ -98,7 +124,7 @@ export class EditorStore {
 
   /** A change that is a step of its own. */
   apply(edit: EditSpec): void {
-    this.step(() => this.steps.apply({ ...this.steps.present, edit }));
+    this.step(() => this.steps.apply(this.batch?.edited(this.steps.present, edit) ?? { ...this.steps.present, edit }));
   }
 
   applyShow(show: Show): void {
@@ -142,15 +168,18 @@ export class EditorStore {
   }
 
   remove(index: number): void {
-    this.apply(withoutOverlay(this.edit, index));
+    const { present } = this.steps;
+    this.step(() =>
+      this.steps.apply(this.batch?.withoutOverlay(index) ?? { ...present, edit: withoutOverlay(present.edit, index) }),
+    );
   }
 
   undo(): void {
-    this.step(this.steps.undo);
+    this.travel(this.steps.undo);
   }
 
   redo(): void {
-    this.step(this.steps.redo);
+    this.travel(this.steps.redo);
   }
 
   /** Resolves, after any save that is under way, to whether the newest edit is on disk. */
@@ -161,6 +190,12 @@ export class EditorStore {
     return this.saving;
   }
 
+  private travel(change: () => void): void {
+    const before = this.steps.present;
+    this.step(change);
+    this.batch?.follow(before);
+  }
+
   private move(change: Partial<State>): void {
     this.steps.adjust({ ...this.steps.present, ...change });
     this.timer ??= setTimeout(() => void this.save(), SAVE_EVERY_MS);
@@ -168,12 +203,12 @@ export class EditorStore {
 
   /** When overlays come or go, each choice follows its overlay. If that has gone, no other is chosen in its place. */
   private step(change: () => void): void {
-    const before = this.edit.overlays;
+    const before = this.steps.present.edit.overlays;
     const kinds = new Set([...before.map(({ kind }) => kind), ...this.selection.keys()]);
     const chosen = [...kinds].map((kind) => ({ kind, layer: before[this.indexOf(kind)] }));
     change();
     void this.save();
-    const after = this.edit.overlays;
+    const after = this.steps.present.edit.overlays;
     if (after.length === before.length) return;
     for (const { kind, layer } of chosen) {
       const index = after.findIndex((each) => (layer ? each === layer : each.kind === kind && !before.includes(each)));
@@ -188,7 +223,9 @@ export class EditorStore {
     if (state === this.saved && !this.saveFailed) return true;
     try {
       const { id } = this.project;
-      await (show ? this.storage.saveShow(id, edit, show) : this.storage.saveEdit(id, edit));
+      const changed = this.batch?.changedSince(this.saveFailed ? null : this.saved);
+      if (changed) await this.storedBatch?.save(id, edit, changed);
+      else await (show ? this.storage.saveShow(id, edit, show) : this.storage.saveEdit(id, edit));
       this.saved = state;
       runInAction(() => (this.saveFailed = false));
       return true;

@@ -1,4 +1,5 @@
 import { toProblem, type Problem } from '@video-stamp/model';
+import { batches } from '../data/batches';
 import { missingOf, type Missing } from '../data/missing';
 import { projects } from '../data/projects';
 import type { Project } from '../data/projects.types';
@@ -17,8 +18,9 @@ async function open(projectId: string, despiteMissing = false): Promise<Opening>
     const project = await projects.find(projectId);
     if (!project) return { status: 'gone' };
     const missing = await missingOf(project);
+    const stored = project.batchSize ? { items: await batches.items(projectId), save: batches.saveEdit } : undefined;
     return despiteMissing || (missing.sources.length === 0 && !missing.sound)
-      ? { status: 'open', editor: new EditorStore(project, projects) }
+      ? { status: 'open', editor: new EditorStore(project, projects, stored) }
       : { status: 'missing', project, missing };
   } catch (error) {
     return { status: 'failed', problem: toProblem(error) };

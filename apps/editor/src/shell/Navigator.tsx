@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TimesScreen } from '../features/batch/TimesScreen';
 import { DesignerScreen } from '../features/designer/DesignerScreen';
 import { ExportScreen } from '../features/export/ExportScreen';
 import { ViewerScreen } from '../features/export/ViewerScreen';
@@ -44,6 +45,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Video" component={VideoScreen} options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="Slideshow" component={SlideshowScreen} options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="Designer" component={DesignerScreen} options={{ fullScreenGestureEnabled: false }} />
+        <Stack.Screen name="BatchTimes" component={TimesScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="Viewer" component={ViewerScreen} />
         <Stack.Screen name="Upgrade" component={UpgradeScreen} />

@@ -18,6 +18,7 @@ export const linking: LinkingOptions<StackParams> = {
       Image: 'image/:projectId',
       Slideshow: 'slideshow/:projectId',
       Designer: 'designer/:templateId?',
+      BatchTimes: 'times/:projectId',
       Export: 'export/:projectId',
       Viewer: 'view/:projectId',
       Upgrade: 'upgrade',

@@ -5,6 +5,9 @@ import type { ClockFix } from '../time/clockFix';
 
 export const MAX_BATCH_FILES = 500;
 
+/** What the shared edit is made for. `itemEdit` fits it to a small picture. */
+export const ORDINARY_PICTURE: Size = { width: 1920, height: 1080 };
+
 /** Fields to put over an object's. Null takes one away, since JSON has no undefined. */
 export type Patch = Readonly<Record<string, unknown>>;
 
@@ -25,9 +28,17 @@ export const patched = <T extends object>(base: T, patch: Patch = {}): T =>
     Object.entries({ ...base, ...patch }).filter(([, value]) => value !== null && value !== undefined),
   ) as T;
 
+/** Only a stamp and a text have a style. */
+export function patchedLayer(layer: OverlayLayer, fields: Patch, style: Patch): OverlayLayer {
+  const next = patched(layer, fields);
+  const isStyled = next.kind === 'timestamp' || 'text' in next;
+  const base = 'style' in layer ? layer.style : {};
+  return patched(next, { style: isStyled ? patched(base, style) : null });
+}
+
 function itemLayer(shared: OverlayLayer, index: number, own: ItemAdjustments | null, picture: Size): OverlayLayer {
   const patch = own?.layers?.find((each) => each.index === index && each.kind === shared.kind);
-  const layer = patch ? patched(shared, patch.fields) : shared;
+  const layer = patch ? patchedLayer(shared, patch.fields, patch.style) : shared;
   if (layer.kind !== 'timestamp') return layer;
   // As for a single file, the usual size grows on a picture that is too small for it to be read.
   const size = layer.style.sizePt === DEFAULT_STYLE.sizePt && { sizePt: readableSizePt(picture) };

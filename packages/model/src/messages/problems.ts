@@ -52,6 +52,7 @@ export const problems = {
   'pattern-half-without-hour': 'AM or PM needs an hour, as in hh:mm A.',
   'pattern-fixed-zone': '"{{text}}" could name the wrong time zone. Write z to show the true one.',
   'invalid-edit': 'The edit is not valid: {{detail}}',
+  'too-many-files': 'That is too many files. A batch holds up to {{most}}, and you chose {{chosen}}.',
   'too-few-slides': "A slideshow needs at least two photos, and these can't be opened: {{files}}",
   'music-offset-past-end': 'The music is only {{seconds}} seconds long. Start it earlier.',
   'trim-too-short': 'A trim must keep at least half a second.',

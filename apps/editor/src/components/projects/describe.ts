@@ -2,8 +2,13 @@ import type { MediaKind } from '@video-stamp/model';
 import type { Project } from '../../data/projects.types';
 import { i18n } from '../../i18n';
 
-export const projectName = ({ sources: [{ name }, ...rest] }: Project): string =>
-  rest.length === 0 ? name : i18n.t('slideshow:name', { name, count: rest.length });
+export function projectName({ sources: [{ name }, ...rest], batchSize }: Project): string {
+  const count = batchSize ? batchSize - 1 : rest.length;
+  return count === 0 ? name : i18n.t('slideshow:name', { name, count });
+}
+
+/** The screen that shows a finished export. A batch has many, which Export lists. */
+export const resultRoute = ({ batchSize }: Project): 'Export' | 'Viewer' => (batchSize ? 'Export' : 'Viewer');
 
 /** What a project's export is. */
 export const resultKind = ({ type, sources }: Project): MediaKind =>

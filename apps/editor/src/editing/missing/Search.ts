@@ -1,4 +1,12 @@
-import { editForOtherFile, pairFiles, ProblemError, toProblem, type Pair, type Problem } from '@video-stamp/model';
+import {
+  editForOtherFile,
+  pairFiles,
+  ProblemError,
+  toProblem,
+  type MediaKind,
+  type Pair,
+  type Problem,
+} from '@video-stamp/model';
 import { makeAutoObservable, observableRef } from 'mobx';
 import type { Missing } from '../../data/missing';
 import { newPathIn, originalsFolder } from '../../data/paths';
@@ -38,12 +46,16 @@ export class Search {
     );
   }
 
+  private get kinds(): MediaKind[] {
+    return [...new Set(this.missing.sources.map(({ info }) => info.kind))];
+  }
+
   findSources(from: 'fromLibrary' | 'fromFiles'): Promise<void> {
     return this.attempt(async () => {
       const { sources } = this.missing;
       if (from === 'fromLibrary' && (await picker.requestAccess()) === 'denied')
         throw new ProblemError('photos-denied');
-      const picked = await picker[from]({ kinds: [this.project.sources[0].info.kind], limit: sources.length });
+      const picked = await picker[from]({ kinds: this.kinds, limit: sources.length });
       if (picked.length === 0) return { status: 'waiting' };
       const pairs = pairFiles(sources, await this.read(picked));
       if (pairs.length === 0) return { status: 'unmatched' };
@@ -77,7 +89,7 @@ export class Search {
   /** Among several files, one that cannot be used costs only itself. */
   private async read(picked: PickedFile[]): Promise<ProjectSource[]> {
     this.show({ status: 'reading' });
-    const { kind } = this.project.sources[0].info;
+    const { kinds } = this;
     const [found, errors]: [ProjectSource[], unknown[]] = [[], []];
     for (const file of picked) {
       const source = { ...file, uri: newPathIn(originalsFolder(this.project.id), file.name) };
@@ -85,7 +97,7 @@ export class Search {
       try {
         await files.adopt(file, source.uri);
         const info = await engine.inspect(source);
-        if (info.kind !== kind) throw new ProblemError(WRONG_KIND[kind]);
+        if (!kinds.includes(info.kind)) throw new ProblemError(WRONG_KIND[kinds[0]!]);
         found.push({ ...source, info });
       } catch (error) {
         errors.push(error);
@@ -97,13 +109,13 @@ export class Search {
 
   private async use(pairs: Pairs): Promise<SearchState> {
     if (pairs.length === 0) return { status: 'waiting' };
-    const { id, edit, show } = this.project;
+    const { id, edit, show, batchSize } = this.project;
     const same = pairs.every((pair) => pair.same);
     const found = new Map(pairs.map((pair) => [pair.lost.uri, pair.found]));
     // A save that fails may yet go through with the next. If it does not, start-up clears these.
     this.copies = this.copies.filter((uri) => !pairs.some((pair) => pair.found.uri === uri));
-    // A slideshow's edit is that of all its photos.
-    await projects.replaceSources(id, found, same ? undefined : show ? edit : editForOtherFile(edit));
+    // The edit of a slideshow or a batch is that of all its files.
+    await projects.replaceSources(id, found, same ? undefined : show || batchSize ? edit : editForOtherFile(edit));
     this.onFound();
     return { status: 'reading' };
   }

@@ -19,6 +19,7 @@ import { observer } from 'mobx-react-lite';
 import { useEffect, useLayoutEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import type { ProjectSource } from '../../data/projects.types';
 import { entitlementStore } from '../../stores/entitlement';
 import { space } from '../../theme/tokens';
@@ -34,6 +35,7 @@ import { onPixel } from './pixels';
 import type { Playhead } from './Playhead';
 import { Reframed } from './Reframed';
 import { Still } from './Still';
+import { swipeGesture } from './swipe';
 import { Transport } from './Transport';
 import { useGifPlayhead } from './useGifPlayhead';
 import { usePlayhead } from './usePlayhead';
@@ -128,15 +130,20 @@ export const Stage = observer(function Stage({
     );
   };
 
+  const area = (
+    <View
+      collapsable={false}
+      style={[styles.room, info.kind !== 'image' && styles.aboveTransport, overWhole && styles.forHandles]}
+      // A screen that is covered has no size on the web. The last one is kept, and with it the player.
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && layout.height > 0 && setRoom(layout)}
+    >
+      {room && pictureIn(room)}
+    </View>
+  );
+
   return (
     <View style={[styles.stage, { backgroundColor: palette.stage }]}>
-      <View
-        style={[styles.room, info.kind !== 'image' && styles.aboveTransport, overWhole && styles.forHandles]}
-        // A screen that is covered has no size on the web. The last one is kept, and with it the player.
-        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && layout.height > 0 && setRoom(layout)}
-      >
-        {room && pictureIn(room)}
-      </View>
+      {handling?.onSwipe ? <GestureDetector gesture={swipeGesture(handling.onSwipe)}>{area}</GestureDetector> : area}
       {gif && <GifTransport playhead={gif} />}
       {info.kind === 'video' && <Transport playhead={playhead} sound={planSound(info, edit)} />}
     </View>

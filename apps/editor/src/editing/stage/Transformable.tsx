@@ -24,6 +24,7 @@ type Props = PosedProps & {
   /** Called when that finger lifts without having moved. */
   onTap?(): void;
   onTapBeside?(): void;
+  onSwipe?(by: number): void;
   /** Called once, when the last finger lifts. */
   onChange(pose: Pose): void;
   onMeasure?(share: Size): void;
@@ -54,6 +55,7 @@ export function Transformable({
   onPress,
   onTap,
   onTapBeside,
+  onSwipe,
   onChange,
   onMeasure,
   ...posed
@@ -66,7 +68,7 @@ export function Transformable({
   const knob = knobOf(pose, frame);
   const arm = { x: knob.x - pose.centre.x, y: knob.y - pose.centre.y };
   const rules = { frame, kept, widths, anchorMargin: anchored ? marginOf(frame) : undefined };
-  const { lifted, live, gestures } = useFingers({ pose, rules, arm, onPress, onTap, onTapBeside, onChange });
+  const { lifted, live, gestures } = useFingers({ pose, rules, arm, onPress, onTap, onTapBeside, onSwipe, onChange });
 
   const reach = (side: number): number => Math.max(side + 2 * space.sm, TARGET);
   const grip = poseStyle({ ...pose, size: { width: reach(pose.size.width), height: reach(pose.size.height) } });

@@ -19,6 +19,8 @@ export type Handling = {
   onTap(index: number): void;
   /** A tap on the picture, away from the selected overlay. */
   onTapBeside?(): void;
+  /** A swipe on the picture, away from the overlays: 1 for the next picture, -1 for the one before. */
+  onSwipe?(by: number): void;
   onChange(index: number, layer: OverlayLayer): void;
   /** Gives the size of the upright box around an overlay, in fractions of the frame. */
   onMeasure(index: number, share: Size): void;
@@ -29,6 +31,7 @@ export type LayerHandling = {
   onPress(): void;
   onTap(): void;
   onTapBeside?(): void;
+  onSwipe?(by: number): void;
   onChange(layer: OverlayLayer): void;
   onMeasure(share: Size): void;
 };
@@ -39,6 +42,7 @@ export const handlingOf = (handling: Handling, { overlays }: EditSpec, index: nu
   onPress: () => handling.onPress(index),
   onTap: () => handling.onTap(index),
   onTapBeside: handling.onTapBeside,
+  onSwipe: handling.onSwipe,
   onChange: (layer) => handling.onChange(index, layer),
   onMeasure: (share) => handling.onMeasure(index, share),
 });

@@ -4,6 +4,7 @@ import { Gesture, type GestureTouchEvent, type PanGesture } from 'react-native-g
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { space } from '../../theme/tokens';
+import { swipeOf } from './swipe';
 
 /** Where a finger came down: on the box, beside it, or on its corner handle. */
 type Part = 'box' | 'beside' | 'corner';
@@ -20,6 +21,7 @@ type Options = {
   onPress?(): void;
   onTap?(): void;
   onTapBeside?(): void;
+  onSwipe?(by: number): void;
   onChange(pose: Pose): void;
 };
 
@@ -45,7 +47,7 @@ function wantedBy({ fingers, base }: Hold, arm: Point): Pose {
  * Follows fingers on the UI thread. It reads the touches themselves, because a pinch on a small box has one finger on
  * it and one beside it, and the library's pinch sees only the fingers on one view.
  */
-export function useFingers({ pose, rules, arm, onPress, onTap, onTapBeside, onChange }: Options): Fingers {
+export function useFingers({ pose, rules, arm, onPress, onTap, onTapBeside, onSwipe, onChange }: Options): Fingers {
   const [lifted, setLifted] = useState(false);
   const hold = useSharedValue<Hold>({ fingers: [], base: pose, moved: false });
   const live = useSharedValue<SnappedPose>({ ...pose, column: null, row: null });
@@ -57,7 +59,7 @@ export function useFingers({ pose, rules, arm, onPress, onTap, onTapBeside, onCh
   };
   const press = (): void => onPress?.();
   const tap = (): void => onTap?.();
-  const tapBeside = (): void => onTapBeside?.();
+  const liftBeside = (swipe: number): void => (onSwipe && swipe !== 0 ? onSwipe(swipe) : onTapBeside?.());
 
   const regrip = (fingers: Finger[]): void => {
     'worklet';
@@ -78,7 +80,10 @@ export function useFingers({ pose, rules, arm, onPress, onTap, onTapBeside, onCh
     if (left.length > 0) return;
     if (moved) scheduleOnRN(finish, keep ? live.get() : null);
     else if (keep && fingers[0]?.part === 'box') scheduleOnRN(tap);
-    else if (keep && fingers[0]?.part === 'beside') scheduleOnRN(tapBeside);
+    else if (keep && fingers[0]?.part === 'beside') {
+      const { from, to } = fingers[0];
+      scheduleOnRN(liftBeside, swipeOf(to.x - from.x, to.y - from.y));
+    }
   };
 
   const gestureOn = (part: Part): PanGesture => {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { SLIDE_COUNT } from '@video-stamp/model';
+import { MAX_BATCH_FILES, SLIDE_COUNT } from '@video-stamp/model';
 import FileX from 'lucide-react-native/icons/file-x';
 import Folder from 'lucide-react-native/icons/folder-open';
 import Images from 'lucide-react-native/icons/images';
@@ -18,7 +18,7 @@ import { BatchReview } from './BatchReview';
 import type { ImportStore } from './ImportStore';
 
 export const ImportSteps = observer(function ImportSteps({ store }: { store: ImportStore }): ReactElement {
-  const { t } = useTranslation(['importing', 'common', 'slideshow']);
+  const { t } = useTranslation(['importing', 'common', 'slideshow', 'batch']);
   const navigation = useNavigation();
   const { state, onlyGifs } = store;
   const openLibrary = (): void => void store.fromLibrary();
@@ -39,7 +39,13 @@ export const ImportSteps = observer(function ImportSteps({ store }: { store: Imp
       return (
         <EmptyState
           picture={<BlankPrint icon={Images} />}
-          title={store.batch ? t('slideshow:importing.title', SLIDE_COUNT) : t(onlyGifs ? 'titleForGif' : 'title')}
+          title={
+            store.batch
+              ? t('slideshow:importing.title', SLIDE_COUNT)
+              : store.takesMany
+                ? t('batch:importing.title', { most: MAX_BATCH_FILES })
+                : t(onlyGifs ? 'titleForGif' : 'title')
+          }
           text={t(picker.libraryHidesDetails && !onlyGifs ? 'textWhereLibraryHides' : 'text')}
         >
           {library}
@@ -70,7 +76,7 @@ export const ImportSteps = observer(function ImportSteps({ store }: { store: Imp
     case 'reading': {
       const [title, name] =
         state.status === 'gathering'
-          ? [t('slideshow:reading', state.progress), state.progress.name]
+          ? [t(store.takesMany ? 'batch:importing.reading' : 'slideshow:reading', state.progress), state.progress.name]
           : [t(state.status), state.name];
       return (
         <EmptyState

@@ -1,11 +1,13 @@
-import { EMPTY_EDIT, SLIDE_COUNT, toProblem, type Problem } from '@video-stamp/model';
+import { EMPTY_EDIT, MAX_BATCH_FILES, SLIDE_COUNT, toProblem, type Problem } from '@video-stamp/model';
 import { action, makeObservable, observableRef } from 'mobx';
-import type { Adoption, AdoptionProgress } from '../../editing/slides/adoptPhotos';
+import type { AdoptionProgress } from '../../editing/adoptFiles';
+import type { Adoption } from '../../editing/slides/adoptPhotos';
 import { picker } from '../../platform/picker';
 import type { PickedFile, PickRequest } from '../../platform/picker.types';
 import { settingsStore } from '../../stores/settings';
 import type { Tool } from '../../tools';
-import { importFile } from './importFile';
+import { importBatch } from './importBatch';
+import { importFile, type EditFor } from './importFile';
 import { PhotoBatch } from './PhotoBatch';
 
 export type ImportState =
@@ -33,6 +35,11 @@ export class ImportStore {
   /** A photo library cannot be asked for GIFs alone. */
   get onlyGifs(): boolean {
     return this.tool.kinds.every((kind) => kind === 'gif');
+  }
+
+  /** Whether several files make a batch. */
+  get takesMany(): boolean {
+    return this.tool.id === 'timestamp' || this.tool.id === 'watermark';
   }
 
   fromLibrary(): Promise<void> {
@@ -76,14 +83,22 @@ export class ImportStore {
       const { batch } = this;
       if (batch)
         return await this.gather(batch, await pick({ kinds: this.tool.kinds, limit: batch.room }, signal), signal);
-      [picked] = await pick({ kinds: this.tool.kinds, limit: 1 }, signal);
+      const { id: type, kinds } = this.tool;
+      const editFor: EditFor = (picture, id) => this.tool.firstEdit(settingsStore.values, picture, id);
+      const all = await pick({ kinds, limit: this.takesMany ? MAX_BATCH_FILES : 1 }, signal);
+      if (this.takesMany && all.length > 1) {
+        const onProgress = (progress: AdoptionProgress): void => this.show({ status: 'gathering', progress }, signal);
+        const { id } = await importBatch(all, { type, editFor, signal, onProgress });
+        return signal.aborted ? undefined : this.onImported(id);
+      }
+      [picked] = all;
       if (!picked) return;
       const { name } = picked;
       this.show({ status: 'copying', name }, signal);
       const project = await importFile(picked, {
-        type: this.tool.id,
-        kinds: this.tool.kinds,
-        editFor: (picture, id) => this.tool.firstEdit(settingsStore.values, picture, id),
+        type,
+        kinds,
+        editFor,
         signal,
         onCopied: () => this.show({ status: 'reading', name }, signal),
       });

@@ -3,7 +3,8 @@ import { newProjectId, projectFolder } from '../../data/paths';
 import { projects } from '../../data/projects';
 import type { Project, Slide } from '../../data/projects.types';
 import { sourcesOf } from '../../data/shows';
-import { adoptPhotos, type Adoption, type AdoptionProgress } from '../../editing/slides/adoptPhotos';
+import type { AdoptionProgress } from '../../editing/adoptFiles';
+import { adoptPhotos, type Adoption } from '../../editing/slides/adoptPhotos';
 import { files } from '../../platform/files';
 import type { PickedFile } from '../../platform/picker.types';
 

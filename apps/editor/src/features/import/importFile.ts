@@ -6,10 +6,12 @@ import { engine } from '../../platform/engine';
 import { files } from '../../platform/files';
 import type { PickedFile } from '../../platform/picker.types';
 
+export type EditFor = (picture: Size, projectId: string) => EditSpec | Promise<EditSpec>;
+
 type Options = {
   type: ProjectType;
   kinds: readonly MediaKind[];
-  editFor(picture: Size, projectId: string): EditSpec | Promise<EditSpec>;
+  editFor: EditFor;
   signal: AbortSignal;
   onCopied(): void;
 };

@@ -5,7 +5,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
-import { projectName, resultKind } from '../../components/projects/describe';
+import { projectName, resultKind, resultRoute } from '../../components/projects/describe';
 import { ProjectPicture } from '../../components/projects/ProjectPicture';
 import { useProjectThumbnail } from '../../components/projects/thumbnails';
 import { useOpenProject } from '../../components/projects/useOpenProject';
@@ -72,7 +72,7 @@ export const ProjectRow = memo(function ProjectRow({ project, onDelete }: Props)
             icon={Eye}
             tone="muted"
             label={t('view', { name })}
-            onPress={() => navigation.navigate('Viewer', { projectId: project.id })}
+            onPress={() => navigation.navigate(resultRoute(project), { projectId: project.id })}
           />
         )}
         <IconButton icon={Trash} tone="muted" label={t('remove.label', { name })} onPress={() => onDelete(project)} />

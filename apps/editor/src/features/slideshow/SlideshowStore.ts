@@ -2,7 +2,8 @@ import { SLIDE_COUNT, toProblem, type SlideshowSettings } from '@video-stamp/mod
 import { makeAutoObservable, observableRef, runInAction } from 'mobx';
 import type { Show, Slide } from '../../data/projects.types';
 import type { EditorStore } from '../../editing/EditorStore';
-import { adoptPhotos, type AdoptionProgress } from '../../editing/slides/adoptPhotos';
+import type { AdoptionProgress } from '../../editing/adoptFiles';
+import { adoptPhotos } from '../../editing/slides/adoptPhotos';
 import { leftOutTexts } from '../../editing/slides/leftOutTexts';
 import type { SlidePlayhead } from '../../editing/slides/SlidePlayhead';
 import { i18n, problemText } from '../../i18n';

@@ -1,4 +1,4 @@
-import { CLOCK_ZONES, hasCameraClock, SHIFT_UNITS, type CaptureTime } from '@video-stamp/model';
+import { CLOCK_ZONES, clockScope, hasCameraClock, SHIFT_UNITS, type CaptureTime } from '@video-stamp/model';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +13,7 @@ import { Text } from '../../components/Text';
 import { space } from '../../theme/tokens';
 import { ClockForm } from './ClockForm';
 import type { TimestampStore } from './TimestampStore';
-import { useTimeError } from './useTimeError';
+import { useTimeError } from '../../editing/useTimeError';
 
 const UNITS_KNOWN = { day: 1, minute: 3, second: 4 };
 
@@ -30,7 +30,8 @@ type Props = { stamp: TimestampStore; /** As it was read from the file. */ captu
 
 /** Corrects a camera's clock. All that is done here is one step to undo. */
 export const ClockSheet = observer(function ClockSheet({ stamp, capture, onClose }: Props): ReactElement {
-  const { t } = useTranslation('timestamp');
+  const { t } = useTranslation(['timestamp', 'batch']);
+  const { batch } = stamp.editor;
   const [form] = useState(() => new ClockForm(stamp.editor, capture, stamp.style.zone));
   const { draft, amount, time } = form;
   const { precision } = capture.moment;
@@ -44,6 +45,11 @@ export const ClockSheet = observer(function ClockSheet({ stamp, capture, onClose
   return (
     <Sheet title={t('clock.title')} onClose={close}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.groups}>
+        {batch && (
+          <Text variant="caption" tone="accentText">
+            {t(`batch:shiftFor.${clockScope(batch.choices.adjustments, batch.scope)}`)}
+          </Text>
+        )}
         {precision !== 'day' && (
           <Group name={t(`clock.trueTime.${stamp.style.zone}`)}>
             <DateTimeField

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { DateTimeField } from '../../components/controls/DateTimeField';
 import type { TimestampStore } from './TimestampStore';
-import { useTimeError } from './useTimeError';
+import { useTimeError } from '../../editing/useTimeError';
 
 export const CustomTime = observer(function CustomTime({ stamp }: { stamp: TimestampStore }): ReactElement {
   const { t } = useTranslation('timestamp');

@@ -21,7 +21,7 @@ export const LinesPanel = observer(function LinesPanel({ stamp }: { stamp: Times
   const missing = Platform.OS === 'android' ? 'noCoordinatesInLibrary' : 'noCoordinates';
   const remarks = [
     style.showCoordinates && t(`lines.${editor.info.hasLocation ? 'coordinatesShow' : missing}`),
-    style.showCounter && editor.project.sources.length === 1 && t('lines.noCounter'),
+    style.showCounter && !editor.batch && editor.project.sources.length === 1 && t('lines.noCounter'),
     style.markChanged && !timeChange(style, stamp.capture) && t('lines.notChanged'),
   ].filter(Boolean);
   return (

@@ -13,10 +13,11 @@ import { TimeOrigin } from './TimeOrigin';
 import type { TimestampStore } from './TimestampStore';
 
 export const TimePanel = observer(function TimePanel({ stamp }: { stamp: TimestampStore }): ReactElement {
-  const { t } = useTranslation(['timestamp', 'common', 'slideshow']);
+  const { t } = useTranslation(['timestamp', 'common', 'slideshow', 'batch']);
   const {
     info: { kind },
     slidePlayhead,
+    batch,
   } = stamp.editor;
   const capture = stamp.asRead;
   const { source, style, repeat } = stamp;
@@ -40,6 +41,11 @@ export const TimePanel = observer(function TimePanel({ stamp }: { stamp: Timesta
         <Banner kind="warning" text={noticeText({ code: 'slide-has-no-time' })} />
       ) : (
         <TimeOrigin stamp={stamp} />
+      )}
+      {batch && source === 'custom' && (
+        <Text variant="caption" tone="muted">
+          {t('batch:typedIsOwn')}
+        </Text>
       )}
       {ofFile.map((notice) => (
         <Banner key={notice.code} kind="warning" text={noticeText(notice)} />

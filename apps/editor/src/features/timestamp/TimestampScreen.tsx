@@ -5,7 +5,7 @@ import Move from 'lucide-react-native/icons/move';
 import Palette from 'lucide-react-native/icons/palette';
 import Type from 'lucide-react-native/icons/type';
 import { observer } from 'mobx-react-lite';
-import { useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EditorFrame } from '../../editing/EditorFrame';
 import type { EditorStore } from '../../editing/EditorStore';
@@ -21,7 +21,9 @@ import { TimestampStore } from './TimestampStore';
 
 const TimestampEditor = observer(function TimestampEditor({ editor }: { editor: EditorStore }): ReactElement {
   const { t } = useTranslation(['timestamp', 'editor']);
-  const [stamp] = useState(() => new TimestampStore(editor));
+  const { batch, source } = editor;
+  // One for each file, so that a time being typed never reaches the next.
+  const stamp = useMemo(() => new TimestampStore(editor), [editor, source]);
   const warns = !stamp.hasTime || stamp.skipsSlide || stamp.notices.length > 0;
   const tools = [
     { label: t('tools.time'), icon: Clock, panel: <TimePanel stamp={stamp} />, warns },
@@ -32,13 +34,14 @@ const TimestampEditor = observer(function TimestampEditor({ editor }: { editor: 
     { label: t('editor:position.title'), icon: Move, panel: <PositionPanel editor={editor} index={stamp.index} /> },
   ];
   const { length } = editor.edit.overlays;
+  const askedLater = batch !== undefined && !stamp.start;
   const hasStamp = stamp.index < length;
   return (
     <EditorFrame
       editor={editor}
       kind="timestamp"
       tools={hasStamp ? tools : []}
-      canExport={hasStamp ? stamp.hasTime : length > 0}
+      canExport={hasStamp ? stamp.hasTime || askedLater : length > 0}
     />
   );
 });

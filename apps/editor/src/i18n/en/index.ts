@@ -1,4 +1,5 @@
 import { notices, problems } from '@video-stamp/model';
+import { batch } from './batch';
 import { common } from './common';
 import { designer } from './designer';
 import { editor } from './editor';
@@ -20,6 +21,7 @@ import { video } from './video';
 import { watermark } from './watermark';
 
 export const en = {
+  batch,
   common,
   designer,
   editor,

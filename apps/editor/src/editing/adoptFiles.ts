@@ -1,0 +1,44 @@
+import { toProblem, type MediaInfo } from '@video-stamp/model';
+import type { ItemFile } from '../data/batches.types';
+import { newPathIn } from '../data/paths';
+import { engine } from '../platform/engine';
+import { files } from '../platform/files';
+import type { PickedFile } from '../platform/picker.types';
+
+export type AdoptionProgress = { name: string; number: number; total: number };
+
+export type AdoptionOptions = {
+  folder: string;
+  /** It stops once this many have been opened. */
+  room: number;
+  /** Throws to refuse a file. */
+  check?(info: MediaInfo): void;
+  signal: AbortSignal;
+  onProgress(progress: AdoptionProgress): void;
+};
+
+/** Copies and reads files in order and one at a time, so memory stays flat. One that fails costs only itself. */
+export async function adoptFiles(
+  picked: PickedFile[],
+  { folder, room, check, signal, onProgress }: AdoptionOptions,
+): Promise<ItemFile[]> {
+  const taken: ItemFile[] = [];
+  let failures = 0;
+  for (const file of picked) {
+    if (taken.length - failures >= room || signal.aborted) break;
+    const { name } = file;
+    onProgress({ name, number: taken.length + 1, total: Math.min(picked.length, room + failures) });
+    const source = { ...file, uri: newPathIn(folder, name) };
+    try {
+      await files.adopt(file, source.uri);
+      const info = await engine.inspect(source, { signal });
+      check?.(info);
+      taken.push({ name, source: { ...source, info } });
+    } catch (error) {
+      failures += 1;
+      taken.push({ name, source: null, problem: toProblem(error) });
+      await files.remove(source.uri);
+    }
+  }
+  return taken;
+}
