@@ -44,6 +44,7 @@ export const SYSTEM_TOOLS: SystemTool[] = [
   program('heif-enc', '--help', 'libheif-examples', 'libheif'),
   program('cwebp', '-version', 'webp', 'webp'),
   program('avifenc', '--version', 'libavif-bin', 'libavif'),
+  program('unzip', '-v', 'unzip', 'unzip'),
   program('openssl', 'version', 'openssl', 'openssl'),
   program('fc-list', '--version', 'fontconfig', 'fontconfig'),
   font('Noto Sans', 'fonts-noto-core', 'font-noto-sans'),

@@ -45,7 +45,7 @@ export async function leaveFree(page: Page, bytes: number) {
   return () => session.send('Storage.overrideQuotaForOrigin', { origin });
 }
 
-type Device = { start(path?: string): Promise<Page>; kill(): Promise<void> };
+type Device = { start(path?: string): Promise<Page>; kill(): Promise<void>; pid(): number };
 
 /** A browser of the test's own, with its data on disk. `kill` gives all its processes SIGKILL. */
 export const test = base.extend<{ device: Device }>({
@@ -63,6 +63,7 @@ export const test = base.extend<{ device: Device }>({
         pid = processInfo.find(({ type }) => type === 'browser').id;
         return page;
       },
+      pid: () => pid,
       async kill() {
         const closed = context.waitForEvent('close');
         // Playwright starts the browser as the leader of its own process group.

@@ -11,7 +11,7 @@ await inScratchFolder(async (folder) => {
 
 // Prebuild writes native projects and rewrites package.json, so it gets a copy of the app's settings.
 await inScratchFolder(async (folder) => {
-  for (const name of ['app.json', 'package.json', 'assets'])
+  for (const name of ['app.json', 'package.json', 'assets', 'plugins'])
     cpSync(join(APP, name), join(folder, name), { recursive: true });
   expo(['prebuild', '--no-install'], folder);
   await checkAndroid(folder);

@@ -58,6 +58,8 @@ export async function checkAndroid(project) {
   for (const name of ANDROID_BLOCKED)
     assert.equal(merged.get(name)?.['tools:node'], 'remove', `${name} is not blocked`);
   assert.equal(app.application[0].$['android:allowBackup'], 'false', 'Media would go into cloud backups');
+  const shared = readFileSync(join(project, 'android/app/src/main/res/xml/share_download_paths.xml'), 'utf8');
+  assert.match(shared, /<files-path [^>]*path="media\/projects\/"/, "A batch's files could not be shared");
 }
 
 export function checkIos(project) {

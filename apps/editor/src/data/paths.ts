@@ -1,4 +1,5 @@
 import { extensionOf, outputStem, safeStem, stemOf, type OutputFormat } from '@video-stamp/model';
+import { lightFormat } from 'date-fns/lightFormat';
 import { randomUUID } from 'expo-crypto';
 
 export const PROJECTS_FOLDER = 'projects';
@@ -39,6 +40,20 @@ export const newPathIn = (folder: string, name = ''): string => `${folder}/${ran
 /** A new path at each call, so that an export never writes over the one before it. */
 export const outputPath = (id: string, sourceName: string, format: OutputFormat): string =>
   `${exportsFolder(id)}/${randomUUID()}/${outputStem(sourceName)}.${format}`;
+
+export const outputsFolder = (id: string): string => `${projectFolder(id)}/outputs`;
+
+/** The folder is what tidying goes by, since iOS lists a name with accents in another normal form. */
+export const batchOutputPath = (id: string, order: number, name: string): string =>
+  `${outputsFolder(id)}/${order}/${name}`;
+
+const batchStem = (createdAt: number): string => `batch-${lightFormat(createdAt, 'yyyy-MM-dd-HHmm')}`;
+
+export const batchReportPath = (id: string, createdAt: number): string =>
+  `${exportsFolder(id)}/report/${batchStem(createdAt)}-report.csv`;
+
+export const batchZipPath = (id: string, createdAt: number): string =>
+  `${SCRATCH_FOLDER}/${id}/${batchStem(createdAt)}.zip`;
 
 export const templateFilePath = (name: string): string =>
   `${newPathIn(SCRATCH_FOLDER)}/${safeStem(name)}.template.json`;

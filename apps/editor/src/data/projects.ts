@@ -2,6 +2,7 @@ import { files } from '../platform/files';
 import { store } from '../platform/store';
 import { prepareItemRemoval, prepareItems } from './batches';
 import { exportedItemSources, prepareItemSources } from './batchOriginals';
+import { batchQueue } from './batchQueue';
 import { batch, table, values, write, type Row } from './database';
 import { emptyExcept } from './emptyExcept';
 import { projectFolder, PROJECTS_FOLDER } from './paths';
@@ -169,6 +170,7 @@ export const projects: Projects = {
       // One that cannot be read keeps its files.
       const project = await projects.find(id).catch(() => null);
       if (project) await keepUsedMedia(project);
+      if (project?.batchSize) await batchQueue.tidy(id).catch(console.warn);
     }
     await emptyExcept(
       PROJECTS_FOLDER,

@@ -4,7 +4,7 @@ import type { Files } from './files.types';
 import { isDomError, openFile, openFolder, readFile, unlessMissing } from './opfs.web';
 import { folderOf, nameOf } from './pathParts';
 
-async function put(path: string, contents: Response): Promise<void> {
+export async function put(path: string, contents: Response): Promise<void> {
   // Not awaited: Firefox leaves this pending until the user answers its question.
   void navigator.storage.persist();
   try {

@@ -1,4 +1,5 @@
-import { files } from './files.web';
+import { makeZip } from 'client-zip';
+import { files, put } from './files.web';
 import type { ExportedFile, Gallery } from './gallery.types';
 import { isDomError, readFile } from './opfs.web';
 import { nameOf } from './pathParts';
@@ -12,6 +13,8 @@ const toShareData = async ({ path, mimeType }: ExportedFile): Promise<ShareData>
 
 export const gallery: Gallery = {
   destination: 'downloads',
+
+  maySave: async () => true,
 
   async save({ path }) {
     const { uri, release } = await files.lend(path);
@@ -29,5 +32,22 @@ export const gallery: Gallery = {
       // Closing the share sheet is no failure.
       if (!isDomError(error, 'AbortError')) throw error;
     }
+  },
+
+  together: {
+    by: 'zip',
+    // Stored, since photos and clips do not shrink, and streamed from disk to disk.
+    async pack(paths, to, { signal, onProgress }) {
+      const entries = await Promise.all(paths.map(readFile));
+      const total = entries.reduce((sum, { size }) => sum + size, 0);
+      let written = 0;
+      const counting = new TransformStream<Uint8Array, Uint8Array>({
+        transform(bytes, output) {
+          onProgress(Math.min(1, (written += bytes.length) / total));
+          output.enqueue(bytes);
+        },
+      });
+      await put(to, new Response(makeZip(entries).pipeThrough(counting, { signal })));
+    },
   },
 };

@@ -1,8 +1,15 @@
-import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TimesScreen } from '../features/batch/TimesScreen';
+import { batchQueue } from '../data/batchQueue';
 import { DesignerScreen } from '../features/designer/DesignerScreen';
 import { ExportScreen } from '../features/export/ExportScreen';
 import { ViewerScreen } from '../features/export/ViewerScreen';
@@ -22,6 +29,14 @@ import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
+const navigation = createNavigationContainerRef<StackParams>();
+
+/** A batch that a kill cut off goes on when the app is next opened. */
+async function resumeBatch(): Promise<void> {
+  const projectId = await batchQueue.interrupted();
+  if (projectId && navigation.getCurrentRoute()?.name === 'Home') navigation.navigate('Export', { projectId });
+}
+
 function navigationTheme(palette: Palette): Theme {
   const base = palette === palettes.dark ? DarkTheme : DefaultTheme;
   const { accentText: primary, ground, text, hairline: border } = palette;
@@ -32,7 +47,13 @@ export function Navigator(): ReactElement {
   const { t } = useTranslation();
   const theme = navigationTheme(usePalette());
   return (
-    <NavigationContainer theme={theme} linking={linking} documentTitle={{ formatter: () => t('appName') }}>
+    <NavigationContainer
+      ref={navigation}
+      onReady={() => void resumeBatch().catch(console.warn)}
+      theme={theme}
+      linking={linking}
+      documentTitle={{ formatter: () => t('appName') }}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {/* The system's picker slides in at once, over this screen. */}

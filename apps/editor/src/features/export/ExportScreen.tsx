@@ -2,25 +2,25 @@ import Film from 'lucide-react-native/icons/film';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { BlankPrint } from '../../components/Print';
-import { LeaveGuard } from '../../components/LeaveGuard';
 import { Screen } from '../../components/Screen';
 import type { Project } from '../../data/projects.types';
 import { holdProject } from '../../editing/holdProject';
-import { Preview } from '../../editing/Preview';
 import type { ScreenProps } from '../../navigation';
-import { usePalette } from '../../theme/usePalette';
+import { BatchExport } from './batch/BatchExport';
 import { DonePanel } from './DonePanel';
 import { ExportStore } from './ExportStore';
 import { OptionsPanel } from './OptionsPanel';
-import { ProgressPanel } from './ProgressPanel';
+import { Panel } from './Panel';
+import { PreviewStage } from './PreviewStage';
+import { Progress } from './Progress';
 import { useProject } from './useProject';
 
 const Step = observer(function Step({ store }: { store: ExportStore }): ReactElement {
-  const { t } = useTranslation('exporting');
+  const { t } = useTranslation(['exporting', 'common']);
   const { state } = store;
   const cancel = (): void => store.cancel();
   switch (state.status) {
@@ -29,16 +29,15 @@ const Step = observer(function Step({ store }: { store: ExportStore }): ReactEle
       return <OptionsPanel store={store} />;
     case 'exporting':
       return (
-        <>
-          <ProgressPanel progress={state.progress} leftMs={state.leftMs} onCancel={cancel} />
-          <LeaveGuard
-            title={t('leave.title')}
-            text={t('leave.text')}
-            confirmLabel={t('leave.confirm')}
-            cancelLabel={t('leave.cancel')}
+        <Panel actions={<Button label={t('common:cancel')} onPress={cancel} />}>
+          <Progress
+            title={t('working')}
+            progress={state.progress}
+            leftMs={state.leftMs}
+            leaveText={t('leave.text')}
             onLeave={cancel}
           />
-        </>
+        </Panel>
       );
     case 'done':
       return <DonePanel projectId={store.project.id} result={state.result} delivery={state.delivery} />;
@@ -46,15 +45,12 @@ const Step = observer(function Step({ store }: { store: ExportStore }): ReactEle
 });
 
 function Export({ project }: { project: Project }): ReactElement {
-  const { stage } = usePalette();
   const [store] = useState(() => new ExportStore(project));
   useEffect(() => () => store.cancel(), [store]);
   useEffect(() => holdProject(project.id).release, [project.id]);
   return (
     <>
-      <View style={[styles.stage, { backgroundColor: stage }]}>
-        <Preview project={project} />
-      </View>
+      <PreviewStage project={project} />
       <Step store={store} />
     </>
   );
@@ -63,6 +59,12 @@ function Export({ project }: { project: Project }): ReactElement {
 export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
   const { t } = useTranslation('exporting');
   const project = useProject(route.params.projectId);
+  if (typeof project === 'object' && project.batchSize)
+    return (
+      <Screen>
+        <BatchExport key={project.id} project={project} />
+      </Screen>
+    );
   return (
     <Screen>
       <Header title={t('title')} />
@@ -71,5 +73,3 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ stage: { flex: 1, minHeight: 160 } });

@@ -2,12 +2,16 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '../../theme/tokens';
 
+export const Actions = ({ children }: { children: ReactNode }): ReactElement => (
+  <View style={styles.actions}>{children}</View>
+);
+
 /** What lies under the picture: content that scrolls if it must, over actions that are always in reach. */
 export function Panel({ children, actions }: { children: ReactNode; actions: ReactNode }): ReactElement {
   return (
     <View style={styles.panel}>
       <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
-      <View style={styles.actions}>{actions}</View>
+      <Actions>{actions}</Actions>
     </View>
   );
 }

@@ -18,6 +18,7 @@ import { gallery } from '../../platform/gallery';
 import { nameOf } from '../../platform/pathParts';
 import { space } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
+import { BatchExport } from './batch/BatchExport';
 import { Delivery } from './Delivery';
 import { DeliveryTrouble } from './DeliveryTrouble';
 import { ExportedMedia } from './ExportedMedia';
@@ -42,7 +43,7 @@ const Viewer = observer(function Viewer({ project, path }: { project: Project; p
         <ExportedMedia path={path} kind={resultKind(project)} />
         <View style={styles.news}>
           {delivery.status === 'saved' && <Banner kind="info" text={t(`saved.${gallery.destination}`)} />}
-          <DeliveryTrouble delivery={delivery} />
+          <DeliveryTrouble problem={delivery.problem} denied={delivery.status === 'denied'} />
         </View>
       </View>
     </>
@@ -53,6 +54,12 @@ const Viewer = observer(function Viewer({ project, path }: { project: Project; p
 export function ViewerScreen({ route }: ScreenProps<'Viewer'>): ReactElement {
   const { t } = useTranslation('exporting');
   const project = useProject(route.params.projectId);
+  if (typeof project === 'object' && project.batchSize)
+    return (
+      <Screen>
+        <BatchExport key={project.id} project={project} />
+      </Screen>
+    );
   return (
     <Screen>
       {typeof project === 'object' && project.state.status === 'done' ? (

@@ -7,11 +7,7 @@ import { Banner } from '../../components/Banner';
 import { problemText } from '../../i18n';
 import { noticeTexts } from '../../i18n/byFiles';
 import type { ExportStore } from './ExportStore';
-import { useRoom } from './useRoom';
-import { sizeText } from './words';
-
-/** A file is written once in the app and once more in the gallery. */
-const COPIES = 2;
+import { LowSpace } from './LowSpace';
 
 /** Each notice once, however many stamps or photos gave it. */
 export const Notices = ({ notices }: { notices: readonly Notice[] }): ReactElement[] =>
@@ -22,8 +18,6 @@ export const Warnings = observer(function Warnings({ store }: { store: ExportSto
   const { t } = useTranslation('exporting');
   const navigation = useNavigation();
   const { state, project, forecast } = store;
-  const needed = COPIES * forecast.bytes;
-  const hasRoom = useRoom(needed);
   return (
     <>
       {state.status === 'failed' && <Banner kind="error" text={t('failed', { reason: problemText(state.problem) })} />}
@@ -38,7 +32,7 @@ export const Warnings = observer(function Warnings({ store }: { store: ExportSto
         />
       )}
       <Notices notices={forecast.notices} />
-      {!hasRoom && <Banner kind="warning" text={t('lowSpace', { size: sizeText(t, needed) })} />}
+      <LowSpace bytes={forecast.bytes} />
     </>
   );
 });

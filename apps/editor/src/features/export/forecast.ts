@@ -31,6 +31,7 @@ export type Forecast = {
   notices: Notice[];
   /** Whether there is a location to keep. */
   hasLocation: boolean;
+  printsLocation?: boolean;
 };
 
 /** What an export with these options will be. */
@@ -62,5 +63,6 @@ export function forecast({ sources, edit, show }: Project, options: ExportOption
       ...(sound?.kind === 'none' ? sound.notices : []),
     ],
     hasLocation: info.hasLocation,
+    printsLocation: stampsOf(edit).some(({ style }) => style.showCoordinates),
   };
 }

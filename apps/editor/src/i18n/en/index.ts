@@ -1,5 +1,6 @@
 import { notices, problems } from '@video-stamp/model';
 import { batch } from './batch';
+import { batchExport } from './batchExport';
 import { common } from './common';
 import { designer } from './designer';
 import { editor } from './editor';
@@ -22,6 +23,7 @@ import { watermark } from './watermark';
 
 export const en = {
   batch,
+  batchExport,
   common,
   designer,
   editor,

@@ -2,24 +2,30 @@ import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
 import { DateBack } from '../../components/DateBack';
+import { LeaveGuard } from '../../components/LeaveGuard';
 import { Print } from '../../components/Print';
 import { Text } from '../../components/Text';
 import { onStage, space } from '../../theme/tokens';
-import { Panel } from './Panel';
 import { timeLeftText } from './words';
 
-type Props = { progress: number; leftMs: number | null; onCancel(): void };
+type Props = {
+  title: string;
+  progress: number;
+  leftMs: number | null;
+  /** What leaving the screen does to the export. */
+  leaveText: string;
+  onLeave(): void;
+};
 
-export function ProgressPanel({ progress, leftMs, onCancel }: Props): ReactElement {
+/** How far an export is. While it shows, the screen stays awake and leaving asks first. */
+export function Progress({ title, progress, leftMs, leaveText, onLeave }: Props): ReactElement {
   const { t } = useTranslation('exporting');
-  const { t: common } = useTranslation();
   // A phone that falls asleep suspends the engine. The lock may have been refused, and then cannot be released.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const percent = Math.floor(progress * 100);
   return (
-    <Panel actions={<Button label={common('cancel')} onPress={onCancel} />}>
+    <>
       <Print
         accessible
         role="progressbar"
@@ -31,7 +37,7 @@ export function ProgressPanel({ progress, leftMs, onCancel }: Props): ReactEleme
       >
         <View style={styles.readout}>
           <Text variant="eyebrow" style={styles.name}>
-            {t('working')}
+            {title}
           </Text>
           <DateBack text={String(percent).padStart(3, '_')} height={52} />
           <Text variant="title" style={styles.sign}>
@@ -45,7 +51,14 @@ export function ProgressPanel({ progress, leftMs, onCancel }: Props): ReactEleme
       <Text tone="muted" style={styles.left}>
         {timeLeftText(t, leftMs)}
       </Text>
-    </Panel>
+      <LeaveGuard
+        title={t('leave.title')}
+        text={leaveText}
+        confirmLabel={t('leave.confirm')}
+        cancelLabel={t('leave.cancel')}
+        onLeave={onLeave}
+      />
+    </>
   );
 }
 

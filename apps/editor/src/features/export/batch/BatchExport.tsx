@@ -1,0 +1,46 @@
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { observer } from 'mobx-react-lite';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+import { Header } from '../../../components/Header';
+import { IconButton } from '../../../components/IconButton';
+import type { Project } from '../../../data/projects.types';
+import { holdProject } from '../../../editing/holdProject';
+import { BatchExportStore } from './BatchExportStore';
+import { BatchOptions } from './BatchOptions';
+import { BatchProgress } from './BatchProgress';
+import { BatchResult } from './BatchResult';
+
+const STEPS = { options: BatchOptions, working: BatchProgress, result: BatchResult };
+
+export const BatchExport = observer(function BatchExport({ project }: { project: Project }): ReactElement {
+  const { t } = useTranslation(['exporting', 'batchExport']);
+  const [store, setStore] = useState<BatchExportStore | null>(null);
+  const { showBoundary } = useErrorBoundary();
+  useEffect(() => {
+    const open = new AbortController();
+    const hold = holdProject(project.id);
+    hold.ready.then(() => BatchExportStore.open(project, open.signal)).then(setStore, showBoundary);
+    return () => {
+      open.abort();
+      hold.release();
+    };
+  }, [project, showBoundary]);
+  const step = store?.activity ? 'working' : store?.step;
+  const Step = step && STEPS[step];
+  return (
+    <>
+      <Header title={t('title')}>
+        {step === 'result' && (
+          <IconButton
+            icon={SlidersHorizontal}
+            label={t('batchExport:options')}
+            onPress={() => store?.show('options')}
+          />
+        )}
+      </Header>
+      {store && Step && <Step store={store} />}
+    </>
+  );
+});

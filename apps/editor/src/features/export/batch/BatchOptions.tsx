@@ -1,0 +1,59 @@
+import { observer } from 'mobx-react-lite';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { noticeText, problemText } from '../../../i18n';
+import { Group } from '../Group';
+import { LowSpace } from '../LowSpace';
+import { OptionFields } from '../OptionFields';
+import { Panel } from '../Panel';
+import { PreviewStage } from '../PreviewStage';
+import type { BatchExportStore } from './BatchExportStore';
+import { batchForecast } from './forecast';
+
+export const BatchOptions = observer(function BatchOptions({ store }: { store: BatchExportStore }): ReactElement {
+  const { t } = useTranslation(['batchExport', 'exporting']);
+  const { batch, options, problem } = store;
+  const forecast = useMemo(() => batchForecast(batch, options), [batch, options]);
+  const first = batch.tasks[0]?.task;
+  const stale = new Set(batch.staleFor(store.recipe));
+  const done = batch.having('done');
+  const kept = done.filter((row) => !stale.has(row)).length;
+  const total = batch.tasks.length;
+  const counts = new Map<string, number>();
+  for (const text of forecast.notices.flatMap((notices) => [...new Set(notices.map(noticeText))]))
+    counts.set(text, (counts.get(text) ?? 0) + 1);
+  return (
+    <>
+      <PreviewStage
+        counter={first?.counter}
+        project={{ ...batch.project, ...(first && { sources: [first.source], edit: first.edit }) }}
+      />
+      <Panel
+        actions={
+          <Button variant="primary" label={t('exporting:start')} disabled={!first} onPress={() => void store.start()} />
+        }
+      >
+        {problem && <Banner kind="error" text={t('exporting:failed', { reason: problemText(problem) })} />}
+        {forecast.timeless > 0 && <Banner kind="error" text={t('timeless', { count: forecast.timeless })} />}
+        {first && <LowSpace bytes={forecast.bytes * (1 - kept / total)} />}
+        {kept > 0 && <Banner kind="info" text={t('kept', { done: kept, total })} />}
+        {done.length > kept && <Banner kind="warning" text={t('changed', { count: done.length - kept })} />}
+        <Group name={t('files')} result={t('ofTotal', { done: total, total: batch.rows.length })} />
+        {forecast.largest && (
+          <OptionFields
+            options={options}
+            onChoose={(patch) => store.choose(patch)}
+            forecast={forecast}
+            formats={forecast.formats}
+            dimensions={t('upTo', forecast.largest)}
+          />
+        )}
+        {[...counts].map(([text, count]) => (
+          <Banner key={text} kind="warning" text={t('about', { count, text })} />
+        ))}
+      </Panel>
+    </>
+  );
+});

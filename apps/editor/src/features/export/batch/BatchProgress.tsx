@@ -1,0 +1,51 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { space } from '../../../theme/tokens';
+import { Actions } from '../Panel';
+import { Progress } from '../Progress';
+import type { BatchExportStore } from './BatchExportStore';
+import { FileList } from './FileList';
+
+type Props = { store: BatchExportStore };
+
+const Overall = observer(function Overall({ store }: Props): ReactElement {
+  const { t } = useTranslation(['batchExport', 'exporting']);
+  const { batch, activity } = store;
+  const total = batch.tasks.length;
+  const titles = {
+    exporting: t('ofTotal', { done: batch.settled, total }),
+    packing: t('packing'),
+    saving: t('exporting:saving'),
+  };
+  return (
+    <View style={styles.overall}>
+      <Progress
+        title={titles[activity ?? 'exporting']}
+        progress={store.progress}
+        leftMs={store.leftMs}
+        leaveText={t('leave')}
+        onLeave={() => store.cancel()}
+      />
+    </View>
+  );
+});
+
+export function BatchProgress({ store }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Overall store={store} />
+      <FileList store={store} />
+      <Actions>
+        <Button label={t('cancel')} onPress={() => store.cancel()} />
+      </Actions>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  overall: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.md },
+});

@@ -1,0 +1,29 @@
+import { observer } from 'mobx-react-lite';
+import { useCallback, type ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import type { BatchExportStore } from './BatchExportStore';
+import { FileRow } from './FileRow';
+import type { Row } from './Row';
+
+/** What is happening and what needs the user come first, so that neither has to be found among 500 rows. */
+const ORDER: readonly Row['phase'][] = ['running', 'failed', 'unsure', 'waiting', 'done', 'left-out'];
+
+type Props = { store: BatchExportStore; header?: ReactElement };
+
+export const FileList = observer(function FileList({ store, header }: Props): ReactElement {
+  const { rows } = store.batch;
+  const renderItem = useCallback(({ item }: { item: Row }) => <FileRow row={item} store={store} />, [store]);
+  return (
+    <FlatList
+      role="list"
+      data={ORDER.flatMap((phase) => rows.filter((row) => row.phase === phase))}
+      keyExtractor={({ item }) => item.id}
+      renderItem={renderItem}
+      ListHeaderComponent={header}
+      windowSize={5}
+      style={styles.list}
+    />
+  );
+});
+
+const styles = StyleSheet.create({ list: { flex: 1 } });

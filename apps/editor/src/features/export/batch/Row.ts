@@ -1,0 +1,71 @@
+import type { Problem } from '@video-stamp/model';
+import { computed, makeObservable, observableRef, runInAction } from 'mobx';
+import { batches } from '../../../data/batches';
+import type { BatchItem, ItemExport } from '../../../data/batches.types';
+import { recordOf } from '../../../data/batchQueue';
+import type { Task } from './tasks';
+
+export const WAITING: ItemExport = {
+  status: 'waiting',
+  outputName: null,
+  outputUri: null,
+  error: null,
+  sourceSha256: null,
+  outputSha256: null,
+  delivered: false,
+  record: null,
+};
+
+/** One file in the queue. Each is observed by itself, so that a change draws one row of the list. */
+export class Row {
+  stored: ItemExport;
+  /** Null unless it is being exported now. */
+  progress: number | null = null;
+  isSaving = false;
+
+  /** A file that is left out or could not be opened has no task. */
+  constructor(
+    readonly item: BatchItem,
+    readonly task: Task | null,
+  ) {
+    this.stored = item.export;
+    makeObservable(this, { stored: observableRef, progress: observableRef, isSaving: observableRef, phase: computed });
+  }
+
+  get status(): 'waiting' | 'done' | 'failed' | 'left-out' {
+    if (!this.item.source) return 'failed';
+    if (!this.task) return 'left-out';
+    return this.stored.status === 'exporting' ? 'waiting' : this.stored.status;
+  }
+
+  /** What the list shows. It is computed, so that a file's progress does not sort the list again. */
+  get phase(): Row['status'] | 'running' | 'unsure' {
+    if (this.progress !== null) return 'running';
+    return this.delivery === 'unsure' ? 'unsure' : this.status;
+  }
+
+  get problem(): Problem | null {
+    return this.item.problem ?? this.stored.error;
+  }
+
+  /** Whether the file itself has changed since it was exported, or has been left out. */
+  get isStale(): boolean {
+    return this.stored.status !== 'waiting' && recordOf(this.stored)?.key !== (this.task?.key ?? null);
+  }
+
+  /** `unsure`: the app was killed while the gallery was taking it. */
+  get delivery(): 'saved' | 'unsure' | 'unsaved' | null {
+    if (this.status !== 'done') return null;
+    if (this.stored.delivered) return 'saved';
+    return recordOf(this.stored)?.offered && !this.isSaving ? 'unsure' : 'unsaved';
+  }
+}
+
+export type TaskRow = Row & { task: Task };
+
+/** Writes one change to each row. A row shows it only once it is on disk. */
+export async function record(rows: readonly Row[], change: Partial<ItemExport>): Promise<void> {
+  if (rows.length === 0) return;
+  await batches.setExports(new Map(rows.map(({ item }) => [item.id, change])));
+  runInAction(() => rows.forEach((row) => (row.stored = { ...row.stored, ...change })));
+}

@@ -1,0 +1,82 @@
+import { runBatch, toProblem } from '@video-stamp/model';
+import { runInAction } from 'mobx';
+import type { ItemExport } from '../../../data/batches.types';
+import type { ItemRecord, Recipe } from '../../../data/batchQueue';
+import { engine } from '../../../platform/engine';
+import { files } from '../../../platform/files';
+import { nameOf } from '../../../platform/pathParts';
+import { record, WAITING, type TaskRow } from './Row';
+import { effortOf, jobOf } from './tasks';
+
+type Options = {
+  signal: AbortSignal;
+  onProgress(fraction: number): void;
+  /** Called once a file's export is recorded. */
+  onDone(row: TaskRow): Promise<void>;
+};
+
+/** Exports each row and records how it went. */
+export async function exportRows(
+  rows: readonly TaskRow[],
+  recipe: Recipe,
+  { signal, onProgress, onDone }: Options,
+): Promise<void> {
+  const effort = ({ task }: TaskRow): number => effortOf(task.source.info);
+  const total = rows.reduce((sum, row) => sum + effort(row), 0);
+  let spent = 0;
+  const advance = (row: TaskRow, to: number | null): void =>
+    runInAction(() => {
+      spent += effort(row) * ((to ?? 1) - (row.progress ?? 0));
+      row.progress = to;
+      if (!signal.aborted) onProgress(Math.min(1, spent / total));
+    });
+
+  /** Never throws for a bad file, so that its hash is reported too. */
+  async function work(row: TaskRow): Promise<ItemExport> {
+    const { source, output, key } = row.task;
+    let sourceSha256: string | null = null;
+    advance(row, 0);
+    try {
+      sourceSha256 = await engine.sha256({ uri: source.uri }, { signal });
+      const { notices } = await engine.render(jobOf(row.task, recipe), {
+        signal,
+        onProgress: (fraction) => row.progress !== null && advance(row, fraction),
+      });
+      return {
+        ...WAITING,
+        status: 'done',
+        outputName: nameOf(output.uri),
+        outputUri: output.uri,
+        sourceSha256,
+        outputSha256: await engine.sha256({ uri: output.uri }, { signal }),
+        record: { key, notices } satisfies ItemRecord,
+      };
+    } catch (error) {
+      await files.remove(output.uri);
+      if (signal.aborted) throw error;
+      return { ...failure(row, error), sourceSha256 };
+    }
+  }
+
+  try {
+    await runBatch(rows, {
+      signal,
+      infoOf: ({ task }) => task.source.info,
+      work,
+      async onSettled(row, outcome) {
+        await record([row], outcome.status === 'done' ? outcome.result : failure(row, outcome.error));
+        if (row.status === 'done') await onDone(row);
+        advance(row, null);
+      },
+    });
+  } finally {
+    runInAction(() => rows.forEach((row) => (row.progress = null)));
+  }
+}
+
+export const failure = ({ task }: TaskRow, error: unknown): ItemExport => ({
+  ...WAITING,
+  status: 'failed',
+  error: toProblem(error),
+  record: { key: task.key, notices: [] } satisfies ItemRecord,
+});

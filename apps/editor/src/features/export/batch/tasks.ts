@@ -1,0 +1,72 @@
+import {
+  allowedJob,
+  itemEdit,
+  outputFormatOf,
+  outputStems,
+  parseEdit,
+  stampsOf,
+  type Counter,
+  type EditSpec,
+  type MediaInfo,
+  type OutputFormat,
+  type RenderJob,
+} from '@video-stamp/model';
+import { isOpened } from '../../../data/batches';
+import type { BatchItem } from '../../../data/batches.types';
+import type { Recipe } from '../../../data/batchQueue';
+import { toJobSource } from '../../../data/jobSource';
+import { batchOutputPath } from '../../../data/paths';
+import type { Project, ProjectSource } from '../../../data/projects.types';
+
+/** All that one file's export needs, besides the recipe. */
+export type Task = Readonly<{
+  source: ProjectSource;
+  edit: EditSpec;
+  counter: Counter;
+  /** The same at every run, so the app's folder never holds a file twice. */
+  output: { uri: string; format: OutputFormat };
+  key: string;
+}>;
+
+/** A task for each item, or null for one that is left out or could not be opened. */
+export function tasksOf(project: Project, items: readonly BatchItem[]): (Task | null)[] {
+  const stems = outputStems(items.map(({ name }) => name));
+  const total = items.filter((item) => isOpened(item) && !item.leftOut).length;
+  let number = 0;
+  return items.map(({ source, order, leftOut, adjustments }, index) => {
+    if (!source || leftOut) return null;
+    const edit = itemEdit(project.edit, adjustments, source.info);
+    const counter = { number: ++number, total };
+    const format = outputFormatOf(source.info);
+    const output = { uri: batchOutputPath(project.id, order, `${stems[index]}.${format}`), format };
+    // Leaving a file out renumbers the others, which only matters where the number is printed.
+    const printed = stampsOf(edit).some(({ style }) => style.showCounter) ? counter : null;
+    return { source, edit, counter, output, key: JSON.stringify([adjustments, printed]) };
+  });
+}
+
+export const jobOf = ({ source, edit, counter, output }: Task, { options, isPro, language }: Recipe): RenderJob =>
+  allowedJob(
+    { isPro },
+    {
+      sources: [toJobSource(source)],
+      output,
+      edit: parseEdit(edit),
+      export: options,
+      language,
+      counter,
+      allowModified: true,
+    },
+  );
+
+/** Opening, hashing and saving a file take about as long as this many pixels do. */
+const FIXED_PIXELS = 2e6;
+/** A frame's pixel takes about a third of the time of a photo's. */
+const FRAME_SHARE = 1 / 3;
+
+/** Roughly how long a file takes beside others, so that clips after photos do not upset the time left. */
+export function effortOf(info: MediaInfo): number {
+  const frames =
+    info.kind === 'video' ? (info.durationMs / 1000) * info.frameRate : info.kind === 'gif' ? info.delaysMs.length : 0;
+  return FIXED_PIXELS + info.width * info.height * Math.max(1, frames * FRAME_SHARE);
+}
