@@ -1,6 +1,6 @@
 import { makePhoto } from '../support/fixtures';
-import { readStamp } from '../support/readers';
-import { button, expect, exportFile, importFile, test } from './support';
+import { maxDifference, pixels, readStamp } from '../support/readers';
+import { button, expect, exportFile, importFile, pickFile, test } from './support';
 import { openTool, stampOf, typeTime } from './timestampSupport';
 
 test.use({ viewport: { width: 360, height: 640 }, deviceScaleFactor: 2 });
@@ -34,4 +34,13 @@ test('lines are previewed, undone and exported, and the next file starts with th
   await expect(page.getByText('This file has no coordinates.')).toBeVisible();
   await button(page, 'Reset to the plain style').click();
   await expect(stampOf(page)).toHaveAccessibleName('2024-03-05 23:07:00');
+});
+
+test('the Watermark tool starts with the image that was last exported', async ({ page }) => {
+  await importFile(page, photo(), 'Watermark');
+  await pickFile(page, 'Image', makePhoto({ name: 'logo.png', picture: 'color=c=red', size: '64x64' }));
+  const first = pixels(await exportFile(page));
+  await page.goto('/');
+  await importFile(page, photo(), 'Watermark');
+  expect(maxDifference(pixels(await exportFile(page)), first)).toBe(0);
 });

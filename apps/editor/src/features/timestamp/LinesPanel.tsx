@@ -3,13 +3,11 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/controls/TextField';
 import { Toggle } from '../../components/controls/Toggle';
-import { Note } from '../../editing/Note';
 import { Panel } from '../../editing/Panel';
-import { space } from '../../theme/tokens';
 import type { TimestampStore } from './TimestampStore';
 
 const SWITCHES = ['showCoordinates', 'showName', 'showCounter', 'markChanged'] as const;
@@ -19,11 +17,12 @@ export const LinesPanel = observer(function LinesPanel({ stamp }: { stamp: Times
   const { t } = useTranslation('timestamp');
   const { style, editor } = stamp;
   const missing = Platform.OS === 'android' ? 'noCoordinatesInLibrary' : 'noCoordinates';
-  const remarks = [
-    style.showCoordinates && t(`lines.${editor.info.hasLocation ? 'coordinatesShow' : missing}`),
-    style.showCounter && !editor.batch && editor.project.sources.length === 1 && t('lines.noCounter'),
-    style.markChanged && !timeChange(style, stamp.capture) && t('lines.notChanged'),
-  ].filter(Boolean);
+  const hints = {
+    showCoordinates: t(`lines.${editor.info.hasLocation ? 'coordinatesShow' : missing}`),
+    showName: undefined,
+    showCounter: !editor.batch && editor.project.sources.length === 1 ? t('lines.noCounter') : undefined,
+    markChanged: timeChange(style, stamp.capture) ? undefined : t('lines.notChanged'),
+  };
   return (
     <Panel>
       <TextField
@@ -34,24 +33,18 @@ export const LinesPanel = observer(function LinesPanel({ stamp }: { stamp: Times
         onChange={(note) => stamp.adjustStyle({ note: note || undefined })}
         onSettle={editor.settle}
       />
-      <View style={styles.switches}>
+      <View>
         {SWITCHES.map((field) => (
-          <View key={field} style={styles.switch}>
-            <Toggle
-              label={t(`lines.${field}`)}
-              value={style[field] ?? false}
-              onChange={(on) => stamp.setStyle({ [field]: on || undefined })}
-            />
-          </View>
+          <Toggle
+            key={field}
+            label={t(`lines.${field}`)}
+            hint={style[field] ? hints[field] : undefined}
+            value={style[field] ?? false}
+            onChange={(on) => stamp.setStyle({ [field]: on || undefined })}
+          />
         ))}
       </View>
-      {remarks.length > 0 && <Note text={remarks.join(' ')} />}
       <Button compact variant="quiet" icon={RotateCcw} label={t('lines.plain')} onPress={stamp.makePlain} />
     </Panel>
   );
-});
-
-const styles = StyleSheet.create({
-  switches: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
-  switch: { flexBasis: '45%', flexGrow: 1 },
 });
