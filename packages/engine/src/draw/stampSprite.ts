@@ -12,7 +12,7 @@ export type StampSprite = { box: Size; bleed: number; size: Size; draw(): Offscr
 /** In multiples of the text's size. */
 const EM = { padding: 0.35, height: 1.4, digitHeight: 0.7, corner: 0.14, bleed: 0.3 };
 /** The same, for the lines under the time. They tuck into the time's own lower padding. */
-const LINES_EM = { size: 0.75, longest: 16, top: 1.2, below: 0.22 };
+const LINES_EM = { size: 0.75, longest: 16, top: 1.32, below: 0.22 };
 /** Of the frame's height. The lines shrink to keep the stamp within it, and the time never shrinks for them. */
 const TALLEST = 0.5;
 
