@@ -1,4 +1,4 @@
-import { DEFAULT_STYLE, readableSizePt } from '../edit/defaults';
+import { readableSizePt } from '../edit/defaults';
 import type { EditSpec, OverlayLayer, StampStyle } from '../edit/types';
 import type { Size } from '../geometry/shapes';
 import type { ClockFix } from '../time/clockFix';
@@ -40,8 +40,8 @@ function itemLayer(shared: OverlayLayer, index: number, own: ItemAdjustments | n
   const patch = own?.layers?.find((each) => each.index === index && each.kind === shared.kind);
   const layer = patch ? patchedLayer(shared, patch.fields, patch.style) : shared;
   if (layer.kind !== 'timestamp') return layer;
-  // As for a single file, the usual size grows on a picture that is too small for it to be read.
-  const size = layer.style.sizePt === DEFAULT_STYLE.sizePt && { sizePt: readableSizePt(picture) };
+  // As for a single file, the shared size grows on a picture that is too small for it to be read.
+  const size = { sizePt: readableSizePt(picture, layer.style.sizePt) };
   const time = own?.time && { source: own.time.source, customEpochMs: own.time.customEpochMs };
   return { ...layer, style: patched(layer.style, { ...size, ...patch?.style, ...time }) };
 }

@@ -65,6 +65,18 @@ test('a small picture gets a stamp that can be read', () => {
   expect(itemEdit(START, null, { width: 200, height: 108 }).overlays[0].style.sizePt).toBe(130);
 });
 
+test('any shared size grows on a small picture, unless it was chosen there', () => {
+  const small = { width: 200, height: 108 };
+  const sized = (edit, sizePt) => ({
+    ...edit,
+    overlays: edit.overlays.map((each, i) => (i === 0 ? { ...each, style: { ...each.style, sizePt } } : each)),
+  });
+  const sizeOf = ({ shared, own }) => itemEdit(shared, own, small).overlays[0].style.sizePt;
+  const start = { shared: sized(START, 30), own: null };
+  expect(sizeOf(start)).toBe(130);
+  expect(sizeOf(changeItem(start, small, sized(itemEdit(start.shared, null, small), 60), 'all'))).toBe(60);
+});
+
 test('after any changes a file shows what was asked for, every edit is valid, and no typed time has spread', () => {
   const changes = fc.constantFrom(
     ...[0, 4].map((anchor) => layer(0, { anchor })),

@@ -1,3 +1,4 @@
+import { readableSizePt } from '../edit/defaults';
 import { stampsOf } from '../edit/overlays';
 import type { EditSpec, OverlayLayer } from '../edit/types';
 import type { Size } from '../geometry/shapes';
@@ -78,6 +79,13 @@ function changeLayer(
   return { shared: patchedLayer(shared, fields, forAll), own: { fields: ownFields, style: left } };
 }
 
+/** A size that is chosen while looking at a small picture holds there, though a shared one would grow on it. */
+function chosenSize(shown: OverlayLayer, next: OverlayLayer, picture: Size): Patch {
+  if (next.kind !== 'timestamp') return {};
+  const { sizePt } = next.style;
+  return sizePt !== styleOf(shown).sizePt && sizePt < readableSizePt(picture, sizePt) ? { sizePt } : {};
+}
+
 function timeOf(edit: EditSpec): OwnTime | undefined {
   const style = stampsOf(edit)[0]?.style;
   return style && { source: style.source, customEpochMs: style.customEpochMs };
@@ -107,7 +115,9 @@ export function changeItem(
   const shown = itemEdit(shared, own, picture);
   const layers = shown.overlays.map((layer, index) => {
     const patch = own?.layers?.find((each) => each.index === index) ?? { fields: {}, style: {} };
-    return changeLayer({ shared: shared.overlays[index]!, own: patch }, layer, next.overlays[index] ?? layer, scope);
+    const asked = next.overlays[index] ?? layer;
+    const split = changeLayer({ shared: shared.overlays[index]!, own: patch }, layer, asked, scope);
+    return { ...split, own: { ...split.own, style: { ...split.own.style, ...chosenSize(layer, asked, picture) } } };
   });
   let overlays = [...layers.map((layer) => layer.shared), ...next.overlays.slice(layers.length)];
 
