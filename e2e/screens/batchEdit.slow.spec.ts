@@ -3,7 +3,7 @@ import { copyFileSync, utimesSync } from 'node:fs';
 import { makeClip, makePhoto } from '../support/fixtures';
 import { scratch } from '../support/tools';
 import { applyTo, brokenFile, expectPlace, openFileSheet, photoOfDay } from './batchEditSupport';
-import { button, choose, expect, importFile, openTab, pickFile, storedFiles, test } from './support';
+import { button, expect, importFile, openTab, pickFile, storedFiles, test } from './support';
 import { dateField, openTool, preview, stampOf, timeField, typeTime } from './timestampSupport';
 
 test.use({ viewport: { width: 360, height: 640 } });
@@ -69,6 +69,24 @@ test('one edit applies to all, and what is set for one file stays with it', asyn
   await expectStamp(page, /, 1\D+2$/);
   await button(page, 'Export').click();
   await expect(page).toHaveURL(/\/export\//);
+});
+
+test('a finger on the stamp moves it, and a finger beside it turns to the next file', async ({ page }) => {
+  await importFile(page, [photoOfDay(1), photoOfDay(2)]);
+  const touch = await page.context().newCDPSession(page);
+  const slideLeft = async (x: number, y: number) => {
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
+    for (let by = 10; by <= 120; by += 10)
+      await touch.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: x - by, y }] });
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  };
+  const { x, y, width, height } = await stampOf(page).boundingBox();
+  await slideLeft(x + width / 2, y + height / 2);
+  await expect(button(page, 'Undo')).toBeEnabled();
+  await expectPlace(page, '1 / 2');
+  await slideLeft(x, y - 120);
+  await expectStamp(page, '2024-03-02 10:00:00');
+  expect((await stampOf(page).boundingBox()).x).toBeLessThan(x - 90);
 });
 
 test('doubtful times are listed before the export, to be set, accepted or left out', async ({ page }) => {

@@ -23,7 +23,7 @@ const TimestampEditor = observer(function TimestampEditor({ editor }: { editor: 
   const { t } = useTranslation(['timestamp', 'editor']);
   const { batch, source } = editor;
   // One for each file, so that a time being typed never reaches the next.
-  const stamp = useMemo(() => new TimestampStore(editor), [editor, source]);
+  const { stamp } = useMemo(() => ({ source, stamp: new TimestampStore(editor) }), [editor, source]);
   const warns = !stamp.hasTime || stamp.skipsSlide || stamp.notices.length > 0;
   const tools = [
     { label: t('tools.time'), icon: Clock, panel: <TimePanel stamp={stamp} />, warns },
