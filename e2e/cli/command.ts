@@ -1,8 +1,9 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { copyFileSync, readdirSync, writeFileSync } from 'node:fs';
+import { copyFileSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import Papa from 'papaparse';
 import { scratch } from '../support/tools';
 
 const BIN = fileURLToPath(new URL('../../packages/cli/bin/video-stamp.js', import.meta.url));
@@ -57,3 +58,9 @@ export function workspace(files: Record<string, string> = {}) {
     leftInTemp: () => readdirSync(temp),
   };
 }
+
+/** Options of `stamp` for one that OCR reads well. */
+export const PLAIN_STAMP = ['--anchor', 'top-left', '--size', '80', '--box', 'black'];
+
+export const readCsv = (file: string) =>
+  Papa.parse(readFileSync(file, 'utf8'), { header: true, skipEmptyLines: true }).data;

@@ -6,9 +6,11 @@ import { inspect } from './commands/inspect';
 import { DEFAULT_PAYMENTS_PORT, payments } from './commands/payments';
 import { render } from './commands/render';
 import { DEFAULT_PORT, serve } from './commands/serve';
+import { stamp } from './commands/stamp';
 import { DEFAULT_HOST, HOSTS } from './hosts/table';
 import { LOOPBACK } from './listen';
 import { say, wordError } from './messages';
+import { STAMP_OPTIONS } from './stamp/options';
 
 const MAX_PORT = 65535;
 
@@ -54,13 +56,24 @@ program
   .argument('<file...>', 'photos and videos')
   .action(inspect);
 
-program
-  .command('render')
+const withOptions = (command: Command, options: Option[]): Command =>
+  options.reduce((sofar, option) => sofar.addOption(option), command);
+
+const renderOptions = (): Option[] => [
+  new Option('--host <name>', 'how to run the engine').choices(Object.keys(HOSTS)).default(DEFAULT_HOST),
+  new Option('--force', 'replace outputs that exist; a source is never replaced'),
+  new Option('--allow-modified', "stamp a file's modified time if it has no capture time"),
+];
+
+withOptions(program.command('stamp'), [...STAMP_OPTIONS, ...renderOptions()])
+  .description('stamp each file with its own capture time, and print a line of JSON for each')
+  .argument('<file...>', 'photos, clips, GIFs and folders of them')
+  .showHelpAfterError('Run "video-stamp stamp --help" for the options.')
+  .action(stamp);
+
+withOptions(program.command('render'), renderOptions())
   .description('render the jobs in a file, and print a line of JSON for each')
   .argument('<jobs.json>', 'one job or an array of them')
-  .addOption(new Option('--host <name>', 'how to run the engine').choices(Object.keys(HOSTS)).default(DEFAULT_HOST))
-  .option('--force', 'replace outputs that exist; a source is never replaced')
-  .option('--allow-modified', "stamp a file's modified time if it has no capture time")
   .action(render);
 
 program

@@ -1,23 +1,30 @@
-export type Progress = { show(fraction: number): void; clear(): void };
+export type Progress = { show(fraction: number, label?: string): void; clear(): void };
 
-/** Progress on stderr: one line that is redrawn on a terminal, and a line for each quarter in a log. */
-export function startProgress(label: string): Progress {
+const BAR_CELLS = 24;
+
+const bar = (fraction: number): string => '█'.repeat(Math.floor(fraction * BAR_CELLS)).padEnd(BAR_CELLS, '░');
+
+/** Progress on stderr: a bar that is redrawn on a terminal, and a line for each quarter in a log. */
+export function startProgress(firstLabel: string): Progress {
   const { stderr } = process;
-  const step = stderr.isTTY ? 1 : 25;
-  let shown: number | undefined;
+  let shown: string | number | undefined;
 
   function clear(): void {
     if (!stderr.isTTY) return;
     stderr.cursorTo(0);
     stderr.clearLine(0);
+    shown = undefined;
   }
 
-  function show(fraction: number): void {
+  function show(fraction: number, label = firstLabel): void {
+    const step = stderr.isTTY ? 1 : 25;
     const percent = Math.floor((fraction * 100) / step) * step;
-    if (percent === shown) return;
-    shown = percent;
+    const line = stderr.isTTY ? `${label} ${bar(fraction)} ${percent}%` : `${label} ${percent}%\n`;
+    const state = stderr.isTTY ? line : percent;
+    if (state === shown) return;
     clear();
-    stderr.write(`${label} ${percent}%${stderr.isTTY ? '' : '\n'}`);
+    shown = state;
+    stderr.write(line);
   }
 
   return { show, clear };

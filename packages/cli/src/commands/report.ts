@@ -1,10 +1,16 @@
 import { wordError } from '../messages';
 
-/** Prints one input's line: its result, or its error beside `context`. A failure sets the exit status. */
+/** The line of an input that failed. It sets the exit status. */
+export function failure(error: unknown): { error: string } {
+  process.exitCode = 1;
+  return { error: wordError(error) };
+}
+
+export function printLine(line: object): void {
+  process.stdout.write(`${JSON.stringify(line)}\n`);
+}
+
+/** Prints one input's line: its result, or its error beside `context`. */
 export async function report(run: () => Promise<object>, context: object = {}): Promise<void> {
-  const line = await run().catch((error: unknown) => {
-    process.exitCode = 1;
-    return { error: wordError(error) };
-  });
-  process.stdout.write(`${JSON.stringify({ ...context, ...line })}\n`);
+  printLine({ ...context, ...(await run().catch(failure)) });
 }

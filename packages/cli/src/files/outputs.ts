@@ -11,7 +11,7 @@ export type Outputs = {
 };
 
 /** The same for every name of a file: links, other spellings and other letter cases. */
-function identity(path: string): string | undefined {
+export function identity(path: string): string | undefined {
   try {
     const { dev, ino } = statSync(resolve(path), { bigint: true });
     return `${dev}:${ino}`;

@@ -2,6 +2,7 @@
 import Papa from 'papaparse';
 import { stampsOf } from '../edit/overlays';
 import type { EditSpec } from '../edit/types';
+import type { Location } from '../media';
 import type { CaptureTime } from '../time/capture';
 import { fixClock } from '../time/clockFix';
 import { inZone } from '../time/format';
@@ -22,7 +23,7 @@ export type ReportRow = {
   /** The edit as it applies to this file. */
   edit: EditSpec;
   /** Where the file was shot. It is reported only if the export kept it. */
-  location?: { latitude: number; longitude: number } | null;
+  location?: Location | null;
   sourceSha256?: string;
   outputSha256?: string;
   /** Its error or its warnings, in words. */
