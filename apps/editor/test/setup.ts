@@ -8,8 +8,8 @@ jest.mock('expo-file-system/legacy', () => require('./doubles/legacyFileSystem')
 jest.mock('expo-image-picker', () => require('./doubles/imagePicker'));
 jest.mock('expo-media-library', () => require('./doubles/mediaLibrary'));
 jest.mock('expo-secure-store', () => require('./doubles/secureStore'));
-jest.mock('expo-sharing', () => ({ isAvailableAsync: async () => true, shareAsync: jest.fn(async () => {}) }));
 jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }));
+jest.mock('expo-sharing', () => require('./doubles/sharing'));
 jest.mock('expo-application', () => ({ getAndroidId: () => 'dd96dec43fb81c97' }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));

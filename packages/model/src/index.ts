@@ -2,6 +2,7 @@ export * from './batch/item';
 export * from './batch/itemChange';
 export * from './batch/itemTime';
 export * from './batch/fileNames';
+export * from './batch/folders';
 export * from './batch/report';
 export * from './batch/run';
 export * from './edit/defaults';

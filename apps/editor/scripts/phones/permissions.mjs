@@ -57,6 +57,13 @@ export async function checkAndroid(project) {
   assert.deepEqual(permissions.sort(), ANDROID_PERMISSIONS);
   for (const name of ANDROID_BLOCKED)
     assert.equal(merged.get(name)?.['tools:node'], 'remove', `${name} is not blocked`);
+  const filters = app.application[0].activity.flatMap((activity) => activity['intent-filter'] ?? []);
+  for (const name of ['android.intent.action.SEND', 'android.intent.action.SEND_MULTIPLE']) {
+    const types = filters
+      .find(({ action }) => action[0].$['android:name'] === name)
+      ?.data.map(({ $ }) => $['android:mimeType']);
+    assert.deepEqual(types, ['image/*', 'video/*'], `The gallery could not share by ${name}`);
+  }
   assert.equal(app.application[0].$['android:allowBackup'], 'false', 'Media would go into cloud backups');
   const shared = readFileSync(join(project, 'android/app/src/main/res/xml/share_download_paths.xml'), 'utf8');
   assert.match(shared, /<files-path [^>]*path="media\/projects\/"/, "A batch's files could not be shared");
@@ -68,6 +75,9 @@ export function checkIos(project) {
 
   assert.deepEqual(usageTexts, IOS_USAGE_TEXTS);
   assert.deepEqual(info.UIBackgroundModes ?? [], []);
+  const extension = plist.default.parse(readFileSync(join(project, 'ios/expo-sharing-extension/Info.plist'), 'utf8'));
+  const schemes = info.CFBundleURLTypes.flatMap(({ CFBundleURLSchemes }) => CFBundleURLSchemes);
+  assert.ok(schemes.includes(extension.MainTargetUrlScheme), 'The share extension could not open the app');
   // WatermelonDB's pod needs this one, and CocoaPods finds it only if it is linked.
   assert.ok(autolinking('react-native-config', 'ios').dependencies['@nozbe/simdjson'], 'simdjson is not linked');
 }

@@ -16,6 +16,7 @@ import { ViewerScreen } from '../features/export/ViewerScreen';
 import { GifScreen } from '../features/gif/GifScreen';
 import { ImageScreen } from '../features/image/ImageScreen';
 import { ImportScreen } from '../features/import/ImportScreen';
+import { IncomingFiles } from '../features/incoming/IncomingFiles';
 import { SlideshowScreen } from '../features/slideshow/SlideshowScreen';
 import { TimestampScreen } from '../features/timestamp/TimestampScreen';
 import { UpgradeScreen } from '../features/upgrade/UpgradeScreen';
@@ -71,6 +72,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Viewer" component={ViewerScreen} />
         <Stack.Screen name="Upgrade" component={UpgradeScreen} />
       </Stack.Navigator>
+      <IncomingFiles />
     </NavigationContainer>
   );
 }

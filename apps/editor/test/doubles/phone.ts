@@ -8,6 +8,8 @@ const fresh = () => ({
   asked: [],
   /** What the user chooses in the next picker: `{name, contents, type, modifiedMs?, libraryMs?}`. None cancels. */
   choice: [],
+  /** What another app has shared with this one: `{name, contents, type}`. */
+  shared: [],
   /** What has been saved: `{name, contents}`. */
   gallery: [],
 });

@@ -1,19 +1,11 @@
 import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
-import { describeError } from '@video-stamp/model';
+import { batchEntries, describeError } from '@video-stamp/model';
 import { identity } from '../files/outputs';
 import { CliError } from '../messages';
 
 /** A file to stamp, or a folder that gave none and why. */
 export type Input = { path: string; error?: CliError };
-
-// What is not listed is tried, so that a format which we cannot read is reported and never passed over in silence.
-const SIDECAR = /\.(aae|xmp|thm|lrv|lrf|srt|gpx|json|xml|txt|csv|ini|db|dop|pp3|cpi|mpl|bdm)$/i;
-/** The second is where Synology drives keep thumbnails. */
-const HIDDEN = /^(\.|@eaDir$)/;
-
-const { compare } = new Intl.Collator('en', { numeric: true });
-const inOrder = (a: string, b: string): number => compare(a, b) || (a < b ? -1 : 1);
 
 function isFolder(path: string): boolean {
   try {
@@ -34,11 +26,8 @@ function walk(folder: string, seen: Set<string | undefined>): Input[] {
   } catch (error) {
     return [{ path: folder, error: new CliError('cannot-read', { path: folder, detail: describeError(error) }) }];
   }
-  return names
-    .filter((name) => !HIDDEN.test(name))
-    .sort(inOrder)
-    .map((name) => join(folder, name))
-    .flatMap((path) => (isFolder(path) ? walk(path, seen) : SIDECAR.test(path) ? [] : [{ path }]));
+  const entries = names.map((name) => ({ name, path: join(folder, name), isDirectory: isFolder(join(folder, name)) }));
+  return batchEntries(entries).flatMap(({ path, isDirectory }) => (isDirectory ? walk(path, seen) : [{ path }]));
 }
 
 /** The arguments in their order, each folder replaced by its files. */

@@ -10,6 +10,7 @@ import { gif } from './gif';
 import { home } from './home';
 import { image } from './image';
 import { importing } from './importing';
+import { incoming } from './incoming';
 import { limits } from './limits';
 import { projects } from './projects';
 import { settings } from './settings';
@@ -33,6 +34,7 @@ export const en = {
   home,
   image,
   importing,
+  incoming,
   limits,
   notices,
   problems,
