@@ -1,7 +1,7 @@
 import type { ItemAdjustments, Problem } from '@video-stamp/model';
-import type { BatchItem, ItemChoices, ItemExport, ItemFile } from './batches.types';
+import type { BatchItem, ItemChoices, ItemExport } from './batches.types';
 import { parseJson } from './parseJson';
-import type { ProjectSource } from './projects.types';
+import type { ItemFile, ProjectSource } from './projects.types';
 
 export type ItemColumns = {
   project_id: string;

@@ -1,11 +1,11 @@
 import type { Model } from '@nozbe/watermelondb';
 import type { EditSpec } from '@video-stamp/model';
 import { choiceColumns, exportColumns, fileColumns, readItem, type ItemColumns } from './batchColumns';
-import type { BatchItem, ItemChoices, ItemExport, ItemFile, OpenedItem } from './batches.types';
+import type { BatchItem, ItemChoices, ItemExport, OpenedItem } from './batches.types';
 import { batch, table, write } from './database';
 import { parseJson } from './parseJson';
 import { editColumns, stateColumns, type ProjectColumns } from './projectColumns';
-import type { ProjectSource } from './projects.types';
+import type { ItemFile, ProjectSource } from './projects.types';
 
 const itemRows = table<ItemColumns>('batch_items');
 const projectRows = table<ProjectColumns>('projects');

@@ -1,5 +1,5 @@
 import type { ItemAdjustments, Problem } from '@video-stamp/model';
-import type { ProjectSource } from './projects.types';
+import type { ItemFile, ProjectSource } from './projects.types';
 
 /** How far the export of one file has got. */
 export type ItemExport = Readonly<{
@@ -16,11 +16,6 @@ export type ItemExport = Readonly<{
 
 /** What the user has chosen for one file. */
 export type ItemChoices = Readonly<{ leftOut: boolean; adjustments: ItemAdjustments | null }>;
-
-/** A picked file. One that could not be opened has no copy, and is kept so that it can be named. */
-export type ItemFile = Readonly<
-  { name: string; source: ProjectSource; problem?: undefined } | { name: string; source: null; problem: Problem }
->;
 
 export type BatchItem = ItemFile & ItemChoices & Readonly<{ id: string; order: number; export: ItemExport }>;
 

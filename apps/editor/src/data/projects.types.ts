@@ -1,5 +1,4 @@
 import type { EditSpec, MediaInfo, Problem, SlideshowSettings, SourceFile } from '@video-stamp/model';
-import type { ItemFile } from './batches.types';
 
 export type ProjectType = 'timestamp' | 'watermark' | 'video' | 'gif' | 'image' | 'slideshow';
 
@@ -9,6 +8,11 @@ export type ProjectSource = SourceFile & {
   /** Set when the app removed its copy after an export, as the user's settings asked. */
   removed?: true;
 };
+
+/** A file of a batch. One that could not be opened has no copy, and is kept so that it can be named. */
+export type ItemFile = Readonly<
+  { name: string; source: ProjectSource; problem?: undefined } | { name: string; source: null; problem: Problem }
+>;
 
 export type Slide = Readonly<{ id: string; source: ProjectSource; durationMs: number }>;
 

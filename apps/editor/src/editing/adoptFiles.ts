@@ -1,6 +1,6 @@
 import { toProblem, type MediaInfo } from '@video-stamp/model';
-import type { ItemFile } from '../data/batches.types';
 import { newPathIn } from '../data/paths';
+import type { ItemFile } from '../data/projects.types';
 import { engine } from '../platform/engine';
 import { files } from '../platform/files';
 import type { PickedFile } from '../platform/picker.types';
