@@ -24,6 +24,8 @@ export type ImageInfo = Facts & {
   mayBeTransparent: boolean;
   /** As a PNG stores them, before compression. */
   bitsPerPixel?: number;
+  /** The size of a JPEG's coded picture, if an export can carry that over. */
+  reusableBytes?: number;
 };
 export type VideoInfo = Facts & {
   kind: 'video';

@@ -1,5 +1,15 @@
 import type { Size } from '@video-stamp/model';
-import type { Bytes, Io } from '../context';
+import type { Bytes, Context, Io } from '../context';
+import type { Drawing } from '../draw/drawing';
+
+/** A way to export a JPEG without decoding it: only the blocks under overlays change. */
+export type InPlace = {
+  /** How much of the file is the picture. */
+  bytes: number;
+  isSrgb: boolean;
+  /** The upright file, in pieces. Null if the photo has to be decoded after all, which also tells if it is damaged. */
+  overlaid(drawings: Drawing[], exif: Bytes, context: Context): Promise<Bytes[] | null>;
+};
 
 /** A photo file that has been looked through but not decoded. Its size is as stored, before EXIF's orientation. */
 export type StoredImage = {
@@ -12,6 +22,7 @@ export type StoredImage = {
   isUpright?: boolean;
   /** The picture as stored, scaled to `size`. Rejects with `damaged-file` rather than give part of it. */
   decode(size: Size, io: Io): Promise<ImageBitmap>;
+  inPlace?(orientation: number): InPlace | null;
 };
 
 /** Throws `damaged-file` if the file is cut short. */

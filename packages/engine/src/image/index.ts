@@ -1,17 +1,19 @@
 import {
   jobCapture,
+  keepsPhotoPixels,
   planImage,
   type ImageInfo,
   type Notice,
   type RenderJob,
   type SourceFile,
+  type SourceMs,
 } from '@video-stamp/model';
 import type { Context, ReadableFile } from '../context';
 import { prepareOverlays } from '../draw/overlays';
 import { exifBlock } from '../metadata/exifBlock';
 import { framedScene } from './framed';
 import { openPhoto } from './photo';
-import { saveScene, writerFor } from './save';
+import { savePieces, saveScene, writerFor } from './save';
 import { editedScene, onGround } from './scene';
 
 export const inspectImage = async (source: SourceFile, file: ReadableFile): Promise<ImageInfo> =>
@@ -28,19 +30,33 @@ export async function renderImage(
   const capture = jobCapture(job, photo.info.capture, Date.now());
   const { size, jpegQuality } = planImage(photo.info, job.export, job.edit);
   const overlays = await prepareOverlays(job, { capture, location: photo.info.location }, size, context);
+  const metadata = { ...photo.metadata, capture, location: job.export.keepLocation ? photo.metadata.location : null };
   context.signal.throwIfAborted();
   context.onProgress(0.1);
 
-  using framed = await framedScene(photo, job.edit, size, context.io);
-  const grounded = framed.hasAlpha && !keepsTransparency ? onGround(framed, '#ffffff') : framed;
-  const scene = await editedScene(grounded, job.edit, context.io, overlays);
-  context.signal.throwIfAborted();
-  context.onProgress(0.4);
+  const stage = (from: number, to: number): Context => ({
+    ...context,
+    onProgress: (fraction) => context.onProgress(from + (to - from) * fraction),
+  });
 
-  const location = job.export.keepLocation ? photo.metadata.location : null;
-  const exif = exifBlock({ ...photo.metadata, capture, location }, size);
-  const onProgress = (fraction: number): void => context.onProgress(0.4 + 0.55 * fraction);
-  const bytes = await saveScene(scene, job.output, { exif, jpegQuality }, { ...context, onProgress });
+  async function saveInPlace(): Promise<number | null> {
+    const { inPlace, info } = photo;
+    if (!inPlace || job.output.format !== 'jpg' || !keepsPhotoPixels(info, job.export, job.edit)) return null;
+    const exif = exifBlock(metadata, size, inPlace.isSrgb);
+    const pieces = await inPlace.overlaid(overlays.drawingsAt(0 as SourceMs), exif, stage(0.1, 0.4));
+    return pieces && savePieces(pieces, size, job.output, context);
+  }
+
+  async function saveDecoded(): Promise<number> {
+    using framed = await framedScene(photo, job.edit, size, context.io);
+    const grounded = framed.hasAlpha && !keepsTransparency ? onGround(framed, '#ffffff') : framed;
+    const scene = await editedScene(grounded, job.edit, context.io, overlays);
+    context.signal.throwIfAborted();
+    context.onProgress(0.4);
+    return await saveScene(scene, job.output, { exif: exifBlock(metadata, size), jpegQuality }, stage(0.4, 0.95));
+  }
+
+  const bytes = (await saveInPlace()) ?? (await saveDecoded());
   context.onProgress(1);
   const animation: Notice[] = photo.stored.isAnimated ? [{ code: 'first-frame-only' }] : [];
   return { bytes, notices: [...overlays.notices, ...animation] };

@@ -10,6 +10,15 @@ const rotationOf = (orientation: number): Rotation => ROTATIONS[orientation - 1]
 /** The upright size of a stored picture, and equally the stored size of an upright one. */
 export const turnedSize = (size: Size, orientation: number): Size => turnSize(size, rotationOf(orientation));
 
+/** The same as mirrors of the stored picture's own axes, after which rows may become columns. */
+export type Axes = { mirrorsX: boolean; mirrorsY: boolean; swaps: boolean };
+
+export const axesOf = (orientation: number): Axes => ({
+  mirrorsX: [2, 3, 7, 8].includes(orientation),
+  mirrorsY: [3, 4, 6, 7].includes(orientation),
+  swaps: rotationOf(orientation) % 180 !== 0,
+});
+
 /** Draws at the origin, under whatever transform the canvas has. */
 export function drawUpright(context: Context2d, stored: ImageBitmap, orientation: number): void {
   context.save();

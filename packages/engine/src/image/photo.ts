@@ -3,7 +3,7 @@ import type { Io, ReadableFile } from '../context';
 import type { Context2d } from '../draw/canvas';
 import { readPhotoMetadata, type PhotoMetadata } from '../metadata/photo';
 import { formatOf } from '../probe/sniff';
-import type { ImageReader, StoredImage } from './format';
+import type { ImageReader, InPlace, StoredImage } from './format';
 import { readHeif } from './heif';
 import { readJpeg } from './jpeg';
 import { drawUpright, turnedSize } from './orientation';
@@ -20,7 +20,7 @@ const READERS: Record<string, ImageReader> = {
   avif: readHeif,
 };
 
-export type Photo = { info: ImageInfo; metadata: PhotoMetadata; stored: StoredImage };
+export type Photo = { info: ImageInfo; metadata: PhotoMetadata; stored: StoredImage; inPlace?: InPlace | null };
 
 export async function openPhoto(source: SourceFile, file: ReadableFile): Promise<Photo> {
   checkPhotoLimits({ bytes: file.size });
@@ -31,18 +31,20 @@ export async function openPhoto(source: SourceFile, file: ReadableFile): Promise
   checkPhotoLimits({ pixels: stored.size.width * stored.size.height });
   const tagged = await readPhotoMetadata(source, bytes);
   const metadata = stored.isUpright ? { ...tagged, orientation: 1 } : tagged;
+  const inPlace = stored.inPlace?.(metadata.orientation);
   const info: ImageInfo = {
     kind: 'image',
     ...turnedSize(stored.size, metadata.orientation),
     codec: stored.codec,
     mayBeTransparent: stored.mayBeTransparent,
     bitsPerPixel: stored.bitsPerPixel,
+    reusableBytes: inPlace?.bytes,
     bytes: file.size,
     capture: metadata.capture,
     hasLocation: metadata.location !== null,
     ...(metadata.location && { location: metadata.location }),
   };
-  return { info, metadata, stored };
+  return { info, metadata, stored, inPlace };
 }
 
 /** A decoded photo. */

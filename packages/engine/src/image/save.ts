@@ -32,18 +32,27 @@ async function* encodeOnCanvas(scene: Scene, output: Output, { exif, jpegQuality
   yield writerFor(output).withExif(new Uint8Array(await blob.arrayBuffer()), exif);
 }
 
-/** Encodes the scene, writes it and opens it again to check it. Gives the file's length. */
-export async function saveScene(
+/** Encodes the scene and saves it. */
+export function saveScene(
   scene: Scene,
   output: Output,
   options: Pick<Encoding, 'exif' | 'jpegQuality'>,
   context: Context,
 ): Promise<number> {
-  const { io, signal } = context;
   const encoding = { ...options, size: scene.size, hasAlpha: scene.hasAlpha };
   const pieces = fitsOneCanvas(scene.size)
     ? encodeOnCanvas(scene, output, encoding)
-    : writerFor(output).encodeStrips(stripsOf(scene, context), encoding, io);
+    : writerFor(output).encodeStrips(stripsOf(scene, context), encoding, context.io);
+  return savePieces(pieces, scene.size, output, context);
+}
+
+/** Writes a picture's file and opens it again to check it. Gives its length. */
+export async function savePieces(
+  pieces: AsyncIterable<Bytes> | Bytes[],
+  size: Size,
+  output: Output,
+  { io, signal }: Context,
+): Promise<number> {
   const file = await io.create(output.uri);
   let length = 0;
   for await (const piece of pieces) {
@@ -53,6 +62,6 @@ export async function saveScene(
     await file.write(position, piece);
   }
   await file.close();
-  await checkOutput(output, length, scene.size, io);
+  await checkOutput(output, length, size, io);
   return length;
 }

@@ -40,6 +40,7 @@ const TAG = {
 const GPS_TAG = { version: 0, northSouth: 1, latitude: 2, eastWest: 3, longitude: 4, belowSea: 5, altitude: 6 };
 
 const [UPRIGHT, CENTRED, SRGB, PER_INCH, DEFAULT_DOTS] = [1, 1, 1, 2, 72];
+const BY_PROFILE = 0xffff;
 const Y_CB_CR = Uint8Array.of(1, 2, 3, 0);
 
 function degreesMinutesSeconds(angle: number): number[] {
@@ -59,7 +60,11 @@ const gpsDirectory = ({ latitude, longitude, altitude }: Location): Directory =>
   ]);
 
 /** The EXIF of an export. It is built afresh, so no thumbnail, serial number or maker note can slip through. */
-export function exifBlock({ capture, location, make, model }: FileMetadata, { width, height }: Size): Bytes {
+export function exifBlock(
+  { capture, location, make, model }: FileMetadata,
+  { width, height }: Size,
+  isSrgb: boolean = true,
+): Bytes {
   const { original, note } = photoTimeFields(capture);
   const exif: Directory = new Map([
     [TAG.exifVersion, opaqueValue(utf8('0232'))],
@@ -69,7 +74,7 @@ export function exifBlock({ capture, location, make, model }: FileMetadata, { wi
     [TAG.userComment, note === undefined ? undefined : opaqueValue(utf8(COMMENT_CHARSET + note))],
     [TAG.components, opaqueValue(Y_CB_CR)],
     [TAG.flashpixVersion, opaqueValue(utf8('0100'))],
-    [TAG.colourSpace, shortValue(SRGB)],
+    [TAG.colourSpace, shortValue(isSrgb ? SRGB : BY_PROFILE)],
     [TAG.width, longValue(width)],
     [TAG.height, longValue(height)],
   ]);

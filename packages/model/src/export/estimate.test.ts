@@ -18,3 +18,11 @@ test.each([
   expect(estimate).toBeGreaterThan(exported / 2);
   expect(estimate).toBeLessThan(exported * 2);
 });
+
+test('a JPEG that is only overlaid stays about as large as its picture is', () => {
+  const jpeg = { ...png, codec: 'jpeg', width: 4032, height: 3024, bytes: 9e6, reusableBytes: 5e6 };
+  expect(estimateBytes(jpeg, options, EMPTY_EDIT)).toBe(5e6);
+  expect(estimateBytes(jpeg, { ...options, quality: 'medium' }, EMPTY_EDIT)).toBeLessThan(2e6);
+  expect(estimateBytes(jpeg, { ...options, resolution: '720p' }, EMPTY_EDIT)).toBeLessThan(2e5);
+  expect(estimateBytes(jpeg, options, { ...EMPTY_EDIT, rotation: 180 })).toBeLessThan(3e6);
+});

@@ -1,7 +1,7 @@
 import type { EditSpec } from '../edit/types';
 import type { ImageInfo, MediaInfo } from '../media';
 import type { ExportOptions, Quality } from './job';
-import { aacBitrate, outputFormatOf, planExport, planVideo } from './plan';
+import { aacBitrate, keepsPhotoPixels, outputFormatOf, planExport, planVideo } from './plan';
 import { keptFrames } from './stretch';
 
 const JPEG_BYTES_PER_PIXEL: Record<Quality, number> = { low: 0.09, medium: 0.15, high: 0.22 };
@@ -29,6 +29,8 @@ export function estimateBytes(source: MediaInfo, options: ExportOptions, edit: E
     const share = ((end - start) / source.delaysMs.length) * ((width * height) / (source.width * source.height));
     return Math.round(source.bytes * share);
   }
+  const hasGrid = edit.overlays.some((layer) => layer.kind !== 'timestamp' && layer.repeat === 'grid');
+  if (source.reusableBytes && !hasGrid && keepsPhotoPixels(source, options, edit)) return source.reusableBytes;
   const density = outputFormatOf(source) === 'png' ? pngBytesPerPixel(source) : JPEG_BYTES_PER_PIXEL[options.quality];
   return Math.round(width * height * density);
 }

@@ -1,8 +1,10 @@
 import { EMPTY_EDIT } from '../edit/defaults';
+import { blurringMarksOf } from '../edit/overlays';
 import type { EditSpec } from '../edit/types';
 import { framedSize } from '../geometry/framing';
 import { turnSize } from '../geometry/orientation';
 import { clamp, shortSide, type Size } from '../geometry/shapes';
+import { colourMatrix } from '../image/colour';
 import type { GifInfo, MediaInfo, VideoInfo } from '../media';
 import { ProblemError } from '../problem';
 import type { OutputMs } from '../units';
@@ -86,6 +88,20 @@ export const planImage = (source: Size, { resolution, quality }: ExportOptions, 
   size: cappedSize(framedSize(source, edit), resolution),
   jpegQuality: JPEG_QUALITY[quality],
 });
+
+/** Whether the edit only lays things on a photo, so that the rest of the source's own coded picture would do. */
+export function keepsPhotoPixels(source: Size, options: ExportOptions, edit: EditSpec): boolean {
+  const { size } = planImage(source, options, edit);
+  return (
+    size.width === source.width &&
+    size.height === source.height &&
+    edit.rotation === 0 &&
+    edit.blurs.length === 0 &&
+    blurringMarksOf(edit).length === 0 &&
+    colourMatrix(edit) === null &&
+    options.quality === 'high'
+  );
+}
 
 /** One frame of a clip, saved as a photo. */
 export function planStill(source: VideoInfo, options: ExportOptions, edit: EditSpec): ImagePlan {

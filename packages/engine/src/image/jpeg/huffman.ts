@@ -1,11 +1,34 @@
 import type { Bytes } from '../../context';
-import { isRestart } from './segments';
 
-/** For each 16 bits that may come next: the length of the code they start with (0 if none), times 256, plus its symbol. */
-type HuffmanTable = Uint16Array;
+/** The number of codes of each length from 1 to 16, and then their symbols. */
+export type Definition = Bytes;
+
+/** A DC symbol is a value's length in bits. An AC symbol has the number of zeros before the value in its high half. */
+export const [END_OF_BLOCK, SIXTEEN_ZEROS] = [0, 0xf0];
+export const DC_SYMBOLS = Array.from({ length: 12 }, (_, length) => length);
+export const AC_SYMBOLS = [
+  END_OF_BLOCK,
+  SIXTEEN_ZEROS,
+  ...Array.from({ length: 160 }, (_, i) => ((i % 16) << 4) | (1 + (i >> 4))),
+];
+
+const CODE_SPACE = 1 << 16;
+
+/** `start` is the code with zeros after it, to 16 bits. */
+type Code = { symbol: number; length: number; start: number; end: number };
+
+function codesOf(definition: Definition): Code[] {
+  const codes: Code[] = [];
+  let start = 0;
+  for (let length = 1; length <= 16; length++) {
+    for (let left = definition[length - 1]!; left > 0; left--)
+      codes.push({ symbol: definition[16 + codes.length]!, length, start, end: (start += CODE_SPACE >> length) });
+  }
+  return codes;
+}
 
 /** Splits a segment of tables into `definitions`, under each one's class and number. */
-export function readDefinitions(body: Bytes, definitions: Map<number, Bytes>): void {
+export function readDefinitions(body: Bytes, definitions: Map<number, Definition>): void {
   for (let at = 0; at + 17 <= body.length;) {
     const end = body.subarray(at + 1, at + 17).reduce((sum, count) => sum + count, at + 17);
     definitions.set(body[at]!, body.subarray(at + 1, end));
@@ -13,69 +36,74 @@ export function readDefinitions(body: Bytes, definitions: Map<number, Bytes>): v
   }
 }
 
-/** A definition is the number of codes of each length from 1 to 16, and then their symbols. */
-export function buildTable(definition: Bytes): HuffmanTable {
-  const table = new Uint16Array(1 << 16);
-  let [at, filled] = [16, 0];
-  for (let length = 1; length <= 16; length++) {
-    for (let left = definition[length - 1]!; left > 0; left--)
-      table.fill((length << 8) | definition[at++]!, filled, (filled += 1 << (16 - length)));
-  }
+/** Whether the codes fit, and each stands for a different one of these symbols. */
+export function isSound(definition: Definition, symbols: number[]): boolean {
+  const unseen = new Set(symbols);
+  return codesOf(definition).every(({ symbol, end }) => unseen.delete(symbol) && end <= CODE_SPACE);
+}
+
+/** The shortest codes, as many as leave a 16-bit code for each other symbol. None may be all ones. */
+const codesToKeep = (definition: Definition, symbols: number[]): Code[] =>
+  codesOf(definition).filter(({ end }, i) => end + symbols.length - (i + 1) < CODE_SPACE);
+
+/** An optimised table has only the symbols that its picture uses. This has all, and changes only the rarest codes. */
+export function completed(definition: Definition, symbols: number[]): Definition {
+  const kept = codesToKeep(definition, symbols);
+  const counts = new Uint8Array(16);
+  for (const { length } of kept) counts[length - 1]!++;
+  counts[15]! += symbols.length - kept.length;
+  return Uint8Array.of(...counts, ...new Set([...kept.map(({ symbol }) => symbol), ...symbols]));
+}
+
+/** For each symbol: its code times 32, plus the code's length. */
+export function codesBySymbol(definition: Definition): Int32Array {
+  const table = new Int32Array(256);
+  for (const { symbol, length, start } of codesOf(definition)) table[symbol] = ((start >> (16 - length)) << 5) | length;
   return table;
 }
 
-export type BlockTables = { dc: HuffmanTable; ac: HuffmanTable };
+/** Tables of this many bits stay in the processor's nearest cache. */
+export const QUICK_BITS = 12;
 
-/** Steps over the blocks of a sequential scan without working out their pixels. */
-export class BlockSkipper {
-  private at = 0;
-  private bits = 0;
-  private count = 0;
-  /** How many of the bits were made up, after the data ran out. */
-  private invented = 0;
+/** For each run of bits that may come next: the length of the code it starts with (0 if none), times 256, plus its symbol. */
+export type SymbolTable = { quick: Uint16Array; full: Uint16Array };
 
-  constructor(private readonly coded: Bytes) {}
+export function symbolTable(definition: Definition): SymbolTable {
+  const [quick, full] = [new Uint16Array(1 << QUICK_BITS), new Uint16Array(CODE_SPACE)];
+  for (const { symbol, length, start, end } of codesOf(definition)) {
+    full.fill((length << 8) | symbol, start, end);
+    if (length <= QUICK_BITS) quick.fill((length << 8) | symbol, start >> (16 - QUICK_BITS), end >> (16 - QUICK_BITS));
+  }
+  return { quick, full };
+}
 
-  /** False if the block is not all there, or is no block. */
-  skip({ dc, ac }: BlockTables): boolean {
-    if (this.symbol(dc) < 0) return false;
-    for (let coefficient = 1; coefficient < 64; coefficient++) {
-      const symbol = this.symbol(ac);
-      if (symbol === 0) break;
-      coefficient += symbol >> 4;
-      if (symbol < 0 || (coefficient > 63 && symbol !== 0xf0)) return false;
+/** The entry for the code at the top of 32 bits. */
+export const lookUp = (table: SymbolTable, bits: number): number =>
+  table.quick[bits >>> (32 - QUICK_BITS)]! || table.full[bits >>> 16]!;
+
+export const ENDS_BLOCK = 0x80;
+
+export type AcTable = SymbolTable & {
+  /** Passes several symbols at once: their coefficients times 256, plus `ENDS_BLOCK`, plus their bits. 0 if none. */
+  leaps: Uint16Array;
+  /** Codes from these 16 bits up are others in the `completed` table. No leap passes one. */
+  changedFrom: number;
+};
+
+export function acTable(definition: Definition): AcTable {
+  const { quick, full } = symbolTable(definition);
+  const changedFrom = codesToKeep(definition, AC_SYMBOLS).at(-1)?.end ?? 0;
+  const leaps = new Uint16Array(1 << QUICK_BITS);
+  for (let bits = 0; bits < leaps.length; bits++) {
+    let leap = 0;
+    for (let used = 0; used < QUICK_BITS; used = leap & 0xff) {
+      const next = (bits << (16 - QUICK_BITS + used)) & 0xffff;
+      const entry = full[next]!;
+      if (entry === 0 || used + (entry >> 8) > QUICK_BITS || next >= changedFrom) break;
+      leap += (entry >> 8) + (entry & 15);
+      leap += (entry & 0xff) === END_OF_BLOCK ? ENDS_BLOCK : (((entry >> 4) & 15) + 1) << 8;
     }
-    return this.count >= this.invented;
+    leaps[bits] = leap;
   }
-
-  /** Moves past the next restart marker. False if it is not the one that is due. */
-  restart(index: number): boolean {
-    const { coded } = this;
-    while (this.at < coded.length && !(coded[this.at] === 0xff && isRestart(coded[this.at + 1]!))) this.at++;
-    this.at += 2;
-    this.count = this.invented = 0;
-    return coded[this.at - 1] === 0xd0 + (index % 8);
-  }
-
-  /** The next symbol, or -1. The bits of the value that it announces are passed over. */
-  private symbol(table: HuffmanTable): number {
-    if (this.count < 16) this.fill();
-    const entry = table[(this.bits >>> (this.count - 16)) & 0xffff]!;
-    if (entry === 0) return -1;
-    this.count -= entry >> 8;
-    if (this.count < (entry & 15)) this.fill();
-    this.count -= entry & 15;
-    return entry & 0xff;
-  }
-
-  private fill(): void {
-    const { coded } = this;
-    for (; this.count <= 24; this.count += 8) {
-      const byte = this.at < coded.length ? coded[this.at]! : -1;
-      const isData = byte >= 0 && (byte !== 0xff || coded[this.at + 1] === 0);
-      if (isData) this.at += byte === 0xff ? 2 : 1;
-      else this.invented += 8;
-      this.bits = (this.bits << 8) | (isData ? byte : 0);
-    }
-  }
+  return { quick, full, leaps, changedFrom };
 }

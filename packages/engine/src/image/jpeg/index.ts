@@ -4,6 +4,7 @@ import type { ImageReader } from '../format';
 import { platformDecode } from '../platformDecode';
 import { completeness } from './completeness';
 import { decodeSmall } from './decodeSmall';
+import { jpegInPlace } from './inPlace';
 import { END_OF_IMAGE, frameOf, MARKER, segmentsOf, START_OF_IMAGE, type Frame, type Segment } from './segments';
 
 const DECODABLE_FRAMES: number[] = [MARKER.baselineFrame, MARKER.extendedFrame, MARKER.progressiveFrame];
@@ -53,5 +54,11 @@ export const readJpeg: ImageReader = (bytes) => {
   // A picture can be whole and lack only its end marker, so its blocks decide.
   if (!isClosed && completeness(frame, segments) !== 'whole') throw new ProblemError('damaged-file');
   const decode = (size: Size): Promise<ImageBitmap> => decodeWhole(frame, segments, size);
-  return { codec: 'jpeg', size: frame.size, mayBeTransparent: false, decode };
+  return {
+    codec: 'jpeg',
+    size: frame.size,
+    mayBeTransparent: false,
+    decode,
+    inPlace: (orientation) => jpegInPlace(frame, segments, orientation),
+  };
 };

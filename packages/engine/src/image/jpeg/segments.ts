@@ -10,10 +10,17 @@ export const MARKER = {
   firstRestart: 0xd0,
   end: 0xd9,
   scan: 0xda,
+  quantisationTables: 0xdb,
   restartInterval: 0xdd,
   app0: 0xe0,
   app1: 0xe1,
+  app2: 0xe2,
+  app14: 0xee,
+  comment: 0xfe,
 } as const;
+
+/** libjpeg, which most readers use, stops here. */
+export const MAX_SIDE = 65_500;
 
 export const START_OF_IMAGE = Uint8Array.of(0xff, 0xd8);
 export const END_OF_IMAGE = Uint8Array.of(0xff, MARKER.end);
@@ -47,8 +54,8 @@ export function* segmentsOf(bytes: Bytes): Generator<Segment> {
   }
 }
 
-/** `across` and `down` count a component's blocks in each unit of an interleaved scan. */
-export type Component = { id: number; across: number; down: number };
+/** `across` and `down` count a component's blocks in each unit of an interleaved scan. `table` quantises them. */
+export type Component = { id: number; across: number; down: number; table: number };
 export type Frame = { marker: number; precision: number; size: Size; components: Component[] };
 
 const isFrame = (marker: number): boolean => marker >> 4 === 0xc && ![0xc4, 0xc8, 0xcc].includes(marker);
@@ -61,7 +68,7 @@ export function frameOf(segments: Iterable<Segment>): Frame | null {
     const size = { width: viewOf(body).getUint16(3), height: viewOf(body).getUint16(1) };
     const components = Array.from({ length: count }, (_, i) => {
       const sampling = body[7 + 3 * i]!;
-      return { id: body[6 + 3 * i]!, across: sampling >> 4, down: sampling & 15 };
+      return { id: body[6 + 3 * i]!, across: sampling >> 4, down: sampling & 15, table: body[8 + 3 * i]! };
     });
     const isValid = size.width > 0 && size.height > 0 && components.every(({ across, down }) => across * down > 0);
     return isValid ? { marker, precision: body[0]!, size, components } : null;

@@ -3,20 +3,22 @@ import type { Bytes } from '../../context';
 import { loadFillIn } from '../../loadFillIn';
 import { concat, u16, utf8 } from '../../metadata/bytes';
 import type { ImageWriter } from '../format';
-import { END_OF_IMAGE, frameOf, MARKER, segmentsOf, START_OF_IMAGE, type Segment } from './segments';
+import { END_OF_IMAGE, frameOf, MARKER, MAX_SIDE, segmentsOf, START_OF_IMAGE, type Segment } from './segments';
 
-/** libjpeg, which most readers use, stops here. */
-const MAX_SIDE = 65_500;
 /** The side of a 4:2:0 picture's coding unit. */
 const UNIT = 16;
 
-const segment = (marker: number, body: Bytes): Bytes => concat(Uint8Array.of(0xff, marker), u16(2 + body.length), body);
+export const segment = (marker: number, body: Bytes): Bytes =>
+  concat(Uint8Array.of(0xff, marker), u16(2 + body.length), body);
 
 /** EXIF must come first, in the place of the JFIF header. */
+export const startWithExif = (exif: Bytes): Bytes =>
+  concat(START_OF_IMAGE, segment(MARKER.app1, concat(utf8('Exif\0\0'), exif)));
+
 function withExif(segments: Segment[], exif: Bytes): Bytes[] {
   const dropped: number[] = [MARKER.app0, MARKER.app1, MARKER.end];
   const kept = segments.filter(({ marker }) => !dropped.includes(marker)).map(({ whole }) => whole);
-  return [START_OF_IMAGE, segment(MARKER.app1, concat(utf8('Exif\0\0'), exif)), ...kept];
+  return [startWithExif(exif), ...kept];
 }
 
 /** Each strip is coded alone, with the same tables. That is just what lies between a JPEG's restart markers. */

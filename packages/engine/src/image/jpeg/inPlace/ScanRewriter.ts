@@ -1,0 +1,124 @@
+import type { Bytes } from '../../../context';
+import { BitWriter } from '../bits';
+import { AC_SYMBOLS, codesBySymbol, completed, DC_SYMBOLS, type SymbolTable } from '../huffman';
+import { BlockIndex, ScanWalker } from '../ScanWalker';
+import { Block } from './Block';
+import { LARGEST_COEFFICIENT } from './dct';
+import { BlockInk, CHANNEL_WEIGHTS, type Ink, type Sampling } from './ink';
+import { blocksInUnit, type Layout } from './layout';
+
+type Coder = Sampling & { source: SymbolTable; dc: Int32Array; ac: Int32Array; steps: Bytes; lastDc: number };
+
+/** A block of an upright unit: its corner there, and which block of the stored unit it is. */
+type Slot = { coder: Coder; x: number; y: number; stored: number };
+
+function slotsOf({ channels, unit, axes }: Layout, walker: ScanWalker): Slot[] {
+  return channels.flatMap(({ across, down, dc, ac, steps }, i) => {
+    const coder: Coder = {
+      weights: CHANNEL_WEIGHTS[i]!,
+      wide: unit.width / 8 / across,
+      high: unit.height / 8 / down,
+      source: walker.parts[i]!.ac,
+      dc: codesBySymbol(completed(dc, DC_SYMBOLS)),
+      ac: codesBySymbol(completed(ac, AC_SYMBOLS)),
+      steps,
+      lastDc: 0,
+    };
+    return Array.from({ length: across * down }, (_, n) => {
+      const [column, row] = [n % across, Math.floor(n / across)];
+      const stored = blocksInUnit(channels.slice(0, i)) + storedPlace(column, row, across, down, axes);
+      return { coder, x: 8 * column, y: 8 * row, stored };
+    });
+  });
+}
+
+/** Which cell, counted along the stored rows, lies at this place of an upright grid. */
+function storedPlace(column: number, row: number, columns: number, rows: number, axes: Layout['axes']): number {
+  const { swaps } = axes;
+  const x = swaps ? row : column;
+  const y = swaps ? column : row;
+  const width = swaps ? rows : columns;
+  const height = swaps ? columns : rows;
+  return (axes.mirrorsY ? height - 1 - y : y) * width + (axes.mirrorsX ? width - 1 - x : x);
+}
+
+/** Room for the overlays' own detail. */
+const EXPECTED_GROWTH = 1.2;
+
+/** Writes a scan again, upright and with ink on it. A block without ink keeps every coefficient. */
+export class ScanRewriter {
+  private readonly columns: number;
+  private readonly rows: number;
+  private readonly index: BlockIndex;
+  private readonly walker: ScanWalker;
+  private readonly slots: Slot[];
+  private readonly writer: BitWriter;
+  private readonly block: Block;
+  private readonly blockInk = new BlockInk();
+  private readonly isTurned: boolean;
+
+  constructor(private readonly layout: Layout) {
+    const { size, unit, channels, scan, axes } = layout;
+    this.columns = Math.ceil(size.width / unit.width);
+    this.rows = Math.ceil(size.height / unit.height);
+    this.index = new BlockIndex(this.columns * this.rows * blocksInUnit(channels));
+    this.walker = new ScanWalker(scan, this.index);
+    this.slots = slotsOf(layout, this.walker);
+    this.writer = new BitWriter(scan.coded.length * EXPECTED_GROWTH);
+    this.block = new Block(axes);
+    this.isTurned = axes.swaps || axes.mirrorsX || axes.mirrorsY;
+  }
+
+  /** Finds the source's blocks, which comes before any writing. False if one is missing or damaged. */
+  findBlocks(): boolean {
+    if (!this.walker.walk(this.columns * this.rows)) return false;
+    return this.index.dc.every((dc) => dc >= -LARGEST_COEFFICIENT - 1 && dc <= LARGEST_COEFFICIENT);
+  }
+
+  /** The next rows of pixels, which start on a unit. */
+  writeBand(top: number, height: number, inks: Ink[]): void {
+    const { unit } = this.layout;
+    for (let row = top / unit.height; row < Math.min(this.rows, (top + height) / unit.height); row++) {
+      const y = row * unit.height;
+      this.writeRow(
+        row,
+        inks.filter((ink) => y >= ink.y && y < ink.y + ink.height),
+      );
+    }
+  }
+
+  finish(): Bytes {
+    return this.writer.finish();
+  }
+
+  private writeRow(row: number, inks: Ink[]): void {
+    const { slots, columns, rows, blockInk } = this;
+    const { unit, axes } = this.layout;
+    this.writer.makeRoom(columns * slots.length);
+    for (let column = 0; column < columns; column++) {
+      const left = column * unit.width;
+      const first = slots.length * storedPlace(column, row, columns, rows, axes);
+      let ink: Ink | undefined;
+      for (const each of inks) if (left >= each.x && left < each.x + each.width) ink = each;
+      for (const { coder, x, y, stored } of slots) {
+        const isInked = ink !== undefined && blockInk.take(ink, left + x, row * unit.height + y, coder);
+        this.writeBlock(first + stored, coder, isInked);
+      }
+    }
+  }
+
+  private writeBlock(number: number, coder: Coder, isInked: boolean): void {
+    const { index, writer, block } = this;
+    const { view } = this.walker.bits;
+    const isCopied = !isInked && !this.isTurned && index.lengths[number] !== 0;
+    block.coefficients[0] = index.dc[number]!;
+    if (!isCopied) block.read(view, index.starts[number]!, coder.source);
+    if (isInked) block.blend(this.blockInk, coder.steps);
+    // A DC is coded as its difference from the one before, which ink, a turn or a dropped restart may have changed.
+    const dc = block.coefficients[0];
+    writer.putValue(coder.dc, 0, dc - coder.lastDc);
+    coder.lastDc = dc;
+    if (isCopied) writer.copy(view, index.starts[number]!, index.lengths[number]!);
+    else block.writeAc(writer, coder.ac);
+  }
+}

@@ -1,0 +1,111 @@
+import type { Size } from '@video-stamp/model';
+import type { Bytes } from '../../../context';
+import { textOf } from '../../../metadata/bytes';
+import { isSrgb, readRgbSpace, type RgbSpace } from '../../colourProfile';
+import { axesOf, turnedSize, type Axes } from '../../orientation';
+import { AC_SYMBOLS, DC_SYMBOLS, isSound } from '../huffman';
+import { isDefined, scansOf, type Scan, type ScanPart } from '../scans';
+import { MARKER, MAX_SIDE, type Frame, type Segment } from '../segments';
+import { ZIGZAG } from './dct';
+
+/** A component as the upright picture has it. `steps` is its quantisation table. */
+export type Channel = ScanPart & { across: number; down: number; steps: Bytes };
+
+/** A JPEG whose blocks can be carried into an upright export. `size` and `unit` are upright, in pixels. */
+export type Layout = {
+  frame: Frame;
+  scan: Scan<ScanPart>;
+  axes: Axes;
+  size: Size;
+  unit: Size;
+  channels: Channel[];
+  /** Null for sRGB. */
+  profile: { segment: Bytes; space: RgbSpace } | null;
+};
+
+/** The mean step of libjpeg's luma table at quality 80. With coarser ones, lettering gets a visible halo. */
+const COARSEST_MEAN_STEP = 23.5;
+const MOST_BLOCKS_IN_UNIT = 10;
+/** A profile of primaries and curves is smaller. */
+const MOST_PROFILE_BYTES = 32 * 1024;
+const PROFILE_NAME = 'ICC_PROFILE\0';
+
+/** Where each coefficient goes when rows become columns. */
+export const TRANSPOSED = ZIGZAG.map((place) => ZIGZAG.indexOf(((place & 7) << 3) | (place >> 3)));
+
+const named = (segments: Segment[], wanted: number, name: string): Segment[] =>
+  segments.filter(({ marker, body }) => marker === wanted && textOf(body.subarray(0, name.length)) === name);
+
+/** The 8-bit tables, by number. */
+function stepTables(segments: Segment[]): Map<number, Bytes> {
+  const tables = new Map<number, Bytes>();
+  for (const { body } of segments.filter(({ marker }) => marker === MARKER.quantisationTables)) {
+    for (let at = 0; at < body.length; at += 65) {
+      const steps = body.subarray(at + 1, at + 65);
+      if (body[at]! > 3 || steps.length < 64 || steps.includes(0)) return new Map();
+      tables.set(body[at]!, steps);
+    }
+  }
+  return tables;
+}
+
+function isGreyOrYCbCr({ components }: Frame, segments: Segment[]): boolean {
+  const ids = String.fromCharCode(...components.map(({ id }) => id));
+  const isAdobeRgb = named(segments, MARKER.app14, 'Adobe').some(({ body }) => body[11] !== 1);
+  return ids.length === 1 || (ids.length === 3 && ids !== 'RGB' && !isAdobeRgb);
+}
+
+const PLAIN_MARKERS: number[] = [
+  MARKER.quantisationTables,
+  MARKER.huffmanTables,
+  MARKER.restartInterval,
+  MARKER.comment,
+];
+
+/** Whether there is one frame and one scan, and besides them only tables and metadata. */
+const isPlain = (segments: Segment[]): boolean =>
+  segments.filter(({ marker }) => marker >> 4 !== MARKER.app0 >> 4 && !PLAIN_MARKERS.includes(marker)).length === 2;
+
+/** Undefined if we could not draw in the profile's colours. */
+function profileOf({ components }: Frame, segments: Segment[]): Layout['profile'] | undefined {
+  const [first, second] = named(segments, MARKER.app2, PROFILE_NAME);
+  if (!first) return null;
+  if (second || first.body.length > MOST_PROFILE_BYTES || components.length === 1) return undefined;
+  const space = readRgbSpace(first.body.subarray(PROFILE_NAME.length + 2));
+  if (!space) return undefined;
+  return isSrgb(space) ? null : { segment: first.whole, space };
+}
+
+function channelOf(part: ScanPart, isAlone: boolean, stored: Bytes | undefined, { swaps }: Axes): Channel[] {
+  const { across, down } = isAlone ? { across: 1, down: 1 } : part.component;
+  const hasTables =
+    stored && (part.tables & 0xcc) === 0 && isSound(part.dc, DC_SYMBOLS) && isSound(part.ac, AC_SYMBOLS);
+  if (!hasTables || across > 2 || down > 2) return [];
+  const turned = { across: down, down: across, steps: TRANSPOSED.map((i) => stored[i]!) };
+  return [{ ...part, ...(swaps ? turned : { across, down, steps: stored }) }];
+}
+
+/** Reads only the headers. Null for a JPEG that has to be decoded. */
+export function layoutOf(frame: Frame, segments: Segment[], orientation: number): Layout | null {
+  if (frame.marker === MARKER.progressiveFrame || !isPlain(segments) || !isGreyOrYCbCr(frame, segments)) return null;
+  const [scan] = scansOf(frame, segments);
+  if (!scan || !isDefined(scan)) return null;
+  const [axes, tables, profile] = [axesOf(orientation), stepTables(segments), profileOf(frame, segments)];
+  const channels = scan.parts.flatMap((part) =>
+    channelOf(part, scan.parts.length === 1, tables.get(part.component.table), axes),
+  );
+  if (profile === undefined || channels.length !== frame.components.length) return null;
+
+  const most = (side: 'across' | 'down'): number => Math.max(...channels.map((channel) => channel[side]));
+  const unit = { width: 8 * most('across'), height: 8 * most('down') };
+  const [{ width, height }, storedUnit] = [frame.size, turnedSize(unit, orientation)];
+  // Only the last column and row of units may be partly outside the picture, so those cannot become the first.
+  const canTurn = !(axes.mirrorsX && width % storedUnit.width) && !(axes.mirrorsY && height % storedUnit.height);
+  const isFine = channels[0]!.steps.reduce((sum, step) => sum + step) / 64 <= COARSEST_MEAN_STEP;
+  const isLegal = blocksInUnit(channels) <= MOST_BLOCKS_IN_UNIT && Math.max(width, height) <= MAX_SIDE;
+  if (!canTurn || !isFine || !isLegal) return null;
+  return { frame, scan, axes, size: turnedSize(frame.size, orientation), unit, channels, profile };
+}
+
+export const blocksInUnit = (channels: Channel[]): number =>
+  channels.reduce((sum, { across, down }) => sum + across * down, 0);
