@@ -1,6 +1,7 @@
 import { appendFileSync, existsSync, readFileSync, writeFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { sourceFile } from '../support/engine';
 import { makePhoto, plainStamp } from '../support/fixtures';
 import { drawn, iccProfile, tagged } from '../support/photoFixtures';
 import { maxDifference, meanDifference, pixels, readStamp, tagsOf } from '../support/readers';
@@ -158,6 +159,21 @@ test('a changed or cut JPEG is refused as it is for a PNG, or gives a sound file
     seen.add(jpeg);
   }
   expect([...seen]).toEqual(expect.arrayContaining(['done', 'damaged-file']));
+});
+
+test('a large JPEG is described from its headers, and refused if it is cut', async () => {
+  const tags = { 'Orientation#': 6, DateTimeOriginal: '2024:03:05 23:07:00' };
+  const source = tagged(scene('800x640', '-quality', 100), tags);
+  const bytes = readFileSync(source);
+  const inspect = async (file) => host.engine.inspect(await sourceFile(file));
+  const info = await inspect(source);
+  expect(bytes.length).toBeGreaterThan(600_000);
+  expect(await inspect(fileOf(Buffer.concat([bytes, Buffer.from('a trailer')])))).toEqual({
+    ...info,
+    bytes: bytes.length + 9,
+  });
+  expect(info.reusableBytes / readFileSync(await asJpeg(source, [])).length).toBeCloseTo(1, 1);
+  await expect(inspect(fileOf(bytes.subarray(0, -30_000)))).rejects.toThrow('damaged-file');
 });
 
 test('two exports at once give what each gives alone', async () => {

@@ -2,10 +2,8 @@ import {
   jobCapture,
   keepsPhotoPixels,
   planImage,
-  type ImageInfo,
   type Notice,
   type RenderJob,
-  type SourceFile,
   type SourceMs,
 } from '@video-stamp/model';
 import type { Context, ReadableFile } from '../context';
@@ -16,8 +14,7 @@ import { openPhoto } from './photo';
 import { savePieces, saveScene, writerFor } from './save';
 import { editedScene, onGround } from './scene';
 
-export const inspectImage = async (source: SourceFile, file: ReadableFile): Promise<ImageInfo> =>
-  (await openPhoto(source, file)).info;
+export { inspectPhoto as inspectImage } from './photo';
 
 export async function renderImage(
   job: RenderJob,

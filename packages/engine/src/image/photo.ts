@@ -5,7 +5,7 @@ import { readPhotoMetadata, type PhotoMetadata } from '../metadata/photo';
 import { formatOf } from '../probe/sniff';
 import type { ImageReader, InPlace, StoredImage } from './format';
 import { readHeif } from './heif';
-import { readJpeg } from './jpeg';
+import { jpegOutline, readJpeg } from './jpeg';
 import { drawUpright, turnedSize } from './orientation';
 import { readPng } from './png';
 import { readWebp } from './webp';
@@ -22,11 +22,16 @@ const READERS: Record<string, ImageReader> = {
 
 export type Photo = { info: ImageInfo; metadata: PhotoMetadata; stored: StoredImage; inPlace?: InPlace | null };
 
-export async function openPhoto(source: SourceFile, file: ReadableFile): Promise<Photo> {
+export const openPhoto = (source: SourceFile, file: ReadableFile): Promise<Photo> => readPhoto(source, file, 'pixels');
+
+export const inspectPhoto = async (source: SourceFile, file: ReadableFile): Promise<ImageInfo> =>
+  (await readPhoto(source, file, 'facts')).info;
+
+async function readPhoto(source: SourceFile, file: ReadableFile, need: 'facts' | 'pixels'): Promise<Photo> {
   checkPhotoLimits({ bytes: file.size });
   const read = READERS[await formatOf(file)];
   if (!read) throw new ProblemError('not-media');
-  const bytes = await file.read(0, file.size);
+  const bytes = (need === 'facts' && read === readJpeg && (await jpegOutline(file))) || (await file.read(0, file.size));
   const stored = await read(bytes);
   checkPhotoLimits({ pixels: stored.size.width * stored.size.height });
   const tagged = await readPhotoMetadata(source, bytes);
@@ -38,7 +43,7 @@ export async function openPhoto(source: SourceFile, file: ReadableFile): Promise
     codec: stored.codec,
     mayBeTransparent: stored.mayBeTransparent,
     bitsPerPixel: stored.bitsPerPixel,
-    reusableBytes: inPlace?.bytes,
+    reusableBytes: inPlace ? inPlace.bytes + file.size - bytes.length : undefined,
     bytes: file.size,
     capture: metadata.capture,
     hasLocation: metadata.location !== null,

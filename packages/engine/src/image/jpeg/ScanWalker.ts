@@ -14,14 +14,16 @@ import type { Scan, ScanPart } from './scans';
 
 /** What is known of each block, in the order of the scan. With it, any block can be read alone. */
 export class BlockIndex {
-  readonly dc: Int32Array;
+  readonly dc: Int16Array;
   /** The bit at which its AC codes start. */
   readonly starts: Uint32Array;
   /** How many bits those take, or 0 if some of them are others in the `completed` table. */
   readonly lengths: Uint16Array;
+  /** The bits that any DC needs beside its sign. */
+  widestDc = 0;
 
   constructor(blocks: number) {
-    this.dc = new Int32Array(blocks);
+    this.dc = new Int16Array(blocks);
     this.starts = new Uint32Array(blocks);
     this.lengths = new Uint16Array(blocks);
   }
@@ -97,6 +99,7 @@ export class ScanWalker {
     this.at = at;
     if (this.index) {
       this.index.dc[this.block] = part.lastDc;
+      this.index.widestDc |= part.lastDc ^ (part.lastDc >> 31);
       this.index.starts[this.block] = start;
       this.index.lengths[this.block++] = isChanged ? 0 : at - start;
     }

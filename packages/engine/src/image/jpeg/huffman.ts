@@ -3,8 +3,10 @@ import type { Bytes } from '../../context';
 /** The number of codes of each length from 1 to 16, and then their symbols. */
 export type Definition = Bytes;
 
+export const END_OF_BLOCK = 0;
+export const SIXTEEN_ZEROS = 0xf0;
+
 /** A DC symbol is a value's length in bits. An AC symbol has the number of zeros before the value in its high half. */
-export const [END_OF_BLOCK, SIXTEEN_ZEROS] = [0, 0xf0];
 export const DC_SYMBOLS = Array.from({ length: 12 }, (_, length) => length);
 export const AC_SYMBOLS = [
   END_OF_BLOCK,

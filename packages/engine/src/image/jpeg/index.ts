@@ -1,5 +1,6 @@
 import { ProblemError, type Size } from '@video-stamp/model';
-import type { Bytes } from '../../context';
+import type { Bytes, ReadableFile } from '../../context';
+import { concat } from '../../metadata/bytes';
 import type { ImageReader } from '../format';
 import { platformDecode } from '../platformDecode';
 import { completeness } from './completeness';
@@ -43,6 +44,23 @@ async function decodeWhole(frame: Frame, segments: Segment[], size: Size): Promi
   if (verdict !== 'broken') return bitmap;
   bitmap.close();
   throw new ProblemError('damaged-file');
+}
+
+/** Holds the metadata of nearly every camera's file. */
+const HEAD_BYTES = 256 * 1024;
+
+/** A large JPEG without its coded picture, which is enough to describe it. Null unless it ends as a whole one does. */
+export async function jpegOutline(file: ReadableFile): Promise<Bytes | null> {
+  if (file.size < 2 * HEAD_BYTES) return null;
+  const [head, tail] = await Promise.all([
+    file.read(0, HEAD_BYTES),
+    file.read(file.size - END_OF_IMAGE.length, file.size),
+  ]);
+  if (!END_OF_IMAGE.every((byte, i) => tail[i] === byte)) return null;
+  for (const { marker, coded } of segmentsOf(head)) {
+    if (marker === MARKER.scan) return concat(head.subarray(0, coded.byteOffset - head.byteOffset), END_OF_IMAGE);
+  }
+  return null;
 }
 
 export const readJpeg: ImageReader = (bytes) => {

@@ -1,67 +1,60 @@
 import type { Axes } from '../../orientation';
-import { peek, valueOf, type BitWriter } from '../bits';
-import { END_OF_BLOCK, lookUp, SIXTEEN_ZEROS, type SymbolTable } from '../huffman';
+import { peek, tokenOf, valueOfToken } from '../bits';
+import { END_OF_BLOCK, lookUp, type SymbolTable } from '../huffman';
 import { toCoefficients, toSamples, ZIGZAG } from './dct';
 import type { BlockInk } from './ink';
 import { TRANSPOSED } from './layout';
 
 /** One block at a time on its way from the source's codes to the export's. It is set upright as it is read. */
 export class Block {
-  /** All zero between a `writeAc` and the next `read`. */
-  readonly coefficients = new Int32Array(64);
-  /** A bit for each AC coefficient that is not zero, so that writing need not look at the others. */
-  private readonly used = new Int32Array(2);
+  /** The AC coefficients as tokens, and a bit for each one that is not zero. The other tokens are stale. */
+  readonly tokens = new Int32Array(64);
+  readonly used = new Int32Array(2);
+  private readonly coefficients = new Int32Array(64);
   private readonly samples = new Float64Array(64);
-  private readonly places: Uint8Array;
-  private readonly signs: Int8Array;
+  /** For each stored coefficient, its upright place. The sign bit is set if it changes sign. */
+  private readonly moves: Int32Array;
 
   constructor({ swaps, mirrorsX, mirrorsY }: Axes) {
-    this.places = TRANSPOSED.map((place, i) => (swaps ? place : i));
     // A mirror turns over the waves that are not symmetric.
     const turnsOver = (place: number): number => ((mirrorsX ? place : 0) ^ (mirrorsY ? place >> 3 : 0)) & 1;
-    this.signs = Int8Array.from(ZIGZAG, (place) => (turnsOver(place) ? -1 : 1));
+    this.moves = Int32Array.from(ZIGZAG, (place, i) => (turnsOver(place) << 31) | (swaps ? TRANSPOSED[i]! : i));
   }
 
   /** The codes must have passed a `ScanWalker`. */
   read(view: DataView, at: number, table: SymbolTable): void {
-    const { coefficients, used, places, signs } = this;
+    const { tokens, moves } = this;
+    let low = 0;
+    let high = 0;
     for (let i = 1; i < 64; i++) {
       const entry = lookUp(table, peek(view, at));
-      if ((entry & 0xff) === END_OF_BLOCK) return;
+      if ((entry & 0xff) === END_OF_BLOCK) break;
       const length = entry & 15;
+      const start = at + (entry >> 8);
+      at = start + length;
       i += (entry >> 4) & 15;
-      at += entry >> 8;
       if (length === 0) continue;
-      const place = places[i]!;
-      coefficients[place] = Math.imul(valueOf(peek(view, at), length), signs[i]!);
-      used[place >> 5]! |= 1 << place;
-      at += length;
+      const move = moves[i]!;
+      // A value's negative has the opposite bits.
+      tokens[move & 63] = (length << 16) | ((peek(view, start) ^ (move >> 31)) >>> (32 - length));
+      const isHigh = (move >> 5) & 1;
+      low |= (isHigh ^ 1) << move;
+      high |= isHigh << move;
     }
+    this.used[0] = low;
+    this.used[1] = high;
   }
 
-  blend(ink: BlockInk, steps: Uint8Array): void {
-    const { coefficients, samples, used } = this;
+  /** Gives the new DC. */
+  blend(dc: number, ink: BlockInk, steps: Uint8Array): number {
+    const { coefficients, samples, tokens, used } = this;
+    coefficients[0] = dc;
+    for (let i = 1; i < 64; i++) coefficients[i] = (used[i >> 5]! >> i) & 1 ? valueOfToken(tokens[i]!) : 0;
     toSamples(coefficients, steps, samples);
     ink.layOn(samples);
     toCoefficients(samples, steps, coefficients);
-    used.fill(0);
-    for (let i = 1; i < 64; i++) if (coefficients[i] !== 0) used[i >> 5]! |= 1 << i;
-  }
-
-  writeAc(writer: BitWriter, codes: Int32Array): void {
-    const { coefficients, used } = this;
-    let last = 0;
-    for (let half = 0; half < 2; half++) {
-      for (let left = used[half]!; left !== 0; left &= (left - 1) | 0) {
-        const i = 32 * half + 31 - Math.clz32(left & -left);
-        let zeros = i - last - 1;
-        for (; zeros > 15; zeros -= 16) writer.putValue(codes, SIXTEEN_ZEROS >> 4, 0);
-        writer.putValue(codes, zeros, coefficients[i]!);
-        coefficients[i] = 0;
-        last = i;
-      }
-      used[half] = 0;
-    }
-    if (last < 63) writer.put(codes[END_OF_BLOCK]! >> 5, codes[END_OF_BLOCK]! & 31);
+    used[0] = used[1] = 0;
+    for (let i = 1; i < 64; i++) if ((tokens[i] = tokenOf(coefficients[i]!)) !== 0) used[i >> 5]! |= 1 << i;
+    return coefficients[0];
   }
 }

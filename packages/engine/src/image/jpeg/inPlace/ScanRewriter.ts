@@ -1,7 +1,8 @@
 import type { Bytes } from '../../../context';
-import { BitWriter } from '../bits';
+import { tokenOf } from '../bits';
 import { AC_SYMBOLS, codesBySymbol, completed, DC_SYMBOLS, type SymbolTable } from '../huffman';
 import { BlockIndex, ScanWalker } from '../ScanWalker';
+import { BitWriter } from './BitWriter';
 import { Block } from './Block';
 import { LARGEST_COEFFICIENT } from './dct';
 import { BlockInk, CHANNEL_WEIGHTS, type Ink, type Sampling } from './ink';
@@ -72,7 +73,7 @@ export class ScanRewriter {
   /** Finds the source's blocks, which comes before any writing. False if one is missing or damaged. */
   findBlocks(): boolean {
     if (!this.walker.walk(this.columns * this.rows)) return false;
-    return this.index.dc.every((dc) => dc >= -LARGEST_COEFFICIENT - 1 && dc <= LARGEST_COEFFICIENT);
+    return this.index.widestDc <= LARGEST_COEFFICIENT;
   }
 
   /** The next rows of pixels, which start on a unit. */
@@ -111,14 +112,12 @@ export class ScanRewriter {
     const { index, writer, block } = this;
     const { view } = this.walker.bits;
     const isCopied = !isInked && !this.isTurned && index.lengths[number] !== 0;
-    block.coefficients[0] = index.dc[number]!;
     if (!isCopied) block.read(view, index.starts[number]!, coder.source);
-    if (isInked) block.blend(this.blockInk, coder.steps);
+    const dc = isInked ? block.blend(index.dc[number]!, this.blockInk, coder.steps) : index.dc[number]!;
     // A DC is coded as its difference from the one before, which ink, a turn or a dropped restart may have changed.
-    const dc = block.coefficients[0];
-    writer.putValue(coder.dc, 0, dc - coder.lastDc);
+    writer.putToken(coder.dc, 0, tokenOf(dc - coder.lastDc));
     coder.lastDc = dc;
     if (isCopied) writer.copy(view, index.starts[number]!, index.lengths[number]!);
-    else block.writeAc(writer, coder.ac);
+    else writer.putAc(coder.ac, block.tokens, block.used);
   }
 }

@@ -51,13 +51,18 @@ export class BlockInk {
   take(ink: Ink, left: number, top: number, { weights, wide, high }: Sampling): boolean {
     const { covers, colours } = this;
     const { pixels, width, height } = ink;
+    const red = weights[0],
+      green = weights[1],
+      blue = weights[2],
+      base = weights[3] - 128;
+    const column = left - ink.x;
     const share = 1 / (255 * wide * high);
     let isInked = false;
     for (let y = 0; y < 8 * high; y++) {
       // Past the picture's edge the ink goes on, so that nothing that it covers stays in the padding.
       const row = Math.min(top - ink.y + y, height - 1) * width;
       for (let x = 0; x < 8 * wide; x++) {
-        const pixel = pixels[row + Math.min(left - ink.x + x, width - 1)]!;
+        const pixel = pixels[row + Math.min(column + x, width - 1)]!;
         if (pixel >>> 24 === 0) continue;
         if (!isInked) {
           covers.fill(0);
@@ -66,10 +71,9 @@ export class BlockInk {
         }
         const at = 8 * (y >> (high - 1)) + (x >> (wide - 1));
         const cover = (pixel >>> 24) * share;
-        const level =
-          weights[0] * (pixel & 255) + weights[1] * ((pixel >> 8) & 255) + weights[2] * ((pixel >> 16) & 255);
+        const level = red * (pixel & 255) + green * ((pixel >> 8) & 255) + blue * ((pixel >> 16) & 255);
         covers[at]! += cover;
-        colours[at]! += cover * (level + weights[3] - 128);
+        colours[at]! += cover * (level + base);
       }
     }
     return isInked;
