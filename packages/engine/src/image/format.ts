@@ -7,8 +7,8 @@ export type InPlace = {
   /** How much of the file is the picture. */
   bytes: number;
   isSrgb: boolean;
-  /** The upright file, in pieces. Null if the photo has to be decoded after all, which also tells if it is damaged. */
-  overlaid(drawings: Drawing[], exif: Bytes, context: Context): Promise<Bytes[] | null>;
+  /** The upright file. Null if the photo has to be decoded after all, which also tells if it is damaged. */
+  overlaid(drawings: Drawing[], exif: Bytes, context: Context): Promise<Bytes | null>;
 };
 
 /** A photo file that has been looked through but not decoded. Its size is as stored, before EXIF's orientation. */

@@ -40,8 +40,8 @@ export async function renderImage(
     const { inPlace, info } = photo;
     if (!inPlace || job.output.format !== 'jpg' || !keepsPhotoPixels(info, job.export, job.edit)) return null;
     const exif = exifBlock(metadata, size, inPlace.isSrgb);
-    const pieces = await inPlace.overlaid(overlays.drawingsAt(0 as SourceMs), exif, stage(0.1, 0.4));
-    return pieces && savePieces(pieces, size, job.output, context);
+    const jpeg = await inPlace.overlaid(overlays.drawingsAt(0 as SourceMs), exif, stage(0.1, 0.4));
+    return jpeg && savePieces([jpeg], size, job.output, context);
   }
 
   async function saveDecoded(): Promise<number> {

@@ -1,5 +1,6 @@
 import type { Bytes } from '../../context';
-import { isRestart, MARKER } from './segments';
+import { viewOf } from '../../probe/boxes';
+import { isRestart, MARKER, nextFull } from './segments';
 
 /** More than the longest block, so that bounds are checked once for a block and not for each symbol. */
 export const BLOCK_ROOM = 512;
@@ -11,11 +12,11 @@ export type ScanBits = { view: DataView; ends: number[] };
 export function unstuff(coded: Bytes): ScanBits {
   const plain = new Uint8Array(coded.length + BLOCK_ROOM);
   plain.set(coded);
+  const view = viewOf(coded);
   const ends: number[] = [];
   let length = 0;
   for (let from = 0; from < coded.length;) {
-    const found = coded.indexOf(0xff, from);
-    const at = found < 0 ? coded.length : found;
+    const at = nextFull(view, from);
     const next = coded[at + 1] ?? 0xff;
     const end = next === 0 ? at + 1 : at;
     plain.copyWithin(length, from, end);

@@ -30,9 +30,21 @@ export type Segment = { marker: number; whole: Bytes; body: Bytes; coded: Bytes 
 
 export const isRestart = (marker: number): boolean => marker >= 0xd0 && marker <= 0xd7;
 
+/** The place of the next 0xff, or the length. It looks at four bytes at once, which `indexOf` does not. */
+export function nextFull(view: DataView, at: number): number {
+  const length = view.byteLength;
+  for (; at + 4 <= length; at += 4) {
+    const word = view.getInt32(at, true);
+    if (((word & 0x7f7f7f7f) + 0x01010101) & word & 0x80808080) break;
+  }
+  while (at < length && view.getUint8(at) !== 0xff) at++;
+  return Math.min(at, length);
+}
+
 /** Where the next segment starts. Stuffed zeros, restarts and fill bytes look like markers and are none. */
 function nextMarker(bytes: Bytes, from: number): number {
-  for (let at = bytes.indexOf(0xff, from); at >= 0 && at + 1 < bytes.length; at = bytes.indexOf(0xff, at + 1)) {
+  const view = viewOf(bytes);
+  for (let at = nextFull(view, from); at + 1 < bytes.length; at = nextFull(view, at + 1)) {
     const marker = bytes[at + 1]!;
     if (marker !== 0 && marker !== 0xff && !isRestart(marker)) return at;
   }

@@ -1,6 +1,7 @@
 import type { Bytes } from '../../../context';
 import { BLOCK_ROOM, peek } from '../bits';
 import { END_OF_BLOCK, SIXTEEN_ZEROS } from '../huffman';
+import { END_OF_IMAGE, nextFull } from '../segments';
 
 /** With the bits of a byte that is not full yet, this many fit in a word. */
 const MOST_AT_ONCE = 24;
@@ -75,19 +76,21 @@ export class BitWriter {
     this.put(peek(source, start) >>> (32 - (end - start)), end - start);
   }
 
-  /** What was written, filled up to a byte with ones, and with a zero stuffed after each 0xff. */
-  finish(): Bytes {
+  /** The whole file: what was written is filled up to a byte with ones, and a zero is stuffed after each 0xff. */
+  finish(header: Bytes): Bytes {
     if (this.count > 0) this.put(0xff >> this.count, 8 - this.count);
-    const plain = new Uint8Array(this.view.buffer, 0, this.at);
-    const cuts: number[] = [];
-    for (let at = plain.indexOf(0xff); at >= 0; at = plain.indexOf(0xff, at + 1)) cuts.push(at + 1);
-    this.makeRoom(cuts.length / BLOCK_ROOM);
-    const coded = new Uint8Array(this.view.buffer, 0, this.at + cuts.length);
-    for (let i = cuts.length - 1; i >= 0; i--) {
-      coded.copyWithin(cuts[i]! + i + 1, cuts[i]!, cuts[i + 1] ?? this.at);
-    }
-    cuts.forEach((cut, i) => (coded[cut + i] = 0));
-    return coded;
+    const plain = new DataView(this.view.buffer, 0, this.at);
+    const cuts = [0];
+    for (let at = nextFull(plain, 0); at < this.at; at = nextFull(plain, at + 1)) cuts.push(at + 1);
+    const length = header.length + this.at + cuts.length - 1 + END_OF_IMAGE.length;
+    this.makeRoom((length - this.at) / BLOCK_ROOM);
+    const file = new Uint8Array(this.view.buffer, 0, length);
+    for (let i = cuts.length - 1; i >= 0; i--)
+      file.copyWithin(header.length + cuts[i]! + i, cuts[i]!, cuts[i + 1] ?? this.at);
+    for (let i = 1; i < cuts.length; i++) file[header.length + cuts[i]! + i - 1] = 0;
+    file.set(header);
+    file.set(END_OF_IMAGE, length - END_OF_IMAGE.length);
+    return file;
   }
 
   private put(bits: number, length: number): void {

@@ -88,8 +88,8 @@ export class ScanRewriter {
     }
   }
 
-  finish(): Bytes {
-    return this.writer.finish();
+  finish(header: Bytes): Bytes {
+    return this.writer.finish(header);
   }
 
   private writeRow(row: number, inks: Ink[]): void {

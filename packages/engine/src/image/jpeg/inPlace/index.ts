@@ -2,7 +2,7 @@ import { overlap } from '@video-stamp/model';
 import type { Bytes, Context } from '../../../context';
 import type { Drawing } from '../../../draw/drawing';
 import type { InPlace } from '../../format';
-import { END_OF_IMAGE, type Frame, type Segment } from '../segments';
+import type { Frame, Segment } from '../segments';
 import { headerOf } from './header';
 import { inkOn, isGrey } from './ink';
 import { layoutOf, type Layout } from './layout';
@@ -14,7 +14,7 @@ const MOST_COVERED = 0.35;
 /** A cancel is heard only while the thread rests. */
 const LONGEST_WORK_MS = 100;
 
-async function overlaid(layout: Layout, drawings: Drawing[], exif: Bytes, context: Context): Promise<Bytes[] | null> {
+async function overlaid(layout: Layout, drawings: Drawing[], exif: Bytes, context: Context): Promise<Bytes | null> {
   const { size, channels } = layout;
   const areas = drawings.map(({ bounds }) => overlap(bounds, size));
   const covered = areas.reduce((sum, { width, height }) => sum + width * height, 0);
@@ -34,7 +34,7 @@ async function overlaid(layout: Layout, drawings: Drawing[], exif: Bytes, contex
     if (channels.length === 1 && !inks.every(isGrey)) return null;
     rewriter.writeBand(top, BAND_ROWS, inks);
   }
-  return [headerOf(layout, exif), rewriter.finish(), END_OF_IMAGE.slice()];
+  return rewriter.finish(headerOf(layout, exif));
 }
 
 export function jpegInPlace(frame: Frame, segments: Segment[], orientation: number): InPlace | null {
