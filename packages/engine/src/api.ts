@@ -7,6 +7,7 @@ import type {
   Rect,
   RenderJob,
   RenderResult,
+  SelfTestReport,
   Size,
   SoundInfo,
   SlideLook,
@@ -75,6 +76,10 @@ export type EngineCalls = {
   design: { request: DesignRequest; result: DesignPicture };
   /** Of any file's bytes, in lower-case hexadecimal. */
   sha256: { request: { uri: string }; result: string };
+  /** Of the browser or WebView that runs the engine. It answers at once, and tells when a self-test is out of date. */
+  userAgent: { request: Record<string, never>; result: string };
+  /** Takes about a second, or longer where an encoder stalls. What fails is in the report, and is no rejection. */
+  selfTest: { request: Record<string, never>; result: SelfTestReport };
   render: { request: RenderJob; result: RenderResult };
 };
 

@@ -11,6 +11,7 @@ import { inspectImage, renderImage } from './image';
 import { imageFrame, keptFrame } from './image/preview';
 import { withBlockCache } from './probe/cachedFile';
 import { sniff } from './probe/sniff';
+import { selfTest } from './selfTest';
 import { sha256 } from './sha256';
 import { renderSlideshow } from './slideshow/render';
 import { frameSpan } from './video/frameSpan';
@@ -63,6 +64,8 @@ export const calls: Calls = {
   mark: markSprites,
   design: designPicture,
   sha256,
+  userAgent: () => Promise.resolve(navigator.userAgent),
+  selfTest,
 
   async render(job, context) {
     try {

@@ -17,6 +17,7 @@ export * from './edit/trim';
 export * from './edit/types';
 export * from './export/estimate';
 export * from './export/job';
+export * from './export/selfTest';
 export * from './export/jobFile';
 export * from './export/plan';
 export * from './export/resolutions';

@@ -10,5 +10,7 @@ export const toEngine = (call: Calls<EngineCalls>): Engine => ({
   mark: (request, options) => call('mark', request, options),
   design: (request, options) => call('design', request, options),
   sha256: (request, options) => call('sha256', request, options),
+  userAgent: (request, options) => call('userAgent', request, options),
+  selfTest: (request, options) => call('selfTest', request, options),
   render: (request, options) => call('render', request, options),
 });

@@ -4,6 +4,7 @@ import type { SourceFile } from '../media';
 import type { Notice } from '../problem';
 import type { Slideshow } from '../slideshow/settings';
 import type { CaptureTime } from '../time/capture';
+import type { DevicePaths } from './selfTest';
 
 export const RESOLUTIONS = ['original', '1080p', '720p'] as const;
 export type Resolution = (typeof RESOLUTIONS)[number];
@@ -37,6 +38,10 @@ export type RenderJob = Readonly<{
   counter?: Counter;
   /** Whether a file's modified time may be stamped. The app shows its warning before export, so it allows this. */
   allowModified: boolean;
+  /** `choosePaths` of this device's self-test. Left out, the export finds a way by itself, which can take longer. */
+  paths?: DevicePaths;
+  /** The user's consent, asked for when a render fails with `needs-lower-resolution`. */
+  allowLowerResolution?: boolean;
 }>;
 
 export type RenderResult = { outputUri: string; bytes: number; notices: Notice[] };

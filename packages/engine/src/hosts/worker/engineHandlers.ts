@@ -57,6 +57,8 @@ export function engineHandlers(hostIo: Io): Handlers<EngineCalls> {
     mark: handler(calls.mark),
     design: handler(calls.design),
     sha256: handler(calls.sha256),
+    userAgent: handler(calls.userAgent),
+    selfTest: handler(calls.selfTest),
     render: handler(calls.render),
   };
 }
