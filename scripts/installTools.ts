@@ -13,7 +13,7 @@ function commandsToInstall(tools: SystemTool[]): Command[] {
       [...asRoot, 'install', '--yes', ...tools.map((tool) => tool.apt)],
     ];
   }
-  if (canRun('brew', '--version')) return [['brew', 'install', ...tools.map((tool) => tool.brew)]];
+  if (canRun('brew', '--version')) return [['brew', 'install', ...tools.flatMap((tool) => tool.brew ?? [])]];
   return [];
 }
 

@@ -1,8 +1,9 @@
 import { spawnSync } from 'node:child_process';
 import { findBrowser } from '../packages/cli/src/browser/findBrowser';
+import { WEBKIT_PACKAGES } from '../packages/cli/src/browser/findWebKit';
 import { findPostgres } from './postgres';
 
-export type SystemTool = { name: string; apt: string; brew: string; isInstalled(): boolean };
+export type SystemTool = { name: string; apt: string; brew?: string; isInstalled(): boolean };
 
 export const canRun = (command: string, ...args: string[]): boolean =>
   spawnSync(command, args, { stdio: 'ignore' }).error === undefined;
@@ -54,4 +55,6 @@ export const SYSTEM_TOOLS: SystemTool[] = [
 
 export const SLOW_SUITE_TOOLS: SystemTool[] = [
   { name: 'PostgreSQL', apt: 'postgresql', brew: 'postgresql', isInstalled: () => findPostgres() !== undefined },
+  // The webkit host runs only on Linux.
+  ...(process.platform === 'linux' ? WEBKIT_PACKAGES : []).map((tool) => ({ ...tool, apt: tool.name })),
 ];

@@ -7,6 +7,9 @@ const cli = {
     'Chrome or Chromium is needed, and none was found. Install one (https://www.google.com/chrome/, or "sudo apt install chromium"), or set CHROME_PATH to its program.',
   'browser-failed':
     'The browser at {{path}} did not start ({{detail}}). Set CHROME_PATH to a Chrome or Chromium that works.',
+  'no-webkit':
+    'The webkit host runs on Linux and needs packages that are missing. On Debian or Ubuntu: sudo apt install {{packages}}',
+  'webkit-failed': 'WebKitGTK at {{path}} did not start ({{detail}}).',
   'not-built': '{{path}} is missing. Run "npm run build" first.',
   'port-in-use': 'Port {{port}} is in use. If Video Stamp is already running, open {{url}}. Otherwise pass --port.',
   'bad-port': 'A port is a whole number from 0 to 65535.',

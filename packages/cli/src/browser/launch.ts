@@ -1,5 +1,5 @@
 import { spawn, type ChildProcess } from 'node:child_process';
-import { mkdtempSync, readlinkSync, rmSync } from 'node:fs';
+import { mkdtempSync, readlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import type { Writable } from 'node:stream';
@@ -7,13 +7,7 @@ import { cleanUpByExit } from '../cleanUp';
 import { LOOPBACK } from '../listen';
 import { CliError } from '../messages';
 import { findBrowser } from './findBrowser';
-
-export type Browser = {
-  pid: number | undefined;
-  /** Rejects, with the browser's last words, when it ends. */
-  ended: Promise<never>;
-  close(): void;
-};
+import { attempt, endOf, removeFolder, type Browser } from './process';
 
 /** Each of these starts a process or a service that the engine has no use for, and together they slow the start. */
 const UNUSED_FEATURES = [
@@ -59,18 +53,9 @@ const FLAGS = [
 
 const IS_WINDOWS = process.platform === 'win32';
 
-function attempt(step: () => void): void {
-  try {
-    step();
-  } catch {
-    // What it would have cleared up is gone already, or is not worth failing a finished job for.
-  }
-}
-
 /** An orderly exit would take longer than stamping a photo, and the profile holds nothing to save. */
 function destroy({ pid }: ChildProcess, profile: string): void {
   if (pid !== undefined) attempt(() => process.kill(IS_WINDOWS ? pid : -pid, 'SIGKILL'));
-  const removeFolder = (path: string): void => rmSync(path, { recursive: true, force: true, maxRetries: 5 });
   // Chromium keeps this socket in a temporary folder of its own.
   attempt(() => removeFolder(dirname(readlinkSync(join(profile, 'SingletonSocket')))));
   attempt(() => removeFolder(profile));
@@ -88,13 +73,7 @@ export function launchBrowser(url: string, timeZone?: string): Browser {
   });
   const close = cleanUpByExit(() => destroy(child, profile));
 
-  let lastWords = '';
-  child.stderr?.on('data', (text: Buffer) => (lastWords = text.toString().trim().split('\n').at(-1) ?? ''));
-  const ended = new Promise<never>((_, reject) => {
-    const fail = (detail: string): void => reject(new CliError('browser-failed', { path, detail }));
-    child.on('error', ({ message }) => fail(message));
-    child.on('exit', (code, signal) => fail(lastWords || `exit ${code ?? signal}`));
-  });
+  const ended = endOf(child, (detail) => new CliError('browser-failed', { path, detail }));
 
   // The URL holds a secret, and every user of the machine can read a process's arguments.
   const commands = child.stdio[3] as Writable;

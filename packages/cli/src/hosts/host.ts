@@ -3,6 +3,7 @@ import type { IncomingMessage } from 'node:http';
 import { join } from 'node:path';
 import type { Engine } from '@video-stamp/engine/client';
 import type { WebSocket } from 'ws';
+import type { Launch } from '../browser/process';
 import { CliError } from '../messages';
 import { ENGINE_DIST } from '../paths';
 
@@ -12,7 +13,12 @@ export type Reply = { body?: string | Buffer; status?: number; headers?: Record<
 export type Routes = (path: string, query: URLSearchParams, request: IncomingMessage) => Promise<Reply | undefined>;
 
 /** One way to run the engine in a browser. Its page opens a WebSocket to its own address. */
-export type Host = { page: string; routes?: Routes; connect(socket: WebSocket, pageUrl: string): Engine };
+export type Host = {
+  page: string;
+  routes?: Routes;
+  /** By default, Chromium's. */ launch?: Launch;
+  connect(socket: WebSocket, pageUrl: string): Engine;
+};
 
 /** The line of a page's script that opens `socket`. */
 export const OPEN_SOCKET = "const socket = new WebSocket(location.href.replace('http', 'ws'));";

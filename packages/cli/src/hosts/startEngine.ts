@@ -1,7 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { toEngine, type Engine } from '@video-stamp/engine/client';
 import { ProblemError } from '@video-stamp/model';
-import { launchBrowser, type Browser } from '../browser/launch';
+import { launchBrowser } from '../browser/launch';
+import type { Browser } from '../browser/process';
 import { serveHost } from './server';
 import { DEFAULT_HOST, HOSTS, type HostName } from './table';
 
@@ -36,7 +37,7 @@ export async function startEngine({ host: name = DEFAULT_HOST, timeZone }: Engin
   }
 
   try {
-    browser = launchBrowser(server.pageUrl, timeZone);
+    browser = (host.launch ?? launchBrowser)(server.pageUrl, timeZone);
     const socket = await Promise.race([server.connected, browser.ended, startTimeout()]);
     // The socket closes when the page crashes, which the browser itself survives.
     socket.on('close', close);

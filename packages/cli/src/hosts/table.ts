@@ -1,11 +1,14 @@
 import type { Host } from './host';
+import { webkitHost } from './webkit';
 import { ios16Host, webviewHost } from './webview';
 import { workerHost } from './worker';
 
-export const HOSTS = { worker: workerHost, webview: webviewHost, 'webview-ios16': ios16Host } satisfies Record<
-  string,
-  () => Promise<Host>
->;
+export const HOSTS = {
+  worker: workerHost,
+  webview: webviewHost,
+  'webview-ios16': ios16Host,
+  webkit: webkitHost,
+} satisfies Record<string, () => Promise<Host>>;
 
 export type HostName = keyof typeof HOSTS;
 

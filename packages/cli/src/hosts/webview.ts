@@ -4,7 +4,7 @@ import { CLI_DIST } from '../paths';
 import { onText, OPEN_SOCKET, readBuilt, type Host } from './host';
 
 /** Stands in for react-native-webview, which delivers to `document` on Android and to `window` on iOS. */
-const standIn = (target: 'document' | 'window'): string => `<script>
+export const standIn = (target: 'document' | 'window'): string => `<script>
   {
     ${OPEN_SOCKET}
     const opened = new Promise((resolve) => (socket.onopen = resolve));
@@ -25,7 +25,7 @@ const files: HostFiles = {
 };
 
 /** The page and the bridge that a phone runs, with only strings between them. */
-async function phoneHost(scripts: string): Promise<Host> {
+export async function phoneHost(scripts: string): Promise<Host> {
   return {
     // Our scripts come before the page's policy, which would bar them and the socket.
     page: (await readBuilt('page.html')).replace('<head>', () => `<head>${scripts}`),
