@@ -37,6 +37,8 @@ async function bundle(entry: string, output: string): Promise<void> {
 await bundle(fileURLToPath(import.meta.resolve('@video-stamp/payments')), 'dist/payments.js');
 await bundle(inPackage('src/main.ts'), 'dist/main.js');
 
-// It holds the HEVC decoder, so it is bundled as that is.
-await writeFile(temporary, await bundleFillIn(inPackage('src/hosts/ios16/main.ts')));
-await rename(temporary, inPackage('dist/ios16.js'));
+// They hold the HEVC decoder, so they are bundled as that is.
+for (const phone of ['ios16', 'android']) {
+  await writeFile(temporary, await bundleFillIn(inPackage(`src/hosts/phones/${phone}/main.ts`)));
+  await rename(temporary, inPackage(`dist/${phone}.js`));
+}

@@ -1,6 +1,6 @@
 import type { Host } from './host';
 import { webkitHost } from './webkit';
-import { ios16Host, webviewHost } from './webview';
+import { androidHost, ios16Host, webviewHost } from './webview';
 import { workerHost } from './worker';
 
 export const HOSTS = {
@@ -8,6 +8,7 @@ export const HOSTS = {
   webview: webviewHost,
   'webview-ios16': ios16Host,
   webkit: webkitHost,
+  'webview-android': androidHost,
 } satisfies Record<string, () => Promise<Host>>;
 
 export type HostName = keyof typeof HOSTS;

@@ -2,6 +2,7 @@ import { createBridge, type HostFiles } from '@video-stamp/engine/client';
 import { disk } from '../files/disk';
 import { CLI_DIST } from '../paths';
 import { onText, OPEN_SOCKET, readBuilt, type Host } from './host';
+import { direct, heldTo, type Link } from './link';
 
 /** Stands in for react-native-webview, which delivers to `document` on Android and to `window` on iOS. */
 export const standIn = (target: 'document' | 'window'): string => `<script>
@@ -25,13 +26,14 @@ const files: HostFiles = {
 };
 
 /** The page and the bridge that a phone runs, with only strings between them. */
-export async function phoneHost(scripts: string): Promise<Host> {
+export async function phoneHost(scripts: string, link: Link = direct): Promise<Host> {
   return {
     // Our scripts come before the page's policy, which would bar them and the socket.
     page: (await readBuilt('page.html')).replace('<head>', () => `<head>${scripts}`),
     connect(socket) {
-      const bridge = createBridge({ files, send: (message) => socket.send(message) });
-      onText(socket, bridge.receive);
+      const carry = link();
+      const bridge = createBridge({ files, send: (message) => carry(message, (text) => socket.send(text)) });
+      onText(socket, (message) => carry(message, bridge.receive));
       socket.on('close', bridge.reset);
       return bridge.engine;
     },
@@ -43,3 +45,13 @@ export const webviewHost = (): Promise<Host> => phoneHost(standIn('document'));
 /** The same within the limits of the oldest iPhone that we support. */
 export const ios16Host = async (): Promise<Host> =>
   phoneHost(`<script>${await readBuilt('ios16.js', CLI_DIST)}</script>${standIn('window')}`);
+
+/** What the bridge of an old Android phone was measured to carry. */
+const ANDROID_BYTES_PER_SECOND = 5e6;
+
+/** The same with the known faults of Android's codecs. */
+export const androidHost = async (): Promise<Host> =>
+  phoneHost(
+    `<script>${await readBuilt('android.js', CLI_DIST)}</script>${standIn('document')}`,
+    heldTo(ANDROID_BYTES_PER_SECOND),
+  );

@@ -1,8 +1,7 @@
 import { isSupported, openBackend, type Backend } from './backends';
-import { toNv12 } from './nv12';
 
-/** A `VideoDecoder` that takes HEVC too, and gives frames as an iPhone's does. */
-export class IosVideoDecoder extends EventTarget {
+/** A `VideoDecoder` that takes HEVC too, and gives frames as a phone's does. */
+export abstract class PhoneVideoDecoder extends EventTarget {
   state: CodecState = 'unconfigured';
   decodeQueueSize = 0;
   private backend: Backend | undefined;
@@ -57,6 +56,9 @@ export class IosVideoDecoder extends EventTarget {
     });
   }
 
+  /** Closes `frame`, unless it returns it. */
+  protected abstract convert(frame: VideoFrame): Promise<VideoFrame> | VideoFrame;
+
   private assertConfigured(): void {
     if (this.state !== 'configured') throw new DOMException('VideoDecoder is not configured', 'InvalidStateError');
   }
@@ -69,7 +71,7 @@ export class IosVideoDecoder extends EventTarget {
 
   private emit(decoded: VideoFrame): void {
     this.outputs = this.outputs
-      .then(() => toNv12(decoded))
+      .then(() => this.convert(decoded))
       .then((frame) => (this.state === 'configured' ? this.init.output(frame) : frame.close()))
       .catch((error: unknown) => this.fail(error));
   }

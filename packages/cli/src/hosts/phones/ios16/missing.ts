@@ -1,4 +1,4 @@
-import { prototypesOf } from './patch';
+import { prototypesOf } from '../patch';
 
 function remove(owner: object, ...names: string[]): void {
   for (const name of names) Reflect.deleteProperty(owner, name);

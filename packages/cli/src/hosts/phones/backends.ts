@@ -9,7 +9,7 @@ export type Backend = {
 
 const ChromiumDecoder = VideoDecoder;
 
-/** The Main, Main 10 and Main Still profiles. The decoder that stands in for the iPhone's has no others. */
+/** The Main, Main 10 and Main Still profiles. The decoder that stands in for a phone's has no others. */
 const isHevc = ({ codec }: VideoDecoderConfig): boolean => /^(hvc1|hev1)\.[123]\./.test(codec);
 
 export const isSupported = async (config: VideoDecoderConfig): Promise<boolean> =>

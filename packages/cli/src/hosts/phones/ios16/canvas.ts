@@ -1,4 +1,4 @@
-import { guard, prototypesOf } from './patch';
+import { guard, prototypesOf } from '../patch';
 
 const MAX_AREA = 4096 * 4096;
 
