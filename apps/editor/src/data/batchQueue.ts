@@ -42,9 +42,10 @@ export const batchQueue = {
       ({ columns }) => (parseJson(columns.batch_export_json) as Queue | undefined)?.running,
     )?.id,
 
-  /** Removes each output that no row names: one that was cut off, or that is out of date. */
+  /** Removes each output that no finished row names: one that was cut off, or that is out of date. */
   async tidy(projectId: string): Promise<void> {
-    const recorded = (await batches.items(projectId)).flatMap((item) => item.export.outputUri ?? []);
+    const results = (await batches.items(projectId)).map((item) => item.export);
+    const recorded = results.flatMap(({ status, outputUri }) => (status === 'done' && outputUri) || []);
     await emptyExcept(outputsFolder(projectId), recorded.map(folderOf));
   },
 };

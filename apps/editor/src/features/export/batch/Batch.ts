@@ -33,8 +33,8 @@ export class Batch {
     const tasks = tasksOf(project, items);
     const rows = await Promise.all(
       items.map(async (item, index) => {
-        const { outputUri } = item.export;
-        const isLost = outputUri !== null && !(await files.exists(outputUri));
+        const { status, outputUri } = item.export;
+        const isLost = status === 'waiting' || (outputUri !== null && !(await files.exists(outputUri)));
         return new Row(isLost ? { ...item, export: WAITING } : item, tasks[index] ?? null);
       }),
     );
@@ -59,8 +59,14 @@ export class Batch {
     return this.rows.filter((row) => row.stored.status !== 'waiting' && (!same || row.isStale));
   }
 
+  /** Whether exporting would throw away an output whose original the app has removed. */
+  wouldLose(recipe: Recipe): boolean {
+    return this.staleFor(recipe).some(({ status, item }) => status === 'done' && item.source?.removed);
+  }
+
   /** The stale rows go before the new recipe is stored, so that a kill in between cannot pass them off as its own. */
   async begin(recipe: Recipe, mode: 'anew' | 'resume'): Promise<void> {
+    if (this.wouldLose(recipe)) throw new ProblemError('source-missing');
     await record([...new Set([...this.staleFor(recipe), ...(mode === 'anew' ? this.having('failed') : [])])], WAITING);
     await batchQueue.tidy(this.project.id);
     await this.store({ recipe, running: true, stall: mode === 'resume' ? await this.countStall() : undefined });

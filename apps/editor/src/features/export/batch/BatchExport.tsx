@@ -32,7 +32,7 @@ export const BatchExport = observer(function BatchExport({ project }: { project:
   return (
     <>
       <Header title={t('title')}>
-        {step === 'result' && (
+        {step === 'result' && !store?.batch.rows.some(({ item }) => item.source?.removed) && (
           <IconButton
             icon={SlidersHorizontal}
             label={t('batchExport:options')}

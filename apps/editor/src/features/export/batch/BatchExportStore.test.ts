@@ -205,3 +205,14 @@ test.each([
   await exported(id);
   expect([rendered().slice(3), (await files.list(outputsFolder(id))).sort()]).toEqual([again, ['1', '2']]);
 });
+
+test('outputs whose originals have been removed are not thrown away for a new export', async () => {
+  const id = await create();
+  await exported(id);
+  await projects.removeOriginals(id);
+  const store = await open(id);
+  store.choose({ quality: 'low' });
+  await store.start();
+  expect([store.problem, (await files.list(outputsFolder(id))).length]).toEqual([{ code: 'source-missing' }, 3]);
+  expect((await open(id)).batch.having('done')).toHaveLength(3);
+});

@@ -162,7 +162,7 @@ export class BatchExportStore {
     });
   }
 
-  /** A batch with a file to retry is not done, since that would let its originals be removed. */
+  /** A batch with a file to retry is not done. */
   private async finish(): Promise<void> {
     const { path } = await this.report();
     const problem = this.batch.having('failed')[0]?.problem;

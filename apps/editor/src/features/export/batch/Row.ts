@@ -50,7 +50,10 @@ export class Row {
 
   /** Whether the file itself has changed since it was exported, or has been left out. */
   get isStale(): boolean {
-    return this.stored.status !== 'waiting' && recordOf(this.stored)?.key !== (this.task?.key ?? null);
+    const { stored, task } = this;
+    if (stored.status === 'waiting') return false;
+    // A file that takes a lost one's place may change what its namesakes are called.
+    return !task || recordOf(stored)?.key !== task.key || (stored.outputName ?? task.name) !== task.name;
   }
 
   /** `unsure`: the app was killed while the gallery was taking it. */

@@ -4,7 +4,6 @@ import type { ItemExport } from '../../../data/batches.types';
 import type { ItemRecord, Recipe } from '../../../data/batchQueue';
 import { engine } from '../../../platform/engine';
 import { files } from '../../../platform/files';
-import { nameOf } from '../../../platform/pathParts';
 import { record, WAITING, type TaskRow } from './Row';
 import { effortOf, jobOf } from './tasks';
 
@@ -33,7 +32,7 @@ export async function exportRows(
 
   /** Never throws for a bad file, so that its hash is reported too. */
   async function work(row: TaskRow): Promise<ItemExport> {
-    const { source, output, key } = row.task;
+    const { source, name, output, key } = row.task;
     let sourceSha256: string | null = null;
     advance(row, 0);
     try {
@@ -45,7 +44,7 @@ export async function exportRows(
       return {
         ...WAITING,
         status: 'done',
-        outputName: nameOf(output.uri),
+        outputName: name,
         outputUri: output.uri,
         sourceSha256,
         outputSha256: await engine.sha256({ uri: output.uri }, { signal }),

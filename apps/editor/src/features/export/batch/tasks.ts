@@ -23,6 +23,7 @@ export type Task = Readonly<{
   source: ProjectSource;
   edit: EditSpec;
   counter: Counter;
+  name: string;
   /** The same at every run, so the app's folder never holds a file twice. */
   output: { uri: string; format: OutputFormat };
   key: string;
@@ -38,10 +39,11 @@ export function tasksOf(project: Project, items: readonly BatchItem[]): (Task | 
     const edit = itemEdit(project.edit, adjustments, source.info);
     const counter = { number: ++number, total };
     const format = outputFormatOf(source.info);
-    const output = { uri: batchOutputPath(project.id, order, `${stems[index]}.${format}`), format };
+    const name = `${stems[index]}.${format}`;
+    const output = { uri: batchOutputPath(project.id, order, name), format };
     // Leaving a file out renumbers the others, which only matters where the number is printed.
     const printed = stampsOf(edit).some(({ style }) => style.showCounter) ? counter : null;
-    return { source, edit, counter, output, key: JSON.stringify([adjustments, printed]) };
+    return { source, edit, counter, name, output, key: JSON.stringify([adjustments, printed]) };
   });
 }
 
