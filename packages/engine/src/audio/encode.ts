@@ -3,7 +3,6 @@ import {
   AdtsOutputFormat,
   AudioSample,
   AudioSampleSource,
-  canEncodeAudio,
   EncodedAudioPacketSource,
   NullTarget,
   Output,
@@ -14,6 +13,7 @@ import { toSourceMs } from '../clip/openClip';
 import type { Io } from '../context';
 import { loadFillIn } from '../loadFillIn';
 import { framesIn, toFrames, type Block, type Blocks, type SoundFormat } from './block';
+import { platformEncodesAac } from './platformEncoder';
 import type { Sound } from './sound';
 
 /** Floating-point sources can hold anything, and an encoder stops at a value that is not a number. */
@@ -31,8 +31,9 @@ export async function encodeSound(
   format: SoundFormat,
   io: Io,
 ): Promise<Pick<Sound, 'source' | 'writing'>> {
-  const quality = new Quality({ bitrate: aacBitrate(format.numberOfChannels) });
-  if (!(await canEncodeAudio('aac', { ...format, quality }))) await loadFillIn('aacEncoder', io);
+  const bitrate = aacBitrate(format.numberOfChannels);
+  const quality = new Quality({ bitrate });
+  if (!(await platformEncodesAac(format, bitrate))) await loadFillIn('aacEncoder', io);
   const source = new EncodedAudioPacketSource('aac');
   const encoded: [EncodedPacket, EncodedAudioChunkMetadata | undefined][] = [];
 

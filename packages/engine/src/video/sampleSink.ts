@@ -1,4 +1,10 @@
-import { EncodedPacketSink, VideoSampleSink, type EncodedPacket, type InputVideoTrack } from 'mediabunny';
+import {
+  EncodedPacketSink,
+  VideoSampleSink,
+  type EncodedPacket,
+  type InputVideoTrack,
+  type VideoSample,
+} from 'mediabunny';
 
 /** Gives a decoder only packets that each become one picture. */
 class DecodablePackets extends EncodedPacketSink {
@@ -11,6 +17,37 @@ class DecodablePackets extends EncodedPacketSink {
   }
 }
 
-/** Mediabunny's decoding, with its workarounds for each browser. It has no public way to choose the packets. */
-export const sampleSinkOf = (track: InputVideoTrack): VideoSampleSink =>
-  Object.assign(new VideoSampleSink(track), { _createPacketSink: () => new DecodablePackets(track) });
+type Decoder = { decode(packet: EncodedPacket): void };
+type CreateDecoder = (onSample: (sample: VideoSample) => unknown, ...rest: unknown[]) => Promise<Decoder>;
+
+/**
+ * The frames that an edit list hides have negative times. A decoder whose clock has no sign gives the wrong time to
+ * every frame after them, so each run is moved past zero on its way in, and back on its way out.
+ */
+const withNoNegativeTimes =
+  (createDecoder: CreateDecoder): CreateDecoder =>
+  async (onSample, ...rest) => {
+    let shift: number | undefined;
+    const decoder = await createDecoder(
+      (sample) => {
+        if (shift) sample.setTimestamp(sample.timestamp - shift);
+        return onSample(sample);
+      },
+      ...rest,
+    );
+    const decode = decoder.decode.bind(decoder);
+    decoder.decode = (packet) => {
+      shift ??= Math.max(0, Math.ceil(-packet.timestamp));
+      decode(shift ? packet.clone({ timestamp: packet.timestamp + shift }) : packet);
+    };
+    return decoder;
+  };
+
+/** Mediabunny's decoding, with its workarounds for each browser. It has no public way to choose or change the packets. */
+export function sampleSinkOf(track: InputVideoTrack): VideoSampleSink {
+  const sink = new VideoSampleSink(track) as VideoSampleSink & { _createDecoder: CreateDecoder };
+  return Object.assign(sink, {
+    _createPacketSink: () => new DecodablePackets(track),
+    _createDecoder: withNoNegativeTimes(sink._createDecoder.bind(sink)),
+  });
+}

@@ -1,5 +1,5 @@
 import type { AudioSample, EncodedPacket } from 'mediabunny';
-import { emptyBlock, framesIn, sliceBlock, type Pcm } from '../block';
+import { emptyBlock, framesIn, sliceBlock, type Block, type Pcm } from '../block';
 
 /**
  * Decodes a run of packets into one stretch of sound for each, or rejects if any is damaged. A run owes nothing to
@@ -9,10 +9,27 @@ export type RunDecoder = { decode(packets: EncodedPacket[]): Promise<Pcm[]>; nee
 
 export const NO_SOUND: Pcm = { channels: [], sampleRate: 48000 };
 
+/** Returns false where the platform cannot interleave, which the standard allows. */
+function copyInterleaved(sample: AudioSample | AudioData, channels: Block): boolean {
+  const all = new Float32Array(channels.length * sample.numberOfFrames);
+  try {
+    sample.copyTo(all, { planeIndex: 0, format: 'f32' });
+  } catch {
+    return false;
+  }
+  channels.forEach((channel, index) => {
+    for (let i = 0, at = index; i < channel.length; i++, at += channels.length) channel[i] = all[at]!;
+  });
+  return true;
+}
+
 /** Copies a sample's sound, and closes it. */
 export function takePcm(sample: AudioSample | AudioData): Pcm {
   const channels = emptyBlock(sample.numberOfChannels, sample.numberOfFrames);
-  channels.forEach((channel, planeIndex) => sample.copyTo(channel, { planeIndex, format: 'f32-planar' }));
+  // WebKit can end the whole page when it is asked for one channel of several, so no trial can find that out.
+  if (channels.length === 1 || !copyInterleaved(sample, channels)) {
+    channels.forEach((channel, planeIndex) => sample.copyTo(channel, { planeIndex, format: 'f32-planar' }));
+  }
   const { sampleRate } = sample;
   sample.close();
   return { channels, sampleRate };

@@ -32,6 +32,13 @@ export function describePlanes(format: string, buffer: ArrayBuffer, layout: read
   };
 }
 
+export const packedPlanes = (picture: YuvPicture): RawPlanes => ({
+  ...planesOf(picture),
+  samples: picture.data,
+  bits: 8,
+  chroma: [1, 1],
+});
+
 /** Whether the decoder's bytes already are `target`'s, so that nothing needs copying. */
 export function isPacked(raw: RawPlanes, target: YuvPicture): boolean {
   const wanted = planesOf(target);
