@@ -3,6 +3,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import { hermes } from './scripts/hermes.js';
 
 const SOURCE = ['{packages,apps}/*/src/**/*.{ts,tsx}', '{bench,scripts}/**/*.ts'];
 const TESTS = ['**/*.{test,spec}.*', '**/{test,testing,__mocks__}/**'];
@@ -57,6 +58,11 @@ export default defineConfig(
       '@typescript-eslint/await-thenable': 'error',
       '@typescript-eslint/no-floating-promises': 'error',
     },
+  },
+  {
+    files: ['{apps/editor,packages/model}/src/**/*.{ts,tsx}', 'packages/engine/src/client/**/*.ts'],
+    ignores: [...TESTS, '**/*.web.*'],
+    extends: [hermes],
   },
   { files: ['apps/editor/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   {

@@ -4,5 +4,5 @@ import { httpPayments } from './httpPayments';
 import type { PaymentService } from './PaymentService';
 
 export const payments: PaymentService = httpPayments(() =>
-  backendAddress(process.env.EXPO_PUBLIC_PAYMENTS_URL, Platform.OS === 'web' ? location.origin : undefined),
+  backendAddress(process.env.EXPO_PUBLIC_PAYMENTS_URL, Platform.OS === 'web' ? globalThis.location.origin : undefined),
 );
