@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { APP, expo, exportBundles, inScratchFolder } from './expo.mjs';
 import { checkBundles } from './phones/bundles.mjs';
 import { checkAndroid, checkIos } from './phones/permissions.mjs';
+import { checkPictures } from './phones/pictures.mjs';
 
 await inScratchFolder(async (folder) => {
   exportBundles(['android', 'ios'], folder);
@@ -16,6 +17,7 @@ await inScratchFolder(async (folder) => {
   expo(['prebuild', '--no-install'], folder);
   await checkAndroid(folder);
   checkIos(folder);
+  checkPictures(folder);
 });
 
 console.log('The phone bundles compile, and the native projects ask for the expected permissions only.');
