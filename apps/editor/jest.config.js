@@ -8,6 +8,7 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
   roots: ['<rootDir>/src', '<rootDir>/test'],
+  testPathIgnorePatterns: ['\\.slow\\.test\\.'],
   resolver: 'react-native-worklets/jest/resolver',
   transformIgnorePatterns: [
     `/node_modules/(?!${ES_MODULES.join('|')})`,

@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { stampClock } from '@video-stamp/model';
 import { Linking } from 'react-native';
@@ -9,20 +9,17 @@ import { App } from '../src/shell/App';
 import { disk } from './doubles/disk';
 import { phone } from './doubles/phone';
 import { beFree } from './doubles/user';
+import { tap } from './gestures';
 
 jest.mock('../src/platform/engine', () => ({ engine: require('./doubles/engine').engine, EngineHost: () => null }));
 
 beforeEach(beFree);
 
-async function tap(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
-
 async function typeCustomTime(day, time) {
   await tap('Custom', 'radio');
   await tap('Date');
-  act(() => screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, new Date(`${day}T09:00`)));
+  const calendar = DateTimePickerAndroid.open.mock.lastCall?.[0] ?? screen.UNSAFE_getByType(DateTimePicker).props;
+  act(() => calendar.onValueChange({}, new Date(`${day}T09:00`)));
   const closeCalendar = screen.queryByRole('button', { name: 'Done' });
   if (closeCalendar) fireEvent.press(closeCalendar);
   fireEvent.changeText(screen.getByPlaceholderText('hh:mm:ss'), time);

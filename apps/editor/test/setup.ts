@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { disk } from './doubles/disk';
 import { phone } from './doubles/phone';
 import { keychain } from './doubles/secureStore';
@@ -16,15 +17,21 @@ jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID 
 jest.mock('@react-native-documents/picker', () => require('./doubles/documentPicker'));
 jest.mock('@dr.pogodin/react-native-fs', () => ({ mkdir: jest.fn(async () => {}) }));
 jest.mock('react-native-webview', () => require('./doubles/webView'));
-jest.mock('@react-native-community/datetimepicker', () => () => null);
-jest.mock('expo-video', () => ({ VideoView: () => null, useVideoPlayer: jest.fn() }));
-jest.mock('expo-audio', () => ({ useAudioPlayer: jest.fn(), useAudioPlayerStatus: jest.fn() }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+jest.mock('expo-video', () => require('./doubles/players').video);
+jest.mock('expo-audio', () => require('./doubles/players').audio);
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
-// SQLite is a native module, so WatermelonDB runs on its web store, in memory.
-jest.mock('../src/platform/store', () => ({
-  store: { ...require('../src/platform/store.web').store, claim: async () => {} },
-}));
+jest.mock('../src/platform/store', () => {
+  require('react-native').NativeModules.WMDatabaseBridge = require('./doubles/sqlite').bridge;
+  return jest.requireActual('../src/platform/store');
+});
+
+if (Platform.OS === 'android') Object.defineProperty(Platform, 'Version', { get: () => phone.androidApi });
 
 require('@nozbe/watermelondb/utils/common/logger').default.silence();
 

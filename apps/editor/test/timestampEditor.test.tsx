@@ -3,13 +3,9 @@ import { projects } from '../src/data/projects';
 import { engine } from '../src/platform/engine';
 import { App } from '../src/shell/App';
 import { phone } from './doubles/phone';
+import { tap } from './gestures';
 
 jest.mock('../src/platform/engine', () => ({ engine: require('./doubles/engine').engine, EngineHost: () => null }));
-
-async function tap(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
 
 async function openEditor() {
   phone.choice = [{ name: 'IMG_0042.HEIC', contents: 'the original', type: 'image' }];

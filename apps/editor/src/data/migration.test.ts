@@ -1,5 +1,6 @@
 import { appSchema, tableSchema } from '@nozbe/watermelondb';
 import { LokiMemoryAdapter } from 'lokijs';
+import { bridge, columnsIn } from '../../test/doubles/sqlite';
 import stored from '../../test/fixtures/database-v1.json';
 import firstSchema from '../../test/fixtures/schema-v1.json';
 import storedTemplates from '../../test/fixtures/templates-v1.json';
@@ -7,17 +8,31 @@ import storedTemplates from '../../test/fixtures/templates-v1.json';
 const rowsOfVersion1 = Object.entries({ ...stored, ...storedTemplates });
 const browserDisk = new LokiMemoryAdapter();
 
+const STORES = {
+  "a browser's": () => {
+    const { store } = require('../platform/store.web');
+    return {
+      ...store,
+      claim: async () => {},
+      open: (options) => store.open({ ...options, _testLokiAdapter: browserDisk }),
+    };
+  },
+  "a phone's": () => {
+    require('react-native').NativeModules.WMDatabaseBridge = bridge;
+    return jest.requireActual('../platform/store').store;
+  },
+};
+
 /** Starts the data layer anew over what earlier starts saved. */
-function start() {
+function startOn(makeStore) {
   jest.resetModules();
   require('@nozbe/watermelondb/utils/common/logger').default.silence();
-  const { store } = require('../platform/store');
-  const { open } = store;
-  store.open = (options) => open({ ...options, _testLokiAdapter: browserDisk });
+  jest.doMock('../platform/store', () => ({ store: makeStore() }));
   return { ...require('./database'), ...require('./settings') };
 }
 
-test('a database of version 1 keeps every row, gains the new settings, and saves them', async () => {
+test.each(Object.keys(STORES))('%s database of version 1 keeps every row, and gains every column', async (name) => {
+  const start = () => startOn(STORES[name]);
   const schema = appSchema({ version: 1, tables: firstSchema.tables.map(tableSchema) });
   jest.doMock('./schema', () => ({ schema }));
   const first = start();
@@ -38,4 +53,25 @@ test('a database of version 1 keeps every row, gains the new settings, and saves
 
   await settings.save({ language: 'fr', removeExportedOriginals: true });
   expect(await start().settings.load()).toEqual({ ...kept, language: 'fr', removeExportedOriginals: true });
+});
+
+test.each([1, 2])('SQLite migrated from version %i has the tables of a new install', async (version) => {
+  startOn(STORES["a phone's"]);
+  const { store } = require('../platform/store');
+  const { schema, migrations } = require('./schema');
+  const open = (dbName, options) => store.open({ dbName, ...options }).initializingPromise;
+  const dbName = `from-${version}`;
+  await open(dbName, { schema: appSchema({ version: 1, tables: firstSchema.tables.map(tableSchema) }) });
+  if (version === 2) {
+    const sortedMigrations = migrations.sortedMigrations.slice(0, 1);
+    await open(dbName, {
+      schema: { ...schema, version },
+      migrations: { ...migrations, sortedMigrations, maxVersion: 2 },
+    });
+  }
+  expect(columnsIn(dbName)).not.toContain('projects.batch_size');
+
+  await open(dbName, { schema, migrations });
+  await open('new', { schema, migrations });
+  expect(columnsIn(dbName)).toEqual(columnsIn('new'));
 });

@@ -7,6 +7,8 @@ import { folderOf } from './pathParts';
 
 const NEARLY_FULL_BYTES = 16 * 2 ** 20;
 
+const isNearlyFull = (): boolean => Paths.availableDiskSpace < NEARLY_FULL_BYTES;
+
 const root = (): string => Paths.join(Paths.document, 'media');
 
 // Android's gallery finds no media type for a URI whose name holds any of these unescaped.
@@ -28,9 +30,11 @@ export async function makeFolderFor(path: string): Promise<void> {
 
 /** The file modules have no error code for a full disk. */
 export async function reportingFullDisk(work: () => Promise<void>): Promise<void> {
+  // On iOS, an append to a full disk raises an exception that Swift cannot catch, and the app would die.
+  if (Platform.OS === 'ios' && isNearlyFull()) throw new ProblemError('no-space');
   try {
     await work();
   } catch (cause) {
-    throw Paths.availableDiskSpace < NEARLY_FULL_BYTES ? new ProblemError('no-space', undefined, { cause }) : cause;
+    throw isNearlyFull() ? new ProblemError('no-space', undefined, { cause }) : cause;
   }
 }

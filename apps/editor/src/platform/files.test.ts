@@ -2,6 +2,7 @@ import { mkdir } from '@dr.pogodin/react-native-fs';
 import { existsSync } from 'node:fs';
 import { Platform } from 'react-native';
 import { disk, toPath } from '../../test/doubles/disk';
+import { reportingFullDisk } from './appFolder';
 import { files } from './files';
 
 const adopt = (path, uri = disk.cacheCopy('photo')) => files.adopt({ uri, name: 'a.jpg' }, path);
@@ -43,4 +44,11 @@ test.each(['', '../database', 'projects/../..', '/etc', 'file:///a', 'projects/'
 test('there is room for what is free, and no more', async () => {
   disk.freeBytes = 100;
   expect([await files.hasRoom(100), await files.hasRoom(101)]).toEqual([true, false]);
+});
+
+test('on iOS, where a failed append ends the app, nothing is written to a nearly full disk', async () => {
+  disk.freeBytes = 2 ** 20;
+  const write = jest.fn(async () => {});
+  const outcome = await reportingFullDisk(write).catch(({ problem }) => problem.code);
+  expect([outcome, write.mock.calls.length]).toEqual(Platform.OS === 'ios' ? ['no-space', 0] : [undefined, 1]);
 });

@@ -1,15 +1,21 @@
 import { ProblemError } from '@video-stamp/model';
 import { Directory, File, Paths } from 'expo-file-system';
 import { deleteAsync, writeAsStringAsync } from 'expo-file-system/legacy';
+import { Platform } from 'react-native';
 import { makeFolderFor, reportingFullDisk, toUri } from './appFolder';
+import { copyOriginal } from './documents';
 import type { Files } from './files.types';
 
+/** On Android a picker may give the user's own file, and to move that would delete it. */
+const isOwnCopy = (uri: string): boolean =>
+  Platform.OS === 'ios' || [Paths.cache, Paths.document].some((folder) => uri.startsWith(folder.uri));
+
 export const files: Files = {
-  // The picker hands over its own copy, in a cache that the system may purge.
   adopt: (picked, path) =>
     reportingFullDisk(async () => {
       await makeFolderFor(path);
-      await new File(picked.uri).move(new File(toUri(path)), { overwrite: true });
+      const copy = isOwnCopy(picked.uri) ? picked.uri : await copyOriginal(picked.uri);
+      await new File(copy).move(new File(toUri(path)), { overwrite: true });
     }),
 
   copy: (from, to) =>

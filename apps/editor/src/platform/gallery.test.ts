@@ -1,4 +1,5 @@
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { disk } from '../../test/doubles/disk';
 import { phone } from '../../test/doubles/phone';
 import { files } from './files';
@@ -13,6 +14,12 @@ test('saving asks only to write, and keeps the name', async () => {
   expect(await gallery.save(FILE)).toBe('saved');
   expect(phone.asked).toEqual(['write']);
   expect(phone.gallery).toEqual([{ name: NAME, contents: 'stamped' }]);
+});
+
+test('from Android 11 saving asks nothing', async () => {
+  phone.androidApi = 30;
+  expect(await gallery.save(FILE)).toBe('saved');
+  expect(phone.asked).toEqual(Platform.OS === 'ios' ? ['write'] : []);
 });
 
 test('a refusal saves nothing and keeps the export', async () => {

@@ -1,4 +1,4 @@
-import { ProblemError, type MediaKind } from '@video-stamp/model';
+import type { MediaKind } from '@video-stamp/model';
 import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
@@ -30,8 +30,7 @@ async function libraryDate({ assetId }: ImagePickerAsset): Promise<number | unde
 }
 
 async function describe(asset: ImagePickerAsset): Promise<PickedFile> {
-  // For a file of no known type Android makes no copy, and gives the original's own URI.
-  if (!asset.type) throw new ProblemError('not-media');
+  // For a file of no known type Android makes no copy, and gives the original's own URI, which `files.adopt` copies.
   return { uri: asset.uri, name: asset.fileName ?? nameOf(asset.uri), libraryMs: await libraryDate(asset) };
 }
 

@@ -18,6 +18,7 @@ export const engine = {
   sprite: async () => ({ ...PICTURE, height: 50, bleed: 4 }),
   design: async () => ({ ...PICTURE, extent: { x: 0.3, y: 0.35, width: 0.4, height: 0.3 } }),
   mark: async () => ({ tile: PICTURE, size: { width: 120, height: 90 } }),
-  design: async () => ({ ...PICTURE, extent: { x: 0.3, y: 0.35, width: 0.4, height: 0.3 } }),
+  inspectSound: async () => ({ codec: 'mp3', durationMs: 10_000 }),
+  sha256: async () => 'ab'.repeat(32),
   render: jest.fn(),
 };

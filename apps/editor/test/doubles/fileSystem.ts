@@ -43,12 +43,18 @@ export class File extends Entry {
   }
 
   get size() {
-    return this.stats?.size ?? null;
+    return this.original ? this.original.contents.length : (this.stats?.size ?? null);
+  }
+
+  /** The user's own file, behind a `content:` URI. With `contents` of null, its provider refuses. */
+  get original() {
+    const index = /^content:.*\/(\d+)$/.exec(this.uri)?.[1];
+    if (phone.choice[index]?.contents === null) throw new Error('Permission Denial');
+    return phone.choice[index];
   }
 
   get lastModified() {
-    const document = /^content:.*\/(\d+)$/.exec(this.uri);
-    return document ? (phone.choice[Number(document[1])].modifiedMs ?? 0) : this.stats.mtimeMs;
+    return this.original ? (this.original.modifiedMs ?? 0) : this.stats.mtimeMs;
   }
 
   create = () => fs.writeFileSync(this.path, '', { flag: 'wx' });
@@ -60,7 +66,11 @@ export class File extends Entry {
     disk.claim(this.size);
     fs.copyFileSync(this.path, to.path);
   }
-  move = async (to) => fs.renameSync(this.path, to.path);
+  async move(to) {
+    if (!this.original) return fs.renameSync(this.path, to.path);
+    fs.writeFileSync(to.path, this.original.contents);
+    this.original.deleted = true;
+  }
 
   open(mode) {
     const descriptor = fs.openSync(this.path, { r: 'r', rw: 'r+' }[mode]);

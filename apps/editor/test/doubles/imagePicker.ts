@@ -15,10 +15,10 @@ function keepsOriginal(type, options) {
 }
 
 function toAsset({ name, contents, type }, index, options) {
-  if (!type) return { type: null, uri: `content://documents/${index}` };
+  if (!type && Platform.OS === 'android') return { type: null, uri: `content://documents/${index}` };
   const extension = Platform.OS === 'android' && type === 'video' ? '.mp4' : extname(name);
   const uri = disk.cacheCopy(keepsOriginal(type, options) ? contents : 're-encoded', extension);
-  return { type, uri, fileName: name, assetId: Platform.OS === 'ios' ? String(index) : null };
+  return { type: type ?? 'image', uri, fileName: name, assetId: Platform.OS === 'ios' ? String(index) : null };
 }
 
 export const launchImageLibraryAsync = jest.fn(async (options) =>

@@ -16,7 +16,8 @@ export class Asset {
   }
 
   static async create(uri) {
-    if (!phone.holds('write')) throw new Error('Missing permission');
+    const needsPermission = Platform.OS === 'ios' || phone.androidApi < 30;
+    if (needsPermission && !phone.holds('write')) throw new Error('Missing permission');
     if (Platform.OS === 'android' && !TYPED_NAME.test(uri)) throw new Error('Unknown media type');
     phone.gallery.push({ name: basename(toPath(uri)), contents: disk.read(uri) });
     return new Asset('new');

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
 const fresh = () => ({
-  androidApi: 32,
+  androidApi: 29,
   /** How the user answers the system's questions. `read` may also be `limited`. */
   answers: { read: 'granted', write: 'granted' },
   /** The permissions that have been asked for, in order. */

@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, StyleSheet } from 'react-native';
@@ -25,31 +25,34 @@ export function DateField({ label, value, invalid, onChange, onSettle }: DateFie
     setOpen(false);
     onSettle?.();
   };
-  const picker =
-    Platform.OS === 'ios' ? (
-      <Sheet title={label} onClose={close}>
-        <DateTimePicker
-          display="inline"
-          locale={language}
-          accentColor={palette.accentText}
-          value={noonOf(value)}
-          onValueChange={(_, date) => onChange(dayOf(date))}
-          style={styles.calendar}
-        />
-      </Sheet>
-    ) : (
-      <DateTimePicker
-        value={noonOf(value)}
-        onValueChange={(_, date) => {
+  const show = (): void => {
+    setOpen(true);
+    // As a component, Android's dialog would jump back to `value` at every render.
+    if (Platform.OS === 'android')
+      DateTimePickerAndroid.open({
+        value: noonOf(value),
+        onValueChange: (_, date) => {
           onChange(dayOf(date));
           close();
-        }}
-        onDismiss={close}
+        },
+        onDismiss: close,
+      });
+  };
+  const calendar = Platform.OS === 'ios' && (
+    <Sheet title={label} onClose={close}>
+      <DateTimePicker
+        display="inline"
+        locale={language}
+        accentColor={palette.accentText}
+        value={noonOf(value)}
+        onValueChange={(_, date) => onChange(dayOf(date))}
+        style={styles.calendar}
       />
-    );
+    </Sheet>
+  );
   return (
     <>
-      <Pressable role="button" aria-label={label} aria-valuetext={shown} onPress={() => setOpen(true)}>
+      <Pressable role="button" aria-label={label} aria-valuetext={shown} onPress={show}>
         {({ pressed }) => (
           <FieldBox label={label} focused={open || pressed} invalid={invalid}>
             <Text tone={value ? 'text' : 'muted'} style={styles.day}>
@@ -58,7 +61,7 @@ export function DateField({ label, value, invalid, onChange, onSettle }: DateFie
           </FieldBox>
         )}
       </Pressable>
-      {open && picker}
+      {open && calendar}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@video-stamp/model';
-import { useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLentUri } from '../../components/useLentUri';
 import { StageNote } from '../stage/StageNote';
@@ -18,6 +18,9 @@ type Props = {
   volumeFor?(durationMs: number): number;
 };
 
+/** By default an iPhone's silent switch mutes this player, and on Android it takes the audio focus from the clip's. */
+const AUDIO_MODE = { playsInSilentMode: true, interruptionMode: 'mixWithOthers' } as const;
+
 const CHECK_EVERY_MS = 500;
 /** A seek can be heard, so a drift smaller than this is left alone. */
 const MAX_DRIFT_S = 0.25;
@@ -33,7 +36,11 @@ function Player({
   const { t } = useTranslation('video');
   // Otherwise iOS ends the audio session at each pause, which stops the clip's player too.
   const player = useAudioPlayer(uri, { keepAudioSessionActive: true });
-  const { error, duration } = useAudioPlayerStatus(player);
+  const { error: errorNow, duration } = useAudioPlayerStatus(player);
+  // An error comes in one status only: the next has none.
+  const [error, setError] = useState(errorNow);
+  if (errorNow && !error) setError(errorNow);
+  useEffect(() => void setAudioModeAsync(AUDIO_MODE).catch(console.warn), []);
   const [at, offset] = [atMs / SECOND_MS, offsetMs / SECOND_MS];
   const lapLength = duration - offset;
   const lap = lapLength > 0 ? Math.floor(at / lapLength) : 0;
@@ -67,5 +74,5 @@ function Player({
 /** Plays a sound file in step with a picture. It shows nothing, unless the system cannot play the file. */
 export function SoundTrack({ path, ...rest }: Props): ReactElement | null {
   const { uri } = useLentUri(path);
-  return uri === undefined ? null : <Player uri={uri} {...rest} />;
+  return uri === undefined ? null : <Player key={uri} uri={uri} {...rest} />;
 }
