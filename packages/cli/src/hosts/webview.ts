@@ -14,7 +14,7 @@ export const standIn = (target: 'document' | 'window'): string => `<script>
   }
 </script>`;
 
-const files: HostFiles = {
+export const diskFiles: HostFiles = {
   size: disk.size,
   read: async (uri, position, length) => (await disk.read(uri, position, length)).toString('base64'),
   create: disk.create,
@@ -26,15 +26,20 @@ const files: HostFiles = {
 };
 
 /** The page and the bridge that a phone runs, with only strings between them. */
-export async function phoneHost(scripts: string, link: Link = direct): Promise<Host> {
+export async function phoneHost(scripts: string, link: Link = direct, files: HostFiles = diskFiles): Promise<Host> {
   return {
     // Our scripts come before the page's policy, which would bar them and the socket.
     page: (await readBuilt('page.html')).replace('<head>', () => `<head>${scripts}`),
     connect(socket) {
       const carry = link();
-      const bridge = createBridge({ files, send: (message) => carry(message, (text) => socket.send(text)) });
+      const bridge = createBridge({
+        files,
+        send: (message) => carry(message, (text) => socket.send(text)),
+        // Whoever started the browser starts another when its socket closes.
+        restart: () => socket.terminate(),
+      });
       onText(socket, (message) => carry(message, bridge.receive));
-      socket.on('close', bridge.reset);
+      socket.on('close', () => bridge.reset());
       return bridge.engine;
     },
   };

@@ -3,6 +3,7 @@ import { afterEach, describe, expect, test, vi } from 'vitest';
 import { ProblemError } from '@video-stamp/model';
 import { bridgeIo } from '../hosts/worker/bridgeIo';
 import { createBridge } from './bridge';
+import { createPageChannel } from './channel';
 import { createPeer } from './peer';
 import { CHUNK_BYTES, CHUNK_CHARS } from './protocol';
 import { fromWire } from './wire';
@@ -27,22 +28,27 @@ function setUp(initial = { in: noise(10) }) {
     asset: async (name) => disk.get(name).toString('base64'),
   };
   const lengths = [];
+  const link = { copies: () => 1 };
   const cross = (text, deliver) => {
     lengths.push(text.length);
-    queueMicrotask(() => deliver(text));
+    for (let left = link.copies(text); left > 0; left--) queueMicrotask(() => deliver(text));
   };
   let page;
-  const bridge = createBridge({ files, send: (text) => cross(text, () => page.receive(fromWire(text))) });
+  let lives = 0;
+  const restart = vi.fn();
+  const bridge = createBridge({ files, restart, send: (text) => cross(text, () => page?.receive(text)) });
 
   function startPage(calls) {
-    const io = bridgeIo((...call) => page.call(...call));
+    const io = bridgeIo((...call) => peer.call(...call));
     const withIo = ([name, call]) => [name, (request, options) => call(io, options, request)];
-    page = createPeer(Object.fromEntries(Object.entries(calls).map(withIo)), (text) => cross(text, bridge.receive));
-    bridge.receive('{"type":"ready"}');
-    return io;
+    const post = (text) => cross(text, bridge.receive);
+    page = createPageChannel(`page${lives++}`, post, (message) => peer.receive(fromWire(message)));
+    const peer = createPeer(Object.fromEntries(Object.entries(calls).map(withIo)), page.send);
+    page.send('{"type":"ready"}');
+    return { ...io, say: page.send };
   }
 
-  return { ...bridge, disk, files, lengths, startPage };
+  return { ...bridge, disk, files, lengths, link, restart, startPage };
 }
 
 async function writeThenHang(io) {
@@ -123,26 +129,89 @@ describe('cancel', () => {
 describe('a page that dies', () => {
   test.each([
     ['reset', (bridge) => bridge.reset()],
-    ['a reload', (bridge) => bridge.receive('{"type":"ready"}')],
-    ['a worker that stops', (bridge) => bridge.receive('{"type":"stopped"}')],
+    ['a reload', (bridge) => bridge.startPage({})],
+    ['a worker that stops', (_, page) => page.say('{"type":"stopped"}')],
   ])('fails the running render and removes its output, after %s', async (_, kill) => {
     const bridge = setUp();
-    bridge.startPage({ render: writeThenHang });
+    const page = bridge.startPage({ render: writeThenHang });
     const problem = problemOf(bridge.engine.render(JOB));
     await vi.waitFor(() => expect(bridge.disk.get('out')).toHaveLength(5));
-    kill(bridge);
+    kill(bridge, page);
     expect(await problem).toEqual({ code: 'engine-stopped' });
     expect(bridge.disk.has('out')).toBe(false);
   });
 
   test('cannot answer a call that waits for the fresh page', async () => {
-    const { engine, receive, reset, startPage } = setUp();
-    startPage({});
+    const { engine, reset, startPage } = setUp();
+    const dead = startPage({ inspect: async () => 'old' });
+    await engine.inspect(SOURCE);
     reset();
     const call = engine.inspect(SOURCE);
-    receive('{"type":"result","id":0,"result":"stale"}');
+    dead.say('{"type":"result","id":0,"result":"stale"}');
     startPage({ inspect: async () => 'fresh' });
     expect(await call).toBe('fresh');
+  });
+});
+
+describe('lost messages', () => {
+  const HALF = 6;
+  async function copy(io, { onProgress }) {
+    const [source, output] = [await io.open('in'), await io.create('out')];
+    await output.write(0, await source.read(0, HALF));
+    onProgress(0.5);
+    await output.write(HALF, await source.read(HALF, source.size));
+    await output.write(1, await source.read(1, 2));
+    return (await io.asset('in')).length;
+  }
+
+  async function copyOver(copies) {
+    vi.useFakeTimers();
+    const bridge = setUp();
+    bridge.link.copies = copies;
+    bridge.startPage({ render: copy });
+    const outcome = bridge.engine.render(JOB).catch((error) => error.problem.code);
+    await vi.runAllTimersAsync();
+    return { ...bridge, outcome: await outcome };
+  }
+
+  test('are sent again, and what comes twice is done once', async () => {
+    const fates = fc.array(fc.constantFrom(0, 1, 1, 2), { maxLength: 30, size: 'max' });
+    const property = fc.asyncProperty(fates, async (fate) => {
+      let at = 0;
+      const { outcome, disk } = await copyOver(() => fate[at++] ?? 1);
+      expect([outcome, disk.get('out')]).toEqual([10, disk.get('in')]);
+    });
+    await fc.assert(property, { seed: 1, numRuns: 200 });
+  });
+
+  test.each(['ready', 'render', 'size', 'create', 'read', 'append', 'progress', 'patch', 'asset', 'result'])(
+    'end in a failure, no file and a fresh page if "%s" never gets through',
+    async (word) => {
+      const { outcome, disk, restart } = await copyOver((text) => (text.includes(`"${word}"`) ? 0 : 1));
+      expect([outcome, disk.has('out'), restart.mock.calls.length]).toEqual(['engine-stopped', false, 1]);
+    },
+  );
+
+  test('include a cancel, which still reaches the engine', async () => {
+    vi.useFakeTimers();
+    const { engine, link, startPage } = setUp();
+    const [controller, heard] = [new AbortController(), vi.fn()];
+    startPage({ render: (io, { signal }) => new Promise(() => (signal.onabort = heard)) });
+    const problem = problemOf(engine.render(JOB, { signal: controller.signal }));
+    await vi.advanceTimersByTimeAsync(0);
+    link.copies = vi.fn(() => 1).mockReturnValueOnce(0);
+    controller.abort();
+    await vi.runAllTimersAsync();
+    expect([await problem, heard.mock.calls.length]).toEqual([{ code: 'cancelled' }, 1]);
+  });
+
+  test('are not suspected of a page that only takes long', async () => {
+    vi.useFakeTimers();
+    const { engine, restart, startPage } = setUp();
+    startPage({ render: () => new Promise((resolve) => setTimeout(resolve, 600_000, 'done')) });
+    const call = engine.render(JOB);
+    await vi.runAllTimersAsync();
+    expect([await call, restart.mock.calls]).toEqual(['done', []]);
   });
 });
 

@@ -14,7 +14,7 @@ export type WorkerLike = {
 export function connectWorker(worker: WorkerLike, files: WorkerFiles): Engine {
   const peer = createPeer<EngineCalls, Record<never, never>>({}, (message) => worker.postMessage(message));
   worker.addEventListener('message', ({ data }) => peer.receive(fromWire<PeerMessage>(data)));
-  worker.addEventListener('error', peer.close);
+  worker.addEventListener('error', () => peer.close());
   worker.postMessage(JSON.stringify({ type: 'start', files } satisfies StartMessage));
   return toEngine(peer.call);
 }

@@ -3,6 +3,5 @@ export * from './bridge';
 export * from './connectWorker';
 export type * from './hostFiles';
 export * from './loans';
-export type { PageMessage, WorkerFiles } from './protocol';
-export * from './toEngine';
+export type { WorkerFiles } from './protocol';
 export * from './toEngine';

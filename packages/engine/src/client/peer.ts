@@ -27,8 +27,8 @@ export type PeerMessage =
 export type Peer<Remote extends CallTable> = {
   call: Calls<Remote>;
   receive(message: PeerMessage): void;
-  /** The other end is gone: calls reject with `engine-stopped`, and nothing more is sent. */
-  close(): void;
+  /** The other end is gone: calls reject, by default with `engine-stopped`, and nothing more is sent. */
+  close(reason?: Problem['code']): void;
 };
 
 /** How long an aborted call may take to clear up. A worker that is deep in a decoder cannot hear the abort. */
@@ -103,9 +103,9 @@ export function createPeer<Remote extends CallTable, Local extends CallTable>(
     }
   }
 
-  function close(): void {
+  function close(reason: Problem['code'] = 'engine-stopped'): void {
     closed = true;
-    pending.forEach(({ reject }) => reject(new ProblemError('engine-stopped')));
+    pending.forEach(({ reject }) => reject(new ProblemError(reason)));
   }
 
   return { call, receive, close };

@@ -11,8 +11,8 @@ export type WorkerFiles =
 /** The first message that a worker gets. */
 export type StartMessage = { type: 'start'; files: WorkerFiles | { kind: 'bridge' } };
 
-/** What the phone's page says: `ready` once its worker runs, `stopped` if it cannot. */
-export type PageMessage = PeerMessage | { type: 'ready' } | { type: 'stopped' };
+/** What the phone's page says: `ready` once its worker runs, `stopped` if it cannot, `hidden` when it leaves the screen. */
+export type PageMessage = PeerMessage | { type: 'ready' } | { type: 'stopped' } | { type: 'hidden' };
 
 /** The longest base64 text in one message, and the bytes that it holds. */
 export const CHUNK_CHARS = 1024 * 1024;
