@@ -1,6 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { stampClock } from '@video-stamp/model';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { ProblemError, stampClock } from '@video-stamp/model';
+import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
 import { toUri } from '../src/platform/appFolder';
 import { engine } from '../src/platform/engine';
@@ -12,6 +13,11 @@ import { beFree } from './doubles/user';
 import { tap } from './gestures';
 
 jest.mock('../src/platform/engine', () => ({ engine: require('./doubles/engine').engine, EngineHost: () => null }));
+
+const mockAwake = new Set();
+jest.mock('expo-keep-awake', () => ({
+  useKeepAwake: () => require('react').useEffect(() => (mockAwake.add('lock'), () => void mockAwake.clear()), []),
+}));
 
 beforeEach(beFree);
 
@@ -66,4 +72,34 @@ test('2. Custom timestamp', async () => {
   expect(stampClock(edit.overlays[0].style, null, () => 60).textAt(0)).toBe('2024-03-05 14:07:00 GMT');
   expect(phone.asked).toEqual(['read', 'write']);
   expect(phone.gallery).toEqual([{ name: 'IMG_0042-stamped.jpg', contents: 'the stamped copy' }]);
+});
+
+test("a device's self-test is shown and given to the export, which asks before it lowers the resolution", async () => {
+  phone.choice = [{ name: 'IMG_0042.HEIC', contents: 'the original', type: 'image' }];
+  let fail;
+  engine.render.mockImplementation(() => new Promise((_, reject) => (fail = reject)));
+  const tooLarge = () => act(async () => fail(new ProblemError('needs-lower-resolution', { width: 640, height: 480 })));
+  render(<App />);
+  await tap(/Settings/, 'tab');
+  await tap(/^Self-test/);
+  expect(await screen.findByText(/faults that the app works around/)).toBeVisible();
+  await tap('Copy report');
+  expect(setStringAsync).toHaveBeenCalledWith(expect.stringMatching(/^Video Stamp [^]*encoder: FAILED/));
+  await tap('Done');
+
+  await tap(/Home/, 'tab');
+  await tap('Timestamp');
+  await tap('Export');
+  await screen.findByText('Resolution');
+  await tap('Export');
+  await waitFor(() => expect(engine.render).toHaveBeenCalled());
+  expect(mockAwake.size).toBe(1);
+  await tooLarge();
+  expect(mockAwake.size).toBe(0);
+  await tap('Export smaller');
+  await waitFor(() => expect(engine.render).toHaveBeenCalledTimes(2));
+  expect(engine.render.mock.calls.map(([job]) => [job.paths.encoder, job.allowLowerResolution])).toEqual([
+    ['aligned', false],
+    ['aligned', true],
+  ]);
 });

@@ -45,6 +45,17 @@ test('parts of another file are added in the order given', async () => {
   });
 });
 
+test('a copy goes from past 4 GiB in the source to past 4 GiB in the output', async () => {
+  const [source, far] = ['projects/a/source.mp4', 2 ** 32 + 5];
+  for (const path of [source, PATH]) {
+    await hostFiles.create(path);
+    truncateSync(toPath(toUri(path)), far);
+    await hostFiles.append(path, base64('far'));
+  }
+  await hostFiles.appendFrom(PATH, source, { pieces: [1, [far + 1, far + 3]], base64: base64('-') });
+  expect([await hostFiles.size(PATH), await hostFiles.read(PATH, far, 9)]).toEqual([far + 6, base64('far-ar')]);
+});
+
 test('a missing file has no size', async () => {
   await hostFiles.create(PATH);
   await hostFiles.remove(PATH);

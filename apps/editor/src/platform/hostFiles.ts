@@ -40,24 +40,28 @@ const readFar = (uri: string, position: number, length: number): Promise<string>
     return scratch.base64();
   });
 
-const appendBatch = (uri: string, source: string, { pieces, base64 }: Batch): Promise<void> =>
+const toBytes = (base64: string): Promise<Uint8Array> =>
   withScratch(async (scratch) => {
     await writeAsStringAsync(scratch.uri, base64, BASE64);
-    const own = at(scratch.uri, FileMode.ReadOnly, 0, (handle) => handle.readBytes(scratch.size));
-    let taken = 0;
-    const parts = at(source, FileMode.ReadOnly, 0, (handle) =>
-      pieces.map((piece) => {
-        if (!Array.isArray(piece)) return own.subarray(taken, (taken += piece));
-        handle.offset = piece[0];
-        const part = handle.readBytes(piece[1] - piece[0]);
-        if (part.length < piece[1] - piece[0]) throw new ProblemError('damaged-file');
-        return part;
-      }),
-    );
-    const bytes = new Uint8Array(parts.reduce((sum, part) => sum + part.length, 0));
-    parts.reduce((position, part) => (bytes.set(part, position), position + part.length), 0);
-    at(uri, FileMode.ReadWrite, new File(uri).size, (handle) => handle.writeBytes(bytes));
+    return at(scratch.uri, FileMode.ReadOnly, 0, (handle) => handle.readBytes(scratch.size));
   });
+
+async function appendBatch(uri: string, source: string, { pieces, base64 }: Batch): Promise<void> {
+  const own = await toBytes(base64);
+  let taken = 0;
+  const parts = at(source, FileMode.ReadOnly, 0, (handle) =>
+    pieces.map((piece) => {
+      if (!Array.isArray(piece)) return own.subarray(taken, (taken += piece));
+      handle.offset = piece[0];
+      const part = handle.readBytes(piece[1] - piece[0]);
+      if (part.length < piece[1] - piece[0]) throw new ProblemError('damaged-file');
+      return part;
+    }),
+  );
+  const bytes = new Uint8Array(parts.reduce((sum, part) => sum + part.length, 0));
+  parts.reduce((position, part) => (bytes.set(part, position), position + part.length), 0);
+  at(uri, FileMode.ReadWrite, new File(uri).size, (handle) => handle.writeBytes(bytes));
+}
 
 export const hostFiles: HostFiles = {
   size: files.size,
@@ -74,10 +78,11 @@ export const hostFiles: HostFiles = {
 
   appendFrom: (path, source, batch) => reportingFullDisk(() => appendBatch(toUri(path), toUri(source), batch)),
 
-  async patch(path, position, base64) {
-    const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
-    at(toUri(path), FileMode.ReadWrite, position, (handle) => handle.writeBytes(bytes));
-  },
+  patch: (path, position, base64) =>
+    reportingFullDisk(async () => {
+      const bytes = await toBytes(base64);
+      at(toUri(path), FileMode.ReadWrite, position, (handle) => handle.writeBytes(bytes));
+    }),
 
   remove: files.remove,
 

@@ -8,6 +8,7 @@ import { removeAllExportedOriginals } from '../editing/holdProject';
 import { keepForOffline } from '../platform/offline';
 import { entitlementStore } from '../stores/entitlement';
 import { purchases } from '../stores/purchases';
+import { selfTestStore } from '../stores/selfTest';
 import { settingsStore } from '../stores/settings';
 
 /** Leaves the first screen time to draw, and to take hold of its project. */
@@ -17,6 +18,7 @@ const CHORES_AFTER_MS = 2000;
 function startChores(): () => void {
   keepForOffline();
   void purchases.settle();
+  const stopSelfTest = selfTestStore.start();
   let timer: ReturnType<typeof setTimeout> | undefined;
   const stop = reaction(
     () => settingsStore.values.removeExportedOriginals,
@@ -29,6 +31,7 @@ function startChores(): () => void {
   return () => {
     clearTimeout(timer);
     stop();
+    stopSelfTest();
   };
 }
 

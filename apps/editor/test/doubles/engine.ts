@@ -1,4 +1,5 @@
 import { embedded, instant } from '@video-stamp/model';
+import selfTest from '../fixtures/self-test-v1.json';
 
 const PICTURE = { uri: 'data:image/png;base64,', width: 400, height: 300 };
 
@@ -20,5 +21,7 @@ export const engine = {
   mark: async () => ({ tile: PICTURE, size: { width: 120, height: 90 } }),
   inspectSound: async () => ({ codec: 'mp3', durationMs: 10_000 }),
   sha256: async () => 'ab'.repeat(32),
+  userAgent: async () => selfTest.report.userAgent,
+  selfTest: async () => selfTest.report,
   render: jest.fn(),
 };

@@ -66,6 +66,7 @@ export const problems = {
     'This device cannot encode the video at its full size. It can export it at {{width}} × {{height}}.',
   'output-check-failed': 'The exported file did not pass its check ({{detail}}), so it was not kept.',
   'no-space': 'There is not enough free space. Free some and try again.',
+  interrupted: 'The export stopped when the app left the screen. Keep the app open and try again.',
   'engine-stopped': 'The export engine stopped. Try again.',
   'open-in-another-tab': 'The app is open in another tab. Use that one, or close it to carry on here.',
   unexpected: 'Something went wrong: {{detail}}',

@@ -1,5 +1,6 @@
 import { DEFAULT_TIMESTAMP, EMPTY_EDIT, instant, ProblemError } from '@video-stamp/model';
 import { beFree, bePro } from '../../../test/doubles/user';
+import { write } from '../../data/database';
 import { newProjectId } from '../../data/paths';
 import { projects } from '../../data/projects';
 import { engine } from '../../platform/engine';
@@ -125,4 +126,14 @@ test('a denied save keeps the export, which can be saved again', async () => {
   await store.state.delivery.save();
   expect(store.state.delivery.status).toBe('saved');
   expect(gallery.save).toHaveBeenLastCalledWith({ path: job.output.uri, mimeType: 'image/jpeg' });
+});
+
+test.each(['interrupted', 'engine-stopped'])('after %s the project is a draft, and Retry exports it', async (code) => {
+  const store = await openStore();
+  await (await start(store)).fail(code);
+  expect(store.state).toMatchObject({ status: 'failed', problem: { code } });
+  await write(async () => {});
+  expect(await storedState(store)).toEqual({ status: 'draft' });
+  await (await start(store)).finish();
+  expect((await storedState(store)).status).toBe('done');
 });

@@ -17,6 +17,8 @@ import { currentLanguage } from '../../i18n/language';
 import { engine } from '../../platform/engine';
 import { files } from '../../platform/files';
 import { entitlementStore } from '../../stores/entitlement';
+import { selfTestStore } from '../../stores/selfTest';
+import { failedState } from './failedState';
 import { formatOf } from './forecast';
 
 function jobFor(project: Project, options: ExportOptions): RenderJob {
@@ -42,6 +44,7 @@ export async function exportProject(
   project: Project,
   options: ExportOptions,
   { signal, onProgress }: Required<CallOptions>,
+  allowLowerResolution = false,
 ): Promise<RenderResult> {
   // If one of these writes fails, the next start-up returns the project to draft.
   const leave = (state: Project['state']): void => void projects.setState(project.id, state).catch(console.warn);
@@ -51,14 +54,15 @@ export async function exportProject(
   signal.addEventListener('abort', goBack);
   try {
     await projects.setState(project.id, { status: 'exporting' });
-    const result = await engine.render(jobFor(project, options), { signal, onProgress });
+    const job = selfTestStore.withPaths({ ...jobFor(project, options), allowLowerResolution });
+    const result = await engine.render(job, { signal, onProgress });
     const { outputUri } = result;
     // Storing this export removes the one before it, so from here there is nothing to go back to.
     signal.removeEventListener('abort', goBack);
     await (signal.aborted ? files.remove(outputUri) : projects.setState(project.id, { status: 'done', outputUri }));
     return result;
   } catch (error) {
-    if (!signal.aborted) leave({ status: 'failed', problem: toProblem(error) });
+    if (!signal.aborted) leave(failedState(toProblem(error)));
     throw error;
   }
 }

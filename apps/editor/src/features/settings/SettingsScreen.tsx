@@ -17,6 +17,7 @@ import { ChoiceRow } from './ChoiceRow';
 import { FormatRow } from './FormatRow';
 import { Group } from './Group';
 import { PlanRow } from './PlanRow';
+import { SelfTestRow } from './SelfTestRow';
 import { SettingRow } from './SettingRow';
 
 /** Each in its own words, so that anyone can find theirs. */
@@ -87,6 +88,7 @@ export const SettingsScreen = observer(function SettingsScreen(): ReactElement {
         </Group>
         <Group title={t('groups.about')}>
           <SettingRow name={t('version')} value={app.expo.version} />
+          <SelfTestRow />
         </Group>
       </ScrollView>
     </Screen>

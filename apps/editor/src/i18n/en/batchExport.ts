@@ -32,4 +32,7 @@ export const batchExport = {
   zip: 'Save ZIP',
   report: 'Report',
   statement: REPORT_STATEMENT,
+  tooLarge_one: 'This device cannot encode {{count}} video at its full size. It can export it at a lower resolution.',
+  tooLarge_other:
+    'This device cannot encode {{count}} videos at their full size. It can export them at a lower resolution.',
 } as const;

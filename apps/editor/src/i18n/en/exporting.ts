@@ -29,6 +29,7 @@ export const exporting = {
     minutes_other: 'About {{count}} minutes left',
   },
   failed: 'The export failed. {{reason}}',
+  lower: { title: 'Export at a lower resolution?', confirm: 'Export smaller' },
   leave: {
     title: 'Stop the export?',
     text: 'Leaving stops it. Your edit is kept.',

@@ -21,4 +21,27 @@ export const settings = {
   cacheHint:
     'Once an export is done, the app removes only its own copy of the source. Your original stays where it is.',
   version: 'Version',
+  selfTest: {
+    name: 'Self-test',
+    status: {
+      none: 'Not run yet',
+      running: 'Running',
+      good: 'Passed',
+      workarounds: 'Passed with workarounds',
+      faulty: 'Found faults',
+      unfinished: 'Did not finish',
+    },
+    meaning: {
+      none: 'The test checks how this device encodes and decodes video and sound.',
+      running: 'Testing this device’s video and sound.',
+      good: 'This device encodes and decodes video and sound correctly.',
+      workarounds: 'This device has faults that the app works around. Exports may take longer.',
+      faulty: 'Some exports may fail on this device. Copy the report if you ask for help.',
+      unfinished: 'The test could not finish. Run it again, or copy the report if you ask for help.',
+    },
+    run: 'Run again',
+    copy: 'Copy report',
+    copied: 'Copied',
+    copyFailed: 'The report could not be copied. Select its text instead.',
+  },
 } as const;

@@ -216,3 +216,33 @@ test('outputs whose originals have been removed are not thrown away for a new ex
   expect([store.problem, (await files.list(outputsFolder(id))).length]).toEqual([{ code: 'source-missing' }, 3]);
   expect((await open(id)).batch.having('done')).toHaveLength(3);
 });
+
+const failing = (name, code) =>
+  engine.render.mockImplementation((job) =>
+    job.sources[0].name >= name && !job.allowLowerResolution ? Promise.reject(new ProblemError(code)) : render(job),
+  );
+
+test.each([
+  ['interrupted', 'waiting', 'start'],
+  ['engine-stopped', 'failed', 'retry'],
+])('after %s the batch is a draft, and Retry exports the rest', async (code, status, retry) => {
+  const id = await create();
+  failing('b.jpg', code);
+  const store = await exported(id);
+  expect(store.batch.rows.map((row) => row.status)).toEqual(['done', status, status]);
+  expect((await projects.find(id)).state.status).toBe('draft');
+  engine.render.mockClear().mockImplementation(render);
+  await store[retry]();
+  expect([names(), rendered(), (await projects.find(id)).state.status]).toEqual([ABC, ['b.jpg', 'c.jpg'], 'done']);
+});
+
+test('a lower resolution is asked for once, at the end, and used only with consent', async () => {
+  failing('b.jpg', 'needs-lower-resolution');
+  const store = await exported(await create());
+  expect([store.asksToLower, store.tooLarge.length]).toEqual([true, 2]);
+  store.refuseToLower();
+  await store.retry();
+  expect([store.asksToLower, names()]).toEqual([true, ABC.slice(0, 1)]);
+  await store.retry({ allowLowerResolution: true });
+  expect([store.asksToLower, names()]).toEqual([false, ABC]);
+});

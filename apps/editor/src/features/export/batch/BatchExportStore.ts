@@ -15,6 +15,7 @@ import { currentLanguage } from '../../../i18n/language';
 import { gallery } from '../../../platform/gallery';
 import type { ExportedFile } from '../../../platform/gallery.types';
 import { entitlementStore } from '../../../stores/entitlement';
+import { failedState } from '../failedState';
 import { timeLeftMs, type Reading } from '../timeLeft';
 import { Batch } from './Batch';
 import { saveToGallery, sendAll, sendReport, writeReport } from './delivery';
@@ -36,6 +37,8 @@ export class BatchExportStore {
   leftMs: number | null = null;
   problem: Problem | null = null;
   denied = false;
+  /** Whether the user is being asked about the files that are `tooLarge`. */
+  asksToLower = false;
   private job: AbortController | null = null;
 
   private constructor(readonly batch: Batch) {
@@ -79,6 +82,11 @@ export class BatchExportStore {
     return this.batch.tasks.filter(({ delivery }) => delivery === 'unsaved');
   }
 
+  /** The videos that this device can encode only at a lower resolution. */
+  get tooLarge(): TaskRow[] {
+    return this.batch.having('failed').filter(({ problem }) => problem?.code === 'needs-lower-resolution');
+  }
+
   choose(patch: Partial<ExportOptions>): void {
     this.wanted = { ...this.wanted, ...patch };
   }
@@ -91,8 +99,12 @@ export class BatchExportStore {
     return this.run(this.recipe, 'start');
   }
 
-  retry(): Promise<void> {
-    return this.run(this.lastRecipe, 'retry');
+  retry({ allowLowerResolution = false } = {}): Promise<void> {
+    return this.run(this.lastRecipe, 'retry', allowLowerResolution);
+  }
+
+  refuseToLower(): void {
+    this.asksToLower = false;
   }
 
   cancel(): void {
@@ -124,7 +136,8 @@ export class BatchExportStore {
     return this.attempt(async () => sendReport(await this.report()));
   }
 
-  private run(recipe: Recipe, mode: 'start' | 'retry' | 'resume'): Promise<void> {
+  private run(recipe: Recipe, mode: 'start' | 'retry' | 'resume', allowLowerResolution = false): Promise<void> {
+    this.asksToLower = false;
     const { batch } = this;
     const { id } = batch.project;
     return this.perform('exporting', async ({ signal, onProgress }, begin) => {
@@ -142,6 +155,7 @@ export class BatchExportStore {
         onProgress(before);
         await exportRows(waiting, recipe, {
           signal,
+          allowLowerResolution,
           onProgress: (fraction) => onProgress(before + fraction * (1 - before)),
           onDone: save,
         });
@@ -168,9 +182,10 @@ export class BatchExportStore {
     const problem = this.batch.having('failed')[0]?.problem;
     await projects.setState(
       this.batch.project.id,
-      problem ? { status: 'failed', problem } : { status: 'done', outputUri: path },
+      problem ? failedState(problem) : { status: 'done', outputUri: path },
     );
     this.show('result');
+    runInAction(() => (this.asksToLower = this.tooLarge.length > 0));
   }
 
   private report(): Promise<ExportedFile> {

@@ -32,7 +32,12 @@ export const BatchOptions = observer(function BatchOptions({ store }: { store: B
       />
       <Panel
         actions={
-          <Button variant="primary" label={t('exporting:start')} disabled={!first} onPress={() => void store.start()} />
+          <Button
+            variant="primary"
+            label={t(problem ? 'exporting:retry' : 'exporting:start')}
+            disabled={!first}
+            onPress={() => void store.start()}
+          />
         }
       >
         {problem && <Banner kind="error" text={t('exporting:failed', { reason: problemText(problem) })} />}

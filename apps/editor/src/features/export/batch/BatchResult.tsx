@@ -11,6 +11,7 @@ import { gallery } from '../../../platform/gallery';
 import { settingsStore } from '../../../stores/settings';
 import { space } from '../../../theme/tokens';
 import { DeliveryTrouble } from '../DeliveryTrouble';
+import { LowerResolutionDialog } from '../LowerResolutionDialog';
 import { Outcome } from '../Outcome';
 import { Actions } from '../Panel';
 import { useFinish } from '../useFinish';
@@ -47,6 +48,13 @@ export const BatchResult = observer(function BatchResult({ store }: { store: Bat
   return (
     <>
       <FileList store={store} header={header} />
+      {store.asksToLower && (
+        <LowerResolutionDialog
+          text={t('tooLarge', { count: store.tooLarge.length })}
+          onAllow={() => void store.retry({ allowLowerResolution: true })}
+          onRefuse={() => store.refuseToLower()}
+        />
+      )}
       <Actions>
         <View style={styles.pair}>
           <Button

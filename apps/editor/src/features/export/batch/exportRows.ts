@@ -1,24 +1,26 @@
-import { runBatch, toProblem } from '@video-stamp/model';
+import { ProblemError, runBatch, toProblem } from '@video-stamp/model';
 import { runInAction } from 'mobx';
 import type { ItemExport } from '../../../data/batches.types';
 import type { ItemRecord, Recipe } from '../../../data/batchQueue';
 import { engine } from '../../../platform/engine';
 import { files } from '../../../platform/files';
+import { selfTestStore } from '../../../stores/selfTest';
 import { record, WAITING, type TaskRow } from './Row';
 import { effortOf, jobOf } from './tasks';
 
 type Options = {
   signal: AbortSignal;
+  allowLowerResolution: boolean;
   onProgress(fraction: number): void;
   /** Called once a file's export is recorded. */
   onDone(row: TaskRow): Promise<void>;
 };
 
-/** Exports each row and records how it went. */
+/** Exports each row and records how it went. When the app leaves the screen it rejects, and the rest still wait. */
 export async function exportRows(
   rows: readonly TaskRow[],
   recipe: Recipe,
-  { signal, onProgress, onDone }: Options,
+  { signal, allowLowerResolution, onProgress, onDone }: Options,
 ): Promise<void> {
   const effort = ({ task }: TaskRow): number => effortOf(task.source.info);
   const total = rows.reduce((sum, row) => sum + effort(row), 0);
@@ -37,7 +39,8 @@ export async function exportRows(
     advance(row, 0);
     try {
       sourceSha256 = await engine.sha256({ uri: source.uri }, { signal });
-      const { notices } = await engine.render(jobOf(row.task, recipe), {
+      const job = selfTestStore.withPaths({ ...jobOf(row.task, recipe), allowLowerResolution });
+      const { notices } = await engine.render(job, {
         signal,
         onProgress: (fraction) => row.progress !== null && advance(row, fraction),
       });
@@ -63,7 +66,9 @@ export async function exportRows(
       infoOf: ({ task }) => task.source.info,
       work,
       async onSettled(row, outcome) {
-        await record([row], outcome.status === 'done' ? outcome.result : failure(row, outcome.error));
+        const result = outcome.status === 'done' ? outcome.result : failure(row, outcome.error);
+        if (result.error?.code === 'interrupted') throw new ProblemError('interrupted');
+        await record([row], result);
         if (row.status === 'done') await onDone(row);
         advance(row, null);
       },

@@ -1,0 +1,74 @@
+import { selfTestVerdict } from '@video-stamp/model';
+import { setStringAsync } from 'expo-clipboard';
+import Check from 'lucide-react-native/icons/check';
+import Copy from 'lucide-react-native/icons/copy';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Sheet } from '../../components/controls/Sheet';
+import { Print } from '../../components/Print';
+import { Text } from '../../components/Text';
+import { selfTestStore } from '../../stores/selfTest';
+import { onStage, space } from '../../theme/tokens';
+import { SettingRow } from './SettingRow';
+
+/** How this device did in the self-test, and its report. */
+export const SelfTestRow = observer(function SelfTestRow(): ReactElement {
+  const { t } = useTranslation('settings');
+  const [open, setOpen] = useState(false);
+  const [copied, setCopied] = useState<boolean>();
+  const { text, state } = selfTestStore;
+  const found = state.report ? selfTestVerdict(state.report) : 'none';
+  const status = state.running > 0 ? 'running' : state.problem ? 'unfinished' : found;
+  const copy = (): void => void setStringAsync(text ?? '').then(setCopied, () => setCopied(false));
+  function run(): void {
+    setCopied(undefined);
+    void selfTestStore.run();
+  }
+  function show(): void {
+    setCopied(undefined);
+    setOpen(true);
+    if (status === 'none') run();
+  }
+  return (
+    <>
+      <SettingRow name={t('selfTest.name')} value={t(`selfTest.status.${status}`)} onPress={show} />
+      {open && (
+        <Sheet dims title={t('selfTest.name')} onClose={() => setOpen(false)}>
+          <ScrollView tabIndex={0} contentContainerStyle={styles.body}>
+            <Text role="status">{t(`selfTest.meaning.${status}`)}</Text>
+            {text !== null && (
+              <Print style={styles.print}>
+                <Text selectable testID="self-test-report" variant="caption" style={styles.report}>
+                  {text}
+                </Text>
+              </Print>
+            )}
+          </ScrollView>
+          {copied === false && <Banner kind="error" text={t('selfTest.copyFailed')} />}
+          <View style={styles.actions}>
+            <Button label={t('selfTest.run')} disabled={status === 'running'} onPress={run} style={styles.action} />
+            <Button
+              icon={copied ? Check : Copy}
+              label={t(copied ? 'selfTest.copied' : 'selfTest.copy')}
+              disabled={text === null || status === 'running'}
+              onPress={copy}
+              style={styles.action}
+            />
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  body: { gap: space.md },
+  print: { padding: space.md },
+  report: { color: onStage.muted },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  action: { flexGrow: 1 },
+});
