@@ -1,32 +1,12 @@
 import { readFileSync } from 'node:fs';
-import { chromium } from '@playwright/test';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { findBrowser } from '../../packages/cli/src/browser/findBrowser';
+import { describe, expect, test } from 'vitest';
 import { readBuilt } from '../../packages/cli/src/hosts/host';
-import { serveHost } from '../../packages/cli/src/hosts/server';
 import { HOSTS } from '../../packages/cli/src/hosts/table';
 import { makeClip } from '../support/fixtures';
+import { usePhonePage } from '../support/phonePage';
 import { ffmpeg, scratch } from '../support/tools';
 
-let browser;
-const servers = [];
-const scopes = {};
-
-beforeAll(async () => {
-  browser = await chromium.launch({ executablePath: findBrowser() });
-  for (const host of ['webview', 'webview-ios16']) {
-    const server = await serveHost(await HOSTS[host]());
-    servers.push(server);
-    const page = await browser.newPage();
-    const ready = server.connected.then((socket) => new Promise((resolve) => socket.once('message', resolve)));
-    const [worker] = await Promise.all([page.waitForEvent('worker'), page.goto(server.pageUrl), ready]);
-    scopes[host] = { page, worker };
-  }
-});
-afterAll(async () => {
-  await browser.close();
-  servers.forEach((server) => server.close());
-});
+const scopes = { webview: usePhonePage('webview'), 'webview-ios16': usePhonePage('webview-ios16') };
 
 async function abilities() {
   const draws = async (width, height) => {
