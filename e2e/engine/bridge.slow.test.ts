@@ -95,7 +95,6 @@ test('a trim reads its own part of the source, and a few blocks more', async () 
   const { counted, files } = countingReads();
   await (await startPhone({ files })).render(stamped(source, { trimStartMs: 14_000, trimEndMs: 16_000 }));
   const { size } = statSync(source);
-  console.log(`Read ${counted.bytes} of ${size} bytes`);
   expect(size).toBeGreaterThan(50e6);
   expect(counted.bytes).toBeLessThan(size / 15 + 12e6);
 });

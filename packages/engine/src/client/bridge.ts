@@ -68,7 +68,7 @@ export function createBridge({ files, send, restart, onHidden }: BridgeOptions):
   let session = openSession();
 
   function reset(reason?: Problem['code']): void {
-    clearTimeout(session.timer);
+    if (session.timer !== undefined) clearTimeout(session.timer);
     deadPages.add(session.page);
     session.peer.close(reason);
     session = openSession();
