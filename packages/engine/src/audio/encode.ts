@@ -1,4 +1,4 @@
-import { aacBitrate, type SourceMs } from '@video-stamp/model';
+import { aacBitrate, describeError, ProblemError, type SourceMs } from '@video-stamp/model';
 import {
   AdtsOutputFormat,
   AudioSample,
@@ -11,10 +11,13 @@ import {
 } from 'mediabunny';
 import { toSourceMs } from '../clip/openClip';
 import type { Io } from '../context';
+import { DeviceFault } from '../device/fault';
+import { watch, watchEach } from '../device/watchdog';
 import { loadFillIn } from '../loadFillIn';
 import { framesIn, toFrames, type Block, type Blocks, type SoundFormat } from './block';
 import { platformEncodesAac } from './platformEncoder';
 import type { Sound } from './sound';
+import { SoundCheck } from './SoundCheck';
 
 /** Floating-point sources can hold anything, and an encoder stops at a value that is not a number. */
 function toPlanes(block: Block): Float32Array {
@@ -24,17 +27,24 @@ function toPlanes(block: Block): Float32Array {
   return planes;
 }
 
+const guard = (work: Promise<void>): Promise<void> =>
+  watch('sound', work).catch((error: unknown) => {
+    if (error instanceof ProblemError) throw error;
+    throw new DeviceFault('sound', 'sound-encoder-failed', { detail: describeError(error) });
+  });
+
 /** The encoding end: `frames` of sound in, and AAC of just that length out. */
 export async function encodeSound(
   blocks: Blocks,
   frames: number,
   format: SoundFormat,
   io: Io,
-): Promise<Pick<Sound, 'source' | 'writing'>> {
+): Promise<Required<Pick<Sound, 'source' | 'writing' | 'check'>>> {
   const bitrate = aacBitrate(format.numberOfChannels);
   const quality = new Quality({ bitrate });
-  if (!(await platformEncodesAac(format, bitrate))) await loadFillIn('aacEncoder', io);
+  if (!(await watch('sound', platformEncodesAac(format, bitrate)).catch(() => false))) await loadFillIn('aacEncoder', io);
   const source = new EncodedAudioPacketSource('aac');
+  const check = new SoundCheck(frames, format);
   const encoded: [EncodedPacket, EncodedAudioChunkMetadata | undefined][] = [];
 
   async function passOn(): Promise<void> {
@@ -56,19 +66,21 @@ export async function encodeSound(
     try {
       await nowhere.start();
       let added = 0;
-      for await (const block of blocks) {
+      for await (const block of watchEach('sound', blocks)) {
+        check.hear(block);
         const timestamp = added / format.sampleRate;
         using sample = new AudioSample({ ...format, format: 'f32-planar', data: toPlanes(block), timestamp });
-        await encoder.add(sample);
+        await guard(encoder.add(sample));
         await passOn();
         added += framesIn(block);
         yield toSourceMs(added / format.sampleRate);
       }
-      await nowhere.finalize();
+      await guard(nowhere.finalize());
       await passOn();
     } finally {
-      if (nowhere.state === 'started') await nowhere.cancel();
+      // Not awaited, since a stalled encoder may never close.
+      if (nowhere.state === 'started') void nowhere.cancel().catch(() => undefined);
     }
   }
-  return { source, writing: write() };
+  return { source, writing: write(), check };
 }

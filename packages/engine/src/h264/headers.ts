@@ -1,8 +1,9 @@
+import type { Size } from '@video-stamp/model';
 import { contentsOf } from './units';
 
 /** Reads zeros past the end, so a header that is cut short gives nonsense rather than an error. */
 class Bits {
-  private at = 0;
+  at = 0;
 
   constructor(private readonly bytes: Uint8Array) {}
 
@@ -26,8 +27,17 @@ class Bits {
   }
 }
 
-/** As much of a sequence parameter set (H.264, 7.3.2.1.1) as is needed to tell a field from a frame. */
-export type Sequence = { interlaced: boolean; frameNumberBits: number; separatePlanes: boolean };
+/** As much of a sequence parameter set (H.264, 7.3.2.1.1) as is needed to tell a field from a frame, and to crop. */
+export type Sequence = {
+  interlaced: boolean;
+  frameNumberBits: number;
+  separatePlanes: boolean;
+  coded: Size;
+  /** After cropping, if the pictures are 4:2:0. */
+  shown: Size;
+  /** Where the cropping flag and its offsets are in the unit's contents. */
+  cropBits: { start: number; end: number };
+};
 
 const PROFILES_WITH_CHROMA_FORMAT = [44, 83, 86, 100, 110, 118, 122, 128, 134, 135, 138, 139, 244];
 const MAX_SPS_BYTES = 4096;
@@ -68,8 +78,14 @@ export function parseSequence(unit: Uint8Array): Sequence {
   skipPictureOrder(bits);
   bits.code(); // Reference frames.
   bits.read(1); // Gaps in frame numbers.
-  bits.skipCodes(2); // Size.
-  return { interlaced: bits.read(1) === 0, frameNumberBits, separatePlanes };
+  const [across, down, interlaced] = [bits.code() + 1, bits.code() + 1, bits.read(1) === 0];
+  const fields = interlaced ? 2 : 1;
+  const coded = { width: 16 * across, height: 16 * down * fields };
+  bits.read(fields); // Adaptive fields, and direct inference.
+  const start = bits.at;
+  const [cutAcross, cutDown] = bits.read(1) ? [bits.code() + bits.code(), bits.code() + bits.code()] : [0, 0];
+  const shown = { width: coded.width - 2 * cutAcross, height: coded.height - 2 * fields * cutDown };
+  return { interlaced, frameNumberBits, separatePlanes, coded, shown, cropBits: { start, end: bits.at } };
 }
 
 export type Field = { frameNumber: number; isBottom: boolean };

@@ -1,5 +1,6 @@
 import type { OutputMs } from '@video-stamp/model';
 import { EncodedVideoPacketSource, Mp4OutputFormat, NullTarget, Output, type EncodedPacket } from 'mediabunny';
+import type { PictureCheck } from '../video/check/PictureCheck';
 import { createEncoder, type EncoderSettings, type PictureEncoder } from '../video/encode';
 import type { YuvPicture } from '../video/yuv/picture';
 
@@ -20,7 +21,10 @@ export class StillEncoder implements Disposable {
   private readonly packets: EncodedPacket[] = [];
   private metadata: EncodedVideoChunkMetadata | undefined;
 
-  constructor(settings: EncoderSettings) {
+  constructor(
+    settings: EncoderSettings,
+    private readonly check: PictureCheck,
+  ) {
     this.encoder = createEncoder(settings, (packet, metadata) => {
       if (metadata?.decoderConfig) this.metadata = metadata;
       const startMs = Math.round(packet.timestamp * 1e6) / 1e3 - WARM_UP_MS;
@@ -40,12 +44,13 @@ export class StillEncoder implements Disposable {
       await this.nowhere.start();
       await this.encoder.add(picture, { start: later(-WARM_UP_MS), end: later(0) });
     }
+    await this.check.see(picture, start);
     await this.encoder.add(picture, { start: later(start), end: later(end) }, { keyFrame });
     yield* this.pass();
   }
 
   async *finish(): AsyncGenerator<OutputMs> {
-    await this.nowhere.finalize();
+    await this.encoder.guard(this.nowhere.finalize());
     yield* this.pass();
   }
 
@@ -55,6 +60,7 @@ export class StillEncoder implements Disposable {
 
   private async *pass(): AsyncGenerator<OutputMs> {
     for (const packet of this.packets.splice(0)) {
+      this.check.hear(packet, this.metadata);
       await this.source.add(packet, this.metadata);
       yield ((packet.timestamp + packet.duration) * 1000) as OutputMs;
     }

@@ -10,10 +10,11 @@ import {
   type SlideshowPlan,
 } from '@video-stamp/model';
 import type { Context } from '../context';
+import type { Ladder } from '../device/ladder';
 import { createCanvas } from '../draw/canvas';
 import { prepareOverlays, type MarkCache } from '../draw/overlays';
 import { editedScene } from '../image/scene';
-import { encodableSize } from '../video/encoderCeiling';
+import { PictureCheck } from '../video/check/PictureCheck';
 import type { Pictures } from '../video/writeMp4';
 import { BT709 } from '../video/yuv/colour';
 import { fillFromRgb } from '../video/yuv/fromRgb';
@@ -27,10 +28,13 @@ export async function slidePictures(
   slides: readonly Slide[],
   look: SlideLook,
   plan: SlideshowPlan,
+  ladder: Ladder,
   context: Context,
 ): Promise<Pictures> {
-  const size = await encodableSize(plan.size, plan.bitrate);
-  const encoder = new StillEncoder({ ...plan, size });
+  const settings = await ladder.encoderSettings(plan, 0);
+  const { size } = settings;
+  const check = new PictureCheck(size, plan.durationMs, ladder.reading);
+  const encoder = new StillEncoder(settings, check);
   const notices: Notice[] = size.width < plan.size.width ? [{ code: 'scaled-to-encoder', values: size }] : [];
   const canvas = createCanvas(size, { alpha: false });
   const picture = blankPicture({ ...size, format: 'I420', colour: BT709 });
@@ -59,5 +63,5 @@ export async function slidePictures(
     }
     yield* encoder.finish();
   }
-  return { source: encoder.source, size, rotation: 0, writing: write(), notices };
+  return { source: encoder.source, size, rotation: 0, writing: write(), notices, check };
 }

@@ -9,6 +9,7 @@ import {
 } from '@video-stamp/model';
 import { fileSound } from '../audio/fileSound';
 import type { Context } from '../context';
+import { Ladder } from '../device/ladder';
 import { videoTags } from '../metadata/video';
 import { writeMp4 } from '../video/writeMp4';
 import { slidePictures } from './pictures';
@@ -20,13 +21,14 @@ async function write(
   job: RenderJob,
   slideshow: Slideshow,
   slides: readonly Slide[],
+  ladder: Ladder,
   context: Context,
 ): Promise<Result> {
   const plan = planSlideshow({ ...slideshow, durationsMs: slides.map(({ durationMs }) => durationMs) }, job.export);
   const { durationMs } = plan;
   const { musicUri: uri, musicOffsetMs: offsetMs, musicLoop: loops, fadeOut } = slideshow;
   const fadeMs = fadeOut ? musicFadeMs(durationMs) : undefined;
-  const pictures = await slidePictures(job, slides, slideshow, plan, context);
+  const pictures = await slidePictures(job, slides, slideshow, plan, ladder, context);
   const sound = uri === undefined ? null : await fileSound({ uri, durationMs, offsetMs, loops, fadeMs }, context.io);
   // A slideshow was shot at no one time or place.
   const tags = videoTags({ capture: null, location: null }, null, job.export);
@@ -39,12 +41,13 @@ export async function renderSlideshow(job: RenderJob, slideshow: Slideshow, cont
     throw new ProblemError('wrong-output-format', { format: job.output.format.toUpperCase() });
   const all = job.sources.map((source, i): Slide => ({ source, durationMs: slideshow.durationsMs[i]! }));
   const leftOut = new Set<Slide>();
+  const ladder = new Ladder(job, context);
   for (;;) {
     const slides = all.filter((slide) => !leftOut.has(slide));
     const files = all.filter((slide) => leftOut.has(slide)).map(({ source }) => source.name);
     if (slides.length < SLIDE_COUNT.min) throw new ProblemError('too-few-slides', { files: files.join(', ') });
     try {
-      const { bytes, notices } = await write(job, slideshow, slides, context);
+      const { bytes, notices } = await ladder.climb(() => write(job, slideshow, slides, ladder, context));
       return { bytes, notices: [...files.map((file) => ({ code: 'slide-left-out', file }) as const), ...notices] };
     } catch (error) {
       if (!(error instanceof UnreadableSlide)) throw error;

@@ -3,6 +3,7 @@ import type { VideoSample } from 'mediabunny';
 import { asDamage } from '../clip/input';
 import { toSourceMs, type Clip } from '../clip/openClip';
 import { endOf, SLIVER_S } from '../clip/timeline';
+import { watchEach } from '../device/watchdog';
 import { sampleSinkOf } from './sampleSink';
 
 /** A decoded picture and when it is shown. The sample is closed when the next one is asked for. */
@@ -13,8 +14,8 @@ type Started = { sample: VideoSample; start: SourceMs };
 // A decoder that gives up quietly must not leave a frozen picture under a running clock.
 const MAX_MISSING_MS = 500;
 
-async function* startedSamples({ video }: Clip, span: Span): AsyncGenerator<Started> {
-  const sink = sampleSinkOf(video.track);
+async function* startedSamples({ video }: Clip, span: Span, inSoftware: boolean): AsyncGenerator<Started> {
+  const sink = sampleSinkOf(video.track, inSoftware);
   const wanted = Math.min(span.start / 1000, endOf(video) - 3 * SLIVER_S);
   try {
     for (const { from, to, at } of video.segments) {
@@ -22,7 +23,7 @@ async function* startedSamples({ video }: Clip, span: Span): AsyncGenerator<Star
       const first = from + Math.max(0, wanted - at) + SLIVER_S;
       const last = Math.min(to, from + span.end / 1000 - at) - SLIVER_S;
       if (last <= first) continue;
-      for await (const sample of sink.samples(first, last)) {
+      for await (const sample of watchEach('decoder', sink.samples(first, last))) {
         yield { sample, start: toSourceMs(at + Math.max(0, sample.timestamp - from)) };
       }
     }
@@ -32,11 +33,11 @@ async function* startedSamples({ video }: Clip, span: Span): AsyncGenerator<Star
 }
 
 /** The clip's pictures within a span, each lasting until the next, with no gap at either end. */
-export async function* decodeClip(clip: Clip, span: Span): AsyncGenerator<Decoded> {
+export async function* decodeClip(clip: Clip, span: Span, inSoftware = false): AsyncGenerator<Decoded> {
   let held: Started | undefined;
   let reached = 0;
   try {
-    for await (const { sample, start } of startedSamples(clip, span)) {
+    for await (const { sample, start } of startedSamples(clip, span, inSoftware)) {
       reached = start + sample.duration * 1000;
       const before = held;
       using shown = before?.sample;

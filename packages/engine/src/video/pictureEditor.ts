@@ -5,6 +5,7 @@ import {
   toEvenSize,
   turnBack,
   turnRegion,
+  type DevicePaths,
   type EditSpec,
   type Rotation,
   type Size,
@@ -15,6 +16,7 @@ import type { Io } from '../context';
 import type { Drawing } from '../draw/drawing';
 import { blursOf } from '../draw/blurs';
 import { Blender } from './blender';
+import { blankPlanesGuard } from './check/blankPlanes';
 import { PictureReader } from './pictureReader';
 import { cropInto } from './yuv/crop';
 import { blankPicture, type YuvPicture } from './yuv/picture';
@@ -28,12 +30,18 @@ export type PictureEditor = {
   edit(sample: VideoSample, drawings?: Drawing[]): Promise<YuvPicture>;
 };
 
-/** The one place where an edit changes a clip's pixels, for previews and exports. */
-export async function pictureEditor(clip: Clip, edit: EditSpec, io: Io): Promise<PictureEditor> {
+/** The one place where an edit changes a clip's pixels, for previews and exports. An export says how to read them. */
+export async function pictureEditor(
+  clip: Clip,
+  edit: EditSpec,
+  io: Io,
+  pixels?: DevicePaths['pixels'],
+): Promise<PictureEditor> {
   const frame = framedSize(clip.upright, edit, 2);
   const rotation = addRotations(clip.rotation, edit.rotation);
   const kept = edit.crop && regionRect(turnRegion(edit.crop, turnBack(rotation)), toEvenSize(clip.stored), 2);
-  const reader = await PictureReader.open(clip);
+  const reader = await PictureReader.open(clip, pixels);
+  const guard = pixels === 'planes' ? blankPlanesGuard() : undefined;
   const blender = new Blender(frame, rotation);
   const blurs = await blursOf(edit, frame, io);
   let cropped: YuvPicture | undefined;
@@ -42,6 +50,7 @@ export async function pictureEditor(clip: Clip, edit: EditSpec, io: Io): Promise
     rotation,
     async edit(sample, drawings = []) {
       const whole = await reader.read(sample);
+      guard?.(sample, whole);
       const picture = kept ? (cropped ??= blankPicture({ ...whole, ...kept })) : whole;
       if (kept) cropInto(picture, whole, kept);
       for (const blur of blurs) blender.blur(picture, blur);

@@ -13,6 +13,7 @@ import { prepareOverlays } from '../draw/overlays';
 import { saveScene } from '../image/save';
 import type { Scene } from '../image/strips';
 import { exifBlock } from '../metadata/exifBlock';
+import type { Reading } from './check/readBack';
 import { decodeClip } from './decode';
 import { spanAt } from './frameSpan';
 import { describeClip } from './inspect';
@@ -25,6 +26,7 @@ export async function renderStill(
   job: RenderJob,
   clip: Clip,
   file: ReadableFile,
+  { pixels, softwareDecoder }: Reading,
   context: Context,
 ): Promise<{ bytes: number; notices: Notice[] }> {
   const { edit } = job;
@@ -35,9 +37,9 @@ export async function renderStill(
   const overlays = await prepareOverlays(job, { capture, location: info.location }, size, context, {
     firstShown: span.start,
   });
-  const editor = await pictureEditor(clip, edit, context.io);
+  const editor = await pictureEditor(clip, edit, context.io, pixels);
 
-  for await (const { sample } of decodeClip(clip, { start: span.start, end: clip.durationMs })) {
+  for await (const { sample } of decodeClip(clip, { start: span.start, end: clip.durationMs }, softwareDecoder)) {
     const picture = await createImageBitmap(toRgb(await editor.edit(sample)));
     using _ = { [Symbol.dispose]: () => picture.close() };
     const scene: Scene = {

@@ -4,6 +4,8 @@ import { pace, type Sound } from '../audio/sound';
 import type { Splicer } from '../clip/Splicer';
 import type { Context } from '../context';
 import type { videoTags } from '../metadata/video';
+import type { PictureCheck } from './check/PictureCheck';
+import type { PictureEncoder } from './encode';
 import { fileTarget } from './fileTarget';
 import { createMp4 } from './mp4Output';
 import { verifyClip } from './verify';
@@ -17,6 +19,10 @@ export type Pictures = {
   /** Each step adds one frame, and gives the time that it has reached. */
   writing: AsyncIterable<OutputMs>;
   notices: Notice[];
+  /** Copied packets have none. */
+  check?: PictureCheck;
+  /** Where finalizing the file flushes an encoder. */
+  guard?: PictureEncoder['guard'];
 };
 
 export type Movie = {
@@ -50,7 +56,7 @@ export async function writeMp4(
       onProgress(reached / durationMs);
     }
     await writeSoundUntil?.(Infinity);
-    await output.finalize();
+    await (pictures.guard?.(output.finalize()) ?? output.finalize());
   } catch (error) {
     await Promise.allSettled([sound?.writing.return(), output.cancel()]);
     throw error;
@@ -58,6 +64,6 @@ export async function writeMp4(
   await target.close();
 
   const written = await io.open(uri);
-  await verifyClip(written, { size: pictures.size, durationMs, frames, soundEndMs: sound?.endMs ?? null });
+  await verifyClip(written, { pictures, sound, durationMs, frames }, io);
   return { bytes: written.size, notices: [...pictures.notices, ...(sound?.notices() ?? [])] };
 }

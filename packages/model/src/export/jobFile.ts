@@ -17,6 +17,7 @@ export type JobFile = {
   export: ExportOptions;
   language?: Language;
   counter?: Counter;
+  allowLowerResolution?: boolean;
 };
 
 const jobFileSchema = Joi.object<JobFile>({
@@ -38,6 +39,7 @@ const jobFileSchema = Joi.object<JobFile>({
     number: Joi.number().integer().min(1).required(),
     total: Joi.number().integer().min(Joi.ref('number')).required(),
   }),
+  allowLowerResolution: Joi.boolean(),
   export: Joi.object({
     resolution: Joi.valid(...RESOLUTIONS).default(DEFAULT_EXPORT.resolution),
     quality: Joi.valid(...QUALITIES).default(DEFAULT_EXPORT.quality),

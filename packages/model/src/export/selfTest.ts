@@ -4,6 +4,8 @@ export type DevicePaths = Readonly<{
   pixels: 'planes' | 'canvas';
   /** `aligned` pads pictures to a multiple of 16, and has the file hide the padding. */
   encoder: 'default' | 'aligned' | 'software';
+  /** Encodes sound with the engine's own AAC encoder, even where the platform has one. */
+  softwareSound?: true;
 }>;
 
 export const DEFAULT_PATHS: DevicePaths = { pixels: 'planes', encoder: 'default' };
@@ -24,6 +26,7 @@ export type SelfTestReport = Readonly<{
     planes?: SelfTestCheck;
     canvas?: SelfTestCheck;
     sound?: SelfTestCheck;
+    softwareSound?: SelfTestCheck;
     hdr?: SelfTestCheck;
     largestCanvas?: SelfTestCheck;
   }>;
@@ -34,15 +37,22 @@ export function choosePaths({ checks }: SelfTestReport): DevicePaths {
   return {
     pixels: !checks.planes?.passed && checks.canvas?.passed ? 'canvas' : 'planes',
     encoder: checks.encoder?.passed ? 'default' : fallback,
+    ...(checks.softwareSound?.passed && { softwareSound: true }),
   };
 }
 
 /** `workarounds`: exports are right, by a slower path. `faulty`: some exports will fail. */
 export function selfTestVerdict({ checks }: SelfTestReport): 'good' | 'workarounds' | 'faulty' {
-  const { encoder, alignedEncoder, softwareEncoder, planes, canvas, sound, hdr, largestCanvas } = checks;
-  const needs = [[encoder, alignedEncoder, softwareEncoder], [planes, canvas], [sound], [hdr], [largestCanvas]];
+  const { encoder, alignedEncoder, softwareEncoder, planes, canvas, sound, softwareSound, hdr, largestCanvas } = checks;
+  const needs = [
+    [encoder, alignedEncoder, softwareEncoder],
+    [planes, canvas],
+    [sound, softwareSound],
+    [hdr],
+    [largestCanvas],
+  ];
   if (!needs.every((ways) => ways.some((way) => way?.passed))) return 'faulty';
-  return encoder?.passed && planes?.passed ? 'good' : 'workarounds';
+  return encoder?.passed && planes?.passed && sound?.passed ? 'good' : 'workarounds';
 }
 
 /** The report as a user would paste it into a bug report. */

@@ -62,6 +62,8 @@ export const problems = {
   'wrong-output-format': 'This kind of file cannot be saved as {{format}}.',
   'too-long-for-jpeg': 'A JPEG can be up to {{side}} pixels a side. Choose a lower resolution.',
   'encoder-failed': "This device's video encoder failed ({{detail}}). Try a lower resolution.",
+  'codec-stalled': "This device's video or sound codec stopped answering. Close other apps and try again.",
+  'sound-encoder-failed': "This device's sound encoder failed ({{detail}}). Try again, or export without sound.",
   'needs-lower-resolution':
     'This device cannot encode the video at its full size. It can export it at {{width}} × {{height}}.',
   'output-check-failed': 'The exported file did not pass its check ({{detail}}), so it was not kept.',

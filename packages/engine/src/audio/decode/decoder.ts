@@ -45,7 +45,9 @@ export function splitEvenly({ channels, sampleRate }: Pcm, count: number): Pcm[]
 }
 
 /** A codec's set-up bytes, as a copy. */
-export function descriptionOf({ description = new ArrayBuffer(0) }: AudioDecoderConfig): Uint8Array {
+export function descriptionOf({
+  description = new ArrayBuffer(0),
+}: Pick<AudioDecoderConfig, 'description'>): Uint8Array {
   return ArrayBuffer.isView(description)
     ? new Uint8Array(description.buffer, description.byteOffset, description.byteLength).slice()
     : new Uint8Array(description).slice();

@@ -3,6 +3,7 @@ import type { CallOptions, EngineCalls } from '../../api';
 import { calls } from '../../calls';
 import type { Handlers } from '../../client/peer';
 import type { Context, Io } from '../../context';
+import { withWatchedTransfers } from '../../device/watchdog';
 import { trackOutputs } from './outputs';
 
 /** The least time between two reports of progress: each one wakes the app's JavaScript thread. */
@@ -30,7 +31,7 @@ export function engineHandlers(hostIo: Io): Handlers<EngineCalls> {
   const handler =
     <Request, Result>(call: (request: Request, context: Context) => Promise<Result>) =>
     async (request: Request, { signal, onProgress }: Required<CallOptions>): Promise<Result> => {
-      const { io, discard } = trackOutputs(hostIo);
+      const { io, discard } = trackOutputs(withWatchedTransfers(hostIo));
       const controller = new AbortController();
       const stop = (reason: Error): void => controller.abort(reason);
       signal.addEventListener('abort', () => stop(new ProblemError('cancelled')));
