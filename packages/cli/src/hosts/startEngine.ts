@@ -3,10 +3,16 @@ import { toEngine, type Engine } from '@video-stamp/engine/client';
 import { ProblemError } from '@video-stamp/model';
 import { launchBrowser } from '../browser/launch';
 import type { Browser } from '../browser/process';
+import type { Host } from './host';
 import { serveHost } from './server';
 import { DEFAULT_HOST, HOSTS, type HostName } from './table';
 
-export type EngineOptions = { host?: HostName; /** An IANA name. By default, this machine's. */ timeZone?: string };
+export type EngineOptions = {
+  /** A test can bring its own. */
+  host?: HostName | (() => Promise<Host>);
+  /** An IANA name. By default, this machine's. */
+  timeZone?: string;
+};
 
 export type RunningEngine = {
   /** Its URIs are absolute paths. */
@@ -24,8 +30,11 @@ async function startTimeout(): Promise<never> {
   throw new ProblemError('engine-stopped');
 }
 
-export async function startEngine({ host: name = DEFAULT_HOST, timeZone }: EngineOptions = {}): Promise<RunningEngine> {
-  const host = await HOSTS[name]();
+export async function startEngine({
+  host: chosen = DEFAULT_HOST,
+  timeZone,
+}: EngineOptions = {}): Promise<RunningEngine> {
+  const host = await (typeof chosen === 'string' ? HOSTS[chosen] : chosen)();
   const server = await serveHost(host);
   let browser: Browser | undefined;
   let running = true;

@@ -1,0 +1,119 @@
+// Breaks one codec, in the page and in its worker. `FAULT` is put in when this is bundled.
+import { runInWorkersToo } from '../../../packages/cli/src/hosts/phones/workers';
+import { SILENT_PACKETS } from '../../../packages/engine/src/audio/decode/adts';
+import type { Fault } from './index';
+
+declare const FAULT: Fault;
+const { kind, where = 'hardware', fromSecond = 0 } = FAULT;
+
+const never = () => new Promise<never>(() => {});
+
+function strikes({ hardwareAcceleration, width = 0, height = 0 }) {
+  if (where === 'above720p') return Math.min(width, height) > 720;
+  return where === 'always' || hardwareAcceleration !== 'prefer-software';
+}
+
+function repaint(frame: VideoFrame, paint: (context: OffscreenCanvasRenderingContext2D) => void) {
+  const canvas = new OffscreenCanvas(frame.displayWidth, frame.displayHeight);
+  paint(canvas.getContext('2d', { alpha: false })!);
+  return new VideoFrame(canvas, { timestamp: frame.timestamp, duration: frame.duration! });
+}
+
+class FaultyEncoder extends VideoEncoder {
+  private struck = false;
+  private held: VideoFrame | undefined;
+
+  static async isConfigSupported(config) {
+    return kind === 'refusal' && strikes(config) ? { supported: false, config } : super.isConfigSupported(config);
+  }
+
+  configure(config) {
+    this.struck = strikes(config);
+    super.configure(config);
+  }
+
+  get encodeQueueSize() {
+    return this.struck && kind === 'stall' ? 99 : super.encodeQueueSize;
+  }
+
+  encode(frame: VideoFrame, options) {
+    if (!this.struck || frame.timestamp < fromSecond * 1e6) return super.encode(frame, options);
+    if (kind === 'stall') return;
+    if (kind === 'error') throw new DOMException('The encoder is gone', 'EncodingError');
+    const paint = {
+      black: () => {},
+      grey: (context) => ((context.fillStyle = '#808080'), context.fillRect(0, 0, 9999, 9999)),
+      colourless: (context) => ((context.filter = 'grayscale(1)'), context.drawImage(frame, 0, 0)),
+      frozen: (context) => context.drawImage((this.held ??= frame.clone()), 0, 0),
+      shifted: (context) => (context.drawImage(frame, 0, 0), context.drawImage(frame, 0, 8)),
+    }[kind];
+    const spoilt = paint ? repaint(frame, paint) : frame.clone();
+    super.encode(spoilt, options);
+    spoilt.close();
+  }
+
+  flush() {
+    return this.struck && kind === 'flushStall' ? never() : super.flush();
+  }
+}
+
+class StallingDecoder extends VideoDecoder {
+  private struck = false;
+
+  configure(config) {
+    this.struck = strikes(config);
+    super.configure(config);
+  }
+
+  decode(chunk) {
+    if (!this.struck) super.decode(chunk);
+  }
+
+  flush() {
+    return this.struck ? never() : super.flush();
+  }
+}
+
+/** Claims AAC at 48 kHz, and gives packets of silence. */
+class SilentEncoder extends EventTarget {
+  static isConfigSupported = async (config) => ({ supported: true, config });
+  state = 'configured';
+  encodeQueueSize = 0;
+  private config;
+  private taken = 0;
+  private given = 0;
+
+  constructor(private init: AudioEncoderInit) {
+    super();
+  }
+
+  configure(config) {
+    this.config = { ...config, description: Uint8Array.of(0x11, 0x80 | (config.numberOfChannels << 3)) };
+  }
+
+  encode({ numberOfFrames }) {
+    for (this.taken += numberOfFrames; this.given < this.taken; this.given += 1024) {
+      const timing = { timestamp: this.given / 0.048, duration: 1024 / 0.048 };
+      const data = SILENT_PACKETS[this.config.numberOfChannels]!;
+      this.init.output(new EncodedAudioChunk({ type: 'key', data, ...timing }), { decoderConfig: this.config });
+    }
+  }
+
+  async flush() {}
+  close() {}
+}
+
+function greyPlanes() {
+  const { copyTo } = VideoFrame.prototype;
+  VideoFrame.prototype.copyTo = async function (target, options) {
+    const layout = await copyTo.call(this, target, options);
+    new Uint8Array(ArrayBuffer.isView(target) ? target.buffer : target).fill(128);
+    return layout;
+  };
+}
+
+if (kind === 'greyPlanes') greyPlanes();
+else if (kind === 'silence') Object.assign(self, { AudioEncoder: SilentEncoder });
+else if (kind === 'decoderStall') Object.assign(self, { VideoDecoder: StallingDecoder });
+else Object.assign(self, { VideoEncoder: FaultyEncoder });
+if (typeof document !== 'undefined') runInWorkersToo();
