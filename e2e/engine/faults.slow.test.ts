@@ -15,13 +15,14 @@ test.for<Fault>([
   { kind: 'stall' },
   { kind: 'flushStall' },
   { kind: 'decoderStall' },
+  { kind: 'blackDecoder' },
   { kind: 'grey' },
   { kind: 'colourless' },
   { kind: 'frozen' },
   { kind: 'shifted' },
   { kind: 'black', fromSecond: 3 },
   { kind: 'frozen', fromSecond: 1 },
-])('$kind from second $fromSecond ends in a right file', async (fault) => {
+])('%j ends in a right file', async (fault) => {
   const { render } = await engineWith(fault);
   const source = clip({ seconds: 5, fps: 10 });
   expectSamePictures((await render(recoding(source))).outputUri, source);

@@ -103,6 +103,22 @@ class SilentEncoder extends EventTarget {
   close() {}
 }
 
+class BlackDecoder extends VideoDecoder {
+  private readonly fault;
+
+  constructor({ output, error }: VideoDecoderInit) {
+    const fault = { struck: false };
+    const blacken = (frame) => (output(repaint(frame, () => {})), frame.close());
+    super({ error, output: (frame) => (fault.struck ? blacken(frame) : output(frame)) });
+    this.fault = fault;
+  }
+
+  configure(config) {
+    this.fault.struck = strikes(config);
+    super.configure(config);
+  }
+}
+
 function greyPlanes() {
   const { copyTo } = VideoFrame.prototype;
   VideoFrame.prototype.copyTo = async function (target, options) {
@@ -115,5 +131,6 @@ function greyPlanes() {
 if (kind === 'greyPlanes') greyPlanes();
 else if (kind === 'silence') Object.assign(self, { AudioEncoder: SilentEncoder });
 else if (kind === 'decoderStall') Object.assign(self, { VideoDecoder: StallingDecoder });
+else if (kind === 'blackDecoder') Object.assign(self, { VideoDecoder: BlackDecoder });
 else Object.assign(self, { VideoEncoder: FaultyEncoder });
 if (typeof document !== 'undefined') runInWorkersToo();

@@ -10,7 +10,16 @@ import { ffmpeg, scratch } from '../tools';
 type BadPicture = 'black' | 'grey' | 'colourless' | 'frozen' | 'shifted';
 
 export type Fault = {
-  kind: BadPicture | 'refusal' | 'error' | 'stall' | 'flushStall' | 'decoderStall' | 'greyPlanes' | 'silence';
+  kind:
+    | BadPicture
+    | 'refusal'
+    | 'error'
+    | 'stall'
+    | 'flushStall'
+    | 'decoderStall'
+    | 'blackDecoder'
+    | 'greyPlanes'
+    | 'silence';
   /** Which video codecs have it. By default, all but those in software. */
   where?: 'hardware' | 'always' | 'above720p';
   fromSecond?: number;

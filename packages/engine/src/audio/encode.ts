@@ -42,7 +42,8 @@ export async function encodeSound(
 ): Promise<Required<Pick<Sound, 'source' | 'writing' | 'check'>>> {
   const bitrate = aacBitrate(format.numberOfChannels);
   const quality = new Quality({ bitrate });
-  if (!(await watch('sound', platformEncodesAac(format, bitrate)).catch(() => false))) await loadFillIn('aacEncoder', io);
+  if (!(await watch('sound', platformEncodesAac(format, bitrate)).catch(() => false)))
+    await loadFillIn('aacEncoder', io);
   const source = new EncodedAudioPacketSource('aac');
   const check = new SoundCheck(frames, format);
   const encoded: [EncodedPacket, EncodedAudioChunkMetadata | undefined][] = [];

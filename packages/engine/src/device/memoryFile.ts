@@ -1,5 +1,6 @@
 import { BufferTarget, Mp4OutputFormat, Output } from 'mediabunny';
 import type { Bytes, ReadableFile } from '../context';
+import { abandon } from './abandon';
 
 export const memoryFile = (bytes: Bytes): ReadableFile => ({
   size: bytes.length,
@@ -12,7 +13,7 @@ export async function memoryMp4(write: (output: Output) => Promise<void>): Promi
   try {
     await write(output);
   } catch (error) {
-    await output.cancel();
+    await abandon(output, error);
     throw error;
   }
   return memoryFile(new Uint8Array(output.target.buffer!));

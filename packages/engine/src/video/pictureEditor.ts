@@ -16,7 +16,7 @@ import type { Io } from '../context';
 import type { Drawing } from '../draw/drawing';
 import { blursOf } from '../draw/blurs';
 import { Blender } from './blender';
-import { blankPlanesGuard } from './check/blankPlanes';
+import { blankGuard } from './check/blankGuard';
 import { PictureReader } from './pictureReader';
 import { cropInto } from './yuv/crop';
 import { blankPicture, type YuvPicture } from './yuv/picture';
@@ -41,7 +41,7 @@ export async function pictureEditor(
   const rotation = addRotations(clip.rotation, edit.rotation);
   const kept = edit.crop && regionRect(turnRegion(edit.crop, turnBack(rotation)), toEvenSize(clip.stored), 2);
   const reader = await PictureReader.open(clip, pixels);
-  const guard = pixels === 'planes' ? blankPlanesGuard() : undefined;
+  const guard = pixels && blankGuard(clip.video.track, pixels);
   const blender = new Blender(frame, rotation);
   const blurs = await blursOf(edit, frame, io);
   let cropped: YuvPicture | undefined;
@@ -50,7 +50,7 @@ export async function pictureEditor(
     rotation,
     async edit(sample, drawings = []) {
       const whole = await reader.read(sample);
-      guard?.(sample, whole);
+      await guard?.(sample, whole);
       const picture = kept ? (cropped ??= blankPicture({ ...whole, ...kept })) : whole;
       if (kept) cropInto(picture, whole, kept);
       for (const blur of blurs) blender.blur(picture, blur);

@@ -5,19 +5,21 @@ import {
   type InputVideoTrack,
   type VideoSample,
 } from 'mediabunny';
+import { signOfLife } from '../device/watchdog';
 
 /** Gives a decoder only packets that each become one picture. */
 class DecodablePackets extends EncodedPacketSink {
   override async *packets(...range: Parameters<EncodedPacketSink['packets']>): AsyncGenerator<EncodedPacket, void> {
     const startsAt = range[0]?.timestamp ?? -Infinity;
     for await (const packet of super.packets(...range)) {
+      signOfLife('decoder');
       // In an open group of pictures, those shown before the key frame lean on frames that the decoder never had.
       if (packet.timestamp >= startsAt) yield packet;
     }
   }
 }
 
-type Decoder = { decode(packet: EncodedPacket): void };
+type Decoder = { decode(packet: EncodedPacket): void; copyFrameIfNeeded(frame: VideoFrame): VideoFrame };
 type CreateDecoder = (onSample: (sample: VideoSample) => unknown, ...rest: unknown[]) => Promise<Decoder>;
 
 /**
@@ -43,11 +45,25 @@ const withNoNegativeTimes =
     return decoder;
   };
 
+/**
+ * On Android, Mediabunny passes each frame through a canvas at once, since a hardware decoder's frames can go stale.
+ * That costs time and exact colour, which a software decoder's three planes can be spared.
+ */
+function sparePlanarFrames(decoder: Decoder): Decoder {
+  const copy = decoder.copyFrameIfNeeded.bind(decoder);
+  decoder.copyFrameIfNeeded = (frame) => (frame.format?.startsWith('I4') ? frame : copy(frame));
+  return decoder;
+}
+
 /** Mediabunny's decoding, with its workarounds for each browser. It has no public way to choose or change the packets. */
-export function sampleSinkOf(track: InputVideoTrack): VideoSampleSink {
-  const sink = new VideoSampleSink(track) as VideoSampleSink & { _createDecoder: CreateDecoder };
+export function sampleSinkOf(track: InputVideoTrack, inSoftware = false): VideoSampleSink {
+  const sink = new VideoSampleSink(
+    track,
+    inSoftware ? { hardwareAcceleration: 'prefer-software' } : {},
+  ) as VideoSampleSink & { _createDecoder: CreateDecoder };
+  const createDecoder = withNoNegativeTimes(sink._createDecoder.bind(sink));
   return Object.assign(sink, {
     _createPacketSink: () => new DecodablePackets(track),
-    _createDecoder: withNoNegativeTimes(sink._createDecoder.bind(sink)),
+    _createDecoder: (...callbacks: Parameters<CreateDecoder>) => createDecoder(...callbacks).then(sparePlanarFrames),
   });
 }

@@ -3,6 +3,7 @@ import type { VideoSource } from 'mediabunny';
 import { pace, type Sound } from '../audio/sound';
 import type { Splicer } from '../clip/Splicer';
 import type { Context } from '../context';
+import { abandon } from '../device/abandon';
 import type { videoTags } from '../metadata/video';
 import type { PictureCheck } from './check/PictureCheck';
 import type { PictureEncoder } from './encode';
@@ -58,7 +59,7 @@ export async function writeMp4(
     await writeSoundUntil?.(Infinity);
     await (pictures.guard?.(output.finalize()) ?? output.finalize());
   } catch (error) {
-    await Promise.allSettled([sound?.writing.return(), output.cancel()]);
+    await Promise.allSettled([sound?.writing.return(), abandon(output, error)]);
     throw error;
   }
   await target.close();

@@ -1,7 +1,8 @@
 import { describeError, ProblemError, type DevicePaths, type Size } from '@video-stamp/model';
-import { VideoSampleSink, type InputVideoTrack } from 'mediabunny';
+import type { InputVideoTrack } from 'mediabunny';
 import { watchEach } from '../../device/watchdog';
 import { PictureReader } from '../pictureReader';
+import { sampleSinkOf } from '../sampleSink';
 import { isFrozen, pictureFault } from './compare';
 import { signatureOf, type Signature } from './signature';
 
@@ -23,7 +24,7 @@ async function findFault(
     { video: { track, segments: [] }, stored: size, mirrored: false, rotation: 0, interlaced: false },
     pixels,
   );
-  const sink = new VideoSampleSink(track, softwareDecoder ? { hardwareAcceleration: 'prefer-software' } : {});
+  const sink = sampleSinkOf(track, softwareDecoder);
   const times = samples.map(({ atMs }) => (atMs + ROUNDING_MS) / 1000);
   let before: { wanted: Signature; found: Signature } | undefined;
   let index = 0;
