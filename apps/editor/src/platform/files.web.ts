@@ -3,13 +3,15 @@ import { newPathIn, SCRATCH_FOLDER } from '../data/paths';
 import type { Files } from './files.types';
 import { isDomError, openFile, openFolder, readFile, unlessMissing } from './opfs.web';
 import { folderOf, nameOf } from './pathParts';
+import { takePicked } from './pickedFiles.web';
 
-export async function put(path: string, contents: Response): Promise<void> {
+export async function put(path: string, contents: Blob | ReadableStream<Uint8Array>): Promise<void> {
   // Not awaited: Firefox leaves this pending until the user answers its question.
   void navigator.storage.persist();
   try {
-    const file = await openFile(path, { create: true });
-    await contents.body?.pipeTo(await file.createWritable());
+    const target = await (await openFile(path, { create: true })).createWritable();
+    // The browser copies a blob by itself, and none of its bytes pass through the page.
+    await (contents instanceof Blob ? target.write(contents).then(() => target.close()) : contents.pipeTo(target));
   } catch (error) {
     await files.remove(path);
     throw isDomError(error, 'QuotaExceededError') ? new ProblemError('no-space') : error;
@@ -17,18 +19,12 @@ export async function put(path: string, contents: Response): Promise<void> {
 }
 
 export const files: Files = {
-  async adopt(picked, path) {
-    try {
-      await put(path, await fetch(picked.uri));
-    } finally {
-      URL.revokeObjectURL(picked.uri);
-    }
-  },
+  adopt: async ({ uri }, path) => put(path, takePicked(uri)),
 
-  copy: async (from, to) => put(to, new Response(await readFile(from))),
+  copy: async (from, to) => put(to, await readFile(from)),
 
   write: async (path, text, encoding) =>
-    put(path, new Response(encoding === 'utf8' ? text : Uint8Array.from(atob(text), (byte) => byte.charCodeAt(0)))),
+    put(path, new Blob([encoding === 'utf8' ? text : Uint8Array.from(atob(text), (byte) => byte.charCodeAt(0))])),
 
   readText: async (path) => (await readFile(path)).text(),
 

@@ -47,7 +47,7 @@ export const gallery: Gallery = {
           output.enqueue(bytes);
         },
       });
-      await put(to, new Response(makeZip(entries).pipeThrough(counting, { signal })));
+      await put(to, makeZip(entries).pipeThrough(counting, { signal }));
     },
   },
 };

@@ -1,5 +1,6 @@
 import { batchEntries } from '@video-stamp/model';
 import type { Incoming } from './incoming.types';
+import { holdPicked, takePicked } from './pickedFiles.web';
 
 async function entriesOf(folder: FileSystemDirectoryEntry): Promise<FileSystemEntry[]> {
   const reader = folder.createReader();
@@ -68,12 +69,12 @@ export const incoming: Incoming = {
       onApproach('receiving');
       // No modified time: what is dragged from a photo library, a mail or a page is a copy made at that moment.
       droppedFiles(data).then(
-        (files) => onFiles(files.map((file) => ({ uri: URL.createObjectURL(file), name: file.name }))),
+        (files) => onFiles(files.map((file) => ({ uri: holdPicked(file), name: file.name }))),
         onError,
       );
     });
     return () => stop.abort();
   },
 
-  discard: async (files) => files.forEach(({ uri }) => URL.revokeObjectURL(uri)),
+  discard: async (files) => files.forEach(({ uri }) => takePicked(uri)),
 };

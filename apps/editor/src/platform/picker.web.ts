@@ -1,4 +1,5 @@
 import type { MediaKind } from '@video-stamp/model';
+import { holdPicked } from './pickedFiles.web';
 import type { PickedFile, Picker, PickRequest } from './picker.types';
 
 // Desktops know no media type for some camera formats, so those go by their extension.
@@ -9,7 +10,7 @@ const ACCEPTED: Record<MediaKind, string> = {
 };
 
 const describe = (file: File): PickedFile => ({
-  uri: URL.createObjectURL(file),
+  uri: holdPicked(file),
   name: file.name,
   modifiedMs: file.lastModified,
 });
