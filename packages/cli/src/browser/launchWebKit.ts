@@ -37,6 +37,8 @@ export function launchWebKit(url: string, timeZone?: string): Browser {
       DBUS_SESSION_BUS_ADDRESS: 'disabled:',
       NO_AT_BRIDGE: '1',
       GIO_USE_PROXY_RESOLVER: 'dummy',
+      // With GLib before 2.76, WebKitGTK frees a slice as ordinary memory when it copies sound, and may abort.
+      G_SLICE: 'always-malloc',
     },
     detached: true,
   });

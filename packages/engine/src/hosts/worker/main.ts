@@ -8,6 +8,7 @@ import { engineHandlers } from './engineHandlers';
 import { httpIo } from './httpIo';
 import { opfsIo } from './opfsIo';
 import { decodeOnPage } from './soundFiles';
+import { wakeCodecs } from './wakeCodecs';
 
 function openIo(files: StartMessage['files'], callApp: Calls<FileCalls>): Io {
   switch (files.kind) {
@@ -29,3 +30,5 @@ function start({ data, ports: [page] }: MessageEvent<string>): void {
 }
 
 addEventListener('message', start, { once: true });
+
+wakeCodecs();
