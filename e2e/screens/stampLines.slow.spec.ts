@@ -29,8 +29,10 @@ test('lines are previewed, undone and exported, and the next file starts with th
 
   await page.goto('/');
   await importFile(page, photo());
-  await expect(stampOf(page)).toHaveAccessibleName('2024-03-05 23:07:00, Job 4471');
+  await expect(stampOf(page)).toHaveAccessibleName('2024-03-05 23:07:00');
   await openTool(page, 'Lines');
+  await button(page, 'Use the last note: Job 4471').click();
+  await expect(stampOf(page)).toHaveAccessibleName('2024-03-05 23:07:00, Job 4471');
   await expect(page.getByText('This file has no coordinates.')).toBeVisible();
   await button(page, 'Reset to the plain style').click();
   await expect(stampOf(page)).toHaveAccessibleName('2024-03-05 23:07:00');

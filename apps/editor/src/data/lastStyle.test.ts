@@ -16,6 +16,7 @@ const [PHOTO, SMALL] = [
   { width: 160, height: 120 },
 ];
 const look = stored['last-stamp-v1'];
+const { note, ...carried } = look.style;
 const next = (picture = PHOTO) => newStamp(settingsStore.values, picture);
 const remember = (layer, picture = PHOTO) => lastStyle.remember({ ...EMPTY_EDIT, overlays: [layer] }, picture);
 const markFor = async (id) => (await lastStyle.marksFor(id)).overlays[0];
@@ -31,9 +32,13 @@ beforeEach(async () => {
 afterEach(() => jest.restoreAllMocks());
 
 test('the stored form opens whole', async () => {
-  expect(next()).toEqual({ ...look, style: { ...look.style, source: 'fileTime' } });
+  expect(next()).toEqual({ ...look, style: { ...carried, source: 'fileTime' } });
   await files.copy(await imageIn('scratch', 'logo'), 'last-mark/logo.png');
   expect(await markFor('a')).toEqual({ ...stored['last-marks-v1'][0], imageUri: 'projects/a/images/logo.png' });
+});
+
+test('the last note is kept to be offered, and is not put on the next stamp', () => {
+  expect([note, lastStyle.stamp.style.note, next().style.note]).toEqual(['Job 12', 'Job 12', undefined]);
 });
 
 test.each(['custom', 'now'])('a %s time is not remembered', async (source) => {
@@ -52,7 +57,7 @@ test('a small picture gets a readable size, which the next photo does not', asyn
 test('a default that is chosen in Settings wins, and the rest stays', async () => {
   await settingsStore.change({ defaultZone: 'recorded' });
   await lastStyle.load();
-  expect(next().style).toMatchObject({ ...look.style, zone: 'recorded' });
+  expect(next().style).toMatchObject({ ...carried, zone: 'recorded' });
 });
 
 test('a damaged style or a lost image gives a plain start', async () => {

@@ -9,9 +9,12 @@ export type StampLook = Omit<TimestampLayer, 'style'> & { style: Partial<Omit<St
 
 export type StampDefaults = Pick<StampStyle, 'format' | 'zone'>;
 
-/** A stamp of the file's own time, in a look or else plain, and large enough to be read on `picture`. */
+/**
+ * A stamp of the file's own time, in a look or else plain, and large enough to be read on `picture`. The look's note is
+ * left out: it names another job, and would make a false record of this one.
+ */
 export function stampInLook(look: StampLook | undefined, defaults: StampDefaults, picture: Size): TimestampLayer {
-  const style = { ...DEFAULT_STYLE, ...defaults, ...look?.style };
+  const { note: _, ...style } = { ...DEFAULT_STYLE, ...defaults, ...look?.style };
   return { ...DEFAULT_TIMESTAMP, ...look, style: { ...style, sizePt: readableSizePt(picture, style.sizePt) } };
 }
 

@@ -1,4 +1,5 @@
 import { MAX_NOTE_LENGTH, timeChange } from '@video-stamp/model';
+import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
@@ -7,6 +8,7 @@ import { Platform, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/controls/TextField';
 import { Toggle } from '../../components/controls/Toggle';
+import { lastStyle } from '../../data/lastStyle';
 import { Panel } from '../../editing/Panel';
 import type { TimestampStore } from './TimestampStore';
 
@@ -16,6 +18,7 @@ const SWITCHES = ['showCoordinates', 'showName', 'showCounter', 'markChanged'] a
 export const LinesPanel = observer(function LinesPanel({ stamp }: { stamp: TimestampStore }): ReactElement {
   const { t } = useTranslation('timestamp');
   const { style, editor } = stamp;
+  const lastNote = lastStyle.stamp?.style.note || undefined;
   const missing = Platform.OS === 'android' ? 'noCoordinatesInLibrary' : 'noCoordinates';
   const hints = {
     showCoordinates: t(`lines.${editor.info.hasLocation ? 'coordinatesShow' : missing}`),
@@ -33,6 +36,14 @@ export const LinesPanel = observer(function LinesPanel({ stamp }: { stamp: Times
         onChange={(note) => stamp.adjustStyle({ note: note || undefined })}
         onSettle={editor.settle}
       />
+      {lastNote && !style.note && (
+        <Button
+          compact
+          icon={Plus}
+          label={t('lines.lastNote', { note: lastNote })}
+          onPress={() => stamp.setStyle({ note: lastNote })}
+        />
+      )}
       <View>
         {SWITCHES.map((field) => (
           <Toggle

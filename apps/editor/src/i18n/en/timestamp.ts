@@ -74,6 +74,7 @@ export const timestamp = {
   lines: {
     note: 'Note',
     noteExample: 'Site or job number',
+    lastNote: 'Use the last note: {{note}}',
     showCoordinates: 'Coordinates',
     showName: 'File name',
     showCounter: 'Counter',
