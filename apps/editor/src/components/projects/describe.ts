@@ -7,6 +7,10 @@ export function projectName({ sources: [{ name }, ...rest], batchSize }: Project
   return count === 0 ? name : i18n.t('slideshow:name', { name, count });
 }
 
+/** A batch in which a file failed still has its other exports, and its report. */
+export const hasResult = ({ state: { status }, batchSize }: Project): boolean =>
+  status === 'done' || (status === 'failed' && batchSize !== undefined);
+
 /** The screen that shows a finished export. A batch has many, which Export lists. */
 export const resultRoute = ({ batchSize }: Project): 'Export' | 'Viewer' => (batchSize ? 'Export' : 'Viewer');
 

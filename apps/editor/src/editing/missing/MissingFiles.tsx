@@ -11,7 +11,7 @@ import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { EmptyState } from '../../components/EmptyState';
 import { BlankPrint } from '../../components/Print';
-import { resultRoute } from '../../components/projects/describe';
+import { hasResult, resultRoute } from '../../components/projects/describe';
 import type { Missing } from '../../data/missing';
 import type { Project } from '../../data/projects.types';
 import { problemText } from '../../i18n';
@@ -73,7 +73,7 @@ export const MissingFiles = observer(function MissingFiles({ project, missing, o
       {count < (batchSize ?? project.sources.length) && (
         <Button variant="quiet" label={t('missing.openAnyway')} disabled={disabled} onPress={() => onReopen(true)} />
       )}
-      {project.state.status === 'done' && (
+      {hasResult(project) && (
         <Button
           variant="quiet"
           label={t('missing.view')}

@@ -5,7 +5,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
-import { projectName, resultKind, resultRoute } from '../../components/projects/describe';
+import { hasResult, projectName, resultKind, resultRoute } from '../../components/projects/describe';
 import { ProjectPicture } from '../../components/projects/ProjectPicture';
 import { useProjectThumbnail } from '../../components/projects/thumbnails';
 import { useOpenProject } from '../../components/projects/useOpenProject';
@@ -67,7 +67,7 @@ export const ProjectRow = memo(function ProjectRow({ project, onDelete }: Props)
         </View>
       </Pressable>
       <View style={styles.actions}>
-        {project.state.status === 'done' && (
+        {hasResult(project) && (
           <IconButton
             icon={Eye}
             tone="muted"

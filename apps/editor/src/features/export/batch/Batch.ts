@@ -59,14 +59,18 @@ export class Batch {
     return this.rows.filter((row) => row.stored.status !== 'waiting' && (!same || row.isStale));
   }
 
-  /** Whether exporting would throw away an output whose original the app has removed. */
-  wouldLose(recipe: Recipe): boolean {
-    return this.staleFor(recipe).some(({ status, item }) => status === 'done' && item.source?.removed);
+  /** Whether exporting would throw away an output that cannot be made again, since its original is gone. */
+  private async wouldLose(recipe: Recipe): Promise<boolean> {
+    for (const { status, item, task } of this.staleFor(recipe)) {
+      if (status !== 'done') continue;
+      if (item.source?.removed || (task && !(await files.exists(task.source.uri)))) return true;
+    }
+    return false;
   }
 
   /** The stale rows go before the new recipe is stored, so that a kill in between cannot pass them off as its own. */
   async begin(recipe: Recipe, mode: 'anew' | 'resume'): Promise<void> {
-    if (this.wouldLose(recipe)) throw new ProblemError('source-missing');
+    if (await this.wouldLose(recipe)) throw new ProblemError('source-missing');
     await record([...new Set([...this.staleFor(recipe), ...(mode === 'anew' ? this.having('failed') : [])])], WAITING);
     await batchQueue.tidy(this.project.id);
     await this.store({ recipe, running: true, stall: mode === 'resume' ? await this.countStall() : undefined });

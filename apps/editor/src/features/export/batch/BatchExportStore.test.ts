@@ -7,6 +7,7 @@ import { disk } from '../../../../test/doubles/disk';
 import { phone } from '../../../../test/doubles/phone';
 import { beFree } from '../../../../test/doubles/user';
 import storedQueue from '../../../../test/fixtures/batch-queue-v3.json';
+import { hasResult } from '../../../components/projects/describe';
 import { batches } from '../../../data/batches';
 import { batchQueue } from '../../../data/batchQueue';
 import { newProjectId, outputsFolder } from '../../../data/paths';
@@ -38,6 +39,7 @@ async function create(picked = ['a.jpg', 'b.jpg', 'c.jpg'], style = {}) {
       ? { name, source: null, problem: { code: 'damaged-file' } }
       : { name, source: { uri: `items/${index}`, name, info } },
   );
+  for (const { source } of items) if (source) await files.write(source.uri, 'original', 'utf8');
   const id = newProjectId();
   await projects.create({ id, type: 'timestamp', sources: [items[0].source], edit: edit(style), items });
   return id;
@@ -103,6 +105,7 @@ test('a bad file stops no other, and Retry exports it alone', async () => {
   engine.render.mockRejectedValueOnce(new ProblemError('no-space'));
   const store = await exported(id);
   expect([names(), (await projects.find(id)).state.status]).toEqual([ABC.slice(1), 'failed']);
+  expect([hasResult(await projects.find(id)), (await open(id)).step]).toEqual([true, 'result']);
   await store.retry();
   expect([names(), rendered().slice(3), (await projects.find(id)).state.status]).toEqual([ABC, ['a.jpg'], 'done']);
 });
@@ -206,10 +209,13 @@ test.each([
   expect([rendered().slice(3), (await files.list(outputsFolder(id))).sort()]).toEqual([again, ['1', '2']]);
 });
 
-test('outputs whose originals have been removed are not thrown away for a new export', async () => {
+test.each([
+  ['removed', (id) => projects.removeOriginals(id)],
+  ['lost', () => files.remove('items/1')],
+])('outputs whose originals have been %s are not thrown away for a new export', async (_, lose) => {
   const id = await create();
   await exported(id);
-  await projects.removeOriginals(id);
+  await lose(id);
   const store = await open(id);
   store.choose({ quality: 'low' });
   await store.start();
