@@ -1,12 +1,14 @@
 import { parseEdit, type EditSpec, type Problem } from '@video-stamp/model';
 import type { Project, ProjectSource, ProjectState, ProjectType } from './projects.types';
 
+export const EXPORTING_AGAIN = 'exporting-again';
+
 export type ProjectColumns = {
   type: ProjectType;
   source_uris: string;
   source_details_json: string;
   media_kind: string;
-  status: ProjectState['status'];
+  status: ProjectState['status'] | typeof EXPORTING_AGAIN;
   edit_json: string;
   output_uri: string | null;
   error_msg: string | null;
@@ -28,7 +30,7 @@ export const editColumns = (edit: EditSpec): Partial<ProjectColumns> => ({
 });
 
 export const stateColumns = (state: ProjectState): Partial<ProjectColumns> => ({
-  status: state.status,
+  status: state.status === 'exporting' && state.again ? EXPORTING_AGAIN : state.status,
   error_msg: state.status === 'failed' ? JSON.stringify(state.problem) : null,
   ...(state.status === 'done' && { output_uri: state.outputUri }),
 });
@@ -36,6 +38,7 @@ export const stateColumns = (state: ProjectState): Partial<ProjectColumns> => ({
 function readState({ status, output_uri, error_msg }: ProjectColumns): ProjectState {
   if (status === 'done' && output_uri) return { status, outputUri: output_uri };
   if (status === 'failed' && error_msg) return { status, problem: JSON.parse(error_msg) as Problem };
+  if (status === EXPORTING_AGAIN) return { status: 'exporting', again: true };
   return { status: status === 'exporting' ? status : 'draft' };
 }
 

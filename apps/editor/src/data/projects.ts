@@ -8,6 +8,7 @@ import { emptyExcept } from './emptyExcept';
 import { projectFolder, PROJECTS_FOLDER } from './paths';
 import {
   editColumns,
+  EXPORTING_AGAIN,
   readProject,
   readSources,
   sourceColumns,
@@ -155,7 +156,8 @@ export const projects: Projects = {
     await removeRows(id).then(removeFolder, () => removeFolder().then(() => removeRows(id)));
   },
 
-  exporting: async () => (await rows.where('status', 'exporting')).flatMap(readable),
+  exporting: async () =>
+    [...(await rows.where('status', 'exporting')), ...(await rows.where('status', EXPORTING_AGAIN))].flatMap(readable),
 
   watch: (listener) =>
     rows.watch((all) => listener(all.sort((a, b) => b.columns.updated_at - a.columns.updated_at).map(listed))),
@@ -164,7 +166,7 @@ export const projects: Projects = {
     await store.claim();
     const all = (await rows.all()).map((row) => row.columns);
     const opened = new Set(await openedIds());
-    const used = all.filter(({ id, status }) => opened.has(id) || status === 'exporting');
+    const used = all.filter(({ id, status }) => opened.has(id) || status === 'exporting' || status === EXPORTING_AGAIN);
     for (const { id, output_uri } of used) {
       await keepOneExport(id, output_uri);
       // One that cannot be read keeps its files.
@@ -177,7 +179,10 @@ export const projects: Projects = {
       all.map(({ id }) => projectFolder(id)),
     );
     // These come last and may fail: on a full disk the app must still start, so that projects can be deleted.
-    for (const { id, status } of used) if (status === 'exporting') await update(id, DRAFT).catch(console.warn);
+    for (const { id, status } of used) {
+      if (status === 'exporting') await update(id, DRAFT).catch(console.warn);
+      if (status === EXPORTING_AGAIN) await update(id, { status: 'done' }).catch(console.warn);
+    }
     if (opened.size > 0) await write(() => values.remove(OPENED)).catch(console.warn);
   },
 };

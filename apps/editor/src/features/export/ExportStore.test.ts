@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { DEFAULT_TIMESTAMP, EMPTY_EDIT, instant, ProblemError } from '@video-stamp/model';
 import { beFree, bePro } from '../../../test/doubles/user';
 import { write } from '../../data/database';
@@ -136,4 +137,19 @@ test.each(['interrupted', 'engine-stopped'])('after %s the project is a draft, a
   expect(await storedState(store)).toEqual({ status: 'draft' });
   await (await start(store)).finish();
   expect((await storedState(store)).status).toBe('done');
+});
+
+test.each([
+  ['fails', (render) => render.fail('no-space'), 'failed'],
+  ['is cut off by a kill', () => projects.recover(), 'exporting'],
+])('a second export that %s leaves the project its first', async (_, end, shown) => {
+  const store = await openStore();
+  const { job, finish } = await start(store);
+  await files.write(job.output.uri, 'picture', 'utf8');
+  await finish();
+  const second = await start(store);
+  expect((await projects.exporting()).map(({ id }) => id)).toContain(store.project.id);
+  await end(second);
+  await waitFor(async () => expect(await storedState(store)).toEqual({ status: 'done', outputUri: job.output.uri }));
+  expect([store.state.status, await files.exists(job.output.uri)]).toEqual([shown, true]);
 });

@@ -37,8 +37,8 @@ function jobFor(project: Project, options: ExportOptions): RenderJob {
 }
 
 /**
- * Renders a project, whose stored status follows. An abort returns it at once to draft, or to the export that it had, and nothing is written after
- * that, so a cancelled job cannot overwrite the status of the next.
+ * Renders a project, whose stored status follows. An export that it had stays until this one succeeds. An abort is
+ * stored at once and nothing is written after that, so a cancelled job cannot overwrite the status of the next.
  */
 export async function exportProject(
   project: Project,
@@ -50,10 +50,11 @@ export async function exportProject(
   const leave = (state: Project['state']): void => void projects.setState(project.id, state).catch(console.warn);
   const before = (await projects.find(project.id))?.state;
   if (signal.aborted) throw new ProblemError('cancelled');
-  const goBack = (): void => leave(before?.status === 'done' ? before : { status: 'draft' });
+  const earlier = before?.status === 'done' ? before : undefined;
+  const goBack = (): void => leave(earlier ?? { status: 'draft' });
   signal.addEventListener('abort', goBack);
   try {
-    await projects.setState(project.id, { status: 'exporting' });
+    await projects.setState(project.id, { status: 'exporting', ...(earlier && { again: true }) });
     const job = selfTestStore.withPaths({ ...jobFor(project, options), allowLowerResolution });
     const result = await engine.render(job, { signal, onProgress });
     const { outputUri } = result;
@@ -62,7 +63,7 @@ export async function exportProject(
     await (signal.aborted ? files.remove(outputUri) : projects.setState(project.id, { status: 'done', outputUri }));
     return result;
   } catch (error) {
-    if (!signal.aborted) leave(failedState(toProblem(error)));
+    if (!signal.aborted) leave(earlier ?? failedState(toProblem(error)));
     throw error;
   }
 }
