@@ -87,11 +87,13 @@ test.for([
 
 describe('with an encoder that crops', () => {
   const android = useEngine({ host: 'webview-android' });
+  // Frames pass through a canvas here, which changes strong colours.
+  const args = ['-vf', 'hue=s=0', ...BT709];
 
   test("the self-test's paths give the full size", async () => {
     const paths = choosePaths(await android.engine.selfTest({}));
     expect(paths).toEqual({ pixels: 'planes', encoder: 'aligned' });
-    const source = clip({ size: '426x238' });
+    const source = clip({ size: '426x238', args });
     const { output, ...job } = parseJobFile(recoding(source), 0);
     const files = { sources: [await sourceFile(source)], output: { uri: output, format: 'mp4' } };
     await android.engine.render({ ...job, ...files, paths, allowModified: false });
@@ -99,7 +101,7 @@ describe('with an encoder that crops', () => {
   });
 
   test('a picture that is scaled too keeps its edges', async () => {
-    const source = clip({ size: '1440x1000', seconds: 0.2 });
+    const source = clip({ size: '1440x1000', seconds: 0.2, args });
     const { outputUri } = await android.render(recoding(source, { export: { resolution: '720p' } }));
     const { width, height } = probe(outputUri);
     expect([Math.abs(width - 1037), height]).toEqual([1, 720]);

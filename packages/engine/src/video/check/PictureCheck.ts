@@ -71,7 +71,6 @@ export class PictureCheck {
       packets.some(({ timestamp }) => Math.abs(timestamp * 1000 - atMs) < 0.1),
     );
     await this.verify((await input.getPrimaryVideoTrack())!, held);
-    // The file's check still starts with the first frame.
-    this.samples = this.samples.filter((sample, index) => index === 0 || !held.includes(sample));
+    this.samples = this.samples.filter((sample) => !held.includes(sample));
   }
 }
