@@ -1,18 +1,23 @@
+import type { IHasher } from 'hash-wasm';
 import type { Context } from './context';
 import { loadFillIn } from './loadFillIn';
 
 /** As much as a phone's bridge carries in one message. */
 const CHUNK_BYTES = 1024 * 1024;
 
+/** Each is a WebAssembly instance, which only a full collection frees. */
+const idle: IHasher[] = [];
+
 /** Web Crypto hashes only what is in memory whole, and a clip may be gigabytes. */
 export async function sha256({ uri }: { uri: string }, { io, signal, onProgress }: Context): Promise<string> {
   const { createSHA256 } = await loadFillIn('sha256', io);
-  const [file, hash] = await Promise.all([io.open(uri), createSHA256()]);
+  const [file, hash] = await Promise.all([io.open(uri), idle.pop()?.init() ?? createSHA256()]);
   for (let start = 0; start < file.size; start += CHUNK_BYTES) {
     signal.throwIfAborted();
     const end = Math.min(start + CHUNK_BYTES, file.size);
     hash.update(await file.read(start, end));
     onProgress(end / file.size);
   }
+  idle.push(hash);
   return hash.digest('hex');
 }

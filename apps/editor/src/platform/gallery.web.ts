@@ -11,6 +11,20 @@ const toShareData = async ({ path, mimeType }: ExportedFile): Promise<ShareData>
   files: [new File([await readFile(path)], nameOf(path), { type: mimeType })],
 });
 
+const SLICE_BYTES = 1024 * 1024;
+
+/** Not `file.stream()`: each of those keeps a buffer long after its end, which hundreds of files make large. */
+async function* slicesOf(file: File): AsyncGenerator<Uint8Array> {
+  for (let at = 0; at < file.size; at += SLICE_BYTES)
+    yield new Uint8Array(await file.slice(at, at + SLICE_BYTES).arrayBuffer());
+}
+
+const toEntry = (file: File): { name: string; lastModified: number; input: AsyncIterable<Uint8Array> } => ({
+  name: file.name,
+  lastModified: file.lastModified,
+  input: slicesOf(file),
+});
+
 export const gallery: Gallery = {
   destination: 'downloads',
 
@@ -47,7 +61,7 @@ export const gallery: Gallery = {
           output.enqueue(bytes);
         },
       });
-      await put(to, makeZip(entries).pipeThrough(counting, { signal }));
+      await put(to, makeZip(entries.map(toEntry)).pipeThrough(counting, { signal }));
     },
   },
 };
