@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { startEngine } from '../support/engine';
 import { BT709, makeClip, makePhoto, plainStamp } from '../support/fixtures';
-import { differenceBelowStamp, frameOf, frameTimes, probe, readStamp } from '../support/readers';
+import { differenceBelowStamp, frameOf, frameTimes, maxDifference, pixels, probe, readStamp } from '../support/readers';
 import { amplitude, between, makeSoundClip, onsets, pictureDelay, played, tone } from '../support/sound';
 import { ffmpeg, scratch } from '../support/tools';
 import { useEngine } from '../support/useEngine';
@@ -22,6 +22,16 @@ function processes() {
 
 describe.runIf(process.platform === 'linux')('in WebKitGTK', () => {
   const [webkit, chromium] = [useEngine({ host: 'webkit' }), useEngine()];
+
+  // First, so that its encoder is the first codec that the page uses.
+  test('a slideshow shows each photo', async () => {
+    const sources = ['red', 'blue'].map((name) => makePhoto({ name: `${name}.png`, picture: `color=c=${name}` }));
+    const output = scratch('slides.mp4');
+    await webkit.render({ sources, output, slideshow: { durationsMs: [1000, 1000] } });
+    const centre = (frame) => pixels(frameOf(output, frame), '-gravity', 'Center', '-crop', '8x8+0+0', '-scale', '1x1');
+    expect(maxDifference(centre(0), Uint8Array.of(255, 0, 0))).toBeLessThan(8);
+    expect(maxDifference(centre('last'), Uint8Array.of(0, 0, 255))).toBeLessThan(8);
+  });
 
   test('a turned clip keeps its frames and colours, and gets an upright stamp', async () => {
     const source = makeClip({ size: '854x480', seconds: 0.5, rotation: 90, args: BT709 });
@@ -62,8 +72,8 @@ describe.runIf(process.platform === 'linux')('in WebKitGTK', () => {
     }
   });
 
-  test('stereo sound that is encoded again keeps its sides and its time', async () => {
-    const source = makeSoundClip('stereo.mp4', '-c:a aac', { sound: `${tone('gte(t,1)')}|0` });
+  test.each(['aac', 'libvorbis'])('stereo %s that is encoded again keeps its sides and its time', async (codec) => {
+    const source = makeSoundClip(`${codec}.mkv`, `-c:a ${codec}`, { sound: `${tone('gte(t,1)')}|0` });
     const output = scratch('fast.mp4');
     await webkit.render({ sources: [source], output, edit: { speed: 2 } });
     expect(Number(probe(output).audio.duration)).toBeCloseTo(1.5, 1);

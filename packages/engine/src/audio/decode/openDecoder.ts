@@ -25,7 +25,8 @@ export async function openDecoder(track: InputAudioTrack, io: Io): Promise<RunDe
   if (PCM_AUDIO_CODECS.some((each) => each === codec)) return pcmDecoder(track, config);
 
   const trial = await firstPackets(track);
-  const platform = await platformDecoder(config).catch(() => null);
+  // In WebKitGTK a trial of Vorbis never ends, and the export cannot go on after it.
+  const platform = codec === 'vorbis' ? null : await platformDecoder(config).catch(() => null);
   if (await platform?.decode(trial).catch(() => null)) return platform;
   if (codec === 'aac') return (trial[0] && (await pageAacDecoder(config, trial[0].data, io))) ?? platform;
   return (await loadFillIn(FILL_INS[codec as keyof typeof FILL_INS], io)).open(config);

@@ -1,6 +1,6 @@
 import type { EncodedPacket } from 'mediabunny';
 import type { Pcm } from '../block';
-import { descriptionOf, NO_SOUND, takePcm, type RunDecoder } from './decoder';
+import { descriptionOf, takePcm, type RunDecoder } from './decoder';
 
 /** Timestamps already allow for the start that an Opus decoder would skip. */
 function withoutPreSkip(config: AudioDecoderConfig): AudioDecoderConfig {
@@ -9,8 +9,7 @@ function withoutPreSkip(config: AudioDecoderConfig): AudioDecoderConfig {
 }
 
 async function decodeRun(config: AudioDecoderConfig, packets: EncodedPacket[]): Promise<Pcm[]> {
-  // Vorbis gives nothing for its first packet.
-  const decoded = config.codec === 'vorbis' ? [NO_SOUND] : [];
+  const decoded: Pcm[] = [];
   // An error also rejects the flush.
   const decoder = new AudioDecoder({ output: (data) => decoded.push(takePcm(data)), error: () => {} });
   try {
