@@ -4,6 +4,7 @@ import stored from '../../test/fixtures/database-v1.json';
 import storedSettings from '../../test/fixtures/settings-v2.json';
 import storedDrafts from '../../test/fixtures/drafts-v1.json';
 import fullEdit from '../../test/fixtures/edit-v1.json';
+import exportingAgain from '../../test/fixtures/exporting-again-v3.json';
 import templateFile from '../../test/fixtures/template-v1.json';
 import storedTemplates from '../../test/fixtures/templates-v1.json';
 import watermarks from '../../test/fixtures/watermarks-v1.json';
@@ -120,6 +121,17 @@ test('a draft opens after a start, which keeps its image and clears any other', 
   for (const path of paths) await files.write(path, 'logo', 'utf8');
   await templates.recover();
   expect(await drafts.find(undefined)).toEqual(draft);
+  expect(await Promise.all(paths.map(files.exists))).toEqual([true, false]);
+});
+
+test('a project that was cut off in its second export is done after a start, and keeps the first', async () => {
+  const [{ id, ...columns }] = exportingAgain.projects;
+  await write(() => table('projects').insert(id, columns));
+  const paths = [columns.output_uri, `projects/${id}/exports/b/Roof-stamped.png`];
+  for (const path of paths) await files.write(path, 'export', 'utf8');
+  expect((await projects.find(id)).state).toEqual({ status: 'exporting', again: true });
+  await projects.recover();
+  expect((await projects.find(id)).state).toEqual({ status: 'done', outputUri: columns.output_uri });
   expect(await Promise.all(paths.map(files.exists))).toEqual([true, false]);
 });
 
