@@ -4,7 +4,7 @@ import { sourceFile } from '../support/engine';
 import { engineWith, expectFailure, expectSamePictures, recoding, type Fault } from '../support/faults';
 import { BT709, makeClip, makePhoto } from '../support/fixtures';
 import { frameOf, meanDifference, pixels, probe } from '../support/readers';
-import { scratch } from '../support/tools';
+import { ffmpeg, scratch } from '../support/tools';
 import { useEngine } from '../support/useEngine';
 
 const clip = (options = {}) => makeClip({ size: '328x180', args: BT709, ...options });
@@ -15,6 +15,7 @@ test.for<Fault>([
   { kind: 'stall' },
   { kind: 'flushStall' },
   { kind: 'decoderStall' },
+  { kind: 'decoderError' },
   { kind: 'blackDecoder' },
   { kind: 'grey' },
   { kind: 'colourless' },
@@ -44,6 +45,32 @@ test.for([
   const { render } = await engineWith({ kind, where: 'always' });
   const job = recoding(clip());
   await expectFailure(render(job), job.output, { code });
+});
+
+test('planes with padded rows are read as they are', async () => {
+  const { render } = await engineWith({ kind: 'paddedPlanes' });
+  const source = clip();
+  expectSamePictures((await render(recoding(source))).outputUri, source);
+});
+
+test.for([
+  ['deadCanvas', 'a canvas draws nothing'],
+  ['emptyBitmap', 'the photo could not be drawn'],
+] as const)('%s saves no black photo or slideshow', async ([kind, detail]) => {
+  const { render } = await engineWith({ kind });
+  const photo = makePhoto();
+  const jobs = [
+    { sources: [photo], output: scratch('out.png') },
+    { sources: [photo, photo], output: scratch('out.mp4'), slideshow: { aspect: 'r16_9' } },
+  ];
+  for (const job of jobs)
+    await expectFailure(render(job), job.output, { code: 'output-check-failed', values: { detail } });
+});
+
+test('a sound decoder that gives silence saves no silent file', async () => {
+  const { render } = await engineWith({ kind: 'silentDecoder' });
+  const job = { sources: [clip()], output: scratch('out.mp4'), edit: { speed: 1.5 } };
+  await expectFailure(render(job), job.output, { code: 'output-check-failed' });
 });
 
 test('a long export fails in its first frames', async () => {
@@ -114,6 +141,12 @@ describe('with no fault', () => {
 
   test('the self-test finds nothing', async () => {
     expect(selfTestVerdict(await app.engine.selfTest({}))).toBe('good');
+  });
+
+  test('a black photo is saved, with no mark from the check', async () => {
+    const sources = [makePhoto({ picture: 'color=c=black', size: '64x48' })];
+    const { outputUri } = await app.render({ sources, output: scratch('out.png') });
+    expect(ffmpeg('-i', outputUri, '-pix_fmt', 'rgb24', '-f', 'rawvideo', '-')).toEqual(Buffer.alloc(64 * 48 * 3));
   });
 
   test.for([

@@ -74,6 +74,18 @@ class StallingDecoder extends VideoDecoder {
   }
 }
 
+class FailingDecoder extends VideoDecoder {
+  constructor(private init: VideoDecoderInit) {
+    super(init);
+  }
+
+  configure(config) {
+    super.configure(config);
+    if (!strikes(config)) return;
+    this.decode = () => this.init.error(new DOMException('No decoder is free', 'OperationError'));
+  }
+}
+
 /** Claims AAC at 48 kHz, and gives packets of silence. */
 class SilentEncoder extends EventTarget {
   static isConfigSupported = async (config) => ({ supported: true, config });
@@ -128,9 +140,53 @@ function greyPlanes() {
   };
 }
 
+/** Copies 4:2:0 planes with padded rows. Frames cannot be drawn, so a right file proves that the planes were read. */
+function paddedPlanes() {
+  const { copyTo, allocationSize } = VideoFrame.prototype;
+  function padded({ visibleRect: { width, height } }) {
+    const stride = 128 * Math.ceil((width + 1) / 128);
+    return { layout: [0, 1, 2].map((plane) => ({ offset: plane * stride * (height + 8), stride })) };
+  }
+  VideoFrame.prototype.allocationSize = function () {
+    return allocationSize.call(this, padded(this));
+  };
+  VideoFrame.prototype.copyTo = function (target) {
+    return copyTo.call(this, target, padded(this));
+  };
+  skipDrawing(['drawImage'], (_, source) => source instanceof VideoFrame);
+}
+
+function skipDrawing(methods: string[], skips) {
+  const { prototype } = OffscreenCanvasRenderingContext2D;
+  for (const name of methods) {
+    const draw = prototype[name];
+    prototype[name] = function (...args) {
+      if (!skips(this.canvas, args[0])) draw.apply(this, args);
+    };
+  }
+}
+
+class SilentDecoder extends AudioDecoder {
+  constructor({ output, error }: AudioDecoderInit) {
+    function silence(sound: AudioData) {
+      const { sampleRate, numberOfFrames, numberOfChannels, timestamp } = sound;
+      const data = new Float32Array(numberOfFrames * numberOfChannels);
+      sound.close();
+      output(new AudioData({ format: 'f32-planar', sampleRate, numberOfFrames, numberOfChannels, timestamp, data }));
+    }
+    super({ error, output: silence });
+  }
+}
+
 if (kind === 'greyPlanes') greyPlanes();
+else if (kind === 'paddedPlanes') paddedPlanes();
+else if (kind === 'deadCanvas')
+  skipDrawing(['drawImage', 'fillRect', 'putImageData'], ({ width, height }) => width * height > 500_000);
+else if (kind === 'emptyBitmap') skipDrawing(['drawImage'], (_, source) => source instanceof ImageBitmap);
+else if (kind === 'silentDecoder') Object.assign(self, { AudioDecoder: SilentDecoder });
 else if (kind === 'silence') Object.assign(self, { AudioEncoder: SilentEncoder });
 else if (kind === 'decoderStall') Object.assign(self, { VideoDecoder: StallingDecoder });
+else if (kind === 'decoderError') Object.assign(self, { VideoDecoder: FailingDecoder });
 else if (kind === 'blackDecoder') Object.assign(self, { VideoDecoder: BlackDecoder });
 else Object.assign(self, { VideoEncoder: FaultyEncoder });
 if (typeof document !== 'undefined') runInWorkersToo();

@@ -17,8 +17,13 @@ export type Fault = {
     | 'stall'
     | 'flushStall'
     | 'decoderStall'
+    | 'decoderError'
     | 'blackDecoder'
     | 'greyPlanes'
+    | 'paddedPlanes'
+    | 'deadCanvas'
+    | 'emptyBitmap'
+    | 'silentDecoder'
     | 'silence';
   /** Which video codecs have it. By default, all but those in software. */
   where?: 'hardware' | 'always' | 'above720p';

@@ -14,6 +14,8 @@ const MARGIN_S = 0.125;
 /** About -50 dB: an encoder may round less than this to nothing. */
 const AUDIBLE = 0.003;
 const LEAST_SHARE = 0.05;
+/** Far below any microphone's own noise. */
+const DEAD = 1e-7;
 
 /** Finds the loudest moment in each half of a sound, and listens to the export there. */
 export class SoundCheck {
@@ -44,6 +46,10 @@ export class SoundCheck {
       if (level > this.loudest[half]!.level) this.loudest[half] = { at: start / this.format.sampleRate, level };
       if (this.heard % window === 0) this.energy = 0;
     }
+  }
+
+  get heardNothing(): boolean {
+    return this.loudest.every(({ level }) => level < DEAD);
   }
 
   async verify(track: InputAudioTrack, io: Io): Promise<void> {

@@ -1,4 +1,4 @@
-import { shrinkToFit, type Size } from '@video-stamp/model';
+import { ProblemError, shrinkToFit, type Size } from '@video-stamp/model';
 
 export type Context2d = OffscreenCanvasRenderingContext2D;
 
@@ -12,10 +12,23 @@ export function canvasSizeFor({ width, height }: Size): Size {
   return shrinkToFit(whole, LARGEST_CANVAS);
 }
 
+/** An iPhone that is short of memory still hands out a context, which draws nothing and would be saved as black. */
+function checkDraws(context: Context2d): void {
+  context.save();
+  context.fillStyle = '#ffffff';
+  context.fillRect(0, 0, 1, 1);
+  const [red = 0] = context.getImageData(0, 0, 1, 1).data;
+  context.clearRect(0, 0, 1, 1);
+  context.restore();
+  if (red < 128) throw new ProblemError('output-check-failed', { detail: 'a canvas draws nothing' });
+}
+
 /** A canvas in main memory: we read every one back, which is slow from a GPU. */
 export function createCanvas({ width, height }: Size, { alpha = true }: { alpha?: boolean } = {}): Context2d {
   const context = new OffscreenCanvas(width, height).getContext('2d', { alpha, willReadFrequently: true });
   if (!context) throw new Error(`No canvas of ${width} × ${height} pixels is available`);
+  // A smaller one is empty, or only measures text.
+  if (context.canvas.width * context.canvas.height > 1) checkDraws(context);
   context.imageSmoothingQuality = 'high';
   return context;
 }

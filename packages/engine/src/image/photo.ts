@@ -1,6 +1,6 @@
 import { checkPhotoLimits, ProblemError, type ImageInfo, type Size, type SourceFile } from '@video-stamp/model';
 import type { Io, ReadableFile } from '../context';
-import type { Context2d } from '../draw/canvas';
+import { createCanvas, type Context2d } from '../draw/canvas';
 import { readPhotoMetadata, type PhotoMetadata } from '../metadata/photo';
 import { formatOf } from '../probe/sniff';
 import type { ImageReader, InPlace, StoredImage } from './format';
@@ -52,11 +52,26 @@ async function readPhoto(source: SourceFile, file: ReadableFile, need: 'facts' |
   return { info, metadata, stored, inPlace };
 }
 
+const WITNESS = { width: 4, height: 4 };
+
+/** A bitmap that got no memory draws as nothing. A black photo, unlike it, leaves opaque pixels. */
+function leavesPixels(bitmap: ImageBitmap): boolean {
+  const { width, height } = WITNESS;
+  const context = createCanvas(WITNESS);
+  context.imageSmoothingEnabled = false;
+  context.drawImage(bitmap, 0, 0, width, height);
+  return context.getImageData(0, 0, width, height).data.some((value) => value > 0);
+}
+
 /** A decoded photo. */
 export type DecodedPhoto = Disposable & { paint(context: Context2d): void };
 
 export async function decodePhoto({ stored, metadata }: Photo, upright: Size, io: Io): Promise<DecodedPhoto> {
   const bitmap = await stored.decode(turnedSize(upright, metadata.orientation), io);
+  if (!stored.mayBeTransparent && !leavesPixels(bitmap)) {
+    bitmap.close();
+    throw new ProblemError('output-check-failed', { detail: 'the photo could not be drawn' });
+  }
   return {
     paint: (context) => drawUpright(context, bitmap, metadata.orientation),
     [Symbol.dispose]: () => bitmap.close(),

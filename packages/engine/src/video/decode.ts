@@ -3,6 +3,7 @@ import type { VideoSample } from 'mediabunny';
 import { asDamage } from '../clip/input';
 import { toSourceMs, type Clip } from '../clip/openClip';
 import { endOf, SLIVER_S } from '../clip/timeline';
+import { DeviceFault } from '../device/fault';
 import { watchEach } from '../device/watchdog';
 import { sampleSinkOf } from './sampleSink';
 
@@ -28,6 +29,9 @@ async function* startedSamples({ video }: Clip, span: Span, inSoftware: boolean)
       }
     }
   } catch (error) {
+    // A hardware decoder that is busy or too small fails just as it does on a damaged file.
+    if (error instanceof DOMException && !inSoftware)
+      throw new DeviceFault('decoder', 'damaged-file', asDamage(error).problem.values);
     throw asDamage(error);
   }
 }

@@ -1,3 +1,5 @@
+import { watch } from '../device/watchdog';
+
 const SIDE = 32;
 /** One H.264 key frame of that many pixels each way, which are twice as wide as they are high. */
 const WIDE_PIXELS = 'AAAAAWdCwArZCWxAQAAAAwBAAAAMg8SJkgAAAAFoy4PLIAAAAWWIhArxGKAAJAMcAAQ644AAl8SddeA=';
@@ -16,7 +18,7 @@ async function trialHeight(): Promise<number | undefined> {
     decoder.configure({ codec: 'avc1.42c00a', codedWidth: SIDE, codedHeight: SIDE });
     const data = Uint8Array.from(atob(WIDE_PIXELS), (character) => character.charCodeAt(0));
     decoder.decode(new EncodedVideoChunk({ type: 'key', timestamp: 0, data }));
-    await decoder.flush();
+    await watch('decoder', decoder.flush());
   } finally {
     if (decoder.state !== 'closed') decoder.close();
   }

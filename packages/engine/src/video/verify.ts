@@ -3,7 +3,8 @@ import { MP4, type InputAudioTrack, type InputVideoTrack } from 'mediabunny';
 import type { Sound } from '../audio/sound';
 import { openInput } from '../clip/input';
 import type { Io, ReadableFile } from '../context';
-import { failedCheck } from '../device/fault';
+import { DeviceFault, failedCheck } from '../device/fault';
+import { testSound } from '../selfTest/sound';
 import type { PictureCheck } from './check/PictureCheck';
 
 export type Expected = {
@@ -46,6 +47,11 @@ async function verifySound(audio: InputAudioTrack | null, sound: Sound | null, i
   const soundMs = (await audio.computeDuration()) * 1000;
   if (Math.abs(soundMs - sound.endMs) > SOUND_TOLERANCE_MS) throw fault(`${Math.round(soundMs)} ms of sound`);
   await sound.check?.verify(audio, io);
+  if (!sound.check?.heardNothing) return;
+  // Only a known tone tells a silent source from a decoder that gives silence.
+  await testSound(io).catch((error: unknown) => {
+    if (error instanceof DeviceFault) throw error;
+  });
 }
 
 /** Reopens an export, since an encoder can drop frames, or give blank ones or silence, without a word. */
