@@ -5,13 +5,20 @@ import { isDomError, openFile, openFolder, readFile, unlessMissing } from './opf
 import { folderOf, nameOf } from './pathParts';
 import { takePicked } from './pickedFiles.web';
 
+/** The browser copies a blob by itself, and none of its bytes pass through the page. */
+async function writeBlob(target: FileSystemWritableFileStream, blob: Blob): Promise<void> {
+  // Chromium would report a disk that fills during the copy as a blob that cannot be read.
+  await target.truncate(blob.size);
+  await target.write(blob);
+  await target.close();
+}
+
 export async function put(path: string, contents: Blob | ReadableStream<Uint8Array>): Promise<void> {
   // Not awaited: Firefox leaves this pending until the user answers its question.
   void navigator.storage.persist();
   try {
     const target = await (await openFile(path, { create: true })).createWritable();
-    // The browser copies a blob by itself, and none of its bytes pass through the page.
-    await (contents instanceof Blob ? target.write(contents).then(() => target.close()) : contents.pipeTo(target));
+    await (contents instanceof Blob ? writeBlob(target, contents) : contents.pipeTo(target));
   } catch (error) {
     await files.remove(path);
     throw isDomError(error, 'QuotaExceededError') ? new ProblemError('no-space') : error;
