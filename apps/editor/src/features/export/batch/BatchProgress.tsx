@@ -8,15 +8,25 @@ import { Actions } from '../Panel';
 import { Progress } from '../Progress';
 import type { BatchExportStore } from './BatchExportStore';
 import { FileList } from './FileList';
+import { useCalmly } from './useCalmly';
 
 type Props = { store: BatchExportStore };
+
+type Figures = Pick<BatchExportStore, 'progress' | 'leftMs'> & { done: number };
+
+const figuresOf = ({ progress, leftMs, batch }: BatchExportStore): Figures => ({
+  progress,
+  leftMs,
+  done: batch.settled,
+});
 
 const Overall = observer(function Overall({ store }: Props): ReactElement {
   const { t } = useTranslation(['batchExport', 'exporting']);
   const { batch, activity } = store;
+  const { progress, leftMs, done } = useCalmly(store, figuresOf);
   const total = batch.tasks.length;
   const titles = {
-    exporting: t('ofTotal', { done: batch.settled, total }),
+    exporting: t('ofTotal', { done, total }),
     packing: t('packing'),
     saving: t('exporting:saving'),
   };
@@ -24,8 +34,8 @@ const Overall = observer(function Overall({ store }: Props): ReactElement {
     <View style={styles.overall}>
       <Progress
         title={titles[activity ?? 'exporting']}
-        progress={store.progress}
-        leftMs={store.leftMs}
+        progress={progress}
+        leftMs={leftMs}
         leaveText={t('leave')}
         onLeave={() => store.cancel()}
       />

@@ -1,0 +1,15 @@
+import { reaction, untracked } from 'mobx';
+import { useEffect, useState } from 'react';
+import type { BatchExportStore } from './BatchExportStore';
+
+const EVERY_MS = 500;
+
+/**
+ * What `read` gives, at most twice a second. Small photos finish far oftener than that, and drawing the screen for each
+ * would take more time and memory than exporting them.
+ */
+export function useCalmly<Value>(store: BatchExportStore, read: (store: BatchExportStore) => Value): Value {
+  const [value, setValue] = useState(() => untracked(() => read(store)));
+  useEffect(() => reaction(() => read(store), setValue, { delay: EVERY_MS, fireImmediately: true }), [store, read]);
+  return value;
+}
