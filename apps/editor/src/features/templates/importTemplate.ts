@@ -38,14 +38,12 @@ async function unpack(path: string, folder: string): Promise<Template> {
 
 /** Adds the template in a file that the user picks. Null if none is picked. A failure changes nothing. */
 export async function importTemplate(): Promise<Template | null> {
-  const picked = await picker
-    .document(checkTemplateFileSize)
-    .catch(rewording('empty-file', new ProblemError('template-file-empty')));
+  const picked = await picker.document(checkTemplateFileSize);
   if (!picked) return null;
   const folder = newPathIn(SCRATCH_FOLDER);
   try {
     const path = newPathIn(folder);
-    await files.adopt(picked, path);
+    await files.adopt(picked, path).catch(rewording('empty-file', new ProblemError('template-file-empty')));
     return await unpack(path, folder);
   } finally {
     await files.remove(folder);
