@@ -5,14 +5,14 @@ const folder = document.querySelector<HTMLMetaElement>('meta[name="engine-folder
 
 let connection: Engine | null = connect();
 
-/** When its worker dies, the next call starts another. */
+/** When its worker dies or hangs, the next call starts another. */
 function connect(): Engine {
   const worker = new Worker(`${folder}worker.js`);
-  worker.addEventListener('error', () => {
+  const assetsUrl = new URL(`${folder}assets/`, location.href).href;
+  return connectWorker(worker, { kind: 'opfs', assetsUrl }, () => {
     worker.terminate();
     connection = null;
   });
-  return connectWorker(worker, { kind: 'opfs', assetsUrl: new URL(`${folder}assets/`, location.href).href });
 }
 
 export const engine: Engine = toEngine((name, ...rest) => (connection ??= connect())[name](...rest));

@@ -29,6 +29,7 @@ export async function workerHost(): Promise<Host> {
   return {
     page: RELAY_PAGE,
     routes: async (path, ...rest) => (path === 'worker.js' ? script : files(path, ...rest)),
-    connect: (socket, baseUrl) => loans.lendTo(connectWorker(relayedWorker(socket), { kind: 'http', baseUrl })),
+    connect: (socket, baseUrl) =>
+      loans.lendTo(connectWorker(relayedWorker(socket), { kind: 'http', baseUrl }, () => socket.terminate())),
   };
 }

@@ -91,6 +91,17 @@ describe('calls', () => {
     expect(disk.has('out')).toBe(false);
   });
 
+  test('reject and leave no file if the worker hangs, though its page still answers pings', async () => {
+    vi.useFakeTimers();
+    const { engine, disk, restart, startPage } = setUp();
+    startPage({ render: writeThenHang });
+    const problem = problemOf(engine.render(JOB));
+    await vi.advanceTimersByTimeAsync(181_000);
+    expect(await problem).toEqual({ code: 'engine-stopped' });
+    expect(restart).toHaveBeenCalledOnce();
+    expect(disk.has('out')).toBe(false);
+  });
+
   test('leave an existing output alone if they fail before touching it', async () => {
     const { engine, disk, startPage } = setUp({ out: noise(3) });
     startPage({ render: (io) => io.open('in') });
@@ -208,7 +219,12 @@ describe('lost messages', () => {
   test('are not suspected of a page that only takes long', async () => {
     vi.useFakeTimers();
     const { engine, restart, startPage } = setUp();
-    startPage({ render: () => new Promise((resolve) => setTimeout(resolve, 600_000, 'done')) });
+    async function render(io, { onProgress }) {
+      for (let step = 0; step < 5; step++)
+        await new Promise((resolve) => setTimeout(resolve, 120_000)).then(() => onProgress(step / 5));
+      return 'done';
+    }
+    startPage({ render });
     const call = engine.render(JOB);
     await vi.runAllTimersAsync();
     expect([await call, restart.mock.calls]).toEqual(['done', []]);

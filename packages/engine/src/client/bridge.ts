@@ -13,7 +13,7 @@ export type BridgeOptions = {
   files: HostFiles;
   /** The WebView's `postMessage`. */
   send(message: string): void;
-  /** Replaces the WebView, whose page no longer answers or whose worker has stopped. */
+  /** Replaces the WebView, whose page no longer answers or whose worker has stopped or hangs. */
   restart(): void;
   /** The page can no longer be seen. */
   onHidden?(): void;
@@ -56,7 +56,7 @@ export function createBridge({ files, send, restart, onHidden }: BridgeOptions):
     };
     const opened: Session = {
       page: '',
-      peer: createPeer<EngineCalls, FileCalls>(fileHandlers(files, loans), post),
+      peer: createPeer<EngineCalls, FileCalls>(fileHandlers(files, loans), post, startAfresh),
       channel: createChannel((envelope) => send(seal({ ...envelope, page: opened.page })), hear),
       outbox: [],
       running: 0,

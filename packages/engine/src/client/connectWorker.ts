@@ -11,10 +11,17 @@ export type WorkerLike = {
   addEventListener(type: 'error', listener: () => void): void;
 };
 
-export function connectWorker(worker: WorkerLike, files: WorkerFiles): Engine {
-  const peer = createPeer<EngineCalls, Record<never, never>>({}, (message) => worker.postMessage(message));
+/** `onLost` must end a worker that has died or hangs. Its calls reject, and so does every later one. */
+export function connectWorker(worker: WorkerLike, files: WorkerFiles, onLost: () => void): Engine {
+  const peer = createPeer<EngineCalls, Record<never, never>>({}, (message) => worker.postMessage(message), lose);
+
+  function lose(): void {
+    peer.close();
+    onLost();
+  }
+
   worker.addEventListener('message', ({ data }) => peer.receive(fromWire<PeerMessage>(data)));
-  worker.addEventListener('error', () => peer.close());
+  worker.addEventListener('error', lose);
   worker.postMessage(JSON.stringify({ type: 'start', files } satisfies StartMessage));
   return toEngine(peer.call);
 }

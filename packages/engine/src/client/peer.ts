@@ -1,5 +1,6 @@
 import { ProblemError, toProblem, type Problem } from '@video-stamp/model';
 import type { CallOptions } from '../api';
+import { watchSilence } from './silence';
 import { toWire } from './wire';
 
 export type CallTable = Record<string, { request: unknown; result: unknown }>;
@@ -20,6 +21,7 @@ export type Handlers<Table extends CallTable> = {
 export type PeerMessage =
   | { type: 'call'; id: number; name: string; request: unknown }
   | { type: 'abort'; id: number }
+  | { type: 'working' }
   | { type: 'progress'; id: number; fraction: number }
   | { type: 'result'; id: number; result?: unknown }
   | { type: 'problem'; id: number; problem: Problem };
@@ -36,13 +38,15 @@ const ABORT_GRACE_MS = 700;
 
 type Pending = { resolve(result: unknown): void; reject(error: Error): void; options: CallOptions };
 
-/** One end of a channel of strings on which both ends call each other. */
+/** One end of a channel of strings on which both ends call each other. `onHung` says that the other has gone silent. */
 export function createPeer<Remote extends CallTable, Local extends CallTable>(
   handlers: Handlers<Local>,
   send: (message: string) => void,
+  onHung?: () => void,
 ): Peer<Remote> {
   const pending = new Map<number, Pending>();
   const serving = new Map<number, AbortController>();
+  const silence = onHung && watchSilence(onHung);
   let nextId = 0;
   let closed = false;
 
@@ -63,12 +67,14 @@ export function createPeer<Remote extends CallTable, Local extends CallTable>(
     try {
       return await new Promise((resolve, reject) => {
         pending.set(id, { resolve, reject, options });
+        silence?.setWaiting(true);
         post({ type: 'call', id, name, request });
       });
     } catch (error) {
       throw options.signal?.aborted ? new ProblemError('cancelled') : error;
     } finally {
       pending.delete(id);
+      silence?.setWaiting(pending.size > 0);
       options.signal?.removeEventListener('abort', abort);
       if (grace !== undefined) clearTimeout(grace);
     }
@@ -89,7 +95,10 @@ export function createPeer<Remote extends CallTable, Local extends CallTable>(
 
   function receive(message: PeerMessage): void {
     if (closed) return;
+    silence?.heard();
     switch (message.type) {
+      case 'working':
+        return;
       case 'call':
         return void serve(message.id, message.name, message.request);
       case 'abort':

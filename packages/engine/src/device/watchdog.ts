@@ -1,5 +1,6 @@
 import type { Io } from '../context';
 import { DeviceFault } from './fault';
+import { pulse } from './pulse';
 
 const TICK_MS = 250;
 /** A tick that comes later than this found the app suspended, or the thread at work in a wasm codec. */
@@ -33,6 +34,7 @@ function tickSoon(): void {
 
 /** Says that a codec of this kind has taken or given a packet. */
 export function signOfLife(codec: Codec): void {
+  pulse();
   for (const wait of waits) if (wait.codec === codec) wait.idleMs = 0;
 }
 
@@ -66,6 +68,7 @@ export async function* watchEach<Item>(codec: Codec, items: AsyncIterable<Item>)
 }
 
 function transfer<Result>(work: Promise<Result>): Promise<Result> {
+  pulse();
   transfers++;
   return work.finally(() => transfers--);
 }

@@ -3,6 +3,7 @@ import { createPeer, type Calls, type Peer, type PeerMessage } from '../../clien
 import type { FileCalls, PageMessage, StartMessage } from '../../client/protocol';
 import { fromWire } from '../../client/wire';
 import type { Io } from '../../context';
+import { onPulse } from '../../device/pulse';
 import { bridgeIo } from './bridgeIo';
 import { engineHandlers } from './engineHandlers';
 import { httpIo } from './httpIo';
@@ -26,6 +27,7 @@ function start({ data, ports: [page] }: MessageEvent<string>): void {
   const io: Io = { ...openIo(files, (...call) => peer.call(...call)), decodeSoundFile: page && decodeOnPage(page) };
   const peer: Peer<FileCalls> = createPeer<FileCalls, EngineCalls>(engineHandlers(io), (text) => postMessage(text));
   addEventListener('message', (event: MessageEvent<string>) => peer.receive(fromWire<PeerMessage>(event.data)));
+  onPulse(() => postMessage(JSON.stringify({ type: 'working' } satisfies PeerMessage)));
   if (files.kind === 'bridge') postMessage(JSON.stringify({ type: 'ready' } satisfies PageMessage));
 }
 
