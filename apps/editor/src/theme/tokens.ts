@@ -61,6 +61,9 @@ export const typography = {
   eyebrow: { fontSize: 12, lineHeight: 16, fontWeight: '600', letterSpacing: 1.2, textTransform: 'uppercase' },
 } as const;
 
+/** Headings are large already, so they grow less with the user's text size, as the systems' own do. */
+export const maxTextScale: Partial<Record<keyof typeof typography, number>> = { display: 1.35, title: 1.7 };
+
 export const iconSize = { xs: 12, sm: 18, md: 22, lg: 28, xl: 40 } as const;
 
 /** How wide content may grow on a tablet. */

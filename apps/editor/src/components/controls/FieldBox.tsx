@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { typeSize } from '../../theme/textScale';
 import { radius, space, TARGET, typography } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { Text } from '../Text';
@@ -37,7 +38,7 @@ export const inputStyle = {
   padding: 0,
   outlineWidth: 0,
   outlineStyle: 'solid',
-  fontSize: typography.body.fontSize,
+  fontSize: typeSize(typography.body.fontSize),
 } as const;
 
 const styles = StyleSheet.create({
