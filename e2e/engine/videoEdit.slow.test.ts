@@ -215,6 +215,14 @@ describe('edits that need no new pixels', () => {
     expect(frameTimes(output)).toEqual(frameTimes(source).map((time) => expect.closeTo(time, 4)));
   });
 
+  test("a camera's own data in the packets is not copied along, since it can hold a location", async () => {
+    const note = 'h264_metadata=sei_user_data=00112233-4455-6677-8899-aabbccddeeff+48.85837N';
+    const source = counter({}, '-bsf:v', note);
+    expect(readFileSync(source).includes('48.85837N')).toBe(true);
+    const output = await edited(source, { audioMode: 'mute' });
+    expect(readFileSync(output).includes('48.85837N')).toBe(false);
+  });
+
   test("footage behind the source's own edit list is not copied along", async () => {
     const output = await edited(setEditList(counter(), [[0.5, 2]]), { audioMode: 'mute' });
     expect(framesIn(output)).toEqual(run(15, 45));

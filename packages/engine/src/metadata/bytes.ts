@@ -4,6 +4,9 @@ export const utf8 = (text: string): Bytes => new TextEncoder().encode(text);
 
 export const textOf = (bytes: Uint8Array): string => new TextDecoder().decode(bytes);
 
+export const hexOf = (bytes: Iterable<number>): string[] =>
+  Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0'));
+
 /** Big-endian, as is `u32`. */
 export const u16 = (value: number): Bytes => Uint8Array.of(value >> 8, value);
 

@@ -1,6 +1,7 @@
+import { formatOffset } from '@video-stamp/model';
 import { viewOf } from '../probe/boxes';
 import { textOf } from './bytes';
-import { offsetText, withZone, type CameraClues } from './cameraClues';
+import { withZone, type CameraClues } from './cameraClues';
 import { fieldText } from './fileMetadata';
 
 // These are read here, and not by the photos' EXIF reader, since it knows neither a directory with no header, nor
@@ -38,7 +39,7 @@ function exifClues(tiff: Uint8Array, start: number, little: boolean): CameraClue
   const canon = make === 'Canon' && note ? directoryAt(tiff, note.byteOffset - tiff.byteOffset, little) : undefined;
   const timeInfo = canon?.get(CANON_TIME_INFO);
   // Canon's offset includes the summer hour.
-  const canonZone = timeInfo?.length === 16 ? offsetText(viewOf(timeInfo).getInt32(4, little)) : undefined;
+  const canonZone = timeInfo?.length === 16 ? formatOffset(viewOf(timeInfo).getInt32(4, little)) : undefined;
   const date = withZone(
     textIn(exif, EXIF.original) ?? textIn(root, EXIF.original),
     textIn(exif, EXIF.offset) ?? canonZone,
@@ -72,7 +73,7 @@ export function nikonClues(box: Uint8Array): CameraClues {
   const world = values.get(NIKON.worldTime);
   // Nikon's offset leaves out the summer hour, which has a flag of its own.
   const minutes = world?.length === 4 ? viewOf(world).getInt16(0) + (world[2] === 1 ? 60 : 0) : NaN;
-  const zone = Math.abs(minutes) <= 14 * 60 && minutes % 15 === 0 ? offsetText(minutes) : textIn(values, NIKON.zone);
+  const zone = Math.abs(minutes) <= 14 * 60 && minutes % 15 === 0 ? formatOffset(minutes) : textIn(values, NIKON.zone);
   return {
     date: withZone(textIn(values, NIKON.original), zone),
     make: textIn(values, NIKON.make),

@@ -13,7 +13,7 @@ import type { Splicer } from '../clip/Splicer';
 import { endOf, SLIVER_S } from '../clip/timeline';
 import { lengthSizeOf } from '../h264/stream';
 import { typeOf, UNIT, unitsIn } from '../h264/units';
-import { avchdClues } from '../metadata/avchd';
+import { mayHoldLocation } from '../metadata/userData';
 import type { Pictures } from './writeMp4';
 
 /** Baseline, Main and High: 8-bit 4:2:0, which everything plays. */
@@ -59,9 +59,10 @@ async function cleanRun(sink: EncodedPacketSink, from: number, to: number): Prom
 }
 
 function startsAfresh({ data }: EncodedPacket, lengthSize: number): boolean {
-  // A camcorder's own notes in the packets can hold a location.
-  const hasNotes = Object.keys(avchdClues(data, lengthSize)).length > 0;
-  return !hasNotes && [...unitsIn(data, lengthSize)].some(({ unit }) => typeOf(unit) === UNIT.idrSlice);
+  return (
+    !mayHoldLocation(data, lengthSize) &&
+    [...unitsIn(data, lengthSize)].some(({ unit }) => typeOf(unit) === UNIT.idrSlice)
+  );
 }
 
 const trackTimes = ({ video }: Clip, { start, end }: Stretch): [number, number, number] => {
