@@ -2,7 +2,7 @@ import { button, expect, FREE_USER, openTab, test } from '../support';
 
 test.use(FREE_USER);
 
-test('on a fresh install, Templates and Projects show their empty states', async ({ page }) => {
+test('1. Empty start', async ({ page }) => {
   await openTab(page, 'Templates');
   await expect(page.getByRole('heading', { name: 'No templates yet – design one' })).toBeVisible();
   await expect(button(page, 'Design a template')).toBeVisible();

@@ -4,7 +4,7 @@ import { centreOf, slider, touch } from '../watermarkSupport';
 
 test.use(FREE_USER);
 
-test('8. GIF trim: frames 10 to 30 give 21 frames with the original delays', async ({ page }) => {
+test('8. GIF trim', async ({ page }) => {
   const source = makeGif({ frames: 40, delays: [4, 0, 12, 7, 30] });
   await importFile(page, source, 'GIF Edit');
   const [first, last] = [slider(page, 'First frame'), slider(page, 'Last frame')];

@@ -3,7 +3,7 @@ import { buyWithTestCard, expectNoPro, receipt } from '../upgradeSupport';
 
 test.use(FREE_USER);
 
-test('offline, Purchase says "No connection, try again" and changes nothing', async ({ page, context }) => {
+test('10. Offline payment', async ({ page, context }) => {
   await page.route('**/api/product', (route) => route.abort('internetdisconnected'));
   await page.goto('/upgrade');
   await expect(page.getByText('The price could not be loaded')).toBeVisible();
