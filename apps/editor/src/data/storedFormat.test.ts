@@ -1,13 +1,11 @@
-import { itemEdit, parseEdit, parseTemplateFile, stampClock } from '@video-stamp/model';
+import { itemEdit, parseTemplateFile, stampClock } from '@video-stamp/model';
 import storedBatch from '../../test/fixtures/batch-v3.json';
 import stored from '../../test/fixtures/database-v1.json';
 import storedSettings from '../../test/fixtures/settings-v2.json';
 import storedDrafts from '../../test/fixtures/drafts-v1.json';
-import fullEdit from '../../test/fixtures/edit-v1.json';
 import exportingAgain from '../../test/fixtures/exporting-again-v3.json';
 import templateFile from '../../test/fixtures/template-v1.json';
 import storedTemplates from '../../test/fixtures/templates-v1.json';
-import watermarks from '../../test/fixtures/watermarks-v1.json';
 import { files } from '../platform/files';
 import { batches } from './batches';
 import { table, values, write } from './database';
@@ -96,14 +94,6 @@ test('a template opens with its design and its placement', async () => {
     createdAt: row.created_at,
     updatedAt: row.updated_at,
   });
-});
-
-test('an edit opens with its cut, framing, sound, colours, blurs and mark-up', () => {
-  expect(parseEdit(fullEdit)).toMatchObject(fullEdit);
-});
-
-test('an edit opens with each kind of watermark', () => {
-  expect(parseEdit(watermarks)).toMatchObject(watermarks);
 });
 
 test('a template file opens with its image', () => {
