@@ -1,6 +1,6 @@
 const { dirname } = require('node:path');
 
-const ES_MODULES = ['react-native', '@react-native', '@react-navigation', 'expo', '@expo', 'mobx', 'birpc'];
+const ES_MODULES = ['react-native', '@react-native', '@react-navigation', 'expo', '@expo', 'mobx'];
 
 const double = (name) => `<rootDir>/test/doubles/${name}`;
 

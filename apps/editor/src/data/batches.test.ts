@@ -18,9 +18,13 @@ test('removing originals spares each file whose export is not there', async () =
   const items = await makeBatch('kept');
   const outputUri = 'projects/kept/outputs/0.jpg';
   await files.write(outputUri, 'stamped', 'utf8');
-  await batches.setExport(items[0].id, { status: 'done', outputUri });
-  await batches.setExport(items[1].id, { status: 'done', outputUri: 'projects/kept/outputs/gone.jpg' });
-  await batches.setExport(items[2].id, { status: 'failed', error: { code: 'no-space' } });
+  await batches.setExports(
+    new Map([
+      [items[0].id, { status: 'done', outputUri }],
+      [items[1].id, { status: 'done', outputUri: 'projects/kept/outputs/gone.jpg' }],
+      [items[2].id, { status: 'failed', error: { code: 'no-space' } }],
+    ]),
+  );
   await projects.setState('kept', { status: 'done', outputUri });
   await projects.removeOriginals('kept');
   expect(await missingSources(await projects.find('kept'))).toEqual([{ ...items[0].source, removed: true }]);

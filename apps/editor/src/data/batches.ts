@@ -63,9 +63,6 @@ export const batches = {
       );
     }),
 
-  setExport: (itemId: string, change: Partial<ItemExport>): Promise<void> =>
-    batches.setExports(new Map([[itemId, change]])),
-
   /** Undefined until some are saved. */
   exportOptions: async (projectId: string): Promise<unknown> =>
     parseJson((await projectRows.find(projectId))?.columns.batch_export_json ?? null),

@@ -2,7 +2,6 @@ import Joi from 'joi';
 import { colour, ignored, placementKeys } from '../edit/fields';
 import { MARK_FONTS } from '../edit/fonts';
 import { DEFAULT_STICKER, STICKERS } from '../image/stickers';
-import { validate } from '../validate';
 import { isBlankText } from './blank';
 import {
   BACKGROUNDS,
@@ -94,5 +93,3 @@ export const stickerSchema = markUp
     sticker: Joi.valid(...STICKERS).required(),
     color: colour.default(DEFAULT_STICKER.color),
   });
-
-export const parseDesign = (value: unknown): Design => validate(designSchema, value);

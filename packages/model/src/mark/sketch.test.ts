@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { markPlacementSchema, parseDesign } from './schema';
+import { validate } from '../validate';
+import { designSchema, markPlacementSchema } from './schema';
 import {
   designOfSketch,
   EMPTY_SKETCH,
@@ -18,7 +19,7 @@ const sketchOf = (layers) => ({ ...EMPTY_SKETCH, layers: layers.map((layer, id) 
 
 test.each(STARTERS)('the %s starter can be saved as it is', (id) => {
   const { design, placement } = starterOf(id, (word) => word);
-  expect(parseDesign(design)).toEqual(design);
+  expect(validate(designSchema, design)).toEqual(design);
   expect(markPlacementSchema.validate(placement)).toEqual({ value: placement });
 });
 
@@ -45,7 +46,7 @@ test('no pose and no fitting gives a layer that cannot be saved', () => {
   const poses = fc.record({ x: any, y: any, size: any, rotationDeg: any });
   fc.assert(
     fc.property(poses, fc.record({ width: side, height: side }), (pose, shape) => {
-      expect(() => parseDesign({ layers: [fitLayer(poseLayer(logo, pose), shape)] })).not.toThrow();
+      expect(() => validate(designSchema, { layers: [fitLayer(poseLayer(logo, pose), shape)] })).not.toThrow();
     }),
     seeded,
   );

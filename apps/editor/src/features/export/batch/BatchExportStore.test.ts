@@ -163,7 +163,7 @@ test('a stored queue resumes, and passes over a file at which the app has died a
   await batchQueue.save(id, storedQueue.queue);
   const [first] = await batches.items(id);
   await files.write(storedQueue.item.outputUri, 'a', 'utf8');
-  await batches.setExport(first.id, storedQueue.item);
+  await batches.setExports(new Map([[first.id, storedQueue.item]]));
   const store = await open(id);
   expect(store.batch.rows.map(({ status }) => status)).toEqual(['done', 'failed', 'done']);
   expect(jobs().map((job) => [job.sources[0].name, job.export.resolution, job.language])).toEqual([
