@@ -84,7 +84,18 @@ test('shifts the clock, adds lines, and leaves the location out unless it is kep
   const lineFlags = ['--note', 'North site', '--name', '--counter', '--coordinates', '--mark-changed'];
   const flags = ['--shift', '-1d2h', '--format', 'dd/MM/yyyy HH:mm', '--resolution', '720p', '--report', 'r.csv'];
 
-  const { lines } = await run(['stamp', 'gate.jpg', '--out', 'out', ...PLAIN_STAMP, ...flags, ...lineFlags]);
+  // The counter passes over a file that cannot be opened, as the app's does.
+  writeFileSync(path('torn.jpg'), readFileSync(path('gate.jpg')).subarray(0, 2000));
+  const { lines } = await run([
+    'stamp',
+    'gate.jpg',
+    'torn.jpg',
+    '--out',
+    'out',
+    ...PLAIN_STAMP,
+    ...flags,
+    ...lineFlags,
+  ]);
 
   const output = path(lines[0].output);
   const text = tool('tesseract', output, '-', '--psm', 6).toString();
@@ -93,6 +104,7 @@ test('shifts the clock, adds lines, and leaves the location out unless it is kep
   expect(tagsOf(output).GPSLatitude).toBeUndefined();
   expect(readCsv(path('r.csv'))).toMatchObject([
     { capture_time: '2024-03-04T12:07:00', time_source: 'embedded + shifted', shifted_seconds: '-93600', latitude: '' },
+    { name: 'torn.jpg', status: 'failed' },
   ]);
 });
 

@@ -1,3 +1,4 @@
+export * from './batch/counters';
 export * from './batch/item';
 export * from './batch/itemChange';
 export * from './batch/itemTime';

@@ -1,4 +1,4 @@
-import { extensionOf, outputStem, safeStem, stemOf, type OutputFormat } from '@video-stamp/model';
+import { extensionOf, safeStem, stemOf, type OutputFormat } from '@video-stamp/model';
 import { lightFormat } from 'date-fns/lightFormat';
 import { randomUUID } from 'expo-crypto';
 
@@ -38,8 +38,8 @@ export const sourcePath = (id: string, name: string): string => `${projectFolder
 export const newPathIn = (folder: string, name = ''): string => `${folder}/${randomUUID()}${extensionOf(name)}`;
 
 /** A new path at each call, so that an export never writes over the one before it. */
-export const outputPath = (id: string, sourceName: string, format: OutputFormat): string =>
-  `${exportsFolder(id)}/${randomUUID()}/${outputStem(sourceName)}.${format}`;
+export const outputPath = (id: string, stem: string, format: OutputFormat): string =>
+  `${exportsFolder(id)}/${randomUUID()}/${stem}.${format}`;
 
 export const outputsFolder = (id: string): string => `${projectFolder(id)}/outputs`;
 

@@ -21,7 +21,7 @@ async function create() {
   return projects.create({ id, type: 'timestamp', sources, edit: EMPTY_EDIT });
 }
 
-const exportOf = (id) => put(outputPath(id, 'a.jpg', 'jpg'));
+const exportOf = (id) => put(outputPath(id, 'a', 'jpg'));
 const stateOf = async (id) => (await projects.find(id)).state;
 
 function watched() {
@@ -134,7 +134,7 @@ test('an original is removed only when its export is done and there', async () =
   const { id, sources } = await create();
   const survives = () => projects.removeOriginals(id).then(() => files.exists(sources[0].uri));
   expect(await survives()).toBe(true);
-  await projects.setState(id, { status: 'done', outputUri: outputPath(id, 'lost.jpg', 'jpg') });
+  await projects.setState(id, { status: 'done', outputUri: outputPath(id, 'lost', 'jpg') });
   expect(await survives()).toBe(true);
   await projects.setState(id, { status: 'done', outputUri: await exportOf(id) });
   expect(await projects.exportedWithOriginals()).toEqual([id]);

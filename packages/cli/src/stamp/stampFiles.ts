@@ -1,12 +1,14 @@
 import { basename, join } from 'node:path';
 import type { Engine } from '@video-stamp/engine/client';
 import {
+  batchCounters,
   DEFAULT_EXPORT,
   itemEdit,
   outputStems,
   runBatch,
   type BatchOutcome,
   type BatchProgress,
+  type Counter,
   type EditSpec,
   type MediaInfo,
 } from '@video-stamp/model';
@@ -32,13 +34,31 @@ type Run = {
   onProgress?(progress: BatchProgress): void;
 };
 
-export function stampFiles(
+/** The first file prints the total, so every file is opened before any is stamped. */
+async function countersOf(inputs: Input[], engine: Engine): Promise<(Counter | undefined)[]> {
+  const opens: boolean[] = [];
+  for (const { path, error } of inputs) {
+    opens.push(
+      !error &&
+        (await sourceFile(path)
+          .then(engine.inspect)
+          .then(Boolean, () => false)),
+    );
+  }
+  return batchCounters(opens);
+}
+
+export async function stampFiles(
   inputs: Input[],
   { engine, edit, flags, outputs, onSettled, onProgress }: Run,
 ): Promise<void> {
   const { language, allowModified = false, keepLocation = false } = flags;
   const { resolution = DEFAULT_EXPORT.resolution, quality = DEFAULT_EXPORT.quality } = flags;
-  const stems = outputStems(inputs.map(({ path }) => basename(path)));
+  const stems = outputStems(
+    inputs.map(({ path }) => basename(path)),
+    edit,
+  );
+  const counters = flags.counter ? await countersOf(inputs, engine) : [];
   const details = new Map<number, MediaInfo | undefined>();
 
   return runBatch(inputs, {
@@ -62,7 +82,7 @@ export function stampFiles(
             output: { uri, format: info.format },
             edit: flags.size === undefined ? itemEdit(edit, null, info) : edit,
             export: { resolution, quality, keepLocation },
-            counter: { number: index + 1, total: inputs.length },
+            counter: counters[index],
             language,
             allowModified,
           },

@@ -1,9 +1,19 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { parseEdit } from '../edit/schema';
 import { outputStems } from './fileNames';
 
+const STAMPED = parseEdit({ overlays: [{ kind: 'timestamp' }] });
+
+test.each([[[]], [[{ kind: 'watermark', text: 'Shop' }]]])(
+  'a copy with no time on it is not called stamped: %j',
+  (overlays) => {
+    expect(outputStems(['gate.jpg', 'gate.jpg'], parseEdit({ overlays }))).toEqual(['gate-edited', 'gate-edited-2']);
+  },
+);
+
 test('namesakes are told apart by their extension, then by a number', () => {
-  expect(outputStems(['gate.jpg', 'IMG_1.HEIC', 'IMG_1.JPG', 'img_1.jpg', 'GATE.JPG'])).toEqual([
+  expect(outputStems(['gate.jpg', 'IMG_1.HEIC', 'IMG_1.JPG', 'img_1.jpg', 'GATE.JPG'], STAMPED)).toEqual([
     'gate-stamped',
     'IMG_1-stamped-heic',
     'IMG_1-stamped-jpg',
@@ -19,7 +29,7 @@ test.each([
   ['a\u200db.jpg', 'ab.jpg'],
   [`${'x'.repeat(60)}1.jpg`, `${'x'.repeat(60)}2.jpg`],
 ])('%s and %s would be one file', (...names) => {
-  expect(outputStems(names)[1]).toMatch(/-stamped-2$/);
+  expect(outputStems(names, STAMPED)[1]).toMatch(/-stamped-2$/);
 });
 
 test('no two names collide, and each fits a file system', () => {
@@ -38,7 +48,7 @@ test('no two names collide, and each fits a file system', () => {
   );
   const name = fc.array(piece, { maxLength: 4 }).map((pieces) => pieces.join(''));
   const property = fc.property(fc.array(name, { maxLength: 40, size: 'max' }), (names) => {
-    const stems = outputStems(names);
+    const stems = outputStems(names, STAMPED);
     expect(new Set(stems.map((stem) => stem.normalize().toLowerCase())).size).toBe(names.length);
     for (const stem of stems) expect(Buffer.byteLength(`${stem}.jpg`) <= 255 && !/^\.|\//.test(stem)).toBe(true);
   });

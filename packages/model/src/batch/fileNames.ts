@@ -1,3 +1,6 @@
+import { stampsOf } from '../edit/overlays';
+import type { EditSpec } from '../edit/types';
+
 // File systems allow 255 bytes, and a character takes up to 4.
 const MAX_STEM_CHARACTERS = 56;
 // It holds a letter, so that the end of `Visit 2024.03.05` is not taken for one.
@@ -17,8 +20,9 @@ export const stemOf = (name: string): string => safeStem(name.replace(EXTENSION,
 /** In lower case and with its dot, or empty. */
 export const extensionOf = (name: string): string => EXTENSION.exec(name)?.[0].toLowerCase() ?? '';
 
-/** The name of a file's export, without its extension. */
-export const outputStem = (name: string): string => `${stemOf(name)}-stamped`;
+/** The name of a file's export, without its extension. Only one that shows a time is called stamped. */
+export const outputStem = (name: string, edit: EditSpec): string =>
+  `${stemOf(name)}-${stampsOf(edit).length > 0 ? 'stamped' : 'edited'}`;
 
 /** The same for names that some file system takes for one: Apple's ignore case, normal form and invisible marks. */
 const folded = (name: string): string =>
@@ -34,18 +38,18 @@ const folded = (name: string): string =>
  * and failing that by a number. Pass every file, also those that fail or are left out: a name then depends on nothing
  * but the list, so a second run gives each file the name that it had.
  */
-export function outputStems(names: readonly string[]): string[] {
+export function outputStems(names: readonly string[], edit: EditSpec): string[] {
   const extensions = new Map<string, Set<string>>();
   const groups = names.map((name) => {
-    const key = folded(outputStem(name));
+    const key = folded(stemOf(name));
     const group = extensions.get(key) ?? new Set<string>();
     extensions.set(key, group.add(extensionOf(name)));
     return group;
   });
   const counts = new Map<string, number>();
   return names.map((name, index) => {
-    // An extension called "stamped" is too long to be one, so no file's plain name ends as these do.
-    const stem = outputStem(name) + (groups[index]!.size > 1 ? extensionOf(name).replace('.', '-') : '');
+    // "stamped" and "edited" are too long to be extensions, so no file's plain name ends as these do.
+    const stem = outputStem(name, edit) + (groups[index]!.size > 1 ? extensionOf(name).replace('.', '-') : '');
     const count = (counts.get(folded(stem)) ?? 0) + 1;
     counts.set(folded(stem), count);
     return count === 1 ? stem : `${stem}-${count}`;

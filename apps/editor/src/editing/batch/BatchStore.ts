@@ -1,4 +1,5 @@
 import {
+  batchCounters,
   changeItem,
   itemEdit,
   tidyAdjustments,
@@ -66,8 +67,7 @@ export class BatchStore {
 
   /** The shown file's number among them. One that is left out has none. */
   get counter(): Counter | undefined {
-    const number = this.included.indexOf(this.index) + 1;
-    return number > 0 ? { number, total: this.included.length } : undefined;
+    return batchCounters(this.history.present().choices.map(({ leftOut }) => !leftOut))[this.index];
   }
 
   /** The places of those whose time is missing or estimated. */

@@ -1,6 +1,7 @@
 import type { CallOptions } from '@video-stamp/engine/client';
 import {
   allowedJob,
+  outputStem,
   parseEdit,
   ProblemError,
   toProblem,
@@ -27,7 +28,7 @@ function jobFor(project: Project, options: ExportOptions): RenderJob {
   const format = formatOf(project);
   return allowedJob(entitlementStore.value, {
     sources: [toJobSource(first), ...rest.map(toJobSource)],
-    output: { uri: outputPath(id, show ? 'slideshow' : first.name, format), format },
+    output: { uri: outputPath(id, show ? 'slideshow' : outputStem(first.name, edit), format), format },
     edit: parseEdit(edit),
     ...(show && { slideshow: toSlideshow(show) }),
     export: options,

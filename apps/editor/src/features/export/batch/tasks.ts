@@ -1,5 +1,6 @@
 import {
   allowedJob,
+  batchCounters,
   itemEdit,
   outputFormatOf,
   outputStems,
@@ -31,13 +32,15 @@ export type Task = Readonly<{
 
 /** A task for each item, or null for one that is left out or could not be opened. */
 export function tasksOf(project: Project, items: readonly BatchItem[]): (Task | null)[] {
-  const stems = outputStems(items.map(({ name }) => name));
-  const total = items.filter((item) => isOpened(item) && !item.leftOut).length;
-  let number = 0;
-  return items.map(({ source, order, leftOut, adjustments }, index) => {
-    if (!source || leftOut) return null;
+  const stems = outputStems(
+    items.map(({ name }) => name),
+    project.edit,
+  );
+  const counters = batchCounters(items.map((item) => isOpened(item) && !item.leftOut));
+  return items.map(({ source, order, adjustments }, index) => {
+    const counter = counters[index];
+    if (!source || !counter) return null;
     const edit = itemEdit(project.edit, adjustments, source.info);
-    const counter = { number: ++number, total };
     const format = outputFormatOf(source.info);
     const name = `${stems[index]}.${format}`;
     const output = { uri: batchOutputPath(project.id, order, name), format };
