@@ -16,6 +16,7 @@ export * from './edit/reframe';
 export * from './edit/schema';
 export * from './edit/trim';
 export * from './edit/types';
+export { aacBitrate } from './export/bitrate';
 export * from './export/estimate';
 export * from './export/job';
 export * from './export/selfTest';

@@ -34,7 +34,8 @@ export type VideoInfo = Facts & {
   frameRate: number;
   /** Set if the clip is mirrored or has cuts, which many players ignore. */
   playersDiffer?: true;
-  audio: { codec: string; channels: number } | null;
+  /** A stored project may lack `bitrate`. */
+  audio: { codec: string; channels: number; bitrate?: number } | null;
 };
 export type GifInfo = Facts & {
   kind: 'gif';

@@ -6,6 +6,9 @@ import { readVideoMetadata, type FileMetadata } from '../metadata/video';
 /** Writers split an edit list to bridge a dropped frame too, which is no cut. */
 const SHORTEST_CUT_MS = 100;
 
+/** About a second: outside MP4, each is read along with the pictures around it. */
+const SOUND_PACKETS = 50;
+
 function cutsIn({ video: { segments } }: Clip): Cut[] {
   const firstLead = segments[0]!.from - segments[0]!.at;
   const cuts = segments.map(({ from, at }) => ({ atMs: toSourceMs(at), aheadMs: toSourceMs(from - at - firstLead) }));
@@ -30,6 +33,7 @@ export async function describeClip(
     audio: audio && {
       codec: String((await audio.track.getCodec()) ?? (await audio.track.getInternalCodecId())),
       channels: await audio.track.getNumberOfChannels(),
+      bitrate: Math.round((await audio.track.computePacketStats(SOUND_PACKETS)).averageBitrate),
     },
     capture: metadata.capture && withCuts(metadata.capture, cutsIn(clip)),
     hasLocation: Boolean(metadata.location),

@@ -1,7 +1,8 @@
 import type { EditSpec } from '../edit/types';
 import type { ImageInfo, MediaInfo } from '../media';
+import { clipBytes } from './clipEstimate';
 import type { ExportOptions, Quality } from './job';
-import { aacBitrate, keepsPhotoPixels, outputFormatOf, planExport, planVideo } from './plan';
+import { keepsPhotoPixels, outputFormatOf, planExport } from './plan';
 import { keptFrames } from './stretch';
 
 const JPEG_BYTES_PER_PIXEL: Record<Quality, number> = { low: 0.09, medium: 0.15, high: 0.22 };
@@ -17,12 +18,7 @@ function pngBytesPerPixel({ bitsPerPixel, bytes, width, height }: ImageInfo): nu
 
 /** About how large the export will be. */
 export function estimateBytes(source: MediaInfo, options: ExportOptions, edit: EditSpec): number {
-  if (source.kind === 'video') {
-    const { bitrate, durationMs, sound, keepsPixels } = planVideo(source, options, edit);
-    if (keepsPixels && source.codec === 'avc') return Math.round((source.bytes * durationMs) / source.durationMs);
-    const soundRate = sound.kind === 'none' ? 0 : aacBitrate(sound.kind === 'own' ? (source.audio?.channels ?? 2) : 2);
-    return Math.round(((bitrate + soundRate) / 8) * (durationMs / 1000));
-  }
+  if (source.kind === 'video') return clipBytes(source, options, edit);
   const { width, height } = planExport(source, options, edit).size;
   if (source.kind === 'gif') {
     const { start, end } = keptFrames(source.delaysMs.length, edit);

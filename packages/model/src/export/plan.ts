@@ -9,6 +9,7 @@ import type { GifInfo, MediaInfo, VideoInfo } from '../media';
 import { ProblemError } from '../problem';
 import type { OutputMs } from '../units';
 import { VIDEO_LIMITS } from '../videoLimits';
+import { clipBitrate } from './bitrate';
 import type { ExportOptions, OutputFormat, Quality, Resolution } from './job';
 import { keptFrames, planSound, stretchOf, toOutputMs, trimPastEnd, type SoundPlan, type Stretch } from './stretch';
 
@@ -34,8 +35,6 @@ export function videoBitrate({ width, height }: Size, frameRate: number, quality
   const pace = (clamp(frameRate, 10, MAX_FRAME_RATE) / 30) ** 0.6;
   return Math.round(Math.max(400e3, BITRATE_AT_1080P30[quality] * area * pace));
 }
-
-export const aacBitrate = (channels: number): number => (channels === 1 ? 96e3 : 192e3);
 
 export type VideoPlan = {
   kind: 'video';
@@ -64,7 +63,7 @@ export function planVideo(source: VideoInfo, { resolution, quality }: ExportOpti
     stretch,
     durationMs: toOutputMs(stretch.end, stretch),
     frameRate,
-    bitrate: videoBitrate(size, frameRate, quality),
+    bitrate: clipBitrate(source, edit, { size, frameRate }, quality),
     sound: planSound(source, edit),
     keepsPixels:
       edit.overlays.length === 0 &&

@@ -1,7 +1,7 @@
 import { stampsOf } from '../edit/overlays';
 import type { EditSpec } from '../edit/types';
 import type { ExportOptions } from '../export/job';
-import { aacBitrate } from '../export/plan';
+import { aacBitrate } from '../export/bitrate';
 import type { Size } from '../geometry/shapes';
 import type { Notice } from '../problem';
 import type { CaptureTime } from '../time/capture';
