@@ -6,15 +6,13 @@ import { toSourceMs } from '../clip/openClip';
 import { endOf, placeTrack, type Placed } from '../clip/timeline';
 import type { Context, Io, ReadableFile } from '../context';
 import { withBlockCache } from '../probe/cachedFile';
+import { readTypeHead } from '../probe/sniff';
 import { chooseSoundTrack } from './chooseTrack';
 import { soundFormatName } from './codec';
 import { withSoundLabelled } from './labelSound';
 
 /** A file that is used for its sound alone. Its sound starts at time 0. */
 export type SoundFile = Disposable & Placed<InputAudioTrack>;
-
-/** As much as `file-type` asks for. */
-const HEAD_BYTES = 4100;
 
 const ABOUT_SOUND_FILE: Partial<Record<ProblemCode, ProblemCode>> = {
   'source-missing': 'sound-file-missing',
@@ -31,7 +29,7 @@ export function aboutSoundFile(error: unknown): unknown {
 }
 
 async function whyUnreadable(file: ReadableFile): Promise<ProblemError> {
-  const type = await fileTypeFromBuffer(await file.read(0, Math.min(file.size, HEAD_BYTES)));
+  const type = await fileTypeFromBuffer(await readTypeHead(file));
   if (!type || !/^(audio|video)\//.test(type.mime)) return new ProblemError('sound-file-no-sound');
   if (SOUND_FORMATS.some(({ mimeType }) => mimeType === type.mime) && type.ext !== 'mp2') {
     return new ProblemError('damaged-file');

@@ -1,6 +1,6 @@
 import { ProblemError, type MediaKind } from '@video-stamp/model';
 import { fileTypeFromBuffer } from 'file-type';
-import type { ReadableFile } from '../context';
+import type { Bytes, ReadableFile } from '../context';
 import { isTransportStream } from './transportStream';
 
 /** As much as `file-type` asks for. */
@@ -15,10 +15,12 @@ const OTHERS = [
   { ext: 'dv', mime: 'video/dv', starts: ['\x1f\x07\0\x3f', '\x1f\x07\0\xbf'] },
 ];
 
+export const readTypeHead = (file: ReadableFile): Promise<Bytes> => file.read(0, Math.min(file.size, HEAD_BYTES));
+
 /** A file's format by its usual extension, from its first bytes. */
 export async function formatOf(file: ReadableFile): Promise<string> {
   if (file.size === 0) throw new ProblemError('empty-file');
-  const head = await file.read(0, Math.min(file.size, HEAD_BYTES));
+  const head = await readTypeHead(file);
   const type =
     (await fileTypeFromBuffer(head)) ??
     OTHERS.find(({ starts }) => starts.includes(String.fromCharCode(...head.subarray(0, 4))));

@@ -16,9 +16,40 @@ export const placementKeys = ({ anchor, opacity }: Placement & { opacity: number
   opacity: Joi.number().min(0).max(1).default(opacity),
 });
 
-/** Fields that belong to another kind of overlay. They are dropped, while a misspelt one is refused. */
-export const ignored = (...names: string[]): Joi.PartialSchemaMap =>
+const ignored = (...names: string[]): Joi.PartialSchemaMap =>
   Object.fromEntries(names.map((name) => [name, Joi.any().strip()]));
+
+// Each kind of overlay starts from these and puts its own over them. So a field of another kind is dropped, while a
+// misspelt one is refused.
+export const otherOverlayKeys = ignored(
+  'scale',
+  'rotationDeg',
+  'repeat',
+  'gridSpacing',
+  'stagger',
+  'text',
+  'style',
+  'imageUri',
+  'design',
+  'templateId',
+  'sticker',
+  'color',
+);
+export const otherStyleKeys = ignored(
+  'outlineColor',
+  'sizePt',
+  'boxColor',
+  'format',
+  'zone',
+  'source',
+  'customEpochMs',
+  'running',
+  'note',
+  'showName',
+  'showCounter',
+  'showCoordinates',
+  'markChanged',
+);
 
 const fraction = Joi.number().min(0).max(1).required();
 

@@ -9,7 +9,7 @@ import { customTimeFault } from '../time/customTime';
 import { formatProblem, STAMP_ZONES } from '../time/format';
 import { validate } from '../validate';
 import { DEFAULT_STYLE, DEFAULT_TIMESTAMP, EMPTY_EDIT } from './defaults';
-import { colour, ignored, placementKeys, region } from './fields';
+import { colour, otherOverlayKeys, otherStyleKeys, placementKeys, region } from './fields';
 import { STAMP_FONTS } from './fonts';
 import {
   AUDIO_MODES,
@@ -39,6 +39,7 @@ const format = Joi.string().custom((value: string, helpers) => {
 });
 
 const style = Joi.object({
+  ...otherStyleKeys,
   font: Joi.valid(...STAMP_FONTS).default(DEFAULT_STYLE.font),
   sizePt: Joi.number().min(SIZE_PT_RANGE.min).max(SIZE_PT_RANGE.max).default(DEFAULT_STYLE.sizePt),
   color: colour.default(DEFAULT_STYLE.color),
@@ -62,10 +63,10 @@ const style = Joi.object({
 }).default();
 
 const timestamp = Joi.object({
+  ...otherOverlayKeys,
   kind: Joi.valid('timestamp').required(),
   ...placementKeys(DEFAULT_TIMESTAMP),
   style,
-  ...ignored('scale', 'rotationDeg', 'repeat', 'gridSpacing', 'stagger', 'templateId', 'text'),
 });
 
 const overlay = Joi.alternatives().conditional('.kind', {

@@ -1,10 +1,13 @@
 import Joi from 'joi';
+import { stampsOf } from '../edit/overlays';
 import { editSchema } from '../edit/schema';
-import type { EditSpec } from '../edit/types';
+import type { EditSpec, StampStyle } from '../edit/types';
 import { BLUR_RADIUS_RANGE, type BlurLayer } from '../image/blurs';
 import { LANGUAGES, type Language } from '../language';
 import { ProblemError } from '../problem';
 import { SLIDE_COUNT, SLIDE_MS, slideshowSchema, type Slideshow } from '../slideshow/settings';
+import { customTimeFault } from '../time/customTime';
+import { SECOND_MS } from '../units';
 import { validate } from '../validate';
 import { DEFAULT_EXPORT, QUALITIES, RESOLUTIONS, type Counter, type ExportOptions } from './job';
 
@@ -21,17 +24,8 @@ export type JobFile = {
 };
 
 const jobFileSchema = Joi.object<JobFile>({
-  sources: Joi.array()
-    .items(Joi.string())
-    .required()
-    .when('slideshow', {
-      is: Joi.exist(),
-      then: Joi.array().min(SLIDE_COUNT.min).max(SLIDE_COUNT.max),
-      otherwise: Joi.array()
-        .length(1)
-        .messages({ 'array.length': '{{#label}} must be one file, unless the job has "slideshow"' }),
-    }),
-  slideshow: slideshowSchema,
+  sources: Joi.array().items(Joi.string()).min(1).max(SLIDE_COUNT.max).required(),
+  slideshow: slideshowSchema.when('sources', { is: Joi.array().min(SLIDE_COUNT.min), then: Joi.object().default() }),
   output: Joi.string().required(),
   edit: editSchema.default(),
   language: Joi.valid(...LANGUAGES),
@@ -54,6 +48,13 @@ function startsOutside(blur: BlurLayer): boolean {
   return corners.every((corner) => Math.max(...corner) > 1);
 }
 
+/** 1973 in seconds, and the second day of 1970 in milliseconds. */
+const LEAST_EPOCH_SECONDS = 1e8;
+
+/** A time given in seconds would be stamped as a day in January 1970. */
+const isInSeconds = ({ source, customEpochMs = 0 }: StampStyle, nowMs: number): boolean =>
+  source !== 'fileTime' && customEpochMs >= LEAST_EPOCH_SECONDS && !customTimeFault(customEpochMs * SECOND_MS, nowMs);
+
 export function parseJobFile(value: unknown, nowMs: number): JobFile {
   const job = validate(jobFileSchema, value, { nowMs });
   const invalid = (detail: string): ProblemError => new ProblemError('invalid-edit', { detail });
@@ -61,7 +62,11 @@ export function parseJobFile(value: unknown, nowMs: number): JobFile {
   if (stray >= 0) throw invalid(`"edit.blurs[${stray}]" lies outside the picture; give its place in fractions of it`);
   const wide = job.edit.blurs.findIndex((blur) => blur.shape !== 'box' && blur.radius > BLUR_RADIUS_RANGE.max);
   if (wide >= 0) throw invalid(`"edit.blurs[${wide}].radius" must be less than or equal to ${BLUR_RADIUS_RANGE.max}`);
+  if (stampsOf(job.edit).some(({ style }) => isInSeconds(style, nowMs)))
+    throw invalid('"customEpochMs" seems to be in seconds; multiply it by 1000');
   if (!job.slideshow) return job;
+  if (job.sources.length < SLIDE_COUNT.min)
+    throw invalid(`"sources" must hold at least ${SLIDE_COUNT.min} photos for a slideshow`);
   const { durationsMs = job.sources.map(() => SLIDE_MS.usual) } = job.slideshow as Partial<Slideshow>;
   if (durationsMs.length !== job.sources.length)
     throw invalid('"slideshow.durationsMs" must have one length for each source');

@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import { colour, ignored, placementKeys } from '../edit/fields';
+import { colour, otherOverlayKeys, otherStyleKeys, placementKeys } from '../edit/fields';
 import { MARK_FONTS } from '../edit/fonts';
 import { DEFAULT_STICKER, STICKERS } from '../image/stickers';
 import { isBlankText } from './blank';
@@ -28,11 +28,11 @@ const text = Joi.string()
   .custom((value: string, { message }) => (isBlankText(value) ? message({ custom: '{{#label}} is blank' }) : value));
 
 const textStyle = Joi.object({
+  ...otherStyleKeys,
   font: Joi.valid(...MARK_FONTS).default(DEFAULT_TEXT_STYLE.font),
   color: colour.default(DEFAULT_TEXT_STYLE.color),
   outlineColor: colour.empty(null),
   shadow: Joi.boolean().default(DEFAULT_TEXT_STYLE.shadow),
-  ...ignored('sizePt', 'boxColor', 'format', 'zone', 'source', 'customEpochMs', 'running'),
 }).default();
 
 const forKind = (kind: string, schema: Joi.Schema): Joi.Schema =>
@@ -57,16 +57,20 @@ export const designSchema = Joi.object<Design>({
     .default([...DEFAULT_BG_COLORS]),
 });
 
-export const markPlacementSchema = Joi.object<MarkPlacement>({
+const markPlacementKeys = {
   ...placementKeys(DEFAULTS),
   scale: Joi.number().min(SCALE_RANGE.min).max(SCALE_RANGE.max).default(DEFAULTS.scale),
   rotationDeg,
   repeat: Joi.valid(...REPEAT_MODES).default(DEFAULTS.repeat),
   gridSpacing: Joi.number().min(GRID_SPACING_RANGE.min).max(GRID_SPACING_RANGE.max).default(DEFAULTS.gridSpacing),
   stagger: Joi.boolean().default(DEFAULTS.stagger),
-});
+};
 
-export const watermarkSchema = (markPlacementSchema as Joi.ObjectSchema)
+export const markPlacementSchema = Joi.object<MarkPlacement>(markPlacementKeys);
+
+const mark = Joi.object({ ...otherOverlayKeys, ...markPlacementKeys });
+
+export const watermarkSchema = mark
   .keys({
     kind: Joi.valid('watermark').required(),
     text: text.empty(null),
@@ -78,7 +82,7 @@ export const watermarkSchema = (markPlacementSchema as Joi.ObjectSchema)
   .xor('text', 'imageUri', 'design');
 
 /** Unlike a watermark, these are solid unless told otherwise. */
-const markUp = (markPlacementSchema as Joi.ObjectSchema).fork('opacity', (opacity) => opacity.default(1));
+const markUp = mark.fork('opacity', (opacity) => opacity.default(1));
 
 export const textOverlaySchema = markUp.keys({
   kind: Joi.valid('text').required(),
