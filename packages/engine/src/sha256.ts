@@ -1,9 +1,7 @@
 import type { IHasher } from 'hash-wasm';
+import { CHUNK_BYTES } from './client/protocol';
 import type { Context } from './context';
 import { loadFillIn } from './loadFillIn';
-
-/** As much as a phone's bridge carries in one message. */
-const CHUNK_BYTES = 1024 * 1024;
 
 /** Each is a WebAssembly instance, which only a full collection frees. */
 const idle: IHasher[] = [];
