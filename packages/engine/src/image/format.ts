@@ -7,8 +7,13 @@ export type InPlace = {
   /** How much of the file is the picture. */
   bytes: number;
   isSrgb: boolean;
-  /** The upright file. Null if the photo has to be decoded after all, which also tells if it is damaged. */
-  overlaid(drawings: Drawing[], exif: Bytes, context: Context): Promise<Bytes | null>;
+  /** Starts to look through the blocks, which goes on while the overlays are drawn. */
+  start(io: Io): Promise<Rewriting>;
+};
+
+export type Rewriting = Disposable & {
+  /** The upright file, piece by piece. Null if the photo has to be decoded after all, which also tells if it is damaged. */
+  overlaid(drawings: Drawing[], exif: Bytes, context: Context): Promise<AsyncIterable<Bytes> | null>;
 };
 
 /** A photo file that has been looked through but not decoded. Its size is as stored, before EXIF's orientation. */

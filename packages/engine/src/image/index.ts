@@ -26,6 +26,8 @@ export async function renderImage(
   const photo = await openPhoto(source, file);
   const capture = jobCapture(job, photo.info.capture, Date.now());
   const { size, jpegQuality } = planImage(photo.info, job.export, job.edit);
+  const keepsBlocks = job.output.format === 'jpg' && keepsPhotoPixels(photo.info, job.export, job.edit);
+  using rewriting = keepsBlocks ? await photo.inPlace?.start(context.io) : undefined;
   const overlays = await prepareOverlays(job, { capture, location: photo.info.location }, size, context);
   const metadata = { ...photo.metadata, capture, location: job.export.keepLocation ? photo.metadata.location : null };
   context.signal.throwIfAborted();
@@ -37,11 +39,9 @@ export async function renderImage(
   });
 
   async function saveInPlace(): Promise<number | null> {
-    const { inPlace, info } = photo;
-    if (!inPlace || job.output.format !== 'jpg' || !keepsPhotoPixels(info, job.export, job.edit)) return null;
-    const exif = exifBlock(metadata, size, inPlace.isSrgb);
-    const jpeg = await inPlace.overlaid(overlays.drawingsAt(0 as SourceMs), exif, stage(0.1, 0.4));
-    return jpeg && savePieces([jpeg], size, job.output, context);
+    const exif = exifBlock(metadata, size, photo.inPlace?.isSrgb);
+    const pieces = await rewriting?.overlaid(overlays.drawingsAt(0 as SourceMs), exif, stage(0.1, 0.95));
+    return pieces ? savePieces(pieces, size, job.output, context) : null;
   }
 
   async function saveDecoded(): Promise<number> {

@@ -48,7 +48,7 @@ export function saveScene(
 
 /** Writes a picture's file and opens it again to check it. Gives its length. */
 export async function savePieces(
-  pieces: AsyncIterable<Bytes> | Bytes[],
+  pieces: AsyncIterable<Bytes>,
   size: Size,
   output: Output,
   { io, signal }: Context,

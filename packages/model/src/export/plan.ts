@@ -97,6 +97,7 @@ export function keepsPhotoPixels(source: Size, options: ExportOptions, edit: Edi
     edit.rotation === 0 &&
     edit.blurs.length === 0 &&
     blurringMarksOf(edit).length === 0 &&
+    !edit.overlays.some((layer) => layer.kind !== 'timestamp' && layer.repeat === 'grid') &&
     colourMatrix(edit) === null &&
     options.quality === 'high'
   );

@@ -33,7 +33,7 @@ function codesOf(definition: Definition): Code[] {
 export function readDefinitions(body: Bytes, definitions: Map<number, Definition>): void {
   for (let at = 0; at + 17 <= body.length;) {
     const end = body.subarray(at + 1, at + 17).reduce((sum, count) => sum + count, at + 17);
-    definitions.set(body[at]!, body.subarray(at + 1, end));
+    definitions.set(body[at]!, body.slice(at + 1, end));
     at = end;
   }
 }

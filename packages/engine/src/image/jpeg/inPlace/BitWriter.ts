@@ -1,22 +1,18 @@
 import type { Bytes } from '../../../context';
 import { BLOCK_ROOM, peek } from '../bits';
 import { END_OF_BLOCK, SIXTEEN_ZEROS } from '../huffman';
-import { END_OF_IMAGE, nextFull } from '../segments';
+import { nextFull } from '../segments';
 
 /** With the bits of a byte that is not full yet, this many fit in a word. */
 const MOST_AT_ONCE = 24;
 
 /** Writes a scan. Tables of `codes` are from `codesBySymbol`, and tokens from `tokenOf`. */
 export class BitWriter {
-  private view: DataView<ArrayBuffer>;
+  private view = new DataView(new ArrayBuffer(0));
   private at = 0;
   /** The last bits written, and how many of them are in a byte that is not full yet. */
   private pending = 0;
   private count = 0;
-
-  constructor(expectedBytes: number) {
-    this.view = new DataView(new ArrayBuffer(Math.ceil(expectedBytes)));
-  }
 
   makeRoom(blocks: number): void {
     const needed = this.at + (blocks + 1) * BLOCK_ROOM;
@@ -30,6 +26,14 @@ export class BitWriter {
     const code = codes[(zeros << 4) | (token >> 16)]!;
     this.put(code >> 5, code & 31);
     this.put(token & 0xffff, token >> 16);
+  }
+
+  /** Whether `putToken` would write just the source's bits from `start` to `end`. */
+  static isToken(codes: Int32Array, token: number, source: DataView, start: number, end: number): boolean {
+    const code = codes[token >> 16]!;
+    const length = (code & 31) + (token >> 16);
+    if (length !== end - start || length > MOST_AT_ONCE) return false;
+    return peek(source, start) >>> (32 - length) === (((code >> 5) << (token >> 16)) | (token & 0xffff));
   }
 
   /** A block's AC tokens. `used` has a bit for each one that is not zero; the others are not looked at. */
@@ -76,21 +80,24 @@ export class BitWriter {
     this.put(peek(source, start) >>> (32 - (end - start)), end - start);
   }
 
-  /** The whole file: what was written is filled up to a byte with ones, and a zero is stuffed after each 0xff. */
-  finish(header: Bytes): Bytes {
+  /** Fills the last byte up with ones. */
+  end(): void {
     if (this.count > 0) this.put(0xff >> this.count, 8 - this.count);
+  }
+
+  /** The full bytes that were written since the last time, with a zero stuffed after each 0xff. */
+  take(): Bytes {
     const plain = new DataView(this.view.buffer, 0, this.at);
     const cuts = [0];
     for (let at = nextFull(plain, 0); at < this.at; at = nextFull(plain, at + 1)) cuts.push(at + 1);
-    const length = header.length + this.at + cuts.length - 1 + END_OF_IMAGE.length;
-    this.makeRoom((length - this.at) / BLOCK_ROOM);
-    const file = new Uint8Array(this.view.buffer, 0, length);
-    for (let i = cuts.length - 1; i >= 0; i--)
-      file.copyWithin(header.length + cuts[i]! + i, cuts[i]!, cuts[i + 1] ?? this.at);
-    for (let i = 1; i < cuts.length; i++) file[header.length + cuts[i]! + i - 1] = 0;
-    file.set(header);
-    file.set(END_OF_IMAGE, length - END_OF_IMAGE.length);
-    return file;
+    const stuffed = new Uint8Array(this.at + cuts.length - 1);
+    stuffed.set(new Uint8Array(plain.buffer, 0, this.at));
+    for (let i = cuts.length - 1; i > 0; i--) {
+      stuffed.copyWithin(cuts[i]! + i, cuts[i]!, cuts[i + 1] ?? this.at);
+      stuffed[cuts[i]! + i - 1] = 0;
+    }
+    this.at = 0;
+    return stuffed;
   }
 
   private put(bits: number, length: number): void {

@@ -1,9 +1,8 @@
 import type { Axes } from '../../orientation';
-import { peek, tokenOf, valueOfToken } from '../bits';
-import { END_OF_BLOCK, lookUp, type SymbolTable } from '../huffman';
-import { toCoefficients, toSamples, ZIGZAG } from './dct';
-import type { BlockInk } from './ink';
-import { TRANSPOSED } from './layout';
+import { tokenOf, valueOfToken } from '../bits';
+import { END_OF_BLOCK, QUICK_BITS, type SymbolTable } from '../huffman';
+import type { BlockInk } from './BlockInk';
+import { toCoefficients, toSamples, TRANSPOSED, ZIGZAG } from './dct';
 
 /** One block at a time on its way from the source's codes to the export's. It is set upright as it is read. */
 export class Block {
@@ -22,21 +21,24 @@ export class Block {
   }
 
   /** The codes must have passed a `ScanWalker`. */
-  read(view: DataView, at: number, table: SymbolTable): void {
+  read(view: DataView, at: number, { quick, full }: SymbolTable): void {
     const { tokens, moves } = this;
     let low = 0;
     let high = 0;
     for (let i = 1; i < 64; i++) {
-      const entry = lookUp(table, peek(view, at));
+      // This is `lookUp` of `peek`. V8 does not always inline them, and a call puts each word on the heap.
+      const bits = view.getInt32(at >>> 3) << (at & 7);
+      const entry = quick[bits >>> (32 - QUICK_BITS)]! || full[bits >>> 16]!;
       if ((entry & 0xff) === END_OF_BLOCK) break;
       const length = entry & 15;
-      const start = at + (entry >> 8);
-      at = start + length;
+      const skipped = entry >> 8;
+      const value = skipped < 16 ? bits << skipped : view.getInt32((at + skipped) >>> 3) << ((at + skipped) & 7);
+      at += skipped + length;
       i += (entry >> 4) & 15;
       if (length === 0) continue;
       const move = moves[i]!;
       // A value's negative has the opposite bits.
-      tokens[move & 63] = (length << 16) | ((peek(view, start) ^ (move >> 31)) >>> (32 - length));
+      tokens[move & 63] = (length << 16) | ((value ^ (move >> 31)) >>> (32 - length));
       const isHigh = (move >> 5) & 1;
       low |= (isHigh ^ 1) << move;
       high |= isHigh << move;

@@ -4,6 +4,9 @@ export const ZIGZAG = Uint8Array.from({ length: 64 }, (_, i) => i).sort((a, b) =
   return diagonal(a) - diagonal(b) || (diagonal(a) % 2 ? a - b : b - a);
 });
 
+/** Where each coefficient goes when rows become columns. */
+export const TRANSPOSED = ZIGZAG.map((place) => ZIGZAG.indexOf(((place & 7) << 3) | (place >> 3)));
+
 const wave = (frequency: number, x: number): number =>
   Math.cos(((2 * x + 1) * frequency * Math.PI) / 16) / (frequency === 0 ? Math.sqrt(8) : 2);
 

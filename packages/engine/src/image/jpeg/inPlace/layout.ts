@@ -1,24 +1,16 @@
-import type { Size } from '@video-stamp/model';
 import type { Bytes } from '../../../context';
 import { textOf } from '../../../metadata/bytes';
 import { isSrgb, readRgbSpace, type RgbSpace } from '../../colourProfile';
 import { axesOf, turnedSize, type Axes } from '../../orientation';
 import { AC_SYMBOLS, DC_SYMBOLS, isSound } from '../huffman';
-import { isDefined, scansOf, type Scan, type ScanPart } from '../scans';
+import { isDefined, scansOf, type ScanPart } from '../scans';
 import { MARKER, MAX_SIDE, type Frame, type Segment } from '../segments';
-import { ZIGZAG } from './dct';
+import { blocksInUnit, type BlockGrid, type Channel } from './grid';
+import { TRANSPOSED } from './dct';
 
-/** A component as the upright picture has it. `steps` is its quantisation table. */
-export type Channel = ScanPart & { across: number; down: number; steps: Bytes };
-
-/** A JPEG whose blocks can be carried into an upright export. `size` and `unit` are upright, in pixels. */
-export type Layout = {
+/** A JPEG whose blocks can be carried into an upright export. */
+export type Layout = BlockGrid & {
   frame: Frame;
-  scan: Scan<ScanPart>;
-  axes: Axes;
-  size: Size;
-  unit: Size;
-  channels: Channel[];
   /** Null for sRGB. */
   profile: { segment: Bytes; space: RgbSpace } | null;
 };
@@ -30,9 +22,6 @@ const MOST_BLOCKS_IN_UNIT = 10;
 const MOST_PROFILE_BYTES = 32 * 1024;
 const PROFILE_NAME = 'ICC_PROFILE\0';
 
-/** Where each coefficient goes when rows become columns. */
-export const TRANSPOSED = ZIGZAG.map((place) => ZIGZAG.indexOf(((place & 7) << 3) | (place >> 3)));
-
 const named = (segments: Segment[], wanted: number, name: string): Segment[] =>
   segments.filter(({ marker, body }) => marker === wanted && textOf(body.subarray(0, name.length)) === name);
 
@@ -41,7 +30,7 @@ function stepTables(segments: Segment[]): Map<number, Bytes> {
   const tables = new Map<number, Bytes>();
   for (const { body } of segments.filter(({ marker }) => marker === MARKER.quantisationTables)) {
     for (let at = 0; at < body.length; at += 65) {
-      const steps = body.subarray(at + 1, at + 65);
+      const steps = body.slice(at + 1, at + 65);
       if (body[at]! > 3 || steps.length < 64 || steps.includes(0)) return new Map();
       tables.set(body[at]!, steps);
     }
@@ -106,6 +95,3 @@ export function layoutOf(frame: Frame, segments: Segment[], orientation: number)
   if (!canTurn || !isFine || !isLegal) return null;
   return { frame, scan, axes, size: turnedSize(frame.size, orientation), unit, channels, profile };
 }
-
-export const blocksInUnit = (channels: Channel[]): number =>
-  channels.reduce((sum, { across, down }) => sum + across * down, 0);

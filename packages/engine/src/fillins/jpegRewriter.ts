@@ -1,0 +1,16 @@
+// The script of a `RewriterThread`.
+import type { BlockGrid } from '../image/jpeg/inPlace/grid';
+import { ScanRewriter, type Band } from '../image/jpeg/inPlace/ScanRewriter';
+
+let rewriter: ScanRewriter | null = null;
+
+addEventListener('message', ({ data }: MessageEvent<BlockGrid | Band>) => {
+  if ('scan' in data) {
+    rewriter = new ScanRewriter(data);
+    if (!rewriter.findBlocks()) rewriter = null;
+    return postMessage(rewriter !== null);
+  }
+  // The first bands are sent before that answer is heard.
+  const bytes = rewriter?.write(data) ?? new Uint8Array();
+  postMessage(bytes, [bytes.buffer]);
+});

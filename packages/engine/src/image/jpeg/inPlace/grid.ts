@@ -1,0 +1,13 @@
+import type { Size } from '@video-stamp/model';
+import type { Bytes } from '../../../context';
+import type { Axes } from '../../orientation';
+import type { Scan, ScanPart } from '../scans';
+
+/** A component as the upright picture has it. `steps` is its quantisation table. */
+export type Channel = ScanPart & { across: number; down: number; steps: Bytes };
+
+/** A scan's blocks, and how they lie in the upright picture. `size` and `unit` are upright, in pixels. */
+export type BlockGrid = { scan: Scan<ScanPart>; axes: Axes; size: Size; unit: Size; channels: Channel[] };
+
+export const blocksInUnit = (channels: Channel[]): number =>
+  channels.reduce((sum, { across, down }) => sum + across * down, 0);
