@@ -1,16 +1,16 @@
 import { frameThinner, timeFrames, toOutputMs, turnSize, type OutputMs, type VideoPlan } from '@video-stamp/model';
-import type { Clip } from '../clip/openClip';
 import type { Ladder } from '../device/ladder';
 import type { Overlays } from '../draw/overlays';
 import { PictureCheck } from './check/PictureCheck';
-import { decodeClip } from './decode';
+import type { Decoded } from './decode';
 import { createEncoder } from './encode';
 import type { PictureEditor } from './pictureEditor';
 import type { Pictures } from './writeMp4';
 
-/** Decodes, edits and encodes each picture. */
+/** Edits and encodes each picture. */
 export async function encodePictures(
-  clip: Clip,
+  pictures: AsyncIterable<Decoded>,
+  sourceRate: number,
   plan: VideoPlan,
   editor: PictureEditor,
   overlays: Overlays,
@@ -24,8 +24,8 @@ export async function encodePictures(
   const encoder = createEncoder(settings, (packet, metadata) => check.hear(packet, metadata));
 
   async function* write(): AsyncGenerator<OutputMs> {
-    const thin = frameThinner(clip.frameRate, stretch);
-    for await (const decoded of decodeClip(clip, stretch, ladder.reading.softwareDecoder)) {
+    const thin = frameThinner(sourceRate, stretch);
+    for await (const decoded of pictures) {
       const shown = thin(decoded);
       if (!shown) continue;
       for (const frame of timeFrames(shown, stretch, overlays.nextTickAfter)) {

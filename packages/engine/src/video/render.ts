@@ -7,10 +7,12 @@ import { Ladder } from '../device/ladder';
 import { prepareOverlays } from '../draw/overlays';
 import { videoTags } from '../metadata/video';
 import { copyPictures } from './copyPictures';
+import { decodeClip } from './decode';
 import { encodePictures } from './encodePictures';
 import { describeClip } from './inspect';
 import { pictureEditor } from './pictureEditor';
 import { renderStill } from './renderStill';
+import { startEarly } from './startEarly';
 import { writeMp4 } from './writeMp4';
 
 type Result = { bytes: number; notices: Notice[] };
@@ -30,14 +32,16 @@ async function attempt(job: RenderJob, file: ReadableFile, ladder: Ladder, conte
   const plan = planVideo(info, job.export, edit);
   const { stretch, durationMs } = plan;
   const capture = jobCapture(job, info.capture, Date.now());
+  const copier = new Splicer(job.sources[0].uri, file);
+  const copied = plan.keepsPixels ? await copyPictures(clip, plan, edit.rotation, copier) : null;
+  const splicer = copied ? copier : undefined;
+  // A decoder takes about as long to give its first picture as all the rest takes to get ready.
+  using decoded = copied ? null : startEarly(decodeClip(clip, stretch, ladder.reading.softwareDecoder));
   const editor = await pictureEditor(clip, edit, io, ladder.reading.pixels);
   const overlays = await prepareOverlays(job, { capture, location: info.location }, editor.frame, context, {
     firstShown: stretch.start,
   });
-  const copier = new Splicer(job.sources[0].uri, file);
-  const copied = plan.keepsPixels ? await copyPictures(clip, plan, edit.rotation, copier) : null;
-  const splicer = copied ? copier : undefined;
-  const pictures = copied ?? (await encodePictures(clip, plan, editor, overlays, ladder));
+  const pictures = copied ?? (await encodePictures(decoded!, clip.frameRate, plan, editor, overlays, ladder));
   const sound = await soundOf(clip, plan, io, splicer);
   const tags = videoTags(metadata, captureAt(capture, stretch.start, stretch.speed), job.export);
   const { bytes, notices } = await writeMp4({ pictures, sound, tags, durationMs, splicer }, job.output.uri, context);

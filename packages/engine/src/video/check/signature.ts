@@ -2,6 +2,7 @@ import { clamp, type Size } from '@video-stamp/model';
 import type { Plane } from '../../pixels/plane';
 import { lumaShares } from '../yuv/colour';
 import { planesOf, type YuvPicture } from '../yuv/picture';
+import { sumsOf } from './sums';
 
 /** What scaling and compression leave alone in a picture: a few kilobytes of means, from 0 to 255. */
 export type Signature = {
@@ -29,26 +30,18 @@ function resample(values: ArrayLike<number>, count: number): number[] {
 }
 
 /** Every sample counts: a sparse choice would not agree with a scaled copy of fine stripes. */
-function meansOf(data: Uint8Array, { offset, stride, step }: Plane, { width, height }: Size, grid: Size): Signature {
-  const [columns, rows, strip] = [new Float64Array(width), new Float64Array(height), new Int32Array(width)];
+function meansOf(data: Uint8Array, plane: Plane, { width, height }: Size, grid: Size): Signature {
+  const [across, down] = [new Array<number>(width).fill(0), [] as number[]];
   const cells: number[] = [];
-  for (let cell = 1, row = 0; cell <= grid.height; cell++) {
-    const [first, end] = [row, Math.round((cell * height) / grid.height)];
-    for (; row < end; row++) rows[row] = addRow(strip, data, offset + row * stride, step) / width;
-    cells.push(...resample(strip, grid.width).map((sum) => sum / (end - first)));
-    for (let x = 0; x < width; x++) columns[x]! += strip[x]! / height;
-    strip.fill(0);
+  for (let cell = 0; cell < grid.height; cell++) {
+    const first = down.length;
+    const strip = { width, height: Math.round(((cell + 1) * height) / grid.height) - first };
+    const { columns, rows } = sumsOf(data, { ...plane, offset: plane.offset + first * plane.stride }, strip);
+    cells.push(...resample(columns, grid.width).map((sum) => sum / strip.height));
+    for (let x = 0; x < width; x++) across[x]! += columns[x]! / height;
+    for (const sum of rows) down.push(sum / width);
   }
-  return { cells, bands: [[...columns], [...rows]] };
-}
-
-function addRow(sums: Int32Array, data: Uint8Array, start: number, step: number): number {
-  let total = 0;
-  for (let x = 0, at = start; x < sums.length; x++, at += step) {
-    total += data[at]!;
-    sums[x]! += data[at]!;
-  }
-  return total;
+  return { cells, bands: [across, down] };
 }
 
 /** Signatures can be compared if they were made for the same `size`, whatever the pictures' own sizes and colour tags. */
