@@ -7,7 +7,7 @@ import { startBackend } from './servers';
 import type { Store } from './stores';
 
 const DEVICE = 'device-5f1c9e0a7b';
-const DECLINED = { status: 'declined', message: 'Your card was declined.' };
+const DECLINED = { status: 'declined', code: 'card-declined', message: 'Your card was declined.' };
 const ORDER = { productId: 'pro_lifetime', deviceId: DEVICE, card: card() };
 
 const approvedCharges = (store: Store) => store.rows('select * from sandbox_charges where message is null');
@@ -71,7 +71,11 @@ export function describeBackend(newStore: () => Promise<Store>) {
       const { api } = await setUp();
       expect((await api.buy(DEVICE, '4111111111111111')).message).toContain('only its test cards');
       const expired = await api.post('purchase', { ...ORDER, card: { ...card(), expYear: 2020 } });
-      expect(await expired.json()).toEqual({ status: 'declined', message: 'Your card has expired.' });
+      expect(await expired.json()).toEqual({
+        status: 'declined',
+        code: 'card-expired',
+        message: 'Your card has expired.',
+      });
     });
 
     test('good and bad cards sent at once to two instances make one charge', async () => {

@@ -28,7 +28,7 @@ test('a decline shows its message, and a purchase its receipt', async () => {
   await tap('Fill in a test card');
   fireEvent.changeText(screen.getByDisplayValue('4242 4242 4242 4242'), '4000 0000 0000 9995');
   await tap('Purchase');
-  expect(screen.getByText('Your card has insufficient funds.')).toBeVisible();
+  expect(screen.getByText('Your card has insufficient funds. Try another card.')).toBeVisible();
 
   await tap('Fill in a test card');
   await tap('Purchase');

@@ -33,6 +33,7 @@ export * from './gifLimits';
 export * from './payments/cardForm';
 export * from './payments/cardTyping';
 export * from './payments/contract';
+export * from './payments/declines';
 export * from './payments/replies';
 export * from './payments/sandbox';
 export * from './photoLimits';

@@ -41,7 +41,7 @@ test('the key is saved before sending, and used again after a timeout', async ()
 });
 
 test('a decline, or another card, gets a new key', async () => {
-  expect(await purchases.buy(BAD)).toEqual({ status: 'declined', message: 'Your card was declined.' });
+  expect(await purchases.buy(BAD)).toMatchObject({ status: 'declined', code: 'card-declined' });
   expect(entitlementStore.value.isPro).toBe(false);
   timeOut();
   await purchases.buy(BAD);

@@ -1,4 +1,4 @@
-import { PRO_PRODUCT_ID, type Card, type EntitlementReply } from '@video-stamp/model';
+import { PRO_PRODUCT_ID, type Card, type Decline, type EntitlementReply } from '@video-stamp/model';
 import { randomUUID } from 'expo-crypto';
 import { payments } from '../data/payments';
 import { openAttempt } from '../data/payments/openAttempt';
@@ -7,10 +7,7 @@ import { deviceId } from '../platform/deviceId';
 import { entitlementStore } from './entitlement';
 
 export type Outcome =
-  | { status: 'pro' }
-  | { status: 'declined'; message: string }
-  | { status: 'not-found' }
-  | { status: 'failed'; reason: FailureReason };
+  { status: 'pro' } | Decline | { status: 'not-found' } | { status: 'failed'; reason: FailureReason };
 
 /** Whatever the service did not raise came from the vault. */
 export const failureOf = (error: unknown): Extract<Outcome, { status: 'failed' }> => ({

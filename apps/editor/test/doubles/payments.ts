@@ -1,4 +1,4 @@
-import { NOT_BOUGHT, PRO_PRODUCT_ID, sandboxCard } from '@video-stamp/model';
+import { declineFor, NOT_BOUGHT, PRO_PRODUCT_ID, sandboxCard } from '@video-stamp/model';
 import type { PaymentService } from '../../src/data/payments/PaymentService';
 
 export const RECEIPT = { transactionId: 'txn_1', purchasedAt: 1709647620000, restoreCode: 'ABCD-EFGH-JKMN-PQRS' };
@@ -10,7 +10,7 @@ const standIn: PaymentService = {
 
   async purchase({ deviceId, card }) {
     const listed = sandboxCard(card.number);
-    if (!listed.approves) return { status: 'declined', message: listed.message };
+    if (!listed.approves) return declineFor(listed.message);
     owners.add(deviceId);
     return { status: 'approved', ...RECEIPT };
   },

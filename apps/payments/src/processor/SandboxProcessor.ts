@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { sandboxCard, type Card } from '@video-stamp/model';
+import { DECLINES, sandboxCard, type Card } from '@video-stamp/model';
 import cardValidator from 'card-validator';
 import type { Database } from '../storage/tables';
 import type { Charge, ChargeRequest, Processor } from './Processor';
@@ -10,8 +10,8 @@ const hasExpired = ({ expYear, expMonth }: Card): boolean => Date.now() >= Date.
 /** Null if the card is approved. */
 function declineMessage(card: Card): string | null {
   const known = sandboxCard(card.number);
-  if (!known) return 'This sandbox takes only its test cards. No money was taken.';
-  if (hasExpired(card)) return 'Your card has expired.';
+  if (!known) return DECLINES['not-a-test-card'];
+  if (hasExpired(card)) return DECLINES['card-expired'];
   return known.approves ? null : known.message;
 }
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  declineFor,
   NOT_BOUGHT,
   PRO_PRODUCT_ID,
   type EntitlementReply,
@@ -24,9 +25,7 @@ const receiptOf = (row: PurchaseRow, deviceId: string): Receipt => ({
 });
 
 const replyOf = (row: PurchaseRow, deviceId: string): PurchaseReply =>
-  row.status === 'approved'
-    ? { status: 'approved', ...receiptOf(row, deviceId) }
-    : { status: 'declined', message: String(row.message) };
+  row.status === 'approved' ? { status: 'approved', ...receiptOf(row, deviceId) } : declineFor(String(row.message));
 
 /**
  * A purchase is stored as pending before it is charged, and its id is the processor's idempotency key. A device has

@@ -1,3 +1,5 @@
+import type { Decline } from './declines';
+
 export const PRO_PRODUCT_ID = 'pro_lifetime';
 
 export type Entitlement = Readonly<{
@@ -21,8 +23,7 @@ export type Product = Readonly<{ productId: string; amount: number; currency: st
 export type PurchaseRequest = Readonly<{ productId: string; deviceId: string; card: Card }>;
 
 export type PurchaseReply =
-  | { status: 'approved'; transactionId: string; purchasedAt?: number; restoreCode?: string }
-  | { status: 'declined'; message: string };
+  { status: 'approved'; transactionId: string; purchasedAt?: number; restoreCode?: string } | Decline;
 
 /** `POST /restore`, which gives this device the purchase that the code belongs to. */
 export type RestoreRequest = Readonly<{ deviceId: string; restoreCode: string }>;

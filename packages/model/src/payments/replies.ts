@@ -1,5 +1,6 @@
 import Joi from 'joi';
 import { PRO_PRODUCT_ID, type Entitlement, type EntitlementReply, type Product, type PurchaseReply } from './contract';
+import { DECLINE_CODES } from './declines';
 
 const text = Joi.string().max(500);
 /** The greatest value is the last that a `Date` holds. */
@@ -22,7 +23,12 @@ const purchase = Joi.alternatives<PurchaseReply>(
     purchasedAt: instant,
     restoreCode: text,
   }),
-  Joi.object({ status: Joi.valid('declined').required(), message: text.required() }),
+  Joi.object({
+    status: Joi.valid('declined').required(),
+    // A later backend may have more codes, and its decline must still be shown.
+    code: Joi.any().when(Joi.invalid(...DECLINE_CODES), { then: Joi.any().strip() }),
+    message: text.required(),
+  }),
 );
 
 const entitlement = Joi.object<Entitlement>({

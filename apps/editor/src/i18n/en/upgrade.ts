@@ -1,3 +1,5 @@
+import { DECLINES } from '@video-stamp/model';
+
 export const upgrade = {
   title: 'Upgrade',
   name: 'Video Stamp Pro',
@@ -31,6 +33,8 @@ export const upgrade = {
   purchase: 'Purchase',
   purchasing: 'Purchasing…',
   unanswered: 'The server did not answer in time. Retry is safe: you will not be charged twice.',
+  declined: '{{reason}} Try another card.',
+  declines: DECLINES,
   failures: {
     offline: 'No connection, try again',
     timeout: 'The server did not answer in time.',
