@@ -22,8 +22,8 @@ const layerRules = (root, layers) =>
 export default {
   forbidden: [
     forbid('no-cycles', {}, { circular: true }),
-    // The engine's build gives meaning to the one name that no package has.
-    forbid('no-unresolved-imports', {}, { couldNotResolve: true, pathNot: '^hevcjs-wasm/' }),
+    // The engine's build and Metro's config give meaning to the two names that no package has.
+    forbid('no-unresolved-imports', {}, { couldNotResolve: true, pathNot: '^(hevcjs-wasm/|licence-notices$)' }),
     forbid('source-imports-no-tests', { path: '/src/', pathNot: TESTS }, { path: `${TESTS}|^(e2e|bench|scripts)/` }),
 
     forbid('model-imports-no-workspace', { path: '^packages/model/' }, { path: '^(apps|packages/(?!model/))' }),

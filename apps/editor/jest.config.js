@@ -18,6 +18,7 @@ const project = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   moduleNameMapper: {
     '^@video-stamp/engine/dist/(page|assets)\\.js$': double('engineBuild'),
+    '^licence-notices$': double('licenceNotices'),
     // Its compiled build does not load under Jest, and phones are given the source too.
     '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src/index.tsx',
     // React Native is given these as .mjs, which the preset does not compile.

@@ -17,9 +17,9 @@ export function expo(args, cwd = APP) {
 }
 
 /** By default Metro leaves cores free, which on two cores compiles one file at a time. */
-export function exportBundles(platforms, folder) {
+export function exportBundles(platforms, folder, flags = []) {
   const targets = platforms.flatMap((platform) => ['--platform', platform]);
-  expo(['export', ...targets, '--output-dir', folder, '--max-workers', String(availableParallelism())]);
+  expo(['export', ...targets, ...flags, '--output-dir', folder, '--max-workers', String(availableParallelism())]);
 }
 
 /** The folder is inside the app, where Expo finds the app's packages, and git ignores it. */

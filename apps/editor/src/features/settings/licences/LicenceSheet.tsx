@@ -1,0 +1,27 @@
+import { paragraphs, type LicenceNotice } from 'licence-notices';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Sheet } from '../../../components/controls/Sheet';
+import { Text } from '../../../components/Text';
+import { space } from '../../../theme/tokens';
+
+export function LicenceSheet({ notice, onClose }: { notice: LicenceNotice; onClose(): void }): ReactElement {
+  const { t } = useTranslation('settings');
+  return (
+    <Sheet dims title={notice.name} onClose={onClose}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.text}>
+        <Text selectable variant="caption">
+          {t('licences.source', { address: notice.source })}
+        </Text>
+        {notice.text.map((paragraph, index) => (
+          <Text key={index} variant="caption" tone="muted">
+            {paragraphs[paragraph]}
+          </Text>
+        ))}
+      </ScrollView>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ text: { gap: space.md } });
