@@ -38,7 +38,10 @@ const FILE_NAME = /\w\.(jpe?g|png|gif|heic|mp4|mov|mp3|m4a|wav|json)\b/;
 const sessions = new WeakMap<Page, CDPSession>();
 
 /** Changes what a person would change in the system's settings. The language follows only while the app's is "Same as device". */
-export async function showAs(page: Page, { size, scheme, textScale = 1, language = 'en-GB' }: View) {
+export async function showAs(
+  page: Page,
+  { size = USUAL, scheme = 'light', textScale = 1, language = 'en-GB' }: Partial<View>,
+) {
   if (!sessions.has(page)) sessions.set(page, await page.context().newCDPSession(page));
   await sessions.get(page).send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
   await page.setViewportSize(size);

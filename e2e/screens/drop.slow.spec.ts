@@ -4,21 +4,9 @@ import type { Page } from '@playwright/test';
 import { makePhoto } from '../support/fixtures';
 import { tagsOf } from '../support/readers';
 import { scratch } from '../support/tools';
-import { button, expect, exportFile, test } from './support';
+import { button, drag, expect, exportFile, test } from './support';
 
 const photo = makePhoto({ name: 'gate.jpg', tags: { DateTimeOriginal: '2024:03:05 14:07:00' } });
-
-/** A real drag from the desktop, which a page's own events cannot imitate for folders. */
-async function drag(page: Page, ...files: string[]) {
-  await expect(button(page, 'Timestamp')).toBeVisible();
-  const session = await page.context().newCDPSession(page);
-  const data = { items: [], files, dragOperationsMask: 1 };
-  const send = (type, y = 300) => session.send('Input.dispatchDragEvent', { type, x: 150, y, data });
-  await send('dragEnter', 100);
-  await send('dragOver');
-  await expect(page.getByText('Drop photos and clips here')).toBeVisible();
-  return { drop: () => send('drop'), leave: () => send('dragOver', -50) };
-}
 
 const pick = (page: Page, name: string) => page.getByRole('dialog').getByRole('button', { name }).click();
 

@@ -35,6 +35,18 @@ export async function pickFile(page: Page, buttonName: string, file: string | st
   await chooser.setFiles(file);
 }
 
+/** A real drag from the desktop, which a page's own events cannot imitate for folders. */
+export async function drag(page: Page, ...files: string[]) {
+  await expect(button(page, 'Timestamp')).toBeVisible();
+  const session = await page.context().newCDPSession(page);
+  const data = { items: [], files, dragOperationsMask: 1 };
+  const send = (type, y = 300) => session.send('Input.dispatchDragEvent', { type, x: 150, y, data });
+  await send('dragEnter', 100);
+  await send('dragOver');
+  await expect(page.getByText('Drop photos and clips here')).toBeVisible();
+  return { drop: () => send('drop'), leave: () => send('dragOver', -50) };
+}
+
 /** From Home to a tool's editor. */
 export async function importFile(page: Page, file: string | string[], tool = 'Timestamp') {
   await pickFile(page, tool, file);

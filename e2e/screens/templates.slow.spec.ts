@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { readFileSync, statSync, writeFileSync } from 'node:fs';
+import { makePhoto } from '../support/fixtures';
 import { ffmpeg, run, scratch } from '../support/tools';
 import { button, expect, openTab, pickFile, storedFiles, test } from './support';
 
@@ -59,6 +60,14 @@ test('a template is renamed, duplicated, deleted and opened', async ({ page }) =
   await expect(page.getByRole('listitem').locator('img')).toHaveJSProperty('naturalWidth', 480);
   await button(page, 'Edit <b>Shop</b> copy').click();
   await expect(page.getByText('Café Zoë').first()).toBeVisible();
+});
+
+test('a template is put on a photo from its menu', async ({ page }) => {
+  await importTemplate(page, saved(sampleWith()));
+  await button(page, 'More for Café').click();
+  await pickFile(page, 'Use on a photo or video', makePhoto());
+  await expect(page.getByRole('radio', { name: 'Café' })).toBeChecked();
+  await expect(button(page, 'Export')).toBeEnabled();
 });
 
 test('an exported template is the same on another device', async ({ page, browser }) => {

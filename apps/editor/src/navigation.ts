@@ -8,7 +8,7 @@ export type TabParams = { Home: undefined; Templates: undefined; Projects: undef
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  Import: { tool: ToolId };
+  Import: { tool: ToolId; applyTemplateId?: string };
   Timestamp: { projectId: string };
   Watermark: { projectId: string; applyTemplateId?: string };
   Video: { projectId: string };
@@ -22,6 +22,7 @@ export type StackParams = {
   Viewer: { projectId: string };
   /** Opens over the screen that asked for it, whose unsaved work stays. */
   Upgrade: undefined;
+  Licences: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { DISABLED_OPACITY, radius, space, TARGET, type Palette } from '../theme/tokens';
+import { DISABLED_OPACITY, space, TARGET, type Palette } from '../theme/tokens';
+import { useLargeText } from '../theme/useLargeText';
 import { usePalette } from '../theme/usePalette';
 import { Icon, type Glyph } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 
 type Look = { fill?: keyof Palette; pressed: keyof Palette; ink: keyof Palette };
@@ -23,18 +25,30 @@ type Props = {
   compact?: boolean;
   icon?: Glyph;
   disabled?: boolean;
+  /** What it started is under way, so it cannot be pressed. */
+  busy?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
-export function Button({ label, onPress, variant = 'secondary', compact, icon, disabled, style }: Props): ReactElement {
+export function Button({
+  label,
+  onPress,
+  variant = 'secondary',
+  compact,
+  icon,
+  disabled,
+  busy,
+  style,
+}: Props): ReactElement {
   const palette = usePalette();
+  const roomy = !useLargeText();
   const look: Look = LOOKS[variant];
   const fill = look.fill && palette[look.fill];
   return (
     <Pressable
       role="button"
       aria-label={label}
-      disabled={disabled}
+      disabled={disabled || busy}
       onPress={onPress}
       style={({ pressed }) => [
         styles.button,
@@ -44,7 +58,7 @@ export function Button({ label, onPress, variant = 'secondary', compact, icon, d
         style,
       ]}
     >
-      {icon && <Icon icon={icon} size="sm" tone={look.ink} />}
+      {busy ? <Spinner tone={look.ink} /> : icon && roomy && <Icon icon={icon} size="sm" tone={look.ink} />}
       <Text variant={compact ? 'label' : 'body'} tone={look.ink} style={styles.label}>
         {label}
       </Text>
@@ -55,13 +69,15 @@ export function Button({ label, onPress, variant = 'secondary', compact, icon, d
 const styles = StyleSheet.create({
   button: {
     minHeight: TARGET + space.sm,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
-    borderRadius: radius.pill,
+    // As round as a pill on one line. Rounder ends would cut into a second line.
+    borderRadius: (TARGET + space.sm) / 2,
   },
   compact: { minHeight: TARGET },
   disabled: { opacity: DISABLED_OPACITY },

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Button } from './Button';
-import { Dialog, dialogAction } from './Dialog';
+import { Dialog } from './Dialog';
 import { Text } from './Text';
 
 type Props = {
@@ -9,23 +7,28 @@ type Props = {
   text: string;
   confirmLabel: string;
   cancelLabel?: string;
+  /** `primary` is for a question where nothing can be lost. */
+  variant?: 'danger' | 'primary';
   onConfirm(): void;
   onCancel(): void;
 };
 
-/** Asks before something is lost, for as long as it is mounted. `Alert.alert` does nothing on the web. */
-export function ConfirmDialog({ title, text, confirmLabel, cancelLabel, onConfirm, onCancel }: Props): ReactElement {
-  const { t } = useTranslation();
+/** Asks before going on, for as long as it is mounted. `Alert.alert` does nothing on the web. */
+export function ConfirmDialog({
+  title,
+  text,
+  confirmLabel,
+  cancelLabel,
+  variant = 'danger',
+  onConfirm,
+  onCancel,
+}: Props): ReactElement {
   return (
     <Dialog
       title={title}
+      confirm={{ label: confirmLabel, variant, onPress: onConfirm }}
+      closeLabel={cancelLabel}
       onClose={onCancel}
-      actions={
-        <>
-          <Button label={cancelLabel ?? t('cancel')} onPress={onCancel} style={dialogAction} />
-          <Button label={confirmLabel} variant="danger" onPress={onConfirm} style={dialogAction} />
-        </>
-      }
     >
       <Text tone="muted">{text}</Text>
     </Dialog>

@@ -2,9 +2,8 @@ import { templateNameProblem, tidyTemplateName, toProblem, type Problem } from '
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { problemText } from '../i18n';
-import { Button } from './Button';
 import { TextField } from './controls/TextField';
-import { Dialog, dialogAction } from './Dialog';
+import { Dialog } from './Dialog';
 import { UpgradePrompt } from './UpgradePrompt';
 
 type Props = {
@@ -15,7 +14,7 @@ type Props = {
 };
 
 function NameForm({ initialName, onSave, onCancel }: Props): ReactElement {
-  const { t } = useTranslation(['templates', 'common']);
+  const { t } = useTranslation('templates');
   const [name, setName] = useState(initialName);
   const [problem, setProblem] = useState<Problem | null>(null);
   const [saving, setSaving] = useState(false);
@@ -43,18 +42,7 @@ function NameForm({ initialName, onSave, onCancel }: Props): ReactElement {
     <Dialog
       title={t('name.title')}
       onClose={onCancel}
-      actions={
-        <>
-          <Button label={t('common:cancel')} onPress={onCancel} style={dialogAction} />
-          <Button
-            label={t('name.save')}
-            variant="primary"
-            disabled={saving}
-            onPress={() => void save()}
-            style={dialogAction}
-          />
-        </>
-      }
+      confirm={{ label: t('name.save'), busy: saving, onPress: () => void save() }}
     >
       <TextField
         autoFocus

@@ -15,7 +15,8 @@ export function Text({ variant = 'body', tone = 'text', style, ...rest }: Props)
     lineHeight: typeSize(type.lineHeight, most),
     color: palette[tone],
   };
-  return <NativeText {...rest} maxFontSizeMultiplier={most} style={[type, styles.digits, own, style]} />;
+  return <NativeText {...rest} maxFontSizeMultiplier={most} style={[type, styles.text, own, style]} />;
 }
 
-const styles = StyleSheet.create({ digits: { fontVariant: ['tabular-nums'] } });
+// Without the least width, a browser lets a long word push its neighbours out, where a phone breaks the word.
+const styles = StyleSheet.create({ text: { minWidth: 0, fontVariant: ['tabular-nums'] } });

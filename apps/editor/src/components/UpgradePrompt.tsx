@@ -2,9 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FREE_LIMITS } from '@video-stamp/model';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from './Button';
-import { Dialog, dialogAction } from './Dialog';
-import { Text } from './Text';
+import { ConfirmDialog } from './ConfirmDialog';
 
 export type UpgradeReason = 'resolution' | 'mark' | 'templates';
 
@@ -27,17 +25,14 @@ export function UpgradePrompt({ reason, onClose }: Props): ReactElement | null {
     navigation.navigate('Upgrade');
   };
   return (
-    <Dialog
+    <ConfirmDialog
+      variant="primary"
       title={t(`${reason}.title`)}
-      onClose={onClose}
-      actions={
-        <>
-          <Button label={t('notNow')} onPress={onClose} style={dialogAction} />
-          <Button label={t('upgrade')} variant="primary" onPress={upgrade} style={dialogAction} />
-        </>
-      }
-    >
-      <Text tone="muted">{t(`${reason}.text`, FREE_LIMITS)}</Text>
-    </Dialog>
+      text={t(`${reason}.text`, FREE_LIMITS)}
+      confirmLabel={t('upgrade')}
+      cancelLabel={t('notNow')}
+      onConfirm={upgrade}
+      onCancel={onClose}
+    />
   );
 }

@@ -17,6 +17,7 @@ import { GifScreen } from '../features/gif/GifScreen';
 import { ImageScreen } from '../features/image/ImageScreen';
 import { ImportScreen } from '../features/import/ImportScreen';
 import { IncomingFiles } from '../features/incoming/IncomingFiles';
+import { LicencesScreen } from '../features/settings/licences/LicencesScreen';
 import { SlideshowScreen } from '../features/slideshow/SlideshowScreen';
 import { TimestampScreen } from '../features/timestamp/TimestampScreen';
 import { UpgradeScreen } from '../features/upgrade/UpgradeScreen';
@@ -71,6 +72,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="Viewer" component={ViewerScreen} />
         <Stack.Screen name="Upgrade" component={UpgradeScreen} />
+        <Stack.Screen name="Licences" component={LicencesScreen} />
       </Stack.Navigator>
       <IncomingFiles />
     </NavigationContainer>

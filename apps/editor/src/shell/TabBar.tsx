@@ -9,6 +9,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from '../components/Icon';
 import { Text } from '../components/Text';
 import type { TabParams } from '../navigation';
+import { useTextScale } from '../theme/textScale';
 import { CONTENT_WIDTH, radius, space } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
 
@@ -17,6 +18,8 @@ const ICONS: Record<keyof TabParams, Glyph> = { Home: Aperture, Templates: Stamp
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
+  // Enlarged, the longest name needs more than an equal share.
+  const flexBasis = useTextScale() > 1 ? 'auto' : 0;
   return (
     <View style={[styles.bar, { borderColor: palette.hairline, paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
@@ -32,7 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               aria-label={t(`tabs.${name}`)}
               aria-selected={chosen}
               onPress={() => navigation.navigate(name)}
-              style={styles.tab}
+              style={[styles.tab, { flexBasis }]}
             >
               {({ pressed }) => (
                 <>
@@ -55,6 +58,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, alignItems: 'center' },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: CONTENT_WIDTH },
-  tab: { flex: 1, alignItems: 'center', paddingTop: space.sm, paddingBottom: space.xs },
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', paddingTop: space.sm, paddingBottom: space.xs },
   pill: { paddingVertical: space.xs, paddingHorizontal: space.lg, borderRadius: radius.pill, overflow: 'hidden' },
 });

@@ -22,6 +22,7 @@ export const linking: LinkingOptions<StackParams> = {
       Export: 'export/:projectId',
       Viewer: 'view/:projectId',
       Upgrade: 'upgrade',
+      Licences: 'licences',
     },
   },
 };

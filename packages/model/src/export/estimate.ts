@@ -30,3 +30,6 @@ export function estimateBytes(source: MediaInfo, options: ExportOptions, edit: E
   const density = outputFormatOf(source) === 'png' ? pngBytesPerPixel(source) : JPEG_BYTES_PER_PIXEL[options.quality];
   return Math.round(width * height * density);
 }
+
+/** The free space that an export wants: a file is written once in the app, and once more in the gallery. */
+export const spaceNeeded = (estimatedBytes: number): number => 2 * estimatedBytes;

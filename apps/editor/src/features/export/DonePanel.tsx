@@ -5,16 +5,14 @@ import Share from 'lucide-react-native/icons/share';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { nameOf } from '../../platform/pathParts';
 import { settingsStore } from '../../stores/settings';
-import { space } from '../../theme/tokens';
 import type { Delivery } from './Delivery';
 import { DeliveryTrouble } from './DeliveryTrouble';
 import { Outcome } from './Outcome';
-import { Panel } from './Panel';
+import { Actions, Panel } from './Panel';
 import { useFinish } from './useFinish';
 import { Notices } from './Warnings';
 import { sizeText } from './words';
@@ -28,25 +26,12 @@ export const DonePanel = observer(function DonePanel({ projectId, result, delive
   const unsaved = status === 'unsaved';
   const finish = useFinish();
   const actions = (
-    <>
-      <View style={styles.pair}>
-        {delivery.canShare && (
-          <Button icon={Share} label={t('share')} onPress={() => void delivery.share()} style={styles.half} />
-        )}
-        <Button
-          icon={Eye}
-          label={t('open')}
-          onPress={() => navigation.navigate('Viewer', { projectId })}
-          style={styles.half}
-        />
-      </View>
-      <View style={styles.pair}>
-        <Button variant={unsaved ? 'secondary' : 'primary'} label={t('done')} onPress={finish} style={styles.half} />
-        {unsaved && (
-          <Button variant="primary" label={t('saveAgain')} onPress={() => void delivery.save()} style={styles.half} />
-        )}
-      </View>
-    </>
+    <Actions>
+      {delivery.canShare && <Button icon={Share} label={t('share')} onPress={() => void delivery.share()} />}
+      <Button icon={Eye} label={t('open')} onPress={() => navigation.navigate('Viewer', { projectId })} />
+      <Button variant={unsaved ? 'secondary' : 'primary'} label={t('done')} onPress={finish} />
+      {unsaved && <Button variant="primary" label={t('saveAgain')} onPress={() => void delivery.save()} />}
+    </Actions>
   );
   return (
     <Panel actions={actions}>
@@ -59,9 +44,4 @@ export const DonePanel = observer(function DonePanel({ projectId, result, delive
       {settingsStore.values.removeExportedOriginals && <Banner kind="info" text={t('projects:willRemove')} />}
     </Panel>
   );
-});
-
-const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', gap: space.sm },
-  half: { flex: 1 },
 });

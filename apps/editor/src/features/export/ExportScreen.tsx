@@ -1,11 +1,8 @@
-import Film from 'lucide-react-native/icons/film';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
-import { BlankPrint } from '../../components/Print';
 import { Screen } from '../../components/Screen';
 import type { Project } from '../../data/projects.types';
 import { holdProject } from '../../editing/holdProject';
@@ -13,8 +10,9 @@ import type { ScreenProps } from '../../navigation';
 import { BatchExport } from './batch/BatchExport';
 import { DonePanel } from './DonePanel';
 import { ExportStore } from './ExportStore';
+import { Gone } from './Gone';
 import { OptionsPanel } from './OptionsPanel';
-import { Panel } from './Panel';
+import { Actions, Panel } from './Panel';
 import { PreviewStage } from './PreviewStage';
 import { Progress } from './Progress';
 import { useProject } from './useProject';
@@ -29,7 +27,13 @@ const Step = observer(function Step({ store }: { store: ExportStore }): ReactEle
       return <OptionsPanel store={store} />;
     case 'exporting':
       return (
-        <Panel actions={<Button label={t('common:cancel')} onPress={cancel} />}>
+        <Panel
+          actions={
+            <Actions>
+              <Button label={t('common:cancel')} onPress={cancel} />
+            </Actions>
+          }
+        >
           <Progress
             title={t('working')}
             progress={state.progress}
@@ -68,7 +72,7 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
   return (
     <Screen>
       <Header title={t('title')} />
-      {project === 'gone' && <EmptyState picture={<BlankPrint icon={Film} />} title={t('projectGone')} />}
+      {project === 'gone' && <Gone title={t('projectGone')} />}
       {typeof project === 'object' && <Export key={project.id} project={project} />}
     </Screen>
   );

@@ -35,7 +35,16 @@ export function ExportedMedia({ path, kind }: { path: string; kind: MediaKind })
   }
   if (uri === undefined) return null;
   if (kind === 'video') return <Player uri={uri} label={t('exported')} />;
-  return <Image source={uri} alt={t('exported')} contentFit="contain" cachePolicy="none" style={styles.media} />;
+  return (
+    <Image
+      source={uri}
+      accessible
+      accessibilityLabel={t('exported')}
+      contentFit="contain"
+      cachePolicy="none"
+      style={styles.media}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,25 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Dialog, dialogAction } from '../../components/Dialog';
-import { Text } from '../../components/Text';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 
 type Props = { text: string; onAllow(): void; onRefuse(): void };
 
 export function LowerResolutionDialog({ text, onAllow, onRefuse }: Props): ReactElement {
-  const { t } = useTranslation(['exporting', 'common']);
+  const { t } = useTranslation('exporting');
   return (
-    <Dialog
+    <ConfirmDialog
+      variant="primary"
       title={t('lower.title')}
-      onClose={onRefuse}
-      actions={
-        <>
-          <Button label={t('common:cancel')} onPress={onRefuse} style={dialogAction} />
-          <Button label={t('lower.confirm')} variant="primary" onPress={onAllow} style={dialogAction} />
-        </>
-      }
-    >
-      <Text tone="muted">{text}</Text>
-    </Dialog>
+      text={text}
+      confirmLabel={t('lower.confirm')}
+      onConfirm={onAllow}
+      onCancel={onRefuse}
+    />
   );
 }

@@ -14,8 +14,8 @@ import { Choice } from '../../components/controls/Choice';
 import { Toggle } from '../../components/controls/Toggle';
 import { UpgradePrompt, type UpgradeReason } from '../../components/UpgradePrompt';
 import { entitlementStore } from '../../stores/entitlement';
+import { Facts } from './Facts';
 import type { Forecast } from './forecast';
-import { Group } from './Group';
 import { sizeText } from './words';
 
 type Props = {
@@ -23,8 +23,8 @@ type Props = {
   onChoose(patch: Partial<ExportOptions>): void;
   forecast: Pick<Forecast, 'bytes' | 'resolutions' | 'hasLocation' | 'printsLocation'>;
   formats: readonly OutputFormat[];
-  /** What the chosen resolution gives, in words. */
-  dimensions: string;
+  /** What the export will be, apart from its format and size. */
+  facts: readonly string[];
 };
 
 /** The options of any export, of one file or many, with the way to Pro for those that need it. */
@@ -33,7 +33,7 @@ export const OptionFields = observer(function OptionFields({
   onChoose,
   forecast,
   formats,
-  dimensions,
+  facts,
 }: Props): ReactElement {
   const { t } = useTranslation(['exporting', 'limits']);
   const [prompt, setPrompt] = useState<UpgradeReason | null>(null);
@@ -47,33 +47,29 @@ export const OptionFields = observer(function OptionFields({
   };
   return (
     <>
-      <Group name={t('resolution.label')} result={dimensions}>
-        {resolutions.length > 1 && (
-          <Choice
-            label={t('resolution.label')}
-            options={resolutions.map((value) => ({
-              value,
-              label: t(`resolution.${value}`),
-              tag: isLocked(value) ? t('limits:pro') : undefined,
-            }))}
-            value={options.resolution}
-            onChange={chooseResolution}
-          />
-        )}
-      </Group>
-      <Group
-        name={t(lossless ? 'quality.lossless' : 'quality.label')}
-        result={t('estimate', { format: formats.join(', ').toUpperCase(), size: sizeText(t, bytes) })}
-      >
-        {!lossless && (
-          <Choice
-            label={t('quality.label')}
-            options={QUALITIES.map((value) => ({ value, label: t(`quality.${value}`) }))}
-            value={options.quality}
-            onChange={(quality) => onChoose({ quality })}
-          />
-        )}
-      </Group>
+      <Facts
+        facts={[...facts, t('estimate', { format: formats.join(', ').toUpperCase(), size: sizeText(t, bytes) })]}
+      />
+      {resolutions.length > 1 && (
+        <Choice
+          label={t('resolution.label')}
+          options={resolutions.map((value) => ({
+            value,
+            label: t(`resolution.${value}`),
+            tag: isLocked(value) ? t('limits:pro') : undefined,
+          }))}
+          value={options.resolution}
+          onChange={chooseResolution}
+        />
+      )}
+      {!lossless && (
+        <Choice
+          label={t('quality.label')}
+          options={QUALITIES.map((value) => ({ value, label: t(`quality.${value}`) }))}
+          value={options.quality}
+          onChange={(quality) => onChoose({ quality })}
+        />
+      )}
       {hasLocation && (
         <Toggle
           label={t('keepLocation')}

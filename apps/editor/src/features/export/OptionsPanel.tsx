@@ -6,20 +6,29 @@ import { problemText } from '../../i18n';
 import { lengthText } from '../../i18n/times';
 import type { ExportStore } from './ExportStore';
 import { formatOf } from './forecast';
-import { Group } from './Group';
 import { LowerResolutionDialog } from './LowerResolutionDialog';
 import { OptionFields } from './OptionFields';
-import { Panel } from './Panel';
+import { Actions, Panel } from './Panel';
 import { Warnings } from './Warnings';
 
 export const OptionsPanel = observer(function OptionsPanel({ store }: { store: ExportStore }): ReactElement {
   const { t } = useTranslation(['exporting', 'slideshow']);
   const { project, options, forecast, state } = store;
   const { plan } = forecast;
+  const facts: string[] = [t('pixels', plan.size)];
+  if (plan.kind === 'video') facts.push(t(`length.${plan.sound.kind}`, { length: lengthText(plan.durationMs) }));
+  if (plan.kind === 'slideshow') {
+    const sound = project.show?.settings.musicUri ? 'music' : 'silent';
+    facts.push(t(`slideshow:length.${sound}`, { length: lengthText(plan.durationMs) }));
+  }
   const start = t(state.status === 'failed' ? 'retry' : 'start');
   return (
     <Panel
-      actions={<Button variant="primary" label={start} disabled={store.lacksTime} onPress={() => void store.start()} />}
+      actions={
+        <Actions>
+          <Button variant="primary" label={start} disabled={store.lacksTime} onPress={() => void store.start()} />
+        </Actions>
+      }
     >
       <Warnings store={store} />
       {state.status === 'failed' && state.asksToLower && (
@@ -29,26 +38,12 @@ export const OptionsPanel = observer(function OptionsPanel({ store }: { store: E
           onRefuse={() => store.refuseToLower()}
         />
       )}
-      {plan.kind === 'video' && (
-        <Group
-          name={t('length.label')}
-          result={t(`length.${plan.sound.kind}`, { length: lengthText(plan.durationMs) })}
-        />
-      )}
-      {plan.kind === 'slideshow' && (
-        <Group
-          name={t('length.label')}
-          result={t(`slideshow:length.${project.show?.settings.musicUri ? 'music' : 'silent'}`, {
-            length: lengthText(plan.durationMs),
-          })}
-        />
-      )}
       <OptionFields
         options={options}
         onChoose={(patch) => store.choose(patch)}
         forecast={forecast}
         formats={[formatOf(project)]}
-        dimensions={t('pixels', plan.size)}
+        facts={facts}
       />
     </Panel>
   );

@@ -1,15 +1,12 @@
 import Download from 'lucide-react-native/icons/download';
-import Film from 'lucide-react-native/icons/film';
 import Share from 'lucide-react-native/icons/share';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
-import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
-import { BlankPrint } from '../../components/Print';
 import { resultKind } from '../../components/projects/describe';
 import { Screen } from '../../components/Screen';
 import type { Project } from '../../data/projects.types';
@@ -22,6 +19,7 @@ import { BatchExport } from './batch/BatchExport';
 import { Delivery } from './Delivery';
 import { DeliveryTrouble } from './DeliveryTrouble';
 import { ExportedMedia } from './ExportedMedia';
+import { Gone } from './Gone';
 import { useProject } from './useProject';
 
 const Viewer = observer(function Viewer({ project, path }: { project: Project; path: string }): ReactElement {
@@ -42,6 +40,7 @@ const Viewer = observer(function Viewer({ project, path }: { project: Project; p
       <View style={[styles.stage, { backgroundColor: stage }]}>
         <ExportedMedia path={path} kind={resultKind(project)} />
         <View style={styles.news}>
+          {delivery.status === 'saving' && <Banner kind="busy" text={t('saving')} />}
           {delivery.status === 'saved' && <Banner kind="info" text={t(`saved.${gallery.destination}`)} />}
           <DeliveryTrouble problem={delivery.problem} denied={delivery.status === 'denied'} />
         </View>
@@ -67,9 +66,7 @@ export function ViewerScreen({ route }: ScreenProps<'Viewer'>): ReactElement {
       ) : (
         <>
           <Header />
-          {project !== 'loading' && (
-            <EmptyState picture={<BlankPrint icon={Film} />} title={t('gone.title')} text={t('gone.text')} />
-          )}
+          {project !== 'loading' && <Gone title={t('gone.title')} text={t('gone.text')} />}
         </>
       )}
     </Screen>

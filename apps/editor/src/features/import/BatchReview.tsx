@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { BlankPrint } from '../../components/Print';
 import type { Adoption } from '../../editing/slides/adoptPhotos';
 import { leftOutTexts } from '../../editing/slides/leftOutTexts';
 import type { ImportStore } from './ImportStore';
@@ -17,6 +18,7 @@ export function BatchReview({ store, adoption }: { store: ImportStore; adoption:
   const enough = photos >= SLIDE_COUNT.min;
   return (
     <EmptyState
+      picture={<BlankPrint icon={Images} />}
       title={enough ? t('importing.ready', { photos }) : t(photos === 0 ? 'importing.none' : 'importing.one')}
       text={photos === 1 ? t('importing.oneText') : undefined}
     >

@@ -10,9 +10,10 @@ import { ImportStore } from './ImportStore';
 
 export function ImportScreen({ route, navigation }: ScreenProps<'Import'>): ReactElement {
   const { t } = useTranslation('tools');
-  const tool = findTool(route.params.tool);
+  const { tool: toolId, ...forEditor } = route.params;
+  const tool = findTool(toolId);
   const [store] = useState(
-    () => tool && new ImportStore(tool, (projectId) => navigation.replace(tool.editor, { projectId })),
+    () => tool && new ImportStore(tool, (projectId) => navigation.replace(tool.editor, { ...forEditor, projectId })),
   );
   // Only a route that came from the address bar has a path. No tap came before it, so a browser would open no picker.
   const tapped = route.path === undefined;

@@ -7,10 +7,11 @@ import Lock from 'lucide-react-native/icons/lock-keyhole';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { BlankPrint } from '../../components/Print';
+import { ProgressReadout } from '../../components/ProgressReadout';
+import { Spinner } from '../../components/Spinner';
 import { problemParts } from '../../i18n';
 import { picker } from '../../platform/picker';
 import { onStage } from '../../theme/tokens';
@@ -33,6 +34,7 @@ export const ImportSteps = observer(function ImportSteps({ store }: { store: Imp
       onPress={() => void store.fromFiles()}
     />
   );
+  const cancel = <Button label={t('common:cancel')} onPress={() => navigation.goBack()} />;
 
   switch (state.status) {
     case 'choosing':
@@ -71,26 +73,33 @@ export const ImportSteps = observer(function ImportSteps({ store }: { store: Imp
     }
     case 'review':
       return <BatchReview store={store} adoption={state.adoption} />;
-    case 'gathering':
+    case 'gathering': {
+      const title = t(store.takesMany ? 'batch:importing.reading' : 'slideshow:reading', state.progress);
+      const { number, total, name } = state.progress;
+      return (
+        <EmptyState
+          picture={<ProgressReadout label={title} progress={(number - 1) / total} />}
+          title={title}
+          detail={name}
+        >
+          {cancel}
+        </EmptyState>
+      );
+    }
     case 'copying':
-    case 'reading': {
-      const [title, name] =
-        state.status === 'gathering'
-          ? [t(store.takesMany ? 'batch:importing.reading' : 'slideshow:reading', state.progress), state.progress.name]
-          : [t(state.status), state.name];
+    case 'reading':
       return (
         <EmptyState
           picture={
             <BlankPrint>
-              <ActivityIndicator size="large" color={onStage.muted} aria-label={title} />
+              <Spinner size="large" color={onStage.muted} />
             </BlankPrint>
           }
-          title={title}
-          detail={name}
+          title={t(state.status)}
+          detail={state.name}
         >
-          <Button label={t('common:cancel')} onPress={() => navigation.goBack()} />
+          {cancel}
         </EmptyState>
       );
-    }
   }
 });

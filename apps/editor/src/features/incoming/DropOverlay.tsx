@@ -1,8 +1,9 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
+import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { radius, space } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
@@ -16,7 +17,7 @@ export function DropOverlay({ stage }: { stage: 'hovering' | 'receiving' }): Rea
         {stage === 'hovering' ? (
           <Icon icon={ImagePlus} size="xl" tone="accentText" />
         ) : (
-          <ActivityIndicator size="large" color={palette.accentText} />
+          <Spinner size="large" tone="accentText" />
         )}
         <Text variant="title" style={styles.text}>
           {t(stage)}

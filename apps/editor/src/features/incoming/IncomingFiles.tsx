@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { toProblem, type Problem } from '@video-stamp/model';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Dialog, dialogAction } from '../../components/Dialog';
+import { Dialog } from '../../components/Dialog';
 import { Text } from '../../components/Text';
 import { problemText } from '../../i18n';
 import { incoming } from '../../platform/incoming';
@@ -39,13 +38,8 @@ export function IncomingFiles(): ReactElement | null {
 
   if (stage) return <DropOverlay stage={stage} />;
   if (fault) {
-    const close = (): void => setFault(null);
     return (
-      <Dialog
-        title={t('failed')}
-        onClose={close}
-        actions={<Button label={t('close')} onPress={close} style={dialogAction} />}
-      >
+      <Dialog title={t('failed')} onClose={() => setFault(null)} closeLabel={t('close')}>
         <Text tone="muted">{fault === 'empty' ? t('empty') : problemText(fault)}</Text>
       </Dialog>
     );

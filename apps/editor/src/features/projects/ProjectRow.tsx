@@ -12,7 +12,8 @@ import { useOpenProject } from '../../components/projects/useOpenProject';
 import { Text } from '../../components/Text';
 import type { Project } from '../../data/projects.types';
 import { whenText } from '../../i18n/dates';
-import { space } from '../../theme/tokens';
+import { space, TARGET } from '../../theme/tokens';
+import { useLargeText } from '../../theme/useLargeText';
 import { usePalette } from '../../theme/usePalette';
 import { findTool } from '../../tools';
 import { useStatus } from './useStatus';
@@ -26,6 +27,8 @@ const STATUS_TONES = {
   missing: 'danger',
 } as const;
 
+const PICTURE = 68;
+
 type Props = { project: Project; onDelete(project: Project): void };
 
 export const ProjectRow = memo(function ProjectRow({ project, onDelete }: Props): ReactElement {
@@ -37,6 +40,7 @@ export const ProjectRow = memo(function ProjectRow({ project, onDelete }: Props)
   const thumbnail = useProjectThumbnail(project);
   const tool = findTool(project.type);
   const status = useStatus(project);
+  const large = useLargeText();
   const statusText = t(`status.${status}`);
 
   return (
@@ -48,14 +52,14 @@ export const ProjectRow = memo(function ProjectRow({ project, onDelete }: Props)
         onPress={() => open(project)}
         style={({ pressed }) => [styles.main, pressed && { backgroundColor: palette.pressed }]}
       >
-        <View style={styles.picture}>
+        <View style={{ width: large ? TARGET : PICTURE }}>
           <ProjectPicture thumbnail={thumbnail} kind={resultKind(project)} />
         </View>
         <View style={styles.words}>
           <Text numberOfLines={1} ellipsizeMode="middle">
             {name}
           </Text>
-          <Text variant="caption" tone="muted" numberOfLines={1}>
+          <Text variant="caption" tone="muted">
             {t('edited', { when: whenText(project.updatedAt) })}
           </Text>
           <Text variant="caption" tone="muted">
@@ -66,7 +70,7 @@ export const ProjectRow = memo(function ProjectRow({ project, onDelete }: Props)
           </Text>
         </View>
       </Pressable>
-      <View style={styles.actions}>
+      <View style={[styles.actions, !large && styles.beside]}>
         {hasResult(project) && (
           <IconButton
             icon={Eye}
@@ -84,7 +88,7 @@ export const ProjectRow = memo(function ProjectRow({ project, onDelete }: Props)
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', marginHorizontal: space.lg, borderTopWidth: 1 },
   main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
-  picture: { width: 68 },
   words: { flex: 1, gap: 2 },
-  actions: { flexDirection: 'row', marginRight: -space.md },
+  actions: { marginRight: -space.md },
+  beside: { flexDirection: 'row' },
 });

@@ -3,8 +3,7 @@ import { toProblem, type Problem } from '@video-stamp/model';
 import Film from 'lucide-react-native/icons/film';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { Banner } from '../../components/Banner';
+import { FlatList } from 'react-native';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { EmptyState } from '../../components/EmptyState';
@@ -13,10 +12,9 @@ import { BlankPrint } from '../../components/Print';
 import { projectName } from '../../components/projects/describe';
 import { useProjects } from '../../components/projects/useProjects';
 import { Screen } from '../../components/Screen';
+import { TabProblem } from '../../components/TabProblem';
 import { projects } from '../../data/projects';
 import type { Project } from '../../data/projects.types';
-import { problemText } from '../../i18n';
-import { space } from '../../theme/tokens';
 import { ProjectRow } from './ProjectRow';
 
 export function ProjectsScreen(): ReactElement {
@@ -35,11 +33,7 @@ export function ProjectsScreen(): ReactElement {
   return (
     <Screen tab>
       <PageTitle>{t('common:tabs.Projects')}</PageTitle>
-      {problem && (
-        <View style={styles.problem}>
-          <Banner kind="error" text={problemText(problem)} />
-        </View>
-      )}
+      <TabProblem problem={problem} />
       {all?.every(({ read }) => !read()) ? (
         <EmptyState picture={<BlankPrint icon={Film} />} title={t('empty.title')} text={t('empty.text')}>
           <Button
@@ -72,5 +66,3 @@ export function ProjectsScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ problem: { paddingHorizontal: space.lg, paddingBottom: space.md } });

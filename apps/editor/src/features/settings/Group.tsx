@@ -1,19 +1,26 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
+import { space } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 
-/** Rows under a heading, with a hairline below each. */
-export function Group({ title, children }: { title: string; children: ReactNode }): ReactElement {
+export const GroupTitle = ({ children }: { children: string }): ReactElement => (
+  <Text role="heading" variant="eyebrow" tone="muted" style={styles.title}>
+    {children}
+  </Text>
+);
+
+export function Ruled({ children }: { children: ReactNode }): ReactElement {
   const { hairline } = usePalette();
-  return (
-    <View>
-      <Text role="heading" variant="eyebrow" tone="muted">
-        {title}
-      </Text>
-      {Children.map(children, (row) => row && <View style={[styles.ruled, { borderColor: hairline }]}>{row}</View>)}
-    </View>
-  );
+  return <View style={[styles.ruled, { borderColor: hairline }]}>{children}</View>;
 }
 
-const styles = StyleSheet.create({ ruled: { borderBottomWidth: 1 } });
+/** Rows under a heading, with a hairline below each. */
+export const Group = ({ title, children }: { title: string; children: ReactNode }): ReactElement => (
+  <>
+    <GroupTitle>{title}</GroupTitle>
+    {Children.map(children, (row) => row && <Ruled>{row}</Ruled>)}
+  </>
+);
+
+const styles = StyleSheet.create({ title: { marginTop: space.xl }, ruled: { borderBottomWidth: 1 } });

@@ -5,9 +5,10 @@ import Copy from 'lucide-react-native/icons/copy';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Sheet } from '../../components/controls/Sheet';
 import { Print } from '../../components/Print';
 import { Text } from '../../components/Text';
@@ -49,16 +50,15 @@ export const SelfTestRow = observer(function SelfTestRow(): ReactElement {
             )}
           </ScrollView>
           {copied === false && <Banner kind="error" text={t('selfTest.copyFailed')} />}
-          <View style={styles.actions}>
-            <Button label={t('selfTest.run')} disabled={status === 'running'} onPress={run} style={styles.action} />
+          <ButtonRow>
+            <Button label={t('selfTest.run')} busy={status === 'running'} onPress={run} />
             <Button
               icon={copied ? Check : Copy}
               label={t(copied ? 'selfTest.copied' : 'selfTest.copy')}
               disabled={text === null || status === 'running'}
               onPress={copy}
-              style={styles.action}
             />
-          </View>
+          </ButtonRow>
         </Sheet>
       )}
     </>
@@ -69,6 +69,4 @@ const styles = StyleSheet.create({
   body: { gap: space.md },
   print: { padding: space.md },
   report: { color: onStage.muted },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  action: { flexGrow: 1 },
 });

@@ -15,9 +15,9 @@ export function SettingRow({ name, value, onPress }: Props): ReactElement {
   const palette = usePalette();
   const words = (
     <View style={styles.words}>
-      <Text>{name}</Text>
+      <Text style={styles.text}>{name}</Text>
       {value !== undefined && (
-        <Text tone="muted" style={styles.value}>
+        <Text tone="muted" style={styles.text}>
           {value}
         </Text>
       )}
@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
   },
   // A value that does not fit beside its name goes under it.
   words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
-  value: { flexShrink: 1 },
+  text: { flexShrink: 1 },
 });

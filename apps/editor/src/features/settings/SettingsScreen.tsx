@@ -1,15 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import { LANGUAGES, STAMP_ZONES, toProblem, type Language, type Problem } from '@video-stamp/model';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import app from '../../../app.json';
-import { Banner } from '../../components/Banner';
 import { Toggle } from '../../components/controls/Toggle';
 import { PageTitle } from '../../components/PageTitle';
 import { Screen } from '../../components/Screen';
+import { TabProblem } from '../../components/TabProblem';
 import type { Settings } from '../../data/settings';
-import { problemText } from '../../i18n';
 import { settingsStore } from '../../stores/settings';
 import { useDeviceLanguage } from '../../stores/useDeviceLanguage';
 import { space } from '../../theme/tokens';
@@ -31,6 +31,7 @@ const LANGUAGE_NAMES: Record<Language, string> = {
 
 export const SettingsScreen = observer(function SettingsScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
+  const navigation = useNavigation();
   const deviceLanguage = useDeviceLanguage();
   const [problem, setProblem] = useState<Problem | null>(null);
   const { values } = settingsStore;
@@ -43,11 +44,7 @@ export const SettingsScreen = observer(function SettingsScreen(): ReactElement {
   return (
     <Screen tab>
       <PageTitle>{t('common:tabs.Settings')}</PageTitle>
-      {problem && (
-        <View style={styles.problem}>
-          <Banner kind="error" text={problemText(problem)} />
-        </View>
-      )}
+      <TabProblem problem={problem} />
       <ScrollView contentContainerStyle={styles.groups}>
         <PlanRow />
         <Group title={t('groups.stamps')}>
@@ -89,6 +86,7 @@ export const SettingsScreen = observer(function SettingsScreen(): ReactElement {
         <Group title={t('groups.about')}>
           <SettingRow name={t('version')} value={app.expo.version} />
           <SelfTestRow />
+          <SettingRow name={t('licences.name')} onPress={() => navigation.navigate('Licences')} />
         </Group>
       </ScrollView>
     </Screen>
@@ -96,7 +94,6 @@ export const SettingsScreen = observer(function SettingsScreen(): ReactElement {
 });
 
 const styles = StyleSheet.create({
-  problem: { paddingHorizontal: space.lg, paddingBottom: space.md },
-  groups: { gap: space.xl, paddingHorizontal: space.lg, paddingBottom: space.xl },
+  groups: { paddingHorizontal: space.lg, paddingBottom: space.xl },
   toggle: { paddingVertical: space.md },
 });

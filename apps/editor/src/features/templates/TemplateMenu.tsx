@@ -1,5 +1,6 @@
 import type { Template } from '@video-stamp/model';
 import Copy from 'lucide-react-native/icons/copy';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
@@ -14,6 +15,7 @@ import { CONTENT_WIDTH, radius, space, TARGET } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 
 const ITEMS = [
+  { action: 'use', icon: ImagePlus, tone: 'accentText' },
   { action: 'rename', icon: Pencil, tone: 'text' },
   { action: 'duplicate', icon: Copy, tone: 'text' },
   { action: 'export', icon: Share, tone: 'text' },
@@ -58,7 +60,9 @@ export function TemplateMenu({ template, onChoose, onClose }: Props): ReactEleme
               style={({ pressed }) => [styles.item, pressed && { backgroundColor: palette.pressed }]}
             >
               <Icon icon={icon} tone={tone} />
-              <Text tone={tone}>{t(`actions.${action}`)}</Text>
+              <Text tone={tone} style={styles.fill}>
+                {t(`actions.${action}`)}
+              </Text>
             </Pressable>
           ))}
         </ScrollView>

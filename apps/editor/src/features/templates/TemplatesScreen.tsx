@@ -16,6 +16,7 @@ import { Screen } from '../../components/Screen';
 import { UpgradePrompt } from '../../components/UpgradePrompt';
 import { useTemplates } from '../../stores/useTemplates';
 import { CONTENT_WIDTH, space } from '../../theme/tokens';
+import { useLargeText } from '../../theme/useLargeText';
 import { TemplateOptions } from './TemplateOptions';
 import { TemplateTile, TILE_MARGIN } from './TemplateTile';
 import { useTemplateActions } from './useTemplateActions';
@@ -26,7 +27,7 @@ export function TemplatesScreen(): ReactElement {
   const all = useTemplates();
   const actions = useTemplateActions(all ?? []);
   const [chosen, setChosen] = useState<Template | null>(null);
-  const columns = useWindowDimensions().width < CONTENT_WIDTH ? 2 : 3;
+  const columns = (useWindowDimensions().width < CONTENT_WIDTH ? 2 : 3) - (useLargeText() ? 1 : 0);
   const design = (): void => navigation.navigate('Designer');
   const { outcome, busy } = actions;
 
@@ -70,7 +71,7 @@ export function TemplatesScreen(): ReactElement {
           {outcome ? (
             <Banner {...outcome} action={{ label: t('dismiss'), onPress: actions.dismiss }} />
           ) : (
-            <Banner kind="info" text={t('working')} />
+            <Banner kind="busy" text={t('working')} />
           )}
         </View>
       )}
@@ -88,7 +89,7 @@ export function TemplatesScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
-  tools: { flexDirection: 'row', gap: space.xs, marginLeft: 'auto', marginRight: space.lg },
+  tools: { flexDirection: 'row', gap: space.xs, marginLeft: 'auto', marginRight: space.lg, marginVertical: space.sm },
   grid: { paddingHorizontal: space.lg - TILE_MARGIN, paddingBottom: space.md },
   outcome: { paddingHorizontal: space.lg, paddingVertical: space.md },
 });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { mayAddTemplate, nameOfCopy, toProblem, type Template } from '@video-stamp/model';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,7 @@ import { importTemplate } from './importTemplate';
 
 type Outcome = { kind: 'info' | 'error'; text: string };
 
-type Actions = Record<'duplicate' | 'export' | 'remove', (template: Template) => void> & {
+type Actions = Record<'use' | 'duplicate' | 'export' | 'remove', (template: Template) => void> & {
   import(): void;
   busy: boolean;
   /** What there is to say of the last action. */
@@ -22,6 +23,7 @@ type Actions = Record<'duplicate' | 'export' | 'remove', (template: Template) =>
 
 export function useTemplateActions(all: readonly Template[]): Actions {
   const { t } = useTranslation('templates');
+  const navigation = useNavigation();
   const [running, setRunning] = useState(0);
   const [outcome, setOutcome] = useState<Outcome | null>(null);
   const [needsPro, setNeedsPro] = useState(false);
@@ -51,6 +53,7 @@ export function useTemplateActions(all: readonly Template[]): Actions {
       setOutcome(null);
       setNeedsPro(false);
     },
+    use: ({ id }) => navigation.navigate('Import', { tool: 'watermark', applyTemplateId: id }),
     remove: ({ id }) => run(() => templates.remove(id)),
     duplicate: (template) =>
       run(async () => {

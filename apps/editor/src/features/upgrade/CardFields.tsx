@@ -6,6 +6,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
+import { useTextScale } from '../../theme/textScale';
 import { space } from '../../theme/tokens';
 import type { CardFormStore } from './CardFormStore';
 import { CardInput } from './CardInput';
@@ -16,6 +17,7 @@ type Props = { form: CardFormStore; inputs: CardInputs; locked: boolean; onSubmi
 
 export const CardFields = observer(function CardFields({ form, inputs, locked, onSubmit }: Props): ReactElement {
   const { t } = useTranslation('upgrade');
+  const half = { flexGrow: 1, flexShrink: 1, flexBasis: 3 * space.xxl * useTextScale() };
   const shared = (field: CardField) => ({ form, field, input: inputs[field], readOnly: locked }) as const;
   const leadsTo = (next: CardField) =>
     ({ returnKeyType: 'next', onSubmitEditing: () => inputs[next].current?.focus(), blurOnSubmit: false }) as const;
@@ -35,7 +37,7 @@ export const CardFields = observer(function CardFields({ form, inputs, locked, o
         aria-label={t('card.numberName')}
       />
       <View style={styles.pair}>
-        <View style={styles.half}>
+        <View style={half}>
           <CardInput
             {...shared('expiry')}
             {...leadsTo('cvc')}
@@ -43,7 +45,7 @@ export const CardFields = observer(function CardFields({ form, inputs, locked, o
             placeholder={t('card.expiryShape')}
           />
         </View>
-        <View style={styles.half}>
+        <View style={half}>
           <CardInput {...shared('cvc')} label={t('card.cvc')} onSubmitEditing={onSubmit} />
         </View>
       </View>
@@ -56,5 +58,4 @@ const styles = StyleSheet.create({
   head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
   brand: { flexGrow: 1 },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  half: { flexGrow: 1, flexBasis: 3 * space.xxl },
 });

@@ -39,13 +39,19 @@ export function Checkout(): ReactElement {
   const action = t(failure === 'timeout' ? 'common:retry' : 'purchase');
   const foot = (
     <>
-      {state.status === 'declined' && <Banner kind="error" text={state.message} />}
+      {state.status === 'declined' && (
+        <Banner
+          kind="error"
+          text={t('declined', { reason: state.code ? t(`declines.${state.code}`) : state.message })}
+        />
+      )}
       {failure === 'timeout' && <Banner kind="warning" text={t('unanswered')} />}
       {failure && failure !== 'timeout' && <Banner kind="error" text={t(`failures.${failure}`)} />}
       <Button
         variant="primary"
         label={busy ? t('purchasing') : action}
-        disabled={busy || blocked !== undefined}
+        busy={busy}
+        disabled={blocked !== undefined}
         onPress={submit}
       />
     </>

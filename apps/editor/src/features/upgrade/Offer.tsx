@@ -30,6 +30,6 @@ export function Offer({ price, onReload }: { price: ProductState; onReload(): vo
 }
 
 const styles = StyleSheet.create({
-  offer: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  name: { flex: 1 },
+  offer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

@@ -53,6 +53,13 @@ export function Receipt({ entitlement, unsaved }: { entitlement: Entitlement; un
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: space.md, paddingVertical: space.md, borderTopWidth: 1 },
-  value: { flex: 1, textAlign: 'right' },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+  },
+  value: { flexShrink: 1 },
 });

@@ -17,7 +17,7 @@ export function RestoreCode({ code }: { code: string }): ReactElement {
   return (
     <View style={styles.group}>
       <Print style={styles.print}>
-        <Text variant="eyebrow" style={styles.name}>
+        <Text variant="eyebrow" maxFontSizeMultiplier={1.4} style={styles.name}>
           {t('receipt.code')}
         </Text>
         <Text selectable testID="restore-code" variant="title" style={styles.code}>
@@ -41,6 +41,6 @@ export function RestoreCode({ code }: { code: string }): ReactElement {
 const styles = StyleSheet.create({
   group: { gap: space.md },
   print: { alignItems: 'center', gap: space.sm, paddingVertical: space.lg, paddingHorizontal: space.sm },
-  name: { color: onStage.muted },
+  name: { color: onStage.muted, textAlign: 'center' },
   code: { color: onStage.accent, textAlign: 'center' },
 });

@@ -1,9 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { TextField } from '../../components/controls/TextField';
-import { Dialog, dialogAction } from '../../components/Dialog';
+import { Dialog } from '../../components/Dialog';
 import { Text } from '../../components/Text';
 import { purchases } from '../../stores/purchases';
 import { useRequest } from './useRequest';
@@ -33,12 +32,7 @@ export function RestoreDialog({ onClose }: { onClose(): void }): ReactElement {
     <Dialog
       title={t('restore.title')}
       onClose={onClose}
-      actions={
-        <>
-          <Button label={t('common:cancel')} onPress={onClose} style={dialogAction} />
-          <Button variant="primary" label={t('restore.submit')} disabled={busy} onPress={submit} style={dialogAction} />
-        </>
-      }
+      confirm={{ label: t('restore.submit'), busy, onPress: submit }}
     >
       {state.status === 'failed' ? (
         <Banner kind="error" text={t(`failures.${state.reason}`)} action={retry} />

@@ -6,6 +6,7 @@ import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { entitlementStore } from '../../stores/entitlement';
 import { purchases } from '../../stores/purchases';
+import { useLargeText } from '../../theme/useLargeText';
 import { Checkout } from './Checkout';
 import { Receipt } from './Receipt';
 import { RestoreDialog } from './RestoreDialog';
@@ -13,6 +14,8 @@ import { RestoreDialog } from './RestoreDialog';
 export const UpgradeScreen = observer(function UpgradeScreen(): ReactElement {
   const { t } = useTranslation('upgrade');
   const [restoring, setRestoring] = useState(false);
+  // Enlarged, Restore fills the header, and the offer's own heading names the screen.
+  const title = useLargeText() ? undefined : t('title');
   useEffect(() => void purchases.settle(), []);
 
   const { value: entitlement, unsaved } = entitlementStore;
@@ -26,7 +29,7 @@ export const UpgradeScreen = observer(function UpgradeScreen(): ReactElement {
   }
   return (
     <Screen>
-      <Header title={t('title')}>
+      <Header title={title}>
         <Button compact variant="quiet" label={t('restore.open')} onPress={() => setRestoring(true)} />
       </Header>
       <Checkout />

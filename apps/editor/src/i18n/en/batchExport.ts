@@ -1,7 +1,7 @@
 import { REPORT_STATEMENT } from '@video-stamp/model';
 
 export const batchExport = {
-  files: 'Files',
+  files: '{{chosen}} of {{total}} files',
   ofTotal: '{{done}} of {{total}}',
   upTo: 'Up to {{width}} × {{height}}',
   about_one: '{{count}} file: {{text}}',

@@ -4,9 +4,8 @@ export const exporting = {
   retry: 'Retry',
   edit: 'Edit',
   resolution: { label: 'Resolution', original: 'Original', '1080p': '1080p', '720p': '720p' },
-  quality: { label: 'Quality', lossless: 'Full quality', low: 'Low', medium: 'Medium', high: 'High' },
+  quality: { label: 'Quality', low: 'Small file', medium: 'Balanced', high: 'High quality' },
   length: {
-    label: 'Length',
     own: '{{length}}, with sound',
     replaced: '{{length}}, new sound',
     none: '{{length}}, no sound',
@@ -46,6 +45,7 @@ export const exporting = {
   open: 'Open',
   done: 'Done',
   exported: 'The exported file',
+  toProjects: 'See your projects',
   projectGone: 'This project has been deleted',
   gone: { title: 'This export is no longer here', text: 'Projects keeps each export until its edit is changed.' },
 } as const;

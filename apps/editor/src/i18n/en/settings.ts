@@ -21,6 +21,14 @@ export const settings = {
   cacheHint:
     'Once an export is done, the app removes only its own copy of the source. Your original stays where it is.',
   version: 'Version',
+  licences: {
+    name: 'Third-party licences',
+    title: 'Licences',
+    codecs: 'Codecs',
+    fonts: 'Fonts',
+    libraries: 'Libraries',
+    source: 'Source: {{address}}',
+  },
   selfTest: {
     name: 'Self-test',
     status: {

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { noticeText, problemText } from '../../../i18n';
-import { Group } from '../Group';
 import { LowSpace } from '../LowSpace';
 import { OptionFields } from '../OptionFields';
-import { Panel } from '../Panel';
+import { Actions, Panel } from '../Panel';
 import { PreviewStage } from '../PreviewStage';
 import type { BatchExportStore } from './BatchExportStore';
 import { batchForecast } from './forecast';
@@ -32,12 +31,14 @@ export const BatchOptions = observer(function BatchOptions({ store }: { store: B
       />
       <Panel
         actions={
-          <Button
-            variant="primary"
-            label={t(problem ? 'exporting:retry' : 'exporting:start')}
-            disabled={!first}
-            onPress={() => void store.start()}
-          />
+          <Actions>
+            <Button
+              variant="primary"
+              label={t(problem ? 'exporting:retry' : 'exporting:start')}
+              disabled={!first}
+              onPress={() => void store.start()}
+            />
+          </Actions>
         }
       >
         {problem && <Banner kind="error" text={t('exporting:failed', { reason: problemText(problem) })} />}
@@ -45,19 +46,18 @@ export const BatchOptions = observer(function BatchOptions({ store }: { store: B
         {first && <LowSpace bytes={forecast.bytes * (1 - kept / total)} />}
         {kept > 0 && <Banner kind="info" text={t('kept', { done: kept, total })} />}
         {done.length > kept && <Banner kind="warning" text={t('changed', { count: done.length - kept })} />}
-        <Group name={t('files')} result={t('ofTotal', { done: total, total: batch.rows.length })} />
+        {[...counts].map(([text, count]) => (
+          <Banner key={text} kind="warning" text={t('about', { count, text })} />
+        ))}
         {forecast.largest && (
           <OptionFields
             options={options}
             onChoose={(patch) => store.choose(patch)}
             forecast={forecast}
             formats={forecast.formats}
-            dimensions={t('upTo', forecast.largest)}
+            facts={[t('files', { chosen: total, total: batch.rows.length }), t('upTo', forecast.largest)]}
           />
         )}
-        {[...counts].map(([text, count]) => (
-          <Banner key={text} kind="warning" text={t('about', { count, text })} />
-        ))}
       </Panel>
     </>
   );

@@ -1,9 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
-import { space } from '../../../theme/tokens';
 import { Actions } from '../Panel';
 import { Progress } from '../Progress';
 import type { BatchExportStore } from './BatchExportStore';
@@ -31,15 +29,13 @@ const Overall = observer(function Overall({ store }: Props): ReactElement {
     saving: t('exporting:saving'),
   };
   return (
-    <View style={styles.overall}>
-      <Progress
-        title={titles[activity ?? 'exporting']}
-        progress={progress}
-        leftMs={leftMs}
-        leaveText={t('leave')}
-        onLeave={() => store.cancel()}
-      />
-    </View>
+    <Progress
+      title={titles[activity ?? 'exporting']}
+      progress={progress}
+      leftMs={leftMs}
+      leaveText={t('leave')}
+      onLeave={() => store.cancel()}
+    />
   );
 });
 
@@ -47,15 +43,12 @@ export function BatchProgress({ store }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      <Overall store={store} />
-      <FileList store={store} />
+      <FileList store={store}>
+        <Overall store={store} />
+      </FileList>
       <Actions>
         <Button label={t('cancel')} onPress={() => store.cancel()} />
       </Actions>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  overall: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.md },
-});

@@ -4,12 +4,10 @@ import Share from 'lucide-react-native/icons/share';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { gallery } from '../../../platform/gallery';
 import { settingsStore } from '../../../stores/settings';
-import { space } from '../../../theme/tokens';
 import { DeliveryTrouble } from '../DeliveryTrouble';
 import { LowerResolutionDialog } from '../LowerResolutionDialog';
 import { Outcome } from '../Outcome';
@@ -36,18 +34,15 @@ export const BatchResult = observer(function BatchResult({ store }: { store: Bat
     ...(failed > 0 ? [t('failed', { count: failed })] : []),
     ...(unsure > 0 ? [t('toCheck', { count: unsure })] : []),
   ];
-  const header = (
-    <View style={styles.header}>
-      <Outcome status={done === 0 ? 'failed' : unsaved ? 'unsaved' : 'saved'} summary={summary.join(' · ')} />
-      <DeliveryTrouble problem={problem} denied={denied} />
-      {settingsStore.values.removeExportedOriginals && !canRetry && (
-        <Banner kind="info" text={t('projects:willRemove')} />
-      )}
-    </View>
-  );
   return (
     <>
-      <FileList store={store} header={header} />
+      <FileList store={store}>
+        <Outcome status={done === 0 ? 'failed' : unsaved ? 'unsaved' : 'saved'} summary={summary.join(' · ')} />
+        <DeliveryTrouble problem={problem} denied={denied} />
+        {settingsStore.values.removeExportedOriginals && !canRetry && (
+          <Banner kind="info" text={t('projects:willRemove')} />
+        )}
+      </FileList>
       {store.asksToLower && (
         <LowerResolutionDialog
           text={t('tooLarge', { count: store.tooLarge.length })}
@@ -56,32 +51,16 @@ export const BatchResult = observer(function BatchResult({ store }: { store: Bat
         />
       )}
       <Actions>
-        <View style={styles.pair}>
-          <Button
-            icon={zips ? Download : Share}
-            label={t(zips ? 'zip' : 'shareAll')}
-            disabled={done === 0}
-            onPress={() => void store.sendAll()}
-            style={styles.half}
-          />
-          <Button icon={FileText} label={t('report')} onPress={() => void store.sendReport()} style={styles.half} />
-        </View>
-        <View style={styles.pair}>
-          <Button
-            variant={next ? 'secondary' : 'primary'}
-            label={t('exporting:done')}
-            onPress={finish}
-            style={styles.half}
-          />
-          {next && <Button variant="primary" {...next} style={styles.half} />}
-        </View>
+        <Button
+          icon={zips ? Download : Share}
+          label={t(zips ? 'zip' : 'shareAll')}
+          disabled={done === 0}
+          onPress={() => void store.sendAll()}
+        />
+        <Button icon={FileText} label={t('report')} onPress={() => void store.sendReport()} />
+        <Button variant={next ? 'secondary' : 'primary'} label={t('exporting:done')} onPress={finish} />
+        {next && <Button variant="primary" {...next} />}
       </Actions>
     </>
   );
-});
-
-const styles = StyleSheet.create({
-  header: { gap: space.md, padding: space.lg, paddingTop: space.sm },
-  pair: { flexDirection: 'row', gap: space.sm },
-  half: { flex: 1 },
 });
