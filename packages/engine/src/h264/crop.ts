@@ -27,8 +27,6 @@ type Change = (sequence: Uint8Array) => Uint8Array;
 
 const RECORD_HEAD_BYTES = 6;
 
-export const lengthSizeOf = (record: Uint8Array): number => (record[4]! & 3) + 1;
-
 /** An `avcC` record with each sequence parameter set changed. */
 export function changeRecord(record: Uint8Array, change: Change): Uint8Array {
   const bytes = [...record.subarray(0, RECORD_HEAD_BYTES)];

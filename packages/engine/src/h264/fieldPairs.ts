@@ -3,7 +3,7 @@ import { concat } from '../metadata/bytes';
 import { fieldOfSlice, type Field, type Sequence } from './headers';
 import { firstKeyPacket, overridePackets, packetsOf, type Found } from './packets';
 import { lengthSizeOf, sequenceOf } from './stream';
-import { isSlice, typeOf, UNIT, unitsIn } from './units';
+import { holdsIdr, isSlice, typeOf, UNIT, unitsIn } from './units';
 
 const TICK_S = 1 / 90_000;
 
@@ -17,10 +17,6 @@ function loneField({ data }: EncodedPacket, lengthSize: number, sequence: Sequen
   }
   return first;
 }
-
-/** Only a first field can be one. */
-const isIdr = ({ data }: EncodedPacket, lengthSize: number): boolean =>
-  [...unitsIn(data, lengthSize)].some(({ unit }) => typeOf(unit) === UNIT.idrSlice);
 
 function joined(first: EncodedPacket, second: EncodedPacket, lengthSize: number): EncodedPacket {
   // Mediabunny cuts the first packet that it decodes at its second delimiter.
@@ -41,8 +37,8 @@ function joinFields(track: InputVideoTrack, lengthSize: number, sequence: Sequen
     if (!second) return null;
     const other = loneField(second, lengthSize, sequence);
     if (other?.frameNumber !== field.frameNumber || other.isBottom === field.isBottom) return first;
-    // Frame numbers start again with every IDR picture.
-    if (isIdr(second, lengthSize)) return first;
+    // Frame numbers start again with every IDR picture, and only a first field can be one.
+    if (holdsIdr(second.data, lengthSize)) return first;
     const frame = joined(first, second, lengthSize);
     secondFields.set(frame, second);
     return frame;
@@ -54,7 +50,7 @@ function joinFields(track: InputVideoTrack, lengthSize: number, sequence: Sequen
   /** A container may mark both fields of a key frame, and a search by time then finds the second. */
   async function getKeyPacket(timestamp: number): Found {
     const found = await packets.getKeyPacket(timestamp, {});
-    if (!found || !loneField(found, lengthSize, sequence) || isIdr(found, lengthSize)) return frameFrom(found);
+    if (!found || !loneField(found, lengthSize, sequence) || holdsIdr(found.data, lengthSize)) return frameFrom(found);
     let key = (await packets.getKeyPacket(found.timestamp - TICK_S, {})) ?? (await firstKeyPacket(packets));
     for (; key && key.sequenceNumber < found.sequenceNumber; key = await packets.getNextKeyPacket(key, {})) {
       const frame = await frameFrom(key);

@@ -31,6 +31,12 @@ export function* unitsIn(packet: Uint8Array, lengthSize: number): Generator<Fram
   }
 }
 
+export const holdsIdr = (packet: Uint8Array, lengthSize: number): boolean =>
+  [...unitsIn(packet, lengthSize)].some(({ unit }) => typeOf(unit) === UNIT.idrSlice);
+
+/** How many bytes give each unit's length, by an `avcC` record. */
+export const lengthSizeIn = (record: Uint8Array): number => (record[4]! & 3) + 1;
+
 /** The start of a unit's contents, without the bytes that were put in to keep start codes out. */
 export const contentsOf = (unit: Uint8Array, maxBytes: number): Uint8Array =>
   unit.subarray(1, 1 + maxBytes).filter((byte, i, all) => byte !== 3 || all[i - 1] !== 0 || all[i - 2] !== 0);

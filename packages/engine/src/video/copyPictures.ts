@@ -12,7 +12,7 @@ import { toSourceMs, type Clip } from '../clip/openClip';
 import type { Splicer } from '../clip/Splicer';
 import { endOf, SLIVER_S } from '../clip/timeline';
 import { lengthSizeOf } from '../h264/stream';
-import { typeOf, UNIT, unitsIn } from '../h264/units';
+import { holdsIdr } from '../h264/units';
 import { mayHoldLocation } from '../metadata/userData';
 import type { Pictures } from './writeMp4';
 
@@ -59,10 +59,7 @@ async function cleanRun(sink: EncodedPacketSink, from: number, to: number): Prom
 }
 
 function startsAfresh({ data }: EncodedPacket, lengthSize: number): boolean {
-  return (
-    !mayHoldLocation(data, lengthSize) &&
-    [...unitsIn(data, lengthSize)].some(({ unit }) => typeOf(unit) === UNIT.idrSlice)
-  );
+  return !mayHoldLocation(data, lengthSize) && holdsIdr(data, lengthSize);
 }
 
 const trackTimes = ({ video }: Clip, { start, end }: Stretch): [number, number, number] => {

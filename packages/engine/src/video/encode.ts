@@ -3,8 +3,9 @@ import { Quality, VideoSample, VideoSampleSource, type VideoEncodingConfig } fro
 import { descriptionOf } from '../audio/decode/decoder';
 import { DeviceFault } from '../device/fault';
 import { signOfLife, watch } from '../device/watchdog';
-import { changePacket, changeRecord, cropSequence, lengthSizeOf } from '../h264/crop';
+import { changePacket, changeRecord, cropSequence } from '../h264/crop';
 import { parseSequence } from '../h264/headers';
+import { lengthSizeIn } from '../h264/units';
 import { avcLevel } from './avcLevel';
 import { alignedSize, padder } from './encodePadding';
 import type { Colour } from './yuv/colour';
@@ -78,7 +79,7 @@ export function createEncoder(
       }
       if (config?.description) {
         const record = descriptionOf(config);
-        lengthSize = lengthSizeOf(record);
+        lengthSize = lengthSizeIn(record);
         config.description = changeRecord(record, checkAndCrop);
       }
       if (packet.type === 'key') {
