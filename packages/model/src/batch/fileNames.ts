@@ -24,6 +24,10 @@ export const extensionOf = (name: string): string => EXTENSION.exec(name)?.[0].t
 export const outputStem = (name: string, edit: EditSpec): string =>
   `${stemOf(name)}-${stampsOf(edit).length > 0 ? 'stamped' : 'edited'}`;
 
+/** A stored export may be called stamped though it shows no time, which does not make it out of date. */
+export const isSameOutputName = (a: string, b: string): boolean =>
+  a.replace(/-edited/g, '-stamped') === b.replace(/-edited/g, '-stamped');
+
 /** The same for names that some file system takes for one: Apple's ignore case, normal form and invisible marks. */
 const folded = (name: string): string =>
   name

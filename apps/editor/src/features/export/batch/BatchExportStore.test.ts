@@ -1,4 +1,4 @@
-import { DEFAULT_TIMESTAMP, EMPTY_EDIT, embedded, instant, ProblemError } from '@video-stamp/model';
+import { DEFAULT_TIMESTAMP, embedded, EMPTY_EDIT, instant, parseEdit, ProblemError } from '@video-stamp/model';
 import { Asset } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
 import { when } from 'mobx';
@@ -169,6 +169,20 @@ test('a stored queue resumes, and passes over a file at which the app has died a
   expect(jobs().map((job) => [job.sources[0].name, job.export.resolution, job.language])).toEqual([
     ['c.jpg', '1080p', 'de'],
   ]);
+});
+
+test('a stored copy that is called stamped though it shows no time is kept, and can be saved', async () => {
+  const id = await create(['a.jpg']);
+  const { queue, item } = storedQueue;
+  const marked = parseEdit({ overlays: [{ kind: 'watermark', text: 'Shop' }] });
+  await projects.saveEdit(id, marked);
+  await batchQueue.save(id, { recipe: { ...queue.recipe, edit: marked }, running: true });
+  const [first] = await batches.items(id);
+  await files.write(item.outputUri, 'a', 'utf8');
+  const record = { ...item.record, offered: false };
+  await batches.setExports(new Map([[first.id, { ...item, delivered: false, record }]]));
+  await open(id);
+  expect([rendered(), names()]).toEqual([[], ['a-stamped.jpg']]);
 });
 
 test('a refused gallery loses nothing, and saving again saves each file once', async () => {

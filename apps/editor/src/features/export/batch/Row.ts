@@ -1,4 +1,4 @@
-import type { Problem } from '@video-stamp/model';
+import { isSameOutputName, type Problem } from '@video-stamp/model';
 import { computed, makeObservable, observableRef, runInAction } from 'mobx';
 import { batches } from '../../../data/batches';
 import type { BatchItem, ItemExport } from '../../../data/batches.types';
@@ -53,7 +53,7 @@ export class Row {
     const { stored, task } = this;
     if (stored.status === 'waiting') return false;
     // A file that takes a lost one's place may change what its namesakes are called.
-    return !task || recordOf(stored)?.key !== task.key || (stored.outputName ?? task.name) !== task.name;
+    return !task || recordOf(stored)?.key !== task.key || !isSameOutputName(stored.outputName ?? task.name, task.name);
   }
 
   /** `unsure`: the app was killed while the gallery was taking it. */

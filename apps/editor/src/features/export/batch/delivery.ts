@@ -16,11 +16,12 @@ import { record, type Row, type TaskRow } from './Row';
  */
 export async function saveToGallery(row: TaskRow): Promise<void> {
   const offer = (offered: boolean): Promise<void> => record([row], { record: { ...recordOf(row.stored), offered } });
-  const { uri, format } = row.task.output;
+  const { output } = row.task;
+  const file = { path: row.stored.outputUri ?? output.uri, mimeType: OUTPUT_TYPES[output.format] };
   runInAction(() => (row.isSaving = true));
   try {
     await offer(true);
-    const outcome = await gallery.save({ path: uri, mimeType: OUTPUT_TYPES[format] }).catch(async (error: unknown) => {
+    const outcome = await gallery.save(file).catch(async (error: unknown) => {
       await offer(false);
       throw error;
     });
