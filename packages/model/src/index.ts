@@ -29,6 +29,7 @@ export * from './geometry/pose';
 export * from './geometry/shapes';
 export * from './language';
 export * from './media';
+export * from './mediaKind';
 export * from './gifLimits';
 export * from './payments/cardForm';
 export * from './payments/cardTyping';

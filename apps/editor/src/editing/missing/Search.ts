@@ -1,4 +1,5 @@
 import {
+  checkKind,
   editForOtherFile,
   pairFiles,
   ProblemError,
@@ -25,8 +26,6 @@ export type SearchState =
   | { status: 'waiting' | 'reading' | 'unmatched' }
   | { status: 'asking'; pairs: Pairs }
   | { status: 'failed'; problem: Problem };
-
-const WRONG_KIND = { image: 'not-a-photo', video: 'not-a-video', gif: 'not-a-gif' } as const;
 
 /** Finds a project's missing files again. A file always comes with the time that is read from it now. */
 export class Search {
@@ -97,7 +96,7 @@ export class Search {
       try {
         await files.adopt(file, source.uri);
         const info = await engine.inspect(source);
-        if (!kinds.includes(info.kind)) throw new ProblemError(WRONG_KIND[kinds[0]!]);
+        checkKind(info, kinds);
         found.push({ ...source, info });
       } catch (error) {
         errors.push(error);

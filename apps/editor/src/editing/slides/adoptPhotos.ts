@@ -1,4 +1,4 @@
-import { ProblemError, SLIDE_MS, type MediaInfo, type Problem } from '@video-stamp/model';
+import { checkKind, SLIDE_MS, type MediaInfo, type Problem } from '@video-stamp/model';
 import { randomUUID } from 'expo-crypto';
 import { slidesFolder } from '../../data/paths';
 import type { Slide } from '../../data/projects.types';
@@ -12,9 +12,7 @@ export type Adoption = { slides: Slide[]; leftOut: LeftOut[]; surplus: number };
 
 type Options = Omit<AdoptionOptions, 'folder' | 'check'> & { projectId: string };
 
-function check({ kind }: MediaInfo): void {
-  if (kind !== 'image') throw new ProblemError('not-a-photo');
-}
+const check = (info: MediaInfo): void => checkKind(info, ['image']);
 
 /** Copies photos into a project as slides, in order, until `room` is filled. */
 export async function adoptPhotos(picked: PickedFile[], { projectId, ...options }: Options): Promise<Adoption> {

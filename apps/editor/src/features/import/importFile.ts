@@ -1,4 +1,4 @@
-import { ProblemError, type EditSpec, type MediaKind, type Size } from '@video-stamp/model';
+import { checkKind, type EditSpec, type MediaKind, type Size } from '@video-stamp/model';
 import { newProjectId, projectFolder, sourcePath } from '../../data/paths';
 import { projects } from '../../data/projects';
 import type { Project, ProjectType } from '../../data/projects.types';
@@ -28,7 +28,7 @@ export async function importFile(
     onCopied();
     const info = await engine.inspect(source, { signal });
     // A picker's filter goes by a file's name, and can be switched off.
-    if (!kinds.includes(info.kind)) throw new ProblemError(kinds.includes('gif') ? 'not-a-gif' : 'not-a-video');
+    checkKind(info, kinds);
     return await projects.create({ id, type, sources: [{ ...source, info }], edit: await editFor(info, id) });
   } catch (error) {
     await files.remove(projectFolder(id));
