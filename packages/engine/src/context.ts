@@ -5,8 +5,11 @@ export type ByteRange = [start: number, end: number];
 
 export type ReadableFile = {
   size: number;
-  /** The bytes from `start` up to, not including, `end`, which is at most `size`. */
-  read(start: number, end: number): Promise<Bytes>;
+  /**
+   * The bytes from `start` up to, not including, `end`, which is at most `size`. A host may put them in
+   * `room`, which is just as long, and answer with that.
+   */
+  read(start: number, end: number, room?: Bytes): Promise<Bytes>;
 };
 
 export type WritableFile = {

@@ -52,11 +52,10 @@ export const disk = {
       }
     }),
 
-  appendFrom: (path: string, source: string, { pieces, base64 }: Batch): Promise<void> =>
+  appendFrom: (path: string, source: string, pieces: Batch['pieces'], own: Buffer): Promise<void> =>
     withFile(source, 'r', ({ fd }) => {
       const lengthOf = (piece: Batch['pieces'][number]): number => (Array.isArray(piece) ? piece[1] - piece[0] : piece);
       const bytes = Buffer.allocUnsafe(pieces.reduce<number>((sum, piece) => sum + lengthOf(piece), 0));
-      const own = Buffer.from(base64, 'base64');
       let [at, taken] = [0, 0];
       for (const piece of pieces) {
         // There can be thousands of small ranges, and a trip to the thread pool would cost more than each read.

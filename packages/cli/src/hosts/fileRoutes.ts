@@ -1,8 +1,12 @@
-import { buffer, json } from 'node:stream/consumers';
+import type { IncomingMessage } from 'node:http';
 import type { Batch, Loans } from '@video-stamp/engine/client';
 import { ProblemError } from '@video-stamp/model';
 import { disk } from '../files/disk';
 import type { Reply, Routes } from './host';
+
+/** `buffer` from `node:stream/consumers` would copy it into a blob and out again. */
+const bodyOf = async (request: IncomingMessage): Promise<Buffer> =>
+  Buffer.concat((await request.toArray()) as Buffer[]);
 
 async function readRange(uri: string, range = ''): Promise<Reply> {
   const [, first, last] = /^bytes=(\d+)-(\d+)$/.exec(range) ?? [];
@@ -32,14 +36,16 @@ export const fileRoutes =
       case 'POST create':
         return change(() => disk.create(uri));
       case 'POST write': {
-        const bytes = await buffer(request);
+        const bytes = await bodyOf(request);
         return change(() => disk.write(uri, Number(query.get('position')), bytes));
       }
       case 'POST appendFrom': {
         const source = query.get('source') ?? '';
         loans.checkRead(source);
-        const batch = (await json(request)) as Batch;
-        return change(() => disk.appendFrom(uri, source, batch));
+        const body = await bodyOf(request);
+        const listEnd = body.indexOf('\n');
+        const pieces = JSON.parse(body.toString('utf8', 0, listEnd)) as Batch['pieces'];
+        return change(() => disk.appendFrom(uri, source, pieces, body.subarray(listEnd + 1)));
       }
       case 'POST remove':
         return change(() => disk.remove(uri));

@@ -19,7 +19,7 @@ export const diskFiles: HostFiles = {
   read: async (uri, position, length) => (await disk.read(uri, position, length)).toString('base64'),
   create: disk.create,
   append: (uri, base64) => disk.write(uri, 'end', Buffer.from(base64, 'base64')),
-  appendFrom: disk.appendFrom,
+  appendFrom: (uri, source, { pieces, base64 }) => disk.appendFrom(uri, source, pieces, Buffer.from(base64, 'base64')),
   patch: (uri, position, base64) => disk.write(uri, position, Buffer.from(base64, 'base64')),
   remove: disk.remove,
   asset: async (name) => (await disk.asset(name)).toString('base64'),

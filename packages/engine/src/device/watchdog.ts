@@ -78,7 +78,7 @@ export const withWatchedTransfers = (io: Io): Io => ({
   ...io,
   async open(uri) {
     const file = await transfer(io.open(uri));
-    return { ...file, read: (start, end) => transfer(file.read(start, end)) };
+    return { ...file, read: (start, end, room) => transfer(file.read(start, end, room)) };
   },
   async create(uri) {
     const file = await io.create(uri);

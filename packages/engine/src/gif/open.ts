@@ -20,12 +20,13 @@ export async function readGif(
   let parser: GifParser | undefined;
   for (let asked = 0, filled = 0; filled < size;) {
     for (; asked < size && reads.length < READS_AT_ONCE; asked += pieceBytes) {
-      reads.push(file.read(asked, Math.min(asked + pieceBytes, size)));
+      const room = bytes.subarray(asked, asked + pieceBytes);
+      reads.push(file.read(asked, asked + room.length, room));
       // A failure is met when its turn comes.
       reads.at(-1)!.catch(() => {});
     }
     const piece = await reads.shift()!;
-    bytes.set(piece, filled);
+    if (piece.buffer !== bytes.buffer) bytes.set(piece, filled);
     filled += piece.length;
     parser ??= new GifParser(bytes);
     parser.advance(bytes.subarray(0, filled));

@@ -1,6 +1,4 @@
-import type { Batch } from '../../client/hostFiles';
-import type { ByteRange, Bytes } from '../../context';
-import { concat } from '../../metadata/bytes';
+import type { Bytes } from '../../context';
 
 /** `String.fromCharCode` takes its bytes as arguments, and the stack holds only so many. */
 const ARGUMENTS_AT_ONCE = 8192;
@@ -16,18 +14,15 @@ export function toBase64(bytes: Bytes): string {
   return btoa(text);
 }
 
-export function toBatch(pieces: (ByteRange | Bytes)[]): Batch {
-  const own = pieces.filter((piece) => piece instanceof Uint8Array);
-  return {
-    pieces: pieces.map((piece) => (Array.isArray(piece) ? piece : piece.length)),
-    base64: toBase64(concat(...own)),
-  };
+/** Fills `bytes` from their start, and answers with how many it filled. */
+export function setFromBase64(bytes: Bytes, base64: string): number {
+  if (typeof bytes.setFromBase64 === 'function') return bytes.setFromBase64(base64).written;
+  const text = atob(base64);
+  for (let at = 0; at < text.length; at++) bytes[at] = text.charCodeAt(at);
+  return text.length;
 }
 
 export function fromBase64(base64: string): Bytes {
-  if (typeof Uint8Array.fromBase64 === 'function') return Uint8Array.fromBase64(base64);
-  const text = atob(base64);
-  const bytes = new Uint8Array(text.length);
-  for (let at = 0; at < text.length; at++) bytes[at] = text.charCodeAt(at);
-  return bytes;
+  const bytes = new Uint8Array(Math.ceil(base64.length / 4) * 3);
+  return bytes.slice(0, setFromBase64(bytes, base64));
 }

@@ -2,18 +2,22 @@ import { ProblemError } from '@video-stamp/model';
 import type { Calls } from '../../client/peer';
 import { CHUNK_BYTES, type FileCalls } from '../../client/protocol';
 import type { ByteRange, Bytes, Io, WritableFile } from '../../context';
-import { fromBase64, toBase64, toBatch } from './base64';
+import { fromBase64, setFromBase64, toBase64 } from './base64';
+import { toBatch } from './batch';
 
 /** The files of a phone, which the app reads and writes for us. */
 export function bridgeIo(callApp: Calls<FileCalls>): Io {
-  async function read(uri: string, start: number, end: number): Promise<Bytes> {
-    const bytes = new Uint8Array(end - start);
+  async function read(
+    uri: string,
+    start: number,
+    end: number,
+    bytes: Bytes = new Uint8Array(end - start),
+  ): Promise<Bytes> {
     for (let position = start; position < end;) {
       const length = Math.min(CHUNK_BYTES, end - position);
-      const chunk = fromBase64((await callApp('read', { uri, position, length })).base64);
-      if (chunk.length === 0) throw new ProblemError('damaged-file');
-      bytes.set(chunk, position - start);
-      position += chunk.length;
+      const { base64 } = await callApp('read', { uri, position, length });
+      if (base64.length === 0) throw new ProblemError('damaged-file');
+      position += setFromBase64(bytes.subarray(position - start), base64);
     }
     return bytes;
   }
@@ -37,7 +41,8 @@ export function bridgeIo(callApp: Calls<FileCalls>): Io {
       let room = CHUNK_BYTES;
       const send = async (): Promise<void> => {
         room = CHUNK_BYTES;
-        await callApp('appendFrom', { uri, source, ...toBatch(batch.splice(0)) });
+        const { pieces, own } = toBatch(batch.splice(0));
+        await callApp('appendFrom', { uri, source, pieces, base64: toBase64(own) });
       };
       for (const piece of pieces) {
         const isRange = Array.isArray(piece);
@@ -59,7 +64,7 @@ export function bridgeIo(callApp: Calls<FileCalls>): Io {
     async open(uri) {
       const size = await callApp('size', { uri });
       if (size === null) throw new ProblemError('source-missing');
-      return { size, read: (start, end) => read(uri, start, end) };
+      return { size, read: (start, end, room) => read(uri, start, end, room) };
     },
     async create(uri) {
       await callApp('create', { uri });

@@ -1,6 +1,6 @@
 import { ProblemError, type Problem } from '@video-stamp/model';
 import type { Io } from '../../context';
-import { toBatch } from './base64';
+import { toBatch } from './batch';
 import { fetchAsset } from './fetchAsset';
 
 /** The files of the command line's server. `baseUrl` ends in a slash, and a refusal's body is a `Problem`. */
@@ -32,8 +32,9 @@ export function httpIo(baseUrl: string): Io {
         async write(position, bytes) {
           await ask('write', { uri, position: String(position) }, { method: 'POST', body: new Blob([bytes]) });
         },
-        async appendFrom(source, pieces) {
-          const body = new Blob([JSON.stringify(toBatch(pieces))]);
+        async appendFrom(source, parts) {
+          const { pieces, own } = toBatch(parts);
+          const body = new Blob([JSON.stringify(pieces), '\n', own]);
           await ask('appendFrom', { uri, source }, { method: 'POST', body });
         },
         close: () => Promise.resolve(),
