@@ -1,6 +1,7 @@
 import type { Rect, Size } from '@video-stamp/model';
 import type { Bytes } from '../context';
 import { frameHead, headBytes, paletteBytes } from './blocks';
+import { placeIn } from './colours';
 import { DISPOSAL, type Disposal, type Gif } from './format';
 import { indexFrame, roomFor, type IndexedFrame, type Room } from './indexFrame';
 import { encodeLzw } from './lzwEncode';
@@ -18,6 +19,7 @@ import {
   wholeOf,
   type Raster,
 } from './raster';
+import { bandsOf, maySplice, spliceLzw } from './splice';
 
 /** Stands where a pixel was drawn in a wrong colour. It equals no pixel, so the next frame draws that one again. */
 const WRONG = 1;
@@ -41,6 +43,16 @@ function grownBy(known: Rect, within: Rect, stride: number, test: (at: number) =
   return right > left ? { x: left, y: top, width: right - left, height: bottom - top } : NOWHERE;
 }
 
+/** A frame's data in pieces. Only the runs of the source's codes in which an index has changed are coded anew. */
+function dataOf({ indices, places, standIns }: IndexedFrame, colours: number, origin?: Origin): Uint8Array[] {
+  if (origin?.surround) return origin.surround.encode(indices, colours, standIns);
+  const coded = indices.length === origin?.indices.length ? origin.coded : undefined;
+  if (!coded || !maySplice(coded.packed.data)) return [encodeLzw(indices, colours)];
+  const bands = bandsOf(coded.runs, ({ from, to }) => placeIn(places, from) < placeIn(places, to));
+  const filled = bands.map((band) => ({ ...band, indices: indices.subarray(band.from, band.to) }));
+  return spliceLzw(coded, filled, colours, standIns);
+}
+
 /**
  * Turns whole pictures into frames that draw only what is needed. It works one picture behind, because a pixel can
  * become transparent only by the disposal of the frame before.
@@ -50,6 +62,8 @@ export class Encoder {
   /** What a player shows before it draws `wanted`. The two are alike outside `stale`. */
   private readonly standing: Raster;
   private stale: Rect;
+  /** Whether no picture so far has had a transparent pixel. */
+  private isFilled = false;
   private pending?: { origin?: Origin; delayMs: number; isFirst: boolean };
   private readonly shared: Int32Array;
   private readonly sharedInUse = new Set<number>();
@@ -78,9 +92,13 @@ export class Encoder {
   /** Answers with the frame before this one, in pieces. */
   add(picture: GifPicture, delayMs: number): Uint8Array[] {
     const isFirst = !this.pending;
+    const { staysFilled } = this;
     const pieces = isFirst ? [] : this.flush(picture);
     copyRect(this.wanted, picture.raster, isFirst ? this.stale : picture.changed);
     this.stale = union(this.stale, picture.changed);
+    this.isFilled = isFirst
+      ? !hasGaps(picture.raster, this.stale)
+      : this.isFilled && (staysFilled || !hasGaps(picture.raster, picture.changed));
     this.pending = { origin: picture.origin, delayMs, isFirst };
     return pieces;
   }
@@ -96,10 +114,10 @@ export class Encoder {
     this.dispose(rect, disposal, indexed);
 
     const { colours, used, transparent } = indexed.palette;
-    const count = Math.max(transparent, ...used) + 1;
+    const count = Math.max(transparent, used.at(-1) ?? 0) + 1;
     const isShared = count <= this.gif.palette.length / 3 && used.every((i) => colours[i] === this.shared[i]);
     if (isShared) for (const index of used) this.sharedInUse.add(index);
-    const source = origin?.intact && indexed.isAsSource ? origin.frame : undefined;
+    const source = origin?.isIntact && indexed.places.length === 0 ? origin.frame : undefined;
     const head = frameHead({
       rect: origin?.surround ? origin.frame.rect : rect,
       disposal,
@@ -109,11 +127,12 @@ export class Encoder {
       interlaced: source?.interlaced ?? false,
     });
     if (source) return [head, source.data];
-    if (origin?.surround) return [head, ...origin.surround.encode(indexed.indices, indexed.standIns)];
-    return [
-      head,
-      encodeLzw(indexed.indices, count, areaOf(rect) === origin?.indices.length ? origin.intact : undefined),
-    ];
+    return [head, ...dataOf(indexed, count, origin)];
+  }
+
+  /** Only a disposal can make a gap in the next picture. */
+  private get staysFilled(): boolean {
+    return this.isFilled && this.pending!.origin?.frame.disposal === DISPOSAL.keep;
   }
 
   private layOut(next?: GifPicture): { rect: Rect; disposal: Disposal } {
@@ -125,7 +144,7 @@ export class Encoder {
     const rect = areaOf(drawn) > 0 ? drawn : ONE_PIXEL;
     // Over more than its own rectangle, the source's disposal would leave the next frame more to draw, and so on.
     const disposal = origin && areaOf(rect) === areaOf(own) ? origin.frame.disposal : DISPOSAL.keep;
-    if (!next || !hasGaps(next.raster, union(rect, next.changed))) return { rect, disposal };
+    if (!next || this.staysFilled || !hasGaps(next.raster, union(rect, next.changed))) return { rect, disposal };
 
     const after = next.raster.pixels;
     const vanishes = (at: number): boolean => after[at] === 0 && wanted[at] !== 0;

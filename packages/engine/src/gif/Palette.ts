@@ -1,8 +1,7 @@
-import { distance, nearestAmong, type Shade } from './colours';
+import { distance, nearestAmong, type Nearest, type Shades } from './colours';
 import { MAX_COLOURS, NO_INDEX } from './format';
 import { coloursOf } from './raster';
-
-const ALL_INDICES = Array.from({ length: MAX_COLOURS }, (_, index) => index);
+import type { StandIns } from './standIns';
 
 // Errors are squared distances between colours, summed over pixels.
 /** A smaller error is not worth a free place, which makes the file larger. */
@@ -17,12 +16,15 @@ export class Palette {
   transparent = NO_INDEX;
   /** Places whose colour had to make way, though the frame uses it. */
   readonly evicted: number[] = [];
-  private readonly taken: boolean[];
+  /** 1 for each place that is not free. */
+  private readonly taken: number[] = [];
   /** Places that were given out here, and never make way. */
-  private readonly given = new Set<number>();
+  private readonly given: boolean[] = Array<boolean>(MAX_COLOURS).fill(false);
   /** The place with the colour nearest to each. */
   private readonly neighbours = new Int16Array(MAX_COLOURS).fill(NO_INDEX);
   private readonly sourceLength: number;
+  /** What has been worked out since the places last changed. */
+  private known: { used?: number[]; nearest?: Nearest } = {};
 
   /** `counts` are the pixels that use each of the source's indices. */
   constructor(
@@ -31,121 +33,135 @@ export class Palette {
   ) {
     this.colours = coloursOf(source);
     this.sourceLength = source.length / 3;
-    this.taken = ALL_INDICES.map((index) => counts[index]! > 0);
+    for (let index = 0; index < MAX_COLOURS; index++) this.taken.push(Math.min(1, counts[index]!));
   }
 
   /** The indices that stand for a colour. */
   get used(): number[] {
-    return ALL_INDICES.filter((index) => this.taken[index] && index !== this.transparent);
+    if (this.known.used) return this.known.used;
+    const { taken, transparent } = this;
+    const used: number[] = [];
+    for (let index = 0; index < taken.length; index++) if (taken[index] && index !== transparent) used.push(index);
+    return (this.known.used = used);
   }
 
   /** False if there is no room. */
   reserveTransparent(preferred: number): boolean {
-    this.transparent = preferred === NO_INDEX ? this.taken.indexOf(false) : preferred;
-    if (this.transparent !== NO_INDEX) this.taken[this.transparent] = true;
+    this.transparent = preferred === NO_INDEX ? this.taken.indexOf(0) : preferred;
+    if (this.transparent !== NO_INDEX) this.taken[this.transparent] = 1;
+    this.known = {};
     return this.transparent !== NO_INDEX;
   }
 
   /** Gives each shade a place with its very colour. False if there is no room. */
-  addExactly(shades: Shade[]): boolean {
-    if (shades.length > MAX_COLOURS) return false;
+  addExactly({ colours, indices }: Shades): boolean {
+    if (colours.length > MAX_COLOURS) return false;
     // Those that the source has go first, so that they keep their places.
-    const missing = shades.filter((shade) => (shade.index = this.claim(shade.colour)) === NO_INDEX);
-    return missing.every((shade) => (shade.index = this.put(shade.colour, this.taken.indexOf(false))) !== NO_INDEX);
+    return Array.from(colours, (colour) => this.claim(colour)).every((claimed, n) => {
+      const index = claimed === NO_INDEX ? this.put(colours[n]!, this.taken.indexOf(0)) : claimed;
+      indices[n] = index;
+      return index !== NO_INDEX;
+    });
   }
 
   /** Spends the free places on the shades that are worst served, and gives each shade its nearest colour. */
-  addNearly(shades: Shade[], mayEvict: boolean): void {
-    if (shades.length === 0) return;
-    if (this.used.length === 0) {
-      const { colour } = shades.reduce((a, b) => (b.count > a.count ? b : a));
-      this.put(colour, this.taken.indexOf(false));
-    }
-    const gaps = new Int32Array(shades.length);
-    this.match(shades).forEach(({ colour, index }, i) => (gaps[i] = distance(colour, this.colours[index]!)));
+  addNearly(shades: Shades, mayEvict: boolean): void {
+    const { colours, counts } = shades;
+    if (colours.length === 0) return;
+    if (this.used.length === 0) this.put(colours[counts.indexOf(Math.max(...counts))]!, this.taken.indexOf(0));
+    const gaps = new Int32Array(colours.length).fill(-1);
+    this.match(shades, gaps);
     for (;;) {
-      const free = this.taken.indexOf(false);
+      const free = this.taken.indexOf(0);
       if (free === NO_INDEX && (!mayEvict || this.evicted.length === MOST_EVICTIONS)) break;
-      const worst = worstServed(shades, gaps, free === NO_INDEX ? PLAINLY_WRONG : 1);
-      if (!worst) break;
-      let index = this.claim(worst.colour);
-      if (index === NO_INDEX) index = this.put(worst.colour, free === NO_INDEX ? this.evict() : free);
+      const colour = worstServed(shades, gaps, free === NO_INDEX ? PLAINLY_WRONG : 1);
+      if (colour === undefined) break;
+      let index = this.claim(colour);
+      if (index === NO_INDEX) index = this.put(colour, free === NO_INDEX ? this.evict() : free);
       if (index === NO_INDEX) break;
-      offer(shades, gaps, worst.colour, index);
+      offer(shades, gaps, colour, index);
     }
-    // Those whose nearest colour was evicted.
-    this.match(shades.filter(({ colour, index }, i) => distance(colour, this.colours[index]!) > gaps[i]!));
+    // For those whose nearest colour was evicted.
+    if (this.evicted.length > 0) this.match(shades, gaps);
   }
 
-  private match(shades: Shade[]): Shade[] {
-    const nearest = nearestAmong(this.colours, this.used);
-    for (const shade of shades) shade.index = nearest(shade.colour);
-    return shades;
+  /** Finds the nearest colour for each shade that is further from its own than its gap says. */
+  private match({ colours, indices }: Shades, gaps: Int32Array): void {
+    const { colours: own, nearest } = this;
+    for (let n = 0; n < colours.length; n++) {
+      const colour = colours[n]!;
+      if (distance(colour, own[indices[n]!]!) <= gaps[n]!) continue;
+      indices[n] = nearest(colour);
+      gaps[n] = distance(colour, own[indices[n]!]!);
+    }
   }
 
-  /** For each of the `source`'s indices, the one that its pixels take: its own, unless it was evicted. */
-  standIns(source: Int32Array): Uint8Array {
-    const [standIns, nearest] = [Uint8Array.from(ALL_INDICES), nearestAmong(this.colours, this.used)];
-    for (const index of this.evicted) standIns[index] = nearest(source[index]!);
-    return standIns;
+  private get nearest(): Nearest {
+    return (this.known.nearest ??= nearestAmong(this.colours, this.used));
+  }
+
+  standIns(source: Int32Array): StandIns {
+    const pairs = this.evicted.map((index) => [index, this.nearest(source[index]!)] as const);
+    return new Map(pairs.filter(([index, standIn]) => standIn !== index));
   }
 
   /** Frees the place whose pixels lose least by taking their nearest colour. */
   private evict(): number {
     const { colours, counts, used, neighbours } = this;
     const newest = this.evicted.at(-1) ?? NO_INDEX;
-    let nearest: ReturnType<typeof nearestAmong> | undefined;
     let victim = NO_INDEX;
     let least = Infinity;
     for (const index of used) {
-      if (this.given.has(index)) continue;
+      if (this.given[index]) continue;
       const colour = colours[index]!;
       // Only the last victim's place has changed colour since the neighbours were found.
-      if (neighbours[index] === newest) neighbours[index] = (nearest ??= nearestAmong(colours, used))(colour, index);
+      if (neighbours[index] === newest) neighbours[index] = this.nearest(colour, index);
       else if (distance(colour, colours[newest]!) < distance(colour, colours[neighbours[index]!]!))
         neighbours[index] = newest;
       const loss = distance(colour, colours[neighbours[index]!]!) * counts[index]!;
-      if (loss < least) [victim, least] = [index, loss];
+      if (loss >= least) continue;
+      victim = index;
+      least = loss;
     }
     if (victim !== NO_INDEX) this.evicted.push(victim);
     return victim;
   }
 
   private claim(colour: number): number {
-    const isUsable = (index: number): boolean =>
-      index !== this.transparent && (this.taken[index]! || index < this.sourceLength);
-    return this.put(
-      colour,
-      this.colours.findIndex((known, index) => known === colour && isUsable(index)),
-    );
+    let index = NO_INDEX;
+    do index = this.colours.indexOf(colour, index + 1);
+    while (index !== NO_INDEX && (index === this.transparent || (!this.taken[index] && index >= this.sourceLength)));
+    return this.put(colour, index);
   }
 
   private put(colour: number, index: number): number {
     if (index === NO_INDEX) return index;
     this.colours[index] = colour;
-    this.taken[index] = true;
-    this.given.add(index);
+    this.taken[index] = 1;
+    this.given[index] = true;
+    this.known = {};
     return index;
   }
 }
 
 /** Gives `index` to the shades that its colour serves better. */
-function offer(shades: Shade[], gaps: Int32Array, colour: number, index: number): void {
-  for (let i = 0; i < shades.length; i++) {
-    const gap = distance(shades[i]!.colour, colour);
-    if (gap >= gaps[i]!) continue;
-    gaps[i] = gap;
-    shades[i]!.index = index;
+function offer({ colours, indices }: Shades, gaps: Int32Array, colour: number, index: number): void {
+  for (let n = 0; n < colours.length; n++) {
+    const gap = distance(colours[n]!, colour);
+    if (gap >= gaps[n]!) continue;
+    gaps[n] = gap;
+    indices[n] = index;
   }
 }
 
-function worstServed(shades: Shade[], gaps: Int32Array, leastGap: number): Shade | undefined {
-  let worst: Shade | undefined;
+/** The colour of the shade with the largest error, of those that are at least `leastGap` from theirs. */
+function worstServed({ colours, counts }: Shades, gaps: Int32Array, leastGap: number): number | undefined {
+  let worst: number | undefined;
   let most = SLIGHT_ERROR;
-  for (let i = 0; i < shades.length; i++) {
-    const error = gaps[i]! * shades[i]!.count;
-    if (gaps[i]! < leastGap || error <= most) continue;
-    worst = shades[i];
+  for (let n = 0; n < colours.length; n++) {
+    const error = gaps[n]! * counts[n]!;
+    if (error <= most || gaps[n]! < leastGap) continue;
+    worst = colours[n];
     most = error;
   }
   return worst;

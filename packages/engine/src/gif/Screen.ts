@@ -1,8 +1,8 @@
 import { overlap, type Rect } from '@video-stamp/model';
-import { unpack } from './codes';
+import { reusedBytes, unpack } from './codes';
 import { DISPOSAL, type Frame, type Gif } from './format';
 import { decodeLzw, type Decoded } from './lzw';
-import { areaOf, blankRaster, clearRect, copyRect, inksOf, NOWHERE, union, type Inks, type Raster } from './raster';
+import { areaOf, blankRaster, clearRect, copyRect, inked, inksOf, NOWHERE, union, type Raster } from './raster';
 
 /** `indices` fill the frame's rectangle from the top down. `changed` holds all that differs from the frame before. */
 export type Step = { frame: Frame; indices: Uint8Array; decoded: Decoded; changed: Rect };
@@ -22,10 +22,10 @@ function storedRows({ rect: { height }, interlaced }: Frame): number[] {
   return rows;
 }
 
-export function drawRow(pixels: Int32Array, to: number, row: Uint8Array, { colours, masks }: Inks): void {
+export function drawRow(pixels: Int32Array, to: number, row: Uint8Array, inks: Int32Array): void {
   for (let x = 0; x < row.length; x++) {
-    const index = row[x]!;
-    pixels[to + x] = colours[index]! | (pixels[to + x]! & masks[index]!);
+    const at = (to + x) | 0;
+    pixels[at] = inked(pixels[at]!, inks[row[x]!]!);
   }
 }
 
@@ -35,6 +35,8 @@ export class Screen {
   /** The frame that is showing, counted from 0. */
   index = -1;
   private beneath?: Raster;
+  /** A frame's codes last until the next but one is played. */
+  private readonly rooms = [reusedBytes(), reusedBytes()];
 
   constructor(private readonly gif: Gif) {
     this.raster = blankRaster(gif.size);
@@ -48,7 +50,7 @@ export class Screen {
     const visible = overlap(rect, raster);
     if (frame.disposal === DISPOSAL.restore) copyRect((this.beneath ??= blankRaster(raster)), raster, visible);
 
-    const decoded = decodeLzw(unpack(frame.data), areaOf(rect));
+    const decoded = decodeLzw(unpack(frame.data, this.rooms[this.index % 2]), areaOf(rect));
     const isInOrder = !frame.interlaced && decoded.indices.length === areaOf(rect);
     const indices = isInOrder ? decoded.indices : new Uint8Array(areaOf(rect));
     const inks = inksOf(frame);

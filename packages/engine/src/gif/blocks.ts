@@ -5,7 +5,7 @@ import { indexBits, toBlock } from './lzwEncode';
 
 const HAS_PALETTE = 0x80;
 
-const u16s = (...values: number[]): Bytes => Uint8Array.from(values.flatMap((value) => [value, value >> 8]));
+const u16 = (value: number): number[] => [value, value >> 8];
 
 const paletteFlags = ({ length }: Uint8Array): number => (length > 0 ? HAS_PALETTE | (indexBits(length / 3) - 1) : 0);
 
@@ -14,10 +14,14 @@ const extension = (...parts: Uint8Array[]): Bytes => concat(Uint8Array.of(BLOCK.
 /** All that comes before the first frame. */
 export function headBytes({ size, palette, loopCount, note }: Omit<Gif, 'frames' | 'xmp'>): Bytes {
   const { width, height } = size;
-  const parts = [utf8('GIF89a'), u16s(width, height), Uint8Array.of(0x70 | paletteFlags(palette), 0, 0), palette];
+  const parts = [
+    utf8('GIF89a'),
+    Uint8Array.of(...u16(width), ...u16(height), 0x70 | paletteFlags(palette), 0, 0),
+    palette,
+  ];
   if (loopCount !== undefined) {
     const name = concat(Uint8Array.of(LABEL.application, LOOP_APPLICATION.length), utf8(LOOP_APPLICATION));
-    parts.push(extension(name, Uint8Array.of(3, 1), u16s(loopCount), Uint8Array.of(0)));
+    parts.push(extension(name, Uint8Array.of(3, 1, ...u16(loopCount), 0)));
   }
   if (note) parts.push(extension(toBlock(LABEL.comment, utf8(note))));
   return concat(...parts);
@@ -25,12 +29,11 @@ export function headBytes({ size, palette, loopCount, note }: Omit<Gif, 'frames'
 
 /** All that comes before a frame's data. A frame whose palette is empty uses the file's. */
 export function frameHead({ rect, palette, transparent, disposal, delayMs, interlaced }: Omit<Frame, 'data'>): Bytes {
-  const flags = Uint8Array.of((disposal << 2) | Number(transparent !== NO_INDEX));
+  const control = [(disposal << 2) | Number(transparent !== NO_INDEX), ...u16(delayMs / 10), Math.max(0, transparent)];
+  const place = [rect.x, rect.y, rect.width, rect.height].flatMap(u16);
+  const flags = paletteFlags(palette) | (interlaced ? 0x40 : 0);
   return concat(
-    extension(toBlock(LABEL.control, concat(flags, u16s(delayMs / 10), Uint8Array.of(Math.max(0, transparent))))),
-    Uint8Array.of(BLOCK.image),
-    u16s(rect.x, rect.y, rect.width, rect.height),
-    Uint8Array.of(paletteFlags(palette) | (interlaced ? 0x40 : 0)),
+    Uint8Array.of(BLOCK.extension, LABEL.control, control.length, ...control, 0, BLOCK.image, ...place, flags),
     palette,
   );
 }

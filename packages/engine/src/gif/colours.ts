@@ -1,8 +1,14 @@
 import { NO_INDEX } from './format';
 import { OPAQUE } from './raster';
 
-/** Colours that are alike, counted as one. `colour` is the commonest, if one has a majority. */
-export type Shade = { colour: number; count: number; lead: number; index: number };
+/**
+ * Groups of colours that are alike. Each has its commonest colour, if one has a majority, the count of its pixels and
+ * its place in a palette.
+ */
+export type Shades = { colours: Int32Array; counts: Int32Array; indices: Uint8Array };
+
+/** The pixels that have `alpha` in these `bits`. */
+export type Kind = { bits: number; alpha: number };
 
 /** From every colour by itself to 4,096 groups. */
 const GROUPINGS = [0xffffff, 0xfcfefc, 0xfcfcfc, 0xf8fcf8, 0xf8f8f8, 0xf0f0f0];
@@ -12,37 +18,56 @@ export function distance(a: number, b: number): number {
   const red = (a & 255) - (b & 255);
   const green = ((a >> 8) & 255) - ((b >> 8) & 255);
   const blue = ((a >> 16) & 255) - ((b >> 16) & 255);
-  return red * red + green * green + blue * blue;
+  return (Math.imul(red, red) + Math.imul(green, green) + Math.imul(blue, blue)) | 0;
 }
 
-function groupBy(colours: Int32Array, mask: number): Map<number, Shade> | null {
-  const shades = new Map<number, Shade>();
-  for (let i = 0; i < colours.length; i++) {
-    const colour = colours[i]! | OPAQUE;
-    const shade = shades.get(colour & mask);
-    if (!shade) {
-      if (shades.size === MOST_SHADES) return null;
-      shades.set(colour & mask, { colour, count: 1, lead: 1, index: 0 });
-      continue;
+/** For each hash of a group, its shade's number counted from 1. */
+const table = new Uint16Array(2 * MOST_SHADES);
+const found = {
+  colours: new Int32Array(MOST_SHADES),
+  counts: new Int32Array(MOST_SHADES),
+  leads: new Int32Array(MOST_SHADES),
+};
+
+/** Answers with how many shades it has `found`, or with -1 if there are too many. */
+function groupBy(pixels: Int32Array, kind: Kind, mask: number, members: Int32Array): number {
+  const slots = table.fill(0);
+  const { colours, counts, leads } = found;
+  const { bits, alpha } = kind;
+  let length = 0;
+  for (let at = 0; at < pixels.length; at++) {
+    if ((pixels[at]! & bits) !== alpha) continue;
+    const colour = pixels[at]! | OPAQUE;
+    let slot = (Math.imul(colour & mask, 0x9e3779b1) >>> 16) & (slots.length - 1);
+    while (slots[slot] !== 0 && (colours[slots[slot]! - 1]! ^ colour) & mask) slot = (slot + 1) & (slots.length - 1);
+    if (slots[slot] === 0) {
+      if (length === colours.length) return -1;
+      counts[length] = leads[length] = 0;
+      slots[slot] = ++length;
     }
-    shade.count++;
-    if (shade.lead === 0) shade.colour = colour;
-    shade.lead += shade.colour === colour ? 1 : -1;
+    const shade = (members[at] = slots[slot]! - 1);
+    counts[shade]!++;
+    if (leads[shade] === 0) colours[shade] = colour;
+    leads[shade]! += colours[shade] === colour ? 1 : -1;
   }
-  return shades;
+  return length;
 }
 
-/** Groups colours as finely as can be worked with. A colour's shade is under `colour & mask`. */
-export function shadesOf(colours: Int32Array, fineness: number = 0): { mask: number; shades: Map<number, Shade> } {
-  const mask = GROUPINGS[fineness]!;
-  const shades = groupBy(colours, mask);
-  return shades ? { mask, shades } : shadesOf(colours, fineness + 1);
+/** Groups the pixels of one kind as finely as can be worked with, and notes in `members` the shade of each. */
+export function shadesOf(pixels: Int32Array, kind: Kind, members: Int32Array, fineness: number = 0): Shades {
+  const length = groupBy(pixels, kind, GROUPINGS[fineness]!, members);
+  if (length < 0) return shadesOf(pixels, kind, members, fineness + 1);
+  return {
+    colours: found.colours.slice(0, length),
+    counts: found.counts.slice(0, length),
+    indices: new Uint8Array(length),
+  };
 }
 
 const lightOf = (colour: number): number => (colour & 255) + ((colour >> 8) & 255) + ((colour >> 16) & 255);
 
 /** The first place in `sorted` whose value is at least `value`. */
-function placeIn(sorted: Int32Array, value: number): number {
+export function placeIn(sorted: Int32Array, value: number): number {
   let low = 0;
   for (let high = sorted.length; low < high;) {
     const middle = (low + high) >> 1;
@@ -52,25 +77,32 @@ function placeIn(sorted: Int32Array, value: number): number {
   return low;
 }
 
-/** Finds which of `indices` has the nearest colour. It looks outward by lightness, and stops where none can be nearer. */
-export function nearestAmong(colours: Int32Array, indices: number[]): (colour: number, except?: number) => number {
-  const sorted = new Int32Array(indices.map((index) => (lightOf(colours[index]!) << 8) | index)).sort();
-  return (colour, except = NO_INDEX) => {
-    const light = lightOf(colour);
-    const middle = placeIn(sorted, light << 8);
-    // A distance and then 8 bits of index, so that the least is kept with no branch to guess wrong.
-    let best = 1 << 28;
-    for (let way = -1; way <= 1; way += 2) {
-      for (let at = way < 0 ? middle - 1 : middle; at >= 0 && at < sorted.length; at += way) {
-        const index = sorted[at]! & 255;
-        const gap = (sorted[at]! >> 8) - light;
-        // Colours are nearest for a gap in lightness when their three channels share it equally.
-        if (gap * gap > 3 * (best >> 8)) break;
-        if (index === except) continue;
-        const gain = ((distance(colour, colours[index]!) << 8) | index) - best;
-        best += gain & (gain >> 31);
-      }
+/** The index with the nearest colour, other than `except`. */
+export type Nearest = (colour: number, except?: number) => number;
+
+/** Searches `indices` outward by lightness, and stops where none can be nearer. */
+export function nearestAmong(colours: Int32Array, indices: number[]): Nearest {
+  const sorted = new Int32Array(indices.length);
+  for (let at = 0; at < sorted.length; at++) sorted[at] = (lightOf(colours[indices[at]!]!) << 8) | indices[at]!;
+  sorted.sort();
+  return (colour, except = NO_INDEX) => nearestIn(sorted, colours, colour, except);
+}
+
+function nearestIn(sorted: Int32Array, colours: Int32Array, colour: number, except: number): number {
+  const light = lightOf(colour);
+  const middle = placeIn(sorted, light << 8);
+  // A distance and then 8 bits of index, so that the least is kept with no branch to guess wrong.
+  let best = 1 << 28;
+  for (let way = -1; way <= 1; way += 2) {
+    for (let at = way < 0 ? middle - 1 : middle; at >= 0 && at < sorted.length; at += way) {
+      const index = sorted[at]! & 255;
+      const gap = (sorted[at]! >> 8) - light;
+      // Colours are nearest for a gap in lightness when their three channels share it equally.
+      if (Math.imul(gap, gap) > 3 * (best >> 8)) break;
+      if (index === except) continue;
+      const gain = ((distance(colour, colours[index]!) << 8) | index) - best;
+      best += gain & (gain >> 31);
     }
-    return best & 255;
-  };
+  }
+  return best & 255;
 }

@@ -37,7 +37,8 @@ export function framer({ raster: screen }: Screen, framing: Framing): (step: Ste
       const [left, top] = [Math.floor(a * across + b * down), Math.floor(c * across + d * down)];
       let at = ((top - from.rect.y) * from.rect.width + left - from.rect.x) | 0;
       const start = (y - to.rect.y) * to.rect.width + area.x - to.rect.x;
-      for (let i = start; i < start + area.width; i++, at += stride) to.samples[i] = from.samples[at]!;
+      if (stride === 1) to.samples.set(from.samples.subarray(at, at + area.width), start);
+      else for (let i = start; i < start + area.width; i++, at += stride) to.samples[i] = from.samples[at]!;
     }
   }
 
@@ -48,12 +49,13 @@ export function framer({ raster: screen }: Screen, framing: Framing): (step: Ste
     const rect = land(frame.rect);
     const isWhole = rotation === 0 && areaOf(rect) === areaOf(frame.rect);
     const landed = isWhole ? indices : new Uint8Array(areaOf(rect));
-    const intact = isWhole && decoded.indices.length === indices.length ? decoded : undefined;
+    const isIntact = isWhole && decoded.indices.length === indices.length;
+    const coded = isIntact && !frame.interlaced ? decoded.coded : undefined;
     if (!isWhole) move({ samples: indices, rect: frame.rect }, { samples: landed, rect }, rect);
     return {
       raster,
       changed: land(changed),
-      origin: { frame, rect, indices: landed, intact },
+      origin: { frame, rect, indices: landed, isIntact, coded },
     };
   };
 }

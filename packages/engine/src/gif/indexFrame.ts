@@ -1,20 +1,24 @@
 import type { Rect } from '@video-stamp/model';
-import { shadesOf } from './colours';
+import { shadesOf, type Kind } from './colours';
+import { standIn, type StandIns } from './standIns';
 import { MAX_COLOURS, NO_INDEX } from './format';
 import { Palette } from './Palette';
 import type { Origin } from './picture';
-import { areaOf, coloursOf, inksOf, NOWHERE, OPAQUE, TOUCHED, type Inks, type Raster } from './raster';
+import { areaOf, coloursOf, inked, inksOf, NOWHERE, OPAQUE, TOUCHED, type Raster } from './raster';
 
 /** To draw `rect` of `wanted` over `standing`. */
 export type FrameTask = { wanted: Raster; standing: Raster; rect: Rect; origin?: Origin; needsTransparent: boolean };
 
-/** `isAsSource` if every index is the source's. `dulled` are the pixels, by place in the rectangle, that lost their colour, and `standIns` has what became of each index. */
+/**
+ * `places` are the pixels of the rectangle that do not keep the source's index, and last until the next frame.
+ * `dulled` are those that lost their colour, and `standIns` has what became of each index.
+ */
 export type IndexedFrame = {
   indices: Uint8Array;
   palette: Palette;
-  isAsSource: boolean;
+  places: Int32Array;
   dulled: number[];
-  standIns?: Uint8Array;
+  standIns?: StandIns;
 };
 
 /** Whether a pixel may have the source's index, and whether one that is standing already may be left transparent. */
@@ -34,9 +38,13 @@ const WAYS: Way[] = [
 type Sorted = { indices: Uint8Array; counts: Int32Array; places: Int32Array; others: Int32Array; skips: boolean };
 
 /** Space to work in. One serves all the frames of an export. */
-export type Room = { places: Int32Array; others: Int32Array };
+export type Room = { places: Int32Array; others: Int32Array; members: Int32Array };
 
-export const roomFor = (pixels: number): Room => ({ places: new Int32Array(pixels), others: new Int32Array(pixels) });
+export const roomFor = (pixels: number): Room => ({
+  places: new Int32Array(pixels),
+  others: new Int32Array(pixels),
+  members: new Int32Array(pixels),
+});
 
 const NO_FRAME = { palette: new Uint8Array(), transparent: NO_INDEX };
 
@@ -45,7 +53,7 @@ function countServed(
   want: Int32Array,
   stand: Int32Array,
   indices: Uint8Array,
-  { colours, masks }: Inks,
+  inks: Int32Array,
   counts: Int32Array,
   start: number,
   end: number,
@@ -53,7 +61,7 @@ function countServed(
 ): number {
   for (let at = start; at < end; at++) {
     const index = indices[at + toPlace]!;
-    if ((colours[index]! | (stand[at]! & masks[index]!)) !== want[at]) return at;
+    if (inked(stand[at]!, inks[index]!) !== want[at]) return at;
     counts[index]!++;
   }
   return end;
@@ -61,10 +69,8 @@ function countServed(
 
 function sortPixels({ wanted, standing, rect, origin }: FrameTask, { bySource, bySkipping }: Way, room: Room): Sorted {
   const { places, others } = room;
-  const [indices, counts] = [
-    new Uint8Array(areaOf(rect)),
-    origin?.surround?.counts.slice() ?? new Int32Array(MAX_COLOURS),
-  ];
+  const indices = new Uint8Array(areaOf(rect));
+  const counts = origin?.surround?.counts.slice() ?? new Int32Array(MAX_COLOURS);
   const source = bySource && origin ? origin.rect : NOWHERE;
   const frame = origin?.frame ?? NO_FRAME;
   const inks = inksOf(frame);
@@ -90,58 +96,46 @@ function sortPixels({ wanted, standing, rect, origin }: FrameTask, { bySource, b
   return { indices, counts, places: places.subarray(0, found), others: others.subarray(0, found), skips };
 }
 
-const isTouched = (pixel: number): boolean => (pixel & OPAQUE) === TOUCHED;
+const UNTOUCHED: Kind = { bits: OPAQUE, alpha: OPAQUE };
+const OVERLAID: Kind = { bits: OPAQUE, alpha: TOUCHED };
+const DRAWN: Kind = { bits: TOUCHED, alpha: TOUCHED };
 
-function withAlpha(pixels: Int32Array, alpha: number): Int32Array {
-  const found = new Int32Array(pixels.length);
-  let length = 0;
-  for (let at = 0; at < pixels.length; at++) if ((pixels[at]! & OPAQUE) === alpha) found[length++] = pixels[at]!;
-  return found.subarray(0, length);
-}
+/** The palette, and the places in it of the shades of the untouched pixels and of the touched. */
+type Fit = { palette: Palette; plain: Uint8Array; touched: Uint8Array };
 
-type Fit = { palette: Palette; indexOf(pixel: number): number };
-
-function fitExactly({ origin, needsTransparent }: FrameTask, { counts, others, skips }: Sorted): Fit | null {
+function fitExactly({ origin, needsTransparent }: FrameTask, sorted: Sorted, { members }: Room): Fit | null {
   const frame = origin?.frame ?? NO_FRAME;
-  const palette = new Palette(frame.palette, counts);
-  if ((needsTransparent || skips) && !palette.reserveTransparent(frame.transparent)) return null;
-  const plain = shadesOf(withAlpha(others, OPAQUE));
-  if (!palette.addExactly([...plain.shades.values()])) return null;
-  const touched = shadesOf(withAlpha(others, TOUCHED));
-  palette.addNearly([...touched.shades.values()], true);
-  return {
-    palette,
-    indexOf(pixel) {
-      const { shades, mask } = isTouched(pixel) ? touched : plain;
-      return shades.get(pixel & mask)!.index;
-    },
-  };
+  const palette = new Palette(frame.palette, sorted.counts);
+  if ((needsTransparent || sorted.skips) && !palette.reserveTransparent(frame.transparent)) return null;
+  const plain = shadesOf(sorted.others, UNTOUCHED, members);
+  if (!palette.addExactly(plain)) return null;
+  const touched = shadesOf(sorted.others, OVERLAID, members);
+  palette.addNearly(touched, true);
+  return { palette, plain: plain.indices, touched: touched.indices };
 }
 
-function fitNearly({ counts, others }: Sorted): Fit {
+function fitNearly({ counts, others }: Sorted, { members }: Room): Fit {
   const palette = new Palette(new Uint8Array(), counts);
   palette.reserveTransparent(NO_INDEX);
-  const { shades, mask } = shadesOf(others.filter((pixel) => pixel !== 0));
-  palette.addNearly([...shades.values()], false);
-  return { palette, indexOf: (pixel) => shades.get(pixel & mask)!.index };
+  const shades = shadesOf(others, DRAWN, members);
+  palette.addNearly(shades, false);
+  return { palette, plain: shades.indices, touched: shades.indices };
 }
 
-function toIndices({ origin }: FrameTask, { indices, places, others }: Sorted, fit: Fit): IndexedFrame {
-  const { palette, indexOf } = fit;
-  const dulled: number[] = [];
-  const standIns = palette.evicted.length > 0 ? palette.standIns(coloursOf(origin!.frame.palette)) : undefined;
-  if (standIns) {
-    for (let at = 0, other = 0; at < indices.length; at++) {
-      if (other < places.length && places[other] === at) other++;
-      else if (standIns[indices[at]!] !== indices[at]) {
-        indices[at] = standIns[indices[at]!]!;
-        dulled.push(at);
-      }
-    }
+function putOthers({ indices, places, others }: Sorted, { palette, plain, touched }: Fit, members: Int32Array): void {
+  const { transparent } = palette;
+  for (let n = 0; n < places.length; n++) {
+    const pixel = others[n]!;
+    indices[places[n]!] = pixel === 0 ? transparent : ((pixel & OPAQUE) === OPAQUE ? plain : touched)[members[n]!]!;
   }
-  for (let n = 0; n < places.length; n++)
-    indices[places[n]!] = others[n] === 0 ? palette.transparent : indexOf(others[n]!);
-  return { indices, palette, isAsSource: places.length === 0, dulled, standIns };
+}
+
+function toIndices({ origin }: FrameTask, sorted: Sorted, fit: Fit, { members }: Room): IndexedFrame {
+  const [{ indices, places }, { palette }] = [sorted, fit];
+  const standIns = palette.evicted.length > 0 ? palette.standIns(coloursOf(origin!.frame.palette)) : undefined;
+  const dulled = standIns ? standIn(indices, standIns, places) : [];
+  putOthers(sorted, fit, members);
+  return { indices, palette, places, dulled, standIns };
 }
 
 /** Chooses a frame's palette and indices. The source's own are kept where they can be, since they pack as well as it did. */
@@ -149,8 +143,8 @@ export function indexFrame(task: FrameTask, room: Room): IndexedFrame {
   let sorted: Sorted | undefined;
   for (const way of task.origin ? WAYS : WAYS.slice(-1)) {
     sorted = sortPixels(task, way, room);
-    const fit = fitExactly(task, sorted);
-    if (fit) return toIndices(task, sorted, fit);
+    const fit = fitExactly(task, sorted, room);
+    if (fit) return toIndices(task, sorted, fit, room);
   }
-  return toIndices(task, sorted!, fitNearly(sorted!));
+  return toIndices(task, sorted!, fitNearly(sorted!, room), room);
 }

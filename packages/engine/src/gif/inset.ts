@@ -1,120 +1,66 @@
 import type { Rect, Size } from '@video-stamp/model';
-import { flipRoots, flipsFor, reusedBytes, unpack, type Packed } from './codes';
-import { DISPOSAL, MAX_COLOURS, NO_INDEX, type Frame, type Gif } from './format';
+import type { Drawing } from '../draw/drawing';
+import { reusedBytes, unpack, type Packed } from './codes';
 import { decodeLzw } from './lzw';
-import { pacer } from './pacer';
 import type { GifPicture, Origin } from './picture';
-import { areaOf, blankRaster, eachRow, inksOf, wholeOf } from './raster';
+import { areaOf, blankRaster, inksOf, wholeOf } from './raster';
 import { drawRow } from './Screen';
-import { spliceLzw } from './splice';
-import { surveyLzw, type Survey } from './survey';
+import { bandsOf, spliceLzw } from './splice';
+import { stamper } from './stamper';
+import type { Surveyed } from './Surveyor';
+import { standIn, type StandIns } from './standIns';
 
-export type Surveyed = Survey & { frame: Frame };
+/** An inset has the pixels of all its areas, one after another, in a single row. */
+export const insetSize = (areas: Rect[]): Size => ({
+  width: areas.reduce((sum, area) => sum + areaOf(area), 0),
+  height: 1,
+});
 
-/** A frame with this many more free places than one before it could put back colours that had to make way there. */
-const ROOM_TO_MEND = 64;
+/** Decodes only the runs that cross the `areas`. */
+function originOf({ frame, runs, counts, mayUse }: Surveyed, areas: Rect[], packed: Packed): Origin {
+  const { x, y, width: stride } = frame.rect;
+  const startOf = (area: Rect): number => (area.y - y) * stride + area.x - x;
+  const endOf = (area: Rect): number => startOf(area) + (area.height - 1) * stride + area.width;
+  const crossing = bandsOf(runs, ({ from, to }) => areas.some((area) => from < endOf(area) && to > startOf(area)));
+  const bands = crossing.map((band) => ({
+    ...band,
+    indices: decodeLzw(packed, band.to - band.from, runs[band.first]!.span.start).indices,
+  }));
 
-/** Any sub-block may become a piece of its own, and a frame's pieces are passed as arguments. */
-const MOST_SUB_BLOCKS = 16_384;
-
-const hasSameInks = (a: Frame, b: Frame): boolean =>
-  a.transparent === b.transparent &&
-  a.palette.length === b.palette.length &&
-  (a.palette === b.palette || a.palette.every((byte, at) => byte === b.palette[at]));
-
-const isPlain = ({ rect, disposal, interlaced, data }: Frame, size: Size): boolean =>
-  rect.x + rect.y === 0 &&
-  rect.width === size.width &&
-  rect.height === size.height &&
-  disposal === DISPOSAL.keep &&
-  !interlaced &&
-  1 << data[0]! === MAX_COLOURS;
-
-function mayInset({ size, frames }: Gif): boolean {
-  const isSolid = frames.every(({ transparent }) => transparent === NO_INDEX);
-  return frames.every((frame) => isPlain(frame, size) && (isSolid || hasSameInks(frame, frames[0]!)));
-}
-
-const surveys = new WeakMap<Frame, Survey | null>();
-const surveyRoom = reusedBytes();
-
-function surveyOf(frame: Frame): Survey | null {
-  if (!surveys.has(frame)) {
-    const packed = unpack(frame.data, surveyRoom);
-    const hasTooMany = frame.data.length - packed.view.byteLength > MOST_SUB_BLOCKS;
-    surveys.set(frame, hasTooMany ? null : surveyLzw(packed, areaOf(frame.rect)));
+  /** Each row of each area, as its band has it, and its place in the inset. */
+  const rows: { row: Uint8Array; place: number }[] = [];
+  let place = 0;
+  for (const area of areas) {
+    const { indices, from } = bands.find(({ to }) => to > startOf(area))!;
+    for (let at = startOf(area) - from, n = 0; n < area.height; n++, at += stride, place += area.width)
+      rows.push({ row: indices.subarray(at, at + area.width), place });
   }
-  return surveys.get(frame)!;
-}
+  const indices = new Uint8Array(place);
+  for (const { row, place } of rows) indices.set(row, place);
 
-/** Does the work of `surveyForInset` for the frames of a file that is still being read. */
-export function surveyAhead({ size, frames }: Gif): void {
-  frames.every((frame) => isPlain(frame, size) && surveyOf(frame));
-}
-
-/**
- * Surveys the frames, if one area of them can be redrawn while the codes around it stay. Each must fill the screen,
- * stay there, and have codes for any index. Whatever shows through a frame must have a colour in its palette.
- */
-export async function surveyForInset(gif: Gif, signal: AbortSignal): Promise<Surveyed[] | null> {
-  if (!mayInset(gif)) return null;
-  const isSolid = gif.frames[0]!.transparent === NO_INDEX;
-  const surveyed: Surveyed[] = [];
-  const pause = pacer(signal);
-  let mostUsed = 0;
-  for (const frame of gif.frames) {
-    const survey = surveyOf(frame);
-    if (!survey) return null;
-    // Over transparent ground, an old clock can be taken away only by clearing.
-    if (surveyed.length === 0 && survey.counts[frame.transparent]! > 0) return null;
-    const used = survey.counts.filter((count) => count > 0).length;
-    mostUsed = Math.max(mostUsed, used);
-    if (!isSolid && mostUsed - used >= ROOM_TO_MEND) return null;
-    surveyed.push({ ...survey, frame });
-    await pause();
+  function encode(drawn: Uint8Array, colours: number, standIns?: StandIns): Uint8Array[] {
+    if (standIns) for (const band of bands) standIn(band.indices, standIns);
+    for (const { row, place } of rows) row.set(drawn.subarray(place, place + row.length));
+    return spliceLzw({ packed, runs, mayUse }, bands, colours, standIns);
   }
-  return surveyed;
+  return { frame, rect: wholeOf(insetSize(areas)), indices, isIntact: true, surround: { counts, encode } };
 }
 
-function evictFrom(runs: Survey['runs'], packed: Packed, standIns: Uint8Array): number[] {
-  const evicted = [...standIns.keys()].filter((index) => standIns[index] !== index);
-  const flips = flipsFor(standIns);
-  return runs
-    .filter(({ uses }) => evicted.some((index) => uses[index]! > 0))
-    .flatMap(({ span }) => flipRoots(packed, span, flips));
-}
-
-/** Decodes only the runs that cross `area`. */
-function originOf({ frame, runs, counts }: Surveyed, area: Rect, packed: Packed): Origin {
-  const { width } = frame.rect;
-  const before = runs.filter(({ to }) => to <= area.y * width + area.x);
-  const after = runs.filter(({ from }) => from >= (area.y + area.height - 1) * width + area.x + area.width);
-  const first = runs[before.length]!;
-  const { from, span } = first;
-  const intact = decodeLzw(packed, (after[0]?.from ?? areaOf(frame.rect)) - from, span.start);
-  const band = intact.indices;
-
-  const indices = new Uint8Array(areaOf(area));
-  const placeOf = (y: number): number => (y - area.y) * area.width;
-  eachRow(frame.rect, area, (start, end, y) => indices.set(band.subarray(start - from, end - from), placeOf(y)));
-
-  function encode(drawn: Uint8Array, standIns?: Uint8Array): Uint8Array[] {
-    const flipped = standIns ? evictFrom([...before, ...after], packed, standIns) : [];
-    if (standIns) for (let at = 0; at < band.length; at++) band[at] = standIns[band[at]!]!;
-    eachRow(frame.rect, area, (start, _, y) => band.set(drawn.subarray(placeOf(y), placeOf(y + 1)), start - from));
-    return spliceLzw(frame.data, packed, flipped, { indices: band, first, next: after[0] });
-  }
-  return { frame, rect: wholeOf(area), indices, intact, surround: { counts, encode } };
-}
-
-/** Plays one area of the surveyed frames, in turn. */
-export function insetPlayer(area: Rect): (surveyed: Surveyed) => GifPicture {
-  const [raster, rooms] = [blankRaster(area), [reusedBytes(), reusedBytes()]];
+/** Plays some areas of the surveyed frames in turn, and lays drawings on them. No two areas may meet. */
+export function insetPlayer(areas: Rect[]): (surveyed: Surveyed, drawings: Drawing[]) => GifPicture {
+  const parts = areas.map((area) => ({ ground: blankRaster(area), stamp: stamper(area) }));
+  const [raster, rooms] = [blankRaster(insetSize(areas)), [reusedBytes(), reusedBytes()]];
   let turn = 0;
-  return (surveyed) => {
+  return (surveyed, drawings) => {
     // A frame is encoded only after the next has been played.
-    const origin = originOf(surveyed, area, unpack(surveyed.frame.data, rooms[turn++ % 2]));
-    drawRow(raster.pixels, 0, origin.indices, inksOf(origin.frame));
+    const origin = originOf(surveyed, areas, unpack(surveyed.frame.data, rooms[turn++ % 2]));
+    const inks = inksOf(origin.frame);
+    let place = 0;
+    for (const { ground, stamp } of parts) {
+      drawRow(ground.pixels, 0, origin.indices.subarray(place, place + areaOf(ground)), inks);
+      raster.pixels.set(stamp({ raster: ground, changed: wholeOf(ground) }, drawings).raster.pixels, place);
+      place += areaOf(ground);
+    }
     return { raster, changed: origin.rect, origin };
   };
 }

@@ -1,32 +1,38 @@
 import { ProblemError } from '@video-stamp/model';
-import { MAX_CODES, SLACK, spansOf, type Packed, type Run } from './codes';
+import { bitsAt, isStop, MAX_CODES, SLACK, spansOf, type Coded, type Packed, type Run } from './codes';
 
-/** `indices` are as many as the data held. `runs` are those that were decoded whole. */
-export type Decoded = { indices: Uint8Array; packed: Packed; runs: Run[] };
+/** `indices` are as many as the data held. `coded` is there if its codes give just as many as were asked for. */
+export type Decoded = { indices: Uint8Array; coded?: Coded };
 
-/** A code's string is a run of what has been decoded already, so the table holds only where that run is. */
-const starts = new Int32Array(MAX_CODES);
-const lengths = new Int32Array(MAX_CODES);
+/** A code's string is a run of what has been decoded already, so the table holds only its start and its length. */
+const table = new Int32Array(2 * MAX_CODES);
 
-/** Writes the strings of `count` codes from `to` on, and answers with their end, which is past `end` if any is left out. */
-function expand(codes: Uint16Array, count: number, clear: number, words: DataView, to: number, end: number): number {
-  for (let n = 0, next = clear + 2; n < count; n++, next++) {
-    if (to >= end) return end + 1;
-    const code = codes[n]!;
+/** Strings are written to `words` at `to`, until that reaches `end`. */
+type Output = { words: DataView; to: number; end: number; clear: number };
+
+function expand(view: DataView, bit: number, bits: number, from: number, most: number, output: Output): number {
+  const { words, end, clear } = output;
+  const strings = table;
+  let { to } = output;
+  let next = clear + 2 + from;
+  for (const last = clear + 2 + most; next < last && to < end; next++, bit += bits) {
+    const code = bitsAt(view, bit, bits);
+    if (isStop(code, clear)) break;
     if (code >= next) throw new ProblemError('damaged-file');
-    const from = starts[code]!;
-    const length = lengths[code]!;
-    words.setInt32(to, words.getInt32(from, true), true);
-    for (let at = 4; at < length; at += 4) words.setInt32(to + at, words.getInt32(from + at, true), true);
+    const start = strings[2 * code]!;
+    const length = strings[2 * code + 1]!;
+    words.setInt32(to, words.getInt32(start, true), true);
+    for (let at = 4; at < length; at += 4) words.setInt32(to + at, words.getInt32(start + at, true), true);
     // The newest string may end in its own first index, which has only now been written.
-    if (from + length > to) words.setUint8(to + length - 1, words.getUint8(to));
-    if (next < MAX_CODES) {
-      starts[next] = to;
-      lengths[next] = length + 1;
+    if (start + length > to) words.setUint8(to + length - 1, words.getUint8(to));
+    if (2 * next < strings.length) {
+      strings[2 * next] = to;
+      strings[2 * next + 1] = length + 1;
     }
     to += length;
   }
-  return to;
+  output.to = to;
+  return next - clear - 2;
 }
 
 /** Decodes up to `count` indices from a frame's data, or from the span of it that starts at bit `start`. */
@@ -34,16 +40,19 @@ export function decodeLzw(packed: Packed, count: number, start: number = 0): Dec
   const clear = 1 << packed.rootBits;
   // The single indices come before the picture, so that every code is copied alike, with no branch to guess wrong.
   const bytes = new Uint8Array(clear + count + MAX_CODES + SLACK);
-  const words = new DataView(bytes.buffer);
-  for (let code = 0; code < clear; code++) bytes[code] = starts[code] = code;
-  lengths.fill(1, 0, clear);
-  const runs: Run[] = [];
-  let to = 0;
-  for (const { span, codes } of spansOf(packed, start)) {
-    const from = to;
-    to = expand(codes, span.length, clear, words, clear + from, clear + count) - clear;
-    if (to <= count) runs.push({ span, from, to });
-    if (to >= count) break;
+  for (let code = 0; code < clear; code++) {
+    bytes[code] = table[2 * code] = code;
+    table[2 * code + 1] = 1;
   }
-  return { indices: bytes.subarray(clear, clear + Math.min(to, count)), packed, runs };
+  const output = { words: new DataView(bytes.buffer), to: clear, end: clear + count, clear };
+  const runs: Run[] = [];
+  let done = 0;
+  for (const span of spansOf(packed, start, (bit, bits, from, to) =>
+    expand(packed.view, bit, bits, from, to, output),
+  )) {
+    runs.push({ span, from: done, to: (done = output.to - clear) });
+    if (done >= count) break;
+  }
+  const indices = bytes.subarray(clear, clear + Math.min(done, count));
+  return { indices, coded: done === count ? { packed, runs } : undefined };
 }

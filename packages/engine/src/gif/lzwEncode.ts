@@ -1,5 +1,4 @@
-import { bitsAt, MAX_BITS, MAX_CODES, reusedBytes, type Packed, type Run } from './codes';
-import type { Decoded } from './lzw';
+import { bitsAt, MAX_BITS, MAX_CODES, reusedBytes } from './codes';
 
 const SUB_BLOCK = 255;
 const HASH_BITS = 15;
@@ -12,18 +11,20 @@ const writersRoom = reusedBytes();
 
 export class BitWriter {
   private readonly view: DataView;
+  private lastByte = 0;
   bit = 0;
 
   constructor(mostBytes: number) {
     this.view = new DataView(writersRoom(mostBytes + 16).buffer);
-    this.view.setUint8(0, 0);
   }
 
   /** Up to 24 bits. */
   put(value: number, bits: number): void {
-    const at = this.bit >> 3;
-    this.view.setInt32(at, this.view.getUint8(at) | (value << (this.bit & 7)), true);
-    this.bit += bits;
+    const { bit } = this;
+    const word = (this.lastByte & ((1 << (bit & 7)) - 1)) | (value << (bit & 7));
+    this.view.setInt32(bit >> 3, word, true);
+    this.lastByte = (word >>> (((bit & 7) + bits) & ~7)) & 255;
+    this.bit = bit + bits;
   }
 
   copy(from: DataView, start: number, end: number): void {
@@ -37,19 +38,29 @@ export class BitWriter {
     this.put(bitsAt(from, bit, end - bit), end - bit);
   }
 
-  get bytes(): Uint8Array {
-    return new Uint8Array(this.view.buffer, 0, Math.ceil(this.bit / 8));
+  /** The bytes so far, which last until more is written. The writer then starts afresh. */
+  take(): Uint8Array {
+    const bytes = new Uint8Array(this.view.buffer, 0, Math.ceil(this.bit / 8));
+    this.bit = 0;
+    return bytes;
   }
 }
 
-/** Codes `indices` with an empty table, and ends with the code `last`. */
-export function putCodes(writer: BitWriter, indices: Uint8Array, rootBits: number, last: number): void {
-  const clear = 1 << rootBits;
-  let bits = rootBits + 1;
-  let next = clear + 2;
+/**
+ * Codes `indices` from `from` on in codes of one width, while the string that each adds to the table is numbered from
+ * `next` up to `end`. Answers with where it stopped.
+ */
+function putStrings(
+  writer: BitWriter,
+  indices: Uint8Array,
+  from: number,
+  bits: number,
+  next: number,
+  end: number,
+): number {
   // The bundler makes a variable of every constant at the top, which would be loaded and checked at each step.
-  const table = strings.fill(0);
-  for (let from = 0; from < indices.length;) {
+  const table = strings;
+  for (; next < end && from < indices.length; next++) {
     let code = indices[from++]!;
     for (; from < indices.length; from++) {
       const key = (code << 8) | indices[from]!;
@@ -59,18 +70,33 @@ export function putCodes(writer: BitWriter, indices: Uint8Array, rootBits: numbe
       while (entry !== 0 && entry >>> MAX_BITS !== key)
         entry = table[(slot = (slot + PROBE_STEP) & ((1 << HASH_BITS) - 1))]!;
       if (entry === 0) {
-        if (next < MAX_CODES) table[slot] = (key << MAX_BITS) | next;
+        table[slot] = (key << MAX_BITS) | next;
         break;
       }
       code = entry & (MAX_CODES - 1);
     }
     writer.put(code, bits);
-    if (next === MAX_CODES) {
+  }
+  return from;
+}
+
+/**
+ * Codes `indices` with an empty table, and ends with the code `last`. The hot loop is apart, because V8 may compile a
+ * function in the middle of its first long loop, and then leaves that code each time it comes to the lines after it.
+ */
+export function putCodes(writer: BitWriter, indices: Uint8Array, rootBits: number, last: number): void {
+  const clear = 1 << rootBits;
+  let [bits, next] = [rootBits + 1, clear + 2];
+  strings.fill(0);
+  for (let from = 0; from < indices.length;) {
+    const { bit } = writer;
+    from = putStrings(writer, indices, from, bits, next, (1 << bits) + 1);
+    next += (writer.bit - bit) / bits;
+    if (next > MAX_CODES) {
       writer.put(clear, bits);
-      bits = rootBits + 1;
-      next = clear + 2;
-      table.fill(0);
-    } else if (next++ === 1 << bits) bits++;
+      [bits, next] = [rootBits + 1, clear + 2];
+      strings.fill(0);
+    } else if (next > 1 << bits) bits++;
   }
   writer.put(last, bits);
 }
@@ -93,41 +119,14 @@ export function toBlock(first: number, body: Uint8Array): Uint8Array {
 /** The bits that hold any index into a palette of this many colours. */
 export const indexBits = (colours: number): number => Math.max(1, Math.ceil(Math.log2(colours)));
 
-function isAlike(a: Uint8Array, b: Uint8Array, start: number, end: number): boolean {
-  for (let at = start; at < end; at++) if (a[at] !== b[at]) return false;
-  return true;
-}
+/** The roots for indices that are all below `colours`. The format has none narrower than 2 bits. */
+export const rootBitsFor = (colours: number): number => Math.max(2, indexBits(colours));
 
-/** A frame's data, from pieces in order: indices to be coded, and runs of `source`'s codes to be copied. */
-function joinLzw(pieces: (Uint8Array | Run)[], rootBits: number, source?: Packed): Uint8Array {
-  const clear = 1 << rootBits;
-  const mostBytes = pieces.map((piece) => 2 * ('span' in piece ? piece.span : piece).length + 2);
-  const writer = new BitWriter(mostBytes.reduce((sum, bytes) => sum + bytes));
-  writer.put(clear, rootBits + 1);
-  pieces.forEach((piece, n) => {
-    const last = n === pieces.length - 1 ? clear + 1 : clear;
-    if (!('span' in piece)) return putCodes(writer, piece, rootBits, last);
-    writer.copy(source!.view, piece.span.start, piece.span.end);
-    writer.put(last, piece.span.endBits);
-  });
-  return toBlock(rootBits, writer.bytes);
-}
-
-/**
- * A frame's data, for indices that are all below `colours`. Wherever they are `source`'s for a whole run, its codes
- * are copied, so a stamp costs only the rows that it lies on.
- */
-export function encodeLzw(indices: Uint8Array, colours: number, source?: Decoded): Uint8Array {
-  const leastBits = Math.max(2, indexBits(colours));
-  if (!source || source.packed.rootBits < leastBits || source.packed.rootBits > 8) return joinLzw([indices], leastBits);
-  const pieces: (Uint8Array | Run)[] = [];
-  let done = 0;
-  for (const run of source.runs) {
-    if (!isAlike(indices, source.indices, run.from, run.to)) continue;
-    if (done < run.from) pieces.push(indices.subarray(done, run.from));
-    pieces.push(run);
-    done = run.to;
-  }
-  if (done < indices.length) pieces.push(indices.subarray(done));
-  return joinLzw(pieces, source.packed.rootBits, source.packed);
+/** A frame's data, for indices that are all below `colours`. */
+export function encodeLzw(indices: Uint8Array, colours: number): Uint8Array {
+  const rootBits = rootBitsFor(colours);
+  const writer = new BitWriter(2 * indices.length);
+  writer.put(1 << rootBits, rootBits + 1);
+  putCodes(writer, indices, rootBits, (1 << rootBits) + 1);
+  return toBlock(rootBits, writer.take());
 }

@@ -34,16 +34,34 @@ export function intersection(a: Rect, b: Rect): Rect {
   return { ...inside, x: inside.x + b.x, y: inside.y + b.y };
 }
 
+export const holds = (outer: Rect, inner: Rect): boolean => areaOf(intersection(inner, outer)) === areaOf(inner);
+
+/** Rectangles that cover the same and more, of which none is empty and no two meet. */
+export function apart(rects: Rect[]): Rect[] {
+  const [first, ...rest] = rects.filter((rect) => areaOf(rect) > 0);
+  if (!first) return [];
+  const others = apart(rest);
+  const met = others.filter((rect) => areaOf(intersection(rect, first)) > 0);
+  if (met.length === 0) return [first, ...others];
+  return apart([union(first, ...met), ...others.filter((rect) => !met.includes(rect))]);
+}
+
 /** Calls `visit` with where each row of `rect` starts and ends in a raster's pixels. */
 export function eachRow({ width }: Size, rect: Rect, visit: (start: number, end: number, y: number) => void): void {
   for (let y = rect.y; y < rect.y + rect.height; y++) visit(y * width + rect.x, y * width + rect.x + rect.width, y);
 }
 
+/** As `eachRow`, but rows that follow each other in the pixels come as one. */
+function eachStretch(size: Size, rect: Rect, visit: (start: number, end: number) => void): void {
+  if (rect.width === size.width) visit(rect.y * rect.width, (rect.y + rect.height) * rect.width);
+  else eachRow(size, rect, visit);
+}
+
 export const copyRect = (to: Raster, from: Raster, rect: Rect): void =>
-  eachRow(to, rect, (start, end) => to.pixels.set(from.pixels.subarray(start, end), start));
+  eachStretch(to, rect, (start, end) => to.pixels.set(from.pixels.subarray(start, end), start));
 
 export const clearRect = (raster: Raster, rect: Rect): void =>
-  eachRow(raster, rect, (start, end) => raster.pixels.fill(0, start, end));
+  eachStretch(raster, rect, (start, end) => raster.pixels.fill(0, start, end));
 
 /** Whether any pixel of `rect` is transparent. */
 export function hasGaps({ width, pixels }: Raster, rect: Rect): boolean {
@@ -55,8 +73,8 @@ export function hasGaps({ width, pixels }: Raster, rect: Rect): boolean {
 /** A palette as pixels. An index past its end is black. */
 export function coloursOf(palette: Uint8Array): Int32Array {
   const colours = new Int32Array(MAX_COLOURS).fill(OPAQUE);
-  for (let at = 0; at < palette.length; at += 3)
-    colours[at / 3] = OPAQUE | palette[at]! | (palette[at + 1]! << 8) | (palette[at + 2]! << 16);
+  for (let at = 0, index = 0; at < palette.length; at += 3)
+    colours[index++] = OPAQUE | palette[at]! | (palette[at + 1]! << 8) | (palette[at + 2]! << 16);
   return colours;
 }
 
@@ -69,11 +87,14 @@ export function toCanvas(raster: Raster, context: Context2d = createCanvas(raste
 export const readCanvas = (context: Context2d): Int32Array =>
   new Int32Array(context.getImageData(0, 0, context.canvas.width, context.canvas.height).data.buffer);
 
-/** An index leaves `colours[index] | (ground & masks[index])`. Dithered frames are too random for a branch. */
-export type Inks = { colours: Int32Array; masks: Int32Array };
+/** A frame's palette as pixels, with 0 for its transparent index. */
+export function inksOf({ palette, transparent }: Pick<Frame, 'palette' | 'transparent'>): Int32Array {
+  const inks = coloursOf(palette);
+  if (transparent !== NO_INDEX) inks[transparent] = 0;
+  return inks;
+}
 
-export function inksOf({ palette, transparent }: Pick<Frame, 'palette' | 'transparent'>): Inks {
-  const [colours, masks] = [coloursOf(palette), new Int32Array(MAX_COLOURS)];
-  if (transparent !== NO_INDEX) [colours[transparent], masks[transparent]] = [0, -1];
-  return { colours, masks };
+/** What an ink leaves on the ground. Its highest bit tells, since dithered frames are too random for a branch. */
+export function inked(ground: number, ink: number): number {
+  return ink | (ground & ~(ink >> 31));
 }

@@ -11,7 +11,7 @@ const WRITE_BYTES = 3 * 1024 * 1024;
 const MOST_COPIED = 2 * WRITE_BYTES;
 
 /** Each piece is a step for the host, which is not worth taking to save fewer bytes than this. */
-const PIECE_COST = 1024;
+const PIECE_COST = 256;
 
 /** Reading all of a large file back would cost as much as making it, so its length and both its ends are compared. */
 async function checkOutput(uri: string, length: number, head: Bytes, tail: Bytes, io: Io): Promise<void> {
@@ -28,12 +28,19 @@ export type GifSource = { uri: string; bytes: Uint8Array };
 
 const lengthOf = (pieces: Uint8Array[]): number => pieces.reduce((sum, piece) => sum + piece.length, 0);
 
+/** There can be too many pieces to pass as arguments. */
+function joined(pieces: Uint8Array[]): Bytes {
+  const whole = new Uint8Array(lengthOf(pieces));
+  pieces.reduce((at, piece) => (whole.set(piece, at), at + piece.length), 0);
+  return whole;
+}
+
 /** The host copies the pieces that are views of the source, unless there is little to gain. */
 function append(file: WritableFile, position: number, pieces: Uint8Array[], source: GifSource): Promise<void> {
   const isCopied = ({ buffer }: Uint8Array): boolean => buffer === source.bytes.buffer;
   const length = lengthOf(pieces);
   const least = Math.max(length / 2, pieces.length * PIECE_COST);
-  if (length > MOST_COPIED || lengthOf(pieces.filter(isCopied)) < least) return file.write(position, concat(...pieces));
+  if (length > MOST_COPIED || lengthOf(pieces.filter(isCopied)) < least) return file.write(position, joined(pieces));
   const ranged = pieces.map((piece): ByteRange | Bytes => {
     const start = piece.byteOffset - source.bytes.byteOffset;
     return isCopied(piece) ? [start, start + piece.length] : (piece as Bytes);
@@ -50,25 +57,28 @@ export async function writeGif(
 ): Promise<number> {
   const encoder = new Encoder(gif, size);
   const file = await io.create(uri);
-  const waiting: Uint8Array[] = [encoder.head()];
-  let [length, index] = [0, 0];
+  const waiting: Uint8Array[][] = [[encoder.head()]];
+  let [written, length, index] = [0, lengthOf(waiting[0]!), 0];
   let writing = Promise.resolve();
   /** Starts a write once the last is done. The next frames are made meanwhile. */
   async function write(): Promise<void> {
-    const [position, pieces] = [length, waiting.splice(0)];
-    length += lengthOf(pieces);
+    const [position, pieces] = [written, waiting.splice(0).flat()];
+    written = length;
     await writing;
     writing = append(file, position, pieces, source);
     // A failure is met at the next `await writing`.
     writing.catch(() => {});
   }
   for await (const picture of pictures) {
-    waiting.push(...encoder.add(picture, gif.frames[index++]!.delayMs));
-    if (lengthOf(waiting) >= WRITE_BYTES) await write();
+    const pieces = encoder.add(picture, gif.frames[index++]!.delayMs);
+    waiting.push(pieces);
+    length += lengthOf(pieces);
+    if (length - written >= WRITE_BYTES) await write();
   }
-  const tail = concat(...encoder.flush(), Uint8Array.of(BLOCK.trailer));
+  const tail = joined([...encoder.flush(), Uint8Array.of(BLOCK.trailer)]);
   const head = encoder.head();
-  waiting.push(tail);
+  waiting.push([tail]);
+  length += tail.length;
   await write();
   await writing;
   await file.write(0, head);
