@@ -45,7 +45,7 @@ test('a typed time reaches the engine, and its output the gallery', async () => 
   await tap('Position', 'tab');
   await tap('Top left', 'radio');
   await tap('Export');
-  await screen.findByText('Resolution');
+  await screen.findByText(/, about /);
   await tap('Export');
   expect(await screen.findByText('Saved to your gallery')).toBeVisible();
 
@@ -77,7 +77,7 @@ test("a device's self-test is shown and given to the export, which asks before i
   await tap(/Home/, 'tab');
   await tap('Timestamp');
   await tap('Export');
-  await screen.findByText('Resolution');
+  await screen.findByText(/, about /);
   await tap('Export');
   await waitFor(() => expect(engine.render).toHaveBeenCalled());
   expect(mockAwake.size).toBe(1);

@@ -43,7 +43,7 @@ test('going back closes a sheet alone, and stops an export only after asking', a
   expect(screen.queryByLabelText('Your text')).toBeNull();
 
   await tap('Export');
-  await screen.findByText('Resolution');
+  await screen.findByText(/, about /);
   await tap('Export');
   await waitFor(() => expect(engine.render).toHaveBeenCalled());
   const [job, { signal }] = engine.render.mock.calls[0];

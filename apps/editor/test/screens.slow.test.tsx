@@ -52,7 +52,7 @@ async function visitEveryTab() {
 
 async function exportIt() {
   await tap('Export');
-  await screen.findByText('Resolution');
+  await screen.findByText(/, about /);
   await layOut();
   await tap('Export');
 }
@@ -101,7 +101,7 @@ test('a batch asks about a missing time, and shares its copies with the report',
   await open('Timestamp', PHOTO, CLIP, file('timeless.jpg'));
   await tap('Export');
   await tap('Leave it out');
-  await screen.findByText('Resolution');
+  await screen.findByText(/, about /);
   await tap('Export');
   await screen.findByText(/2 files exported/);
   await waitFor(() => expect(phone.gallery).toHaveLength(2));

@@ -42,7 +42,7 @@ test('a failed save is shown, holds Export back, and asks before the edit is lef
   await tap('Export');
   await tap('Back');
   expect(await screen.findByText('Leave without saving?')).toBeVisible();
-  expect(screen.queryByText('Resolution')).toBeNull();
+  expect(screen.queryByText(/, about /)).toBeNull();
   await tap('Cancel');
 
   saveEdit.mockRestore();

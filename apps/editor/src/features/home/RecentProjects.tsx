@@ -26,7 +26,7 @@ function Frame({ project }: { project: Project }): ReactElement {
       onPress={() => open(project)}
       style={({ pressed }) => [styles.frame, pressed && styles.pressed]}
     >
-      <ProjectPicture thumbnail={thumbnail} kind={resultKind(project)} />
+      <ProjectPicture thumbnail={thumbnail} kind={resultKind(project)} count={project.batchSize} />
     </Pressable>
   );
 }

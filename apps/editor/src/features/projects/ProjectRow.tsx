@@ -12,7 +12,7 @@ import { useOpenProject } from '../../components/projects/useOpenProject';
 import { Text } from '../../components/Text';
 import type { Project } from '../../data/projects.types';
 import { whenText } from '../../i18n/dates';
-import { space, TARGET } from '../../theme/tokens';
+import { space } from '../../theme/tokens';
 import { useLargeText } from '../../theme/useLargeText';
 import { usePalette } from '../../theme/usePalette';
 import { findTool } from '../../tools';
@@ -26,8 +26,6 @@ const STATUS_TONES = {
   failed: 'danger',
   missing: 'danger',
 } as const;
-
-const PICTURE = 68;
 
 type Props = { project: Project; onDelete(project: Project): void };
 
@@ -52,8 +50,8 @@ export const ProjectRow = memo(function ProjectRow({ project, onDelete }: Props)
         onPress={() => open(project)}
         style={({ pressed }) => [styles.main, pressed && { backgroundColor: palette.pressed }]}
       >
-        <View style={{ width: large ? TARGET : PICTURE }}>
-          <ProjectPicture thumbnail={thumbnail} kind={resultKind(project)} />
+        <View style={styles.picture}>
+          <ProjectPicture thumbnail={thumbnail} kind={resultKind(project)} count={project.batchSize} />
         </View>
         <View style={styles.words}>
           <Text numberOfLines={1} ellipsizeMode="middle">
@@ -88,6 +86,7 @@ export const ProjectRow = memo(function ProjectRow({ project, onDelete }: Props)
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', marginHorizontal: space.lg, borderTopWidth: 1 },
   main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
+  picture: { width: 68 },
   words: { flex: 1, gap: 2 },
   actions: { marginRight: -space.md },
   beside: { flexDirection: 'row' },

@@ -1,11 +1,12 @@
 import { REPORT_STATEMENT } from '@video-stamp/model';
 
 export const batchExport = {
-  files: '{{chosen}} of {{total}} files',
+  files_one: '{{count}} file',
+  files_other: '{{count}} files',
+  leftOut: '{{count}} left out',
   ofTotal: '{{done}} of {{total}}',
   upTo: 'Up to {{width}} × {{height}}',
-  about_one: '{{count}} file: {{text}}',
-  about_other: '{{count}} files: {{text}}',
+  about: '{{count}} files: {{text}}',
   timeless_one: '{{count}} file has no time and will fail. Go back to set one, or leave it out.',
   timeless_other: '{{count}} files have no time and will fail. Go back to set theirs, or leave them out.',
   kept: 'Already exported, and not made again: {{done}} of {{total}}.',

@@ -3,13 +3,14 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { noticeText, problemText } from '../../../i18n';
+import { problemText } from '../../../i18n';
 import { LowSpace } from '../LowSpace';
 import { OptionFields } from '../OptionFields';
 import { Actions, Panel } from '../Panel';
 import { PreviewStage } from '../PreviewStage';
 import type { BatchExportStore } from './BatchExportStore';
 import { batchForecast } from './forecast';
+import { noticeLines } from './noticeLines';
 
 export const BatchOptions = observer(function BatchOptions({ store }: { store: BatchExportStore }): ReactElement {
   const { t } = useTranslation(['batchExport', 'exporting']);
@@ -20,9 +21,8 @@ export const BatchOptions = observer(function BatchOptions({ store }: { store: B
   const done = batch.having('done');
   const kept = done.filter((row) => !stale.has(row)).length;
   const total = batch.tasks.length;
-  const counts = new Map<string, number>();
-  for (const text of forecast.notices.flatMap((notices) => [...new Set(notices.map(noticeText))]))
-    counts.set(text, (counts.get(text) ?? 0) + 1);
+  const leftOut = batch.rows.length - total;
+  const files = [t('files', { count: total }), ...(leftOut > 0 ? [t('leftOut', { count: leftOut })] : [])];
   return (
     <>
       <PreviewStage
@@ -46,8 +46,8 @@ export const BatchOptions = observer(function BatchOptions({ store }: { store: B
         {first && <LowSpace bytes={forecast.bytes * (1 - kept / total)} />}
         {kept > 0 && <Banner kind="info" text={t('kept', { done: kept, total })} />}
         {done.length > kept && <Banner kind="warning" text={t('changed', { count: done.length - kept })} />}
-        {[...counts].map(([text, count]) => (
-          <Banner key={text} kind="warning" text={t('about', { count, text })} />
+        {noticeLines(forecast.files).map((text) => (
+          <Banner key={text} kind="warning" text={text} />
         ))}
         {forecast.largest && (
           <OptionFields
@@ -55,7 +55,7 @@ export const BatchOptions = observer(function BatchOptions({ store }: { store: B
             onChoose={(patch) => store.choose(patch)}
             forecast={forecast}
             formats={forecast.formats}
-            facts={[t('files', { chosen: total, total: batch.rows.length }), t('upTo', forecast.largest)]}
+            facts={[...files, t('upTo', forecast.largest)]}
           />
         )}
       </Panel>

@@ -12,8 +12,7 @@ import type { Batch } from './Batch';
 export type BatchForecast = Pick<Forecast, 'bytes' | 'resolutions' | 'hasLocation' | 'printsLocation'> & {
   formats: OutputFormat[];
   largest: Forecast['plan']['size'] | undefined;
-  /** Those of each file. */
-  notices: Notice[][];
+  files: { name: string; notices: Notice[] }[];
   /** How many files have a stamp with no time to show. */
   timeless: number;
 };
@@ -21,7 +20,10 @@ export type BatchForecast = Pick<Forecast, 'bytes' | 'resolutions' | 'hasLocatio
 /** What an export of the whole batch with these options will be. */
 export function batchForecast({ project, tasks: rows }: Batch, options: ExportOptions): BatchForecast {
   const tasks = rows.map(({ task }) => task);
-  const each = tasks.map(({ source, edit }) => forecast({ ...project, sources: [source], edit }, options));
+  const each = tasks.map(({ source, edit }) => ({
+    name: source.name,
+    ...forecast({ ...project, sources: [source], edit }, options),
+  }));
   return {
     bytes: each.reduce((sum, { bytes }) => sum + bytes, 0),
     resolutions: RESOLUTIONS.filter((resolution) => each.some(({ resolutions }) => resolutions.includes(resolution))),
@@ -29,7 +31,7 @@ export function batchForecast({ project, tasks: rows }: Batch, options: ExportOp
     printsLocation: each.some(({ printsLocation }) => printsLocation),
     formats: [...new Set(tasks.map(({ output }) => output.format))],
     largest: each.map(({ plan }) => plan.size).sort((a, b) => b.width * b.height - a.width * a.height)[0],
-    notices: each.map(({ notices }) => notices),
+    files: each,
     timeless: tasks.filter(({ source, edit }) =>
       stampsOf(edit).some(({ style }) => !stampStart(style, source.info.capture)),
     ).length,
