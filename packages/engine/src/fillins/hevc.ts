@@ -27,7 +27,9 @@ class HevcDecoder extends CustomVideoDecoder {
 
   private emit(pictures: HevcPicture[]): void {
     for (const { data, ...init } of pictures) {
-      this.onSample(new VideoSample(data, { ...init, colorSpace: this.config.colorSpace }));
+      // Mediabunny would otherwise copy the planes once more.
+      const asItIs = { _doNotCopy: true };
+      this.onSample(new VideoSample(data, { ...init, ...asItIs, colorSpace: this.config.colorSpace }));
     }
   }
 }

@@ -6,7 +6,11 @@ import { toneCurve, type HdrTransfer } from './toneCurve';
 /** Grid lines along each colour axis: one at every eighth 10-bit value. */
 const GRID = 129;
 /** Brightness steps in a column: luma needs many, and colour changes slowly. */
-const [LUMA_STEPS, CHROMA_STEPS] = [512, 128];
+const LUMA_STEPS = 512;
+const CHROMA_STEPS = 128;
+
+/** `(sample << up) >> 6` has 10 bits, whatever the depth. The mask keeps a damaged sample inside the table. */
+const tenBits = (sample: number, up: number): number => ((sample << up) >> 6) & 1023;
 
 const weigh = ([r, g, b, base]: Weights, rgb: Float32Array): number =>
   255 * (r * rgb[0]! + g * rgb[1]! + b * rgb[2]!) + base;
@@ -32,63 +36,79 @@ export class ToneMap {
   }
 
   /** Fills `target` from the top left of the planes. */
-  fill(target: YuvPicture, { samples, bits, chroma: [across, down], y, u, v }: RawPlanes): void {
-    const { width, height } = target;
+  fill(target: YuvPicture, raw: RawPlanes): void {
     const data = new Uint8ClampedArray(target.data.buffer, target.data.byteOffset, target.data.length);
-    const { u: outU, v: outV } = planesOf(target);
-    const { luma, chroma, hasCell } = this;
-    // `(sample << up) >> 6` has 10 bits, whatever the depth. The masks keep a damaged sample inside the table.
-    const up = 16 - bits;
-    const [lumaStride, chromaStep, outStep] = [y.stride, across * u.step, outU.step];
-    for (let row = 0; row < height / 2; row++) {
-      let atY = y.offset + 2 * row * lumaStride;
-      let atU = u.offset + row * down * u.stride;
-      let atV = v.offset + row * down * v.stride;
-      let toY = 2 * row * width;
-      let toU = outU.offset + row * outU.stride;
-      let toV = outV.offset + row * outV.stride;
-      for (let x = 0; x < width; x += 2) {
-        const cb = ((samples[atU]! << up) >> 6) & 1023;
-        const cr = ((samples[atV]! << up) >> 6) & 1023;
-        const cell = (cb >> 3) * GRID + (cr >> 3);
-        if (hasCell[cell] === 0) this.prepareCell(cell);
-
-        const a = ((samples[atY]! << up) >> 7) & 511;
-        const b = ((samples[atY + 1]! << up) >> 7) & 511;
-        const c = ((samples[atY + lumaStride]! << up) >> 7) & 511;
-        const d = ((samples[atY + lumaStride + 1]! << up) >> 7) & 511;
-        const mean = (a + b + c + d) >> 2;
-        const pastU = cb & 7;
-        const pastV = cr & 7;
-
-        // The four pixels share a colour, and so how far it takes them from the cell's first column.
-        const column = cell * LUMA_STEPS;
-        const corner = luma[column + mean]!;
-        const towardsU = luma[column + GRID * LUMA_STEPS + mean]! - corner;
-        const towardsV = luma[column + LUMA_STEPS + mean]! - corner;
-        const twist = luma[column + (GRID + 1) * LUMA_STEPS + mean]! - corner - towardsU - towardsV;
-        const lift = ((8 * (towardsU * pastU + towardsV * pastV) + twist * pastU * pastV) >> 6) + 8;
-        data[toY] = (luma[column + a]! + lift) >> 4;
-        data[toY + 1] = (luma[column + b]! + lift) >> 4;
-        data[toY + width] = (luma[column + c]! + lift) >> 4;
-        data[toY + width + 1] = (luma[column + d]! + lift) >> 4;
-
-        const at = cell * CHROMA_STEPS + (mean >> 2);
-        const far = at + GRID * CHROMA_STEPS;
-        const low = chroma[at]! * (8 - pastV) + chroma[at + CHROMA_STEPS]! * pastV;
-        const high = chroma[far]! * (8 - pastV) + chroma[far + CHROMA_STEPS]! * pastV;
-        const both = (Math.imul(low, 8 - pastU) + Math.imul(high, pastU) + 0x800080) | 0;
-        data[toU] = both >>> 24;
-        data[toV] = (both >> 8) & 255;
-
-        atY += 2;
-        toY += 2;
-        atU += chromaStep;
-        atV += chromaStep;
-        toU += outStep;
-        toV += outStep;
-      }
+    const planes = planesOf(target);
+    for (let row = 0; row < target.height / 2; row++) {
+      for (let missing; (missing = this.fillRow(data, planes, raw, row)) >= 0;) this.prepareCell(missing);
     }
+  }
+
+  /**
+   * Fills one row of 2x2 blocks and answers -1, or stops and answers with a cell that is not yet worked out. The loop
+   * would take half as long again if it could call `prepareCell` itself.
+   */
+  private fillRow(
+    data: Uint8ClampedArray,
+    { y: { stride: width }, u: outU, v: outV }: ReturnType<typeof planesOf>,
+    { samples, bits, chroma: sampling, y, u, v }: RawPlanes,
+    row: number,
+  ): number {
+    const { luma, chroma, hasCell } = this;
+    // `| 0` spares the loop from checking that these are whole.
+    const up = (16 - bits) | 0;
+    const lumaStride = y.stride | 0;
+    const chromaStep = (sampling[0] * u.step) | 0;
+    const outStep = outU.step | 0;
+    let atY = (y.offset + 2 * row * lumaStride) | 0;
+    let atU = (u.offset + row * sampling[1] * u.stride) | 0;
+    let atV = (v.offset + row * sampling[1] * v.stride) | 0;
+    let toY = (2 * row * width) | 0;
+    let toU = (outU.offset + row * outU.stride) | 0;
+    let toV = (outV.offset + row * outV.stride) | 0;
+    for (let x = 0; x < width; x += 2) {
+      const cb = tenBits(samples[atU]!, up);
+      const cr = tenBits(samples[atV]!, up);
+      const cell = (cb >> 3) * GRID + (cr >> 3);
+      if (hasCell[cell] === 0) return cell;
+
+      const a = tenBits(samples[atY]!, up) >> 1;
+      const b = tenBits(samples[atY + 1]!, up) >> 1;
+      const c = tenBits(samples[atY + lumaStride]!, up) >> 1;
+      const d = tenBits(samples[atY + lumaStride + 1]!, up) >> 1;
+      const mean = (a + b + c + d) >> 2;
+      const pastU = cb & 7;
+      const pastV = cr & 7;
+
+      // The four pixels share a colour, and so how far it takes them from the cell's first column.
+      const column = cell * LUMA_STEPS;
+      const corner = luma[column + mean]!;
+      const towardsU = luma[column + GRID * LUMA_STEPS + mean]! - corner;
+      const towardsV = luma[column + LUMA_STEPS + mean]! - corner;
+      const twist = luma[column + (GRID + 1) * LUMA_STEPS + mean]! - corner - towardsU - towardsV;
+      const straight = Math.imul(towardsU, pastU) + Math.imul(towardsV, pastV);
+      const lift = (((straight << 3) + Math.imul(twist, pastU * pastV)) >> 6) + 8;
+      data[toY] = (luma[column + a]! + lift) >> 4;
+      data[toY + 1] = (luma[column + b]! + lift) >> 4;
+      data[toY + width] = (luma[column + c]! + lift) >> 4;
+      data[toY + width + 1] = (luma[column + d]! + lift) >> 4;
+
+      const at = cell * CHROMA_STEPS + (mean >> 2);
+      const far = at + GRID * CHROMA_STEPS;
+      const low = Math.imul(chroma[at]!, 8 - pastV) + Math.imul(chroma[at + CHROMA_STEPS]!, pastV);
+      const high = Math.imul(chroma[far]!, 8 - pastV) + Math.imul(chroma[far + CHROMA_STEPS]!, pastV);
+      const both = (Math.imul(low, 8 - pastU) + Math.imul(high, pastU) + 0x800080) | 0;
+      data[toU] = (both >> 24) & 255;
+      data[toV] = (both >> 8) & 255;
+
+      atY += 2;
+      toY += 2;
+      atU += chromaStep;
+      atV += chromaStep;
+      toU += outStep;
+      toV += outStep;
+    }
+    return -1;
   }
 
   private prepareCell(cell: number): void {
