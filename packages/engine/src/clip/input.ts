@@ -23,12 +23,12 @@ export const SOUND_FORMATS = [...CLIP_FORMATS, WAVE, OGG, FLAC, ADTS, MP3];
 
 const CACHE_BYTES = 512 * 1024;
 
-export const openInput = (file: ReadableFile, formats = CLIP_FORMATS, blockBytes?: number): Input =>
+export const openInput = (file: ReadableFile, formats = CLIP_FORMATS): Input =>
   new Input({
     formats,
     source: new CustomSource({
       getSize: () => file.size,
-      read: withReadAhead(file, blockBytes).read,
+      read: withReadAhead(file).read,
       // Mediabunny's own long read-ahead takes a new 8 MB buffer for every read.
       prefetchProfile: 'fileSystem',
       maxCacheSize: CACHE_BYTES,

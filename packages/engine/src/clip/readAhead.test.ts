@@ -31,6 +31,7 @@ test('reads each block once for two readers that lie far apart, and stops at the
 
   const starts = source.read.mock.calls.map(([start]) => start);
   expect(starts).toEqual([...new Set(starts)]);
+  expect(starts.length).toBeLessThan(60);
   expect(starts).toContain(104);
   expect(Math.max(...source.read.mock.calls.flat())).toBe(CONTENT.length);
 });
@@ -39,6 +40,19 @@ test('asks again for a block whose read failed', async () => {
   const source = spiedFile();
   source.read.mockRejectedValueOnce(new Error('busy'));
   const file = withReadAhead(source, 8);
-  await expect(file.read(0, 4)).rejects.toThrow('busy');
-  expect(await file.read(0, 4)).toEqual(CONTENT.slice(0, 4));
+  await expect(file.read(0, 20)).rejects.toThrow('busy');
+  expect(await file.read(0, 20)).toEqual(CONTENT.slice(0, 20));
+});
+
+test('reads no more than is asked for here and there', async () => {
+  const source = spiedFile();
+  const file = withReadAhead(source, 8);
+  const ranges = [
+    [0, 2],
+    [240, 250],
+    [2, 11],
+    [100, 105],
+  ];
+  for (const range of ranges) await file.read(...range);
+  expect(source.read.mock.calls).toEqual(ranges);
 });

@@ -4,16 +4,29 @@ import type { Bytes, ReadableFile } from '../context';
 const BLOCKS_AHEAD = 2;
 /** Enough for pictures and sound that lie far apart. */
 const MAX_BLOCKS = 10;
+/** A reader that has been in this many blocks in a row is taken to go on. */
+const BLOCKS_BEHIND = 2;
 
 type Block = { bytes: Bytes; filled: Promise<void> };
 
 /**
- * Reads a file in blocks, and ahead of a reader that goes through it in order. The blocks' buffers are used again:
- * a buffer that has lived for a while is freed only by a full collection, and tens of megabytes pile up before one.
+ * Reads ahead of a reader that goes through a file in order. One that only wants headers or a picture here and there
+ * gets just those bytes, since a phone's bridge is slow. The blocks' buffers are used again: a buffer that has lived
+ * for a while is freed only by a full collection, and tens of megabytes pile up before one.
  */
 export function withReadAhead(file: ReadableFile, blockBytes = CHUNK_BYTES): ReadableFile {
   /** By index, with the one that was used last at the end. */
   const blocks = new Map<number, Block>();
+  /** For each block that was lately read from, how many in a row came before it. */
+  const runs = new Map<number, number>();
+
+  function visit(index: number): number {
+    const run = Math.max(runs.get(index) ?? 0, (runs.get(index - 1) ?? -1) + 1);
+    runs.delete(index);
+    runs.set(index, run);
+    if (runs.size > MAX_BLOCKS) runs.delete(runs.keys().next().value!);
+    return run;
+  }
 
   function freeBuffer(): Bytes {
     if (blocks.size < MAX_BLOCKS) return new Uint8Array(Math.min(blockBytes, file.size));
@@ -45,11 +58,14 @@ export function withReadAhead(file: ReadableFile, blockBytes = CHUNK_BYTES): Rea
   return {
     size: file.size,
     async read(start, end) {
+      let run = 0;
+      for (let index = Math.floor(start / blockBytes); index * blockBytes < end; index++) run = visit(index);
+      if (run < BLOCKS_BEHIND) return file.read(start, end);
       const bytes = new Uint8Array(end - start);
       for (let at = start; at < end;) {
         const index = Math.floor(at / blockBytes);
         const block = use(index);
-        const last = Math.min(index + (blocks.has(index - 1) ? BLOCKS_AHEAD : 0), (file.size - 1) / blockBytes);
+        const last = Math.min(index + BLOCKS_AHEAD, (file.size - 1) / blockBytes);
         for (let next = index + 1; next <= last; next++) use(next);
         await block.filled;
         // Other reads took its buffer meanwhile.

@@ -17,8 +17,6 @@ export type Expected = {
 const LENGTH_TOLERANCE_MS = 20;
 /** An encoder pads sound out to whole packets. */
 const SOUND_TOLERANCE_MS = 100;
-/** The check reads a little here and there, and a phone's bridge is slow. */
-const BLOCK_BYTES = 64 * 1024;
 
 const failed = (detail: string): ProblemError => new ProblemError('output-check-failed', { detail });
 
@@ -56,7 +54,7 @@ async function verifySound(audio: InputAudioTrack | null, sound: Sound | null, i
 
 /** Reopens an export, since an encoder can drop frames, or give blank ones or silence, without a word. */
 export async function verifyClip(file: ReadableFile, expected: Expected, io: Io): Promise<void> {
-  using input = openInput(file, [MP4], BLOCK_BYTES);
+  using input = openInput(file, [MP4]);
   await verifyPictures(await input.getPrimaryVideoTrack(), expected);
   await verifySound(await input.getPrimaryAudioTrack(), expected.sound, io);
 }
