@@ -18,8 +18,8 @@ import { blursOf } from '../draw/blurs';
 import { Blender } from './blender';
 import { blankGuard } from './check/blankGuard';
 import { PictureReader } from './pictureReader';
-import { cropInto } from './yuv/crop';
-import { blankPicture, type YuvPicture } from './yuv/picture';
+import { cropInPlace } from './yuv/crop';
+import type { YuvPicture } from './yuv/picture';
 
 export type PictureEditor = {
   /** The edited picture as it is shown, before any scaling. Drawings are made for a frame of this size. */
@@ -44,15 +44,13 @@ export async function pictureEditor(
   const guard = pixels && blankGuard(clip.video.track, pixels);
   const blender = new Blender(frame, rotation);
   const blurs = await blursOf(edit, frame, io);
-  let cropped: YuvPicture | undefined;
   return {
     frame,
     rotation,
     async edit(sample, drawings = []) {
       const whole = await reader.read(sample);
       await guard?.(sample, whole);
-      const picture = kept ? (cropped ??= blankPicture({ ...whole, ...kept })) : whole;
-      if (kept) cropInto(picture, whole, kept);
+      const picture = kept ? cropInPlace(whole, kept) : whole;
       for (const blur of blurs) blender.blur(picture, blur);
       for (const drawing of drawings) blender.draw(picture, drawing);
       return picture;
