@@ -1,9 +1,10 @@
-import { mkdirSync, readSync, writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import { open, readFile, rm, stat, type FileHandle } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import type { Batch } from '@video-stamp/engine/client';
 import { ProblemError } from '@video-stamp/model';
 import { ENGINE_DIST } from '../paths';
+import { copyPieces } from './copyPieces';
 
 export const errorCode = (error: unknown): string | undefined => (error as NodeJS.ErrnoException).code;
 
@@ -53,18 +54,9 @@ export const disk = {
     }),
 
   appendFrom: (path: string, source: string, pieces: Batch['pieces'], own: Buffer): Promise<void> =>
-    withFile(source, 'r', ({ fd }) => {
-      const lengthOf = (piece: Batch['pieces'][number]): number => (Array.isArray(piece) ? piece[1] - piece[0] : piece);
-      const bytes = Buffer.allocUnsafe(pieces.reduce<number>((sum, piece) => sum + lengthOf(piece), 0));
-      let [at, taken] = [0, 0];
-      for (const piece of pieces) {
-        // There can be thousands of small ranges, and a trip to the thread pool would cost more than each read.
-        if (Array.isArray(piece)) at += readSync(fd, bytes, at, lengthOf(piece), piece[0]);
-        else at += own.copy(bytes, at, taken, (taken += piece));
-      }
-      if (at < bytes.length) throw new ProblemError('damaged-file');
-      return disk.write(path, 'end', bytes);
-    }),
+    withFile(source, 'r', (from) =>
+      withFile(path, 'r+', async (to) => copyPieces(pieces, own, from.fd, to.fd, (await to.stat()).size)),
+    ),
 
   remove: (path: string): Promise<void> => rm(path, { force: true }),
 
