@@ -1,0 +1,36 @@
+import { expect, test } from 'vitest';
+import { makeClip } from '../support/fixtures';
+import { frameOf, pixels } from '../support/readers';
+import { scratch } from '../support/tools';
+import { useEngine } from '../support/useEngine';
+
+const { render } = useEngine();
+
+/** Of the stripes in each band from the top down, in pixels of the export. */
+const PERIODS = [12, 6, 4, 3];
+
+/** How strongly each band's stripes show in a 720p picture. */
+const contrasts = (image: string) =>
+  PERIODS.map((period, band) => {
+    const row = pixels(image, '-crop', `1200x1+40+${(band + 0.5) * 180}`).filter((_, i) => i % 3 === 1);
+    const part = (wave) => row.reduce((sum, value, x) => sum + value * wave((2 * Math.PI * x) / period), 0);
+    return Math.hypot(part(Math.sin), part(Math.cos)) / 600;
+  });
+
+test.each([1080, 2160])('a %ip clip at 720p is as sharp as a canvas would make it', async (height) => {
+  const period = PERIODS.map((length, band) => `eq(floor(4*Y/H),${band})*${(length * height) / 720}`).join('+');
+  const clip = makeClip({
+    picture: 'color',
+    size: `${(height * 16) / 9}x${height}`,
+    seconds: 0.3,
+    audio: null,
+    args: ['-vf', `geq=lum='128+60*sin(2*PI*X/(${period}))':cb=128:cr=128`],
+  });
+  const [video, photo] = [scratch('small.mp4'), scratch('small.png')];
+  await render({ sources: [clip], output: video, export: { resolution: '720p' } });
+  await render({ sources: [frameOf(clip)], output: photo, export: { resolution: '720p' } });
+
+  const [found, wanted] = [contrasts(frameOf(video, 'last')), contrasts(photo)];
+  expect(wanted.at(-1)).toBeGreaterThan(20);
+  found.forEach((contrast, band) => expect(contrast).toBeGreaterThan(0.97 * wanted[band]));
+});
