@@ -18,9 +18,16 @@ import { PictureCheck } from '../video/check/PictureCheck';
 import type { Pictures } from '../video/writeMp4';
 import { BT709 } from '../video/yuv/colour';
 import { fillFromRgb } from '../video/yuv/fromRgb';
-import { blankPicture } from '../video/yuv/picture';
+import { blankPicture, type YuvPicture } from '../video/yuv/picture';
 import { decodeSlides, type Slide } from './slides';
 import { StillEncoder } from './StillEncoder';
+
+/** Makes `to` one level brighter than `from`, whose luma stops well short of 255. */
+function lift(from: YuvPicture, to: YuvPicture): void {
+  to.data.set(from.data);
+  const luma = new Int32Array(to.data.buffer, to.data.byteOffset, (to.width * to.height) / 4);
+  for (let i = 0; i < luma.length; i++) luma[i]! += 0x01010101;
+}
 
 /** Draws each slide once, with its own time, and encodes it as a key frame and a few repeats. */
 export async function slidePictures(
@@ -37,7 +44,8 @@ export async function slidePictures(
   const encoder = new StillEncoder(settings, check);
   const notices: Notice[] = size.width < plan.size.width ? [{ code: 'scaled-to-encoder', values: size }] : [];
   const canvas = createCanvas(size, { alpha: false });
-  const picture = blankPicture({ ...size, format: 'I420', colour: BT709 });
+  const blank = (): YuvPicture => blankPicture({ ...size, format: 'I420', colour: BT709 });
+  const [picture, lifted] = [blank(), blank()];
   const marks: MarkCache = new Map();
 
   async function* write(): AsyncGenerator<OutputMs> {
@@ -58,7 +66,9 @@ export async function slidePictures(
 
       (await editedScene(scene, edit, context.io, overlays)).paint(canvas);
       fillFromRgb(picture, canvas.getImageData(0, 0, size.width, size.height).data);
-      for (const frame of slideFrames(startMs, durationMs)) yield* encoder.add(picture, frame, frame.start === startMs);
+      if (plan.refines) lift(picture, lifted);
+      for (const frame of slideFrames(startMs, durationMs, plan.refines))
+        yield* encoder.add(frame.isLifted ? lifted : picture, frame, frame.start === startMs);
       startMs += durationMs;
     }
     yield* encoder.finish();
