@@ -24,6 +24,10 @@ export type ImageInfo = Facts & {
   mayBeTransparent: boolean;
   /** As a PNG stores them, before compression. */
   bitsPerPixel?: number;
+  /** How much of a JPEG or HEIF file is pictures, and not metadata or a motion clip. */
+  codedBytes?: number;
+  /** The mean step of a JPEG's luma quantisation table: 6 at libjpeg's quality 95, 29 at 75. */
+  lumaStep?: number;
   /** The size of a JPEG's coded picture, if an export can carry that over. */
   reusableBytes?: number;
 };

@@ -16,17 +16,25 @@ export type Rewriting = Disposable & {
   overlaid(drawings: Drawing[], exif: Bytes, context: Context): Promise<AsyncIterable<Bytes> | null>;
 };
 
+/** A small copy of a picture, which fills `extent` of it. That may end inside the last pixel. */
+export type Reduced = { image: ImageBitmap | VideoFrame; extent: Size };
+
 /** A photo file that has been looked through but not decoded. Its size is as stored, before EXIF's orientation. */
 export type StoredImage = {
   codec: string;
   size: Size;
   mayBeTransparent: boolean;
   bitsPerPixel?: number;
+  /** As in `ImageInfo`. */
+  codedBytes?: number;
+  lumaStep?: number;
   isAnimated?: boolean;
   /** The format has turns and mirrors of its own, which `size` and `decode` follow. EXIF only repeats them. */
   isUpright?: boolean;
   /** The picture as stored, scaled to `size`. Rejects with `damaged-file` rather than give part of it. */
   decode(size: Size, io: Io): Promise<ImageBitmap>;
+  /** The picture at a size between these two, if the decoder can give that without scaling. */
+  decodeReduced?(least: Size, most: Size): Promise<Reduced | null>;
   inPlace?(orientation: number): InPlace | null;
 };
 

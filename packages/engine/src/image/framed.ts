@@ -1,10 +1,10 @@
 import { framedRect, turnBack, turnMatrix, turnSize, type Framing, type Size } from '@video-stamp/model';
 import type { Io } from '../context';
-import { decodePhoto, type Photo } from './photo';
+import { decodePhoto, type Photo, type Scaling } from './photo';
 import type { Scene } from './strips';
 
 /** The photo turned and cropped, at `size`. Its pixels land on pixels, and are scaled only once. */
-export async function framedScene(photo: Photo, framing: Framing, size: Size, io: Io): Promise<Scene & Disposable> {
+export async function framedScene(photo: Photo, framing: Framing, size: Size, io: Io, scaling: Scaling): Promise<Scene & Disposable> {
   const kept = framedRect(photo.info, framing);
   const whole = turnSize(photo.info, framing.rotation);
   const [across, down] = [size.width / kept.width, size.height / kept.height];
@@ -12,7 +12,7 @@ export async function framedScene(photo: Photo, framing: Framing, size: Size, io
   const x = Math.min(Math.round(kept.x * across), turned.width - size.width);
   const y = Math.min(Math.round(kept.y * down), turned.height - size.height);
   const upright = turnSize(turned, turnBack(framing.rotation));
-  const decoded = await decodePhoto(photo, upright, io);
+  const decoded = await decodePhoto(photo, upright, io, scaling);
   return {
     ...decoded,
     size,

@@ -45,7 +45,7 @@ export async function renderImage(
   }
 
   async function saveDecoded(): Promise<number> {
-    using framed = await framedScene(photo, job.edit, size, context.io);
+    using framed = await framedScene(photo, job.edit, size, context.io, 'sharp');
     const grounded = framed.hasAlpha && !keepsTransparency ? onGround(framed, '#ffffff') : framed;
     const scene = await editedScene(grounded, job.edit, context.io, overlays);
     context.signal.throwIfAborted();

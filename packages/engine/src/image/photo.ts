@@ -3,6 +3,7 @@ import type { Io, ReadableFile } from '../context';
 import { createCanvas, type Context2d } from '../draw/canvas';
 import { readPhotoMetadata, type PhotoMetadata } from '../metadata/photo';
 import { formatOf } from '../probe/sniff';
+import { decodeSharp } from './decodeSharp';
 import type { ImageReader, InPlace, StoredImage } from './format';
 import { readHeif } from './heif';
 import { jpegOutline, readJpeg } from './jpeg';
@@ -37,13 +38,16 @@ async function readPhoto(source: SourceFile, file: ReadableFile, need: 'facts' |
   const tagged = await readPhotoMetadata(source, bytes);
   const metadata = stored.isUpright ? { ...tagged, orientation: 1 } : tagged;
   const inPlace = stored.inPlace?.(metadata.orientation);
+  const unread = file.size - bytes.length;
   const info: ImageInfo = {
     kind: 'image',
     ...turnedSize(stored.size, metadata.orientation),
     codec: stored.codec,
     mayBeTransparent: stored.mayBeTransparent,
     bitsPerPixel: stored.bitsPerPixel,
-    reusableBytes: inPlace ? inPlace.bytes + file.size - bytes.length : undefined,
+    reusableBytes: inPlace ? inPlace.bytes + unread : undefined,
+    codedBytes: stored.codedBytes === undefined ? undefined : stored.codedBytes + unread,
+    lumaStep: stored.lumaStep,
     bytes: file.size,
     capture: metadata.capture,
     hasLocation: metadata.location !== null,
@@ -66,8 +70,12 @@ function leavesPixels(bitmap: ImageBitmap): boolean {
 /** A decoded photo. */
 export type DecodedPhoto = Disposable & { paint(context: Context2d): void };
 
-export async function decodePhoto({ stored, metadata }: Photo, upright: Size, io: Io): Promise<DecodedPhoto> {
-  const bitmap = await stored.decode(turnedSize(upright, metadata.orientation), io);
+/** A preview is wanted quickly, and an export sharp. */
+export type Scaling = 'quick' | 'sharp';
+
+export async function decodePhoto({ stored, metadata }: Photo, upright: Size, io: Io, scaling: Scaling = 'quick'): Promise<DecodedPhoto> {
+  const size = turnedSize(upright, metadata.orientation);
+  const bitmap = await (scaling === 'sharp' ? decodeSharp(stored, size, io) : stored.decode(size, io));
   if (!stored.mayBeTransparent && !leavesPixels(bitmap)) {
     bitmap.close();
     throw new ProblemError('output-check-failed', { detail: 'the photo could not be drawn' });

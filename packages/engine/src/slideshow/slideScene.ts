@@ -1,6 +1,6 @@
 import { slideRect, type Size, type SlideLook } from '@video-stamp/model';
 import type { Io } from '../context';
-import { decodePhoto, type Photo } from '../image/photo';
+import { decodePhoto, type Photo, type Scaling } from '../image/photo';
 import { onGround } from '../image/scene';
 import type { Scene } from '../image/strips';
 
@@ -10,9 +10,10 @@ export async function slideScene(
   { letterboxColor }: SlideLook,
   size: Size,
   io: Io,
+  scaling: Scaling,
 ): Promise<Scene & Disposable> {
   const { x, y, width, height } = slideRect(photo.info, size);
-  const decoded = await decodePhoto(photo, { width, height }, io);
+  const decoded = await decodePhoto(photo, { width, height }, io, scaling);
   const placed: Scene = {
     size,
     hasAlpha: true,

@@ -59,7 +59,7 @@ export async function* decodeSlides(
   const decode = (slide: Slide): Promise<DecodedSlide> => {
     const decoding = reading(slide, io, async (photo) => ({
       ...slide,
-      scene: await slideScene(photo, look, size, io),
+      scene: await slideScene(photo, look, size, io, 'sharp'),
       info: photo.info,
     }));
     // Its failure is heard when its turn comes.

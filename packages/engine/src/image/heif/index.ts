@@ -45,7 +45,7 @@ async function onPlatform(bytes: Bytes, codec: string, { whole, shown }: Layout,
 }
 
 function storedImage(bytes: Bytes, items: Items): StoredImage {
-  const { primary, parts, auxiliaries, sequence } = items;
+  const { primary, parts, auxiliaries, sequence, codedBytes } = items;
   const coded = parts[0] ?? primary;
   const codec = CODECS.get(coded.type);
   if (!codec) throw new ProblemError('unsupported-format', { format: 'HEIF without HEVC or AV1' });
@@ -69,6 +69,7 @@ function storedImage(bytes: Bytes, items: Items): StoredImage {
     codec,
     size: full,
     mayBeTransparent: auxiliaries.some(isAlpha),
+    codedBytes,
     isAnimated: sequence !== undefined,
     isUpright: true,
     decode: (size, io) => throughLastDecoded(bytes, full, size, (to) => decode(to, io)),

@@ -18,6 +18,8 @@ export type Items = {
   auxiliaries: Item[];
   /** The tracks of an animation, whose first frame the primary item is. */
   sequence: Box | undefined;
+  /** The length of the boxes that hold coded pictures. */
+  codedBytes: number;
 };
 
 type Reference = { type: string; from: number; to: number[] };
@@ -106,5 +108,6 @@ export async function readItems(bytes: Bytes): Promise<Items> {
       references.filter(({ type, to }) => type === 'auxl' && to.includes(primary.id)).map(({ from }) => from),
     ),
     sequence: top.find(({ type }) => type === 'moov'),
+    codedBytes: top.reduce((sum, { type, body }) => sum + (type === 'mdat' ? body.length : 0), 0),
   };
 }

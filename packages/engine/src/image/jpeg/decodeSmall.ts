@@ -1,37 +1,33 @@
 import type { Size } from '@video-stamp/model';
 import type { Bytes } from '../../context';
 import { concat } from '../../metadata/bytes';
-import { scaledTo } from '../platformDecode';
+import type { Reduced } from '../format';
 
 /** Past this many eighths, little would be saved. */
 const MOST_EIGHTHS = 6;
 
-/**
- * JPEG can be decoded straight to so many eighths of its size, which for a slide takes under half the time and a
- * seventh of the memory. Null where that would not help, or where there is no decoder that does it, as on iPhones.
- */
-export async function decodeSmall(parts: Bytes[], whole: Size, wanted: Size): Promise<ImageBitmap | null> {
+/** The least size of whole eighths that covers `wanted`. Null if that is no help or, as on iPhones, cannot be decoded. */
+export function smallExtent(whole: Size, wanted: Size): Size | null {
   const eighths = Math.ceil(8 * Math.max(wanted.width / whole.width, wanted.height / whole.height));
   if (eighths > MOST_EIGHTHS || typeof ImageDecoder === 'undefined') return null;
-  const [desiredWidth, desiredHeight] = [
-    Math.ceil((whole.width * eighths) / 8),
-    Math.ceil((whole.height * eighths) / 8),
-  ];
+  return { width: (whole.width * eighths) / 8, height: (whole.height * eighths) / 8 };
+}
+
+/** JPEG can be decoded straight to a `smallExtent`, which for a slide takes half the time and a quarter of the memory. */
+export async function decodeSmall(parts: Bytes[], extent: Size): Promise<Reduced['image'] | null> {
+  const [desiredWidth, desiredHeight] = [Math.ceil(extent.width), Math.ceil(extent.height)];
   const decoder = new ImageDecoder({ data: concat(...parts), type: 'image/jpeg', desiredWidth, desiredHeight });
-  let image: VideoFrame | undefined;
   try {
-    ({ image } = await decoder.decode());
+    const { image } = await decoder.decode();
     // The size is only a wish. Planes of YUV would be drawn as video is, with other colours.
-    const isUsable =
-      image.displayWidth >= wanted.width &&
-      image.displayHeight >= wanted.height &&
-      /^(RGB|BGR)/.test(image.format ?? '');
-    return isUsable ? await createImageBitmap(image, scaledTo(wanted)) : null;
+    const isWished = image.displayWidth === desiredWidth && image.displayHeight === desiredHeight;
+    if (isWished && /^(RGB|BGR)/.test(image.format ?? '')) return image;
+    image.close();
+    return null;
   } catch {
     // The usual decoder then says whether the file is at fault.
     return null;
   } finally {
-    image?.close();
     decoder.close();
   }
 }

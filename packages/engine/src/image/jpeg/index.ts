@@ -1,12 +1,13 @@
 import { ProblemError, type Size } from '@video-stamp/model';
 import type { Bytes, ReadableFile } from '../../context';
 import { concat } from '../../metadata/bytes';
-import type { ImageReader } from '../format';
-import { platformDecode } from '../platformDecode';
+import type { ImageReader, Reduced } from '../format';
+import { platformDecode, scaledTo } from '../platformDecode';
 import { completeness } from './completeness';
-import { decodeSmall } from './decodeSmall';
+import { decodeSmall, smallExtent } from './decodeSmall';
 import { jpegInPlace } from './inPlace';
 import { END_OF_IMAGE, frameOf, MARKER, segmentsOf, START_OF_IMAGE, type Frame, type Segment } from './segments';
+import { lumaStep } from './steps';
 
 const DECODABLE_FRAMES: number[] = [MARKER.baselineFrame, MARKER.extendedFrame, MARKER.progressiveFrame];
 
@@ -35,15 +36,33 @@ function pictureIn(bytes: Bytes, frame: Frame): { segments: Segment[]; isClosed:
 /** The browser needs this thread for a moment to pass a file to its decoder's. Then the two can work side by side. */
 const HANDOVER_MS = 15;
 
-async function decodeWhole(frame: Frame, segments: Segment[], size: Size): Promise<ImageBitmap> {
-  const parts = bare(segments);
-  const [bitmap, verdict] = await Promise.all([
-    decodeSmall(parts, frame.size, size).then((small) => small ?? platformDecode(parts, 'image/jpeg', size)),
+/** Counts the picture's blocks while it is decoded. */
+async function ifWhole<Image extends Reduced['image'] | null>(
+  frame: Frame,
+  segments: Segment[],
+  decoding: Promise<Image>,
+): Promise<Image> {
+  const [image, verdict] = await Promise.all([
+    decoding,
     new Promise((resolve) => setTimeout(resolve, HANDOVER_MS)).then(() => completeness(frame, segments)),
   ]);
-  if (verdict !== 'broken') return bitmap;
-  bitmap.close();
+  if (verdict !== 'broken') return image;
+  image?.close();
   throw new ProblemError('damaged-file');
+}
+
+async function decodeScaled(parts: Bytes[], whole: Size, size: Size): Promise<ImageBitmap> {
+  const extent = smallExtent(whole, size);
+  const small = extent && (await decodeSmall(parts, extent));
+  if (!small) return platformDecode(parts, 'image/jpeg', size);
+  return createImageBitmap(small, scaledTo(size)).finally(() => small.close());
+}
+
+async function decodeReduced(frame: Frame, segments: Segment[], least: Size, most: Size): Promise<Reduced | null> {
+  const extent = smallExtent(frame.size, least);
+  if (!extent || extent.width > most.width || extent.height > most.height) return null;
+  const image = await ifWhole(frame, segments, decodeSmall(bare(segments), extent));
+  return image && { image, extent };
 }
 
 /** Holds the metadata of nearly every camera's file. */
@@ -71,12 +90,14 @@ export const readJpeg: ImageReader = (bytes) => {
   const { segments, isClosed } = pictureIn(bytes, frame);
   // A picture can be whole and lack only its end marker, so its blocks decide.
   if (!isClosed && completeness(frame, segments) !== 'whole') throw new ProblemError('damaged-file');
-  const decode = (size: Size): Promise<ImageBitmap> => decodeWhole(frame, segments, size);
   return {
     codec: 'jpeg',
     size: frame.size,
     mayBeTransparent: false,
-    decode,
+    codedBytes: segments.reduce((sum, { coded }) => sum + coded.length, 0),
+    lumaStep: lumaStep(frame, segments),
+    decode: (size) => ifWhole(frame, segments, decodeScaled(bare(segments), frame.size, size)),
+    decodeReduced: (least, most) => decodeReduced(frame, segments, least, most),
     inPlace: (orientation) => jpegInPlace(frame, segments, orientation),
   };
 };

@@ -5,6 +5,7 @@ import { axesOf, turnedSize, type Axes } from '../../orientation';
 import { AC_SYMBOLS, DC_SYMBOLS, isSound } from '../huffman';
 import { isDefined, scansOf, type ScanPart } from '../scans';
 import { MARKER, MAX_SIDE, type Frame, type Segment } from '../segments';
+import { meanStep, stepTables } from '../steps';
 import { blocksInUnit, type BlockGrid, type Channel } from './grid';
 import { TRANSPOSED } from './dct';
 
@@ -24,19 +25,6 @@ const PROFILE_NAME = 'ICC_PROFILE\0';
 
 const named = (segments: Segment[], wanted: number, name: string): Segment[] =>
   segments.filter(({ marker, body }) => marker === wanted && textOf(body.subarray(0, name.length)) === name);
-
-/** The 8-bit tables, by number. */
-function stepTables(segments: Segment[]): Map<number, Bytes> {
-  const tables = new Map<number, Bytes>();
-  for (const { body } of segments.filter(({ marker }) => marker === MARKER.quantisationTables)) {
-    for (let at = 0; at < body.length; at += 65) {
-      const steps = body.slice(at + 1, at + 65);
-      if (body[at]! > 3 || steps.length < 64 || steps.includes(0)) return new Map();
-      tables.set(body[at]!, steps);
-    }
-  }
-  return tables;
-}
 
 function isGreyOrYCbCr({ components }: Frame, segments: Segment[]): boolean {
   const ids = String.fromCharCode(...components.map(({ id }) => id));
@@ -90,7 +78,7 @@ export function layoutOf(frame: Frame, segments: Segment[], orientation: number)
   const [{ width, height }, storedUnit] = [frame.size, turnedSize(unit, orientation)];
   // Only the last column and row of units may be partly outside the picture, so those cannot become the first.
   const canTurn = !(axes.mirrorsX && width % storedUnit.width) && !(axes.mirrorsY && height % storedUnit.height);
-  const isFine = channels[0]!.steps.reduce((sum, step) => sum + step) / 64 <= COARSEST_MEAN_STEP;
+  const isFine = meanStep(channels[0]!.steps) <= COARSEST_MEAN_STEP;
   const isLegal = blocksInUnit(channels) <= MOST_BLOCKS_IN_UNIT && Math.max(width, height) <= MAX_SIDE;
   if (!canTurn || !isFine || !isLegal) return null;
   return { frame, scan, axes, size: turnedSize(frame.size, orientation), unit, channels, profile };
