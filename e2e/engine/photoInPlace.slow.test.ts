@@ -82,12 +82,39 @@ test.each([2, 3, 4, 5, 6, 7, 8])('a JPEG in orientation %i is set upright withou
 });
 
 test.each([
+  [2, '168x133', '2x2'],
+  [3, '176x136', '2x2'],
+  [4, '171x136', '1x2'],
+  [6, '176x136', '2x2'],
+  [7, '168x144', '2x1'],
+  [8, '168x133', '2x2'],
+])('in orientation %i, %s moves by half a unit and keeps its luma', async (orientation, size, sampling) => {
+  const source = tagged(scene(size, '-quality', 96, '-sampling-factor', sampling), { 'Orientation#': orientation });
+  const output = await asJpeg(source, [mark(red)]);
+  expect([qualityOf(output), tagsOf(output).Orientation]).toEqual([96, 1]);
+  const luma = (file) =>
+    run('convert', '-colorspace', 'YCbCr', file, '-auto-orient', '+repage', '-crop', '+0+80', '-channel', 'R', '-separate', 'gray:-');
+  expect(maxDifference(luma(output), luma(source))).toBeLessThan(3);
+  // Its chroma is rounded once more, as in any copy that is encoded afresh.
+  const afresh = drawn('afresh.jpg', [source, '-auto-orient', '-quality', 96]);
+  const errorOf = (file, measure) => measure(lowerHalf(file), lowerHalf(source));
+  expect(errorOf(output, meanDifference)).toBeLessThan(errorOf(afresh, meanDifference));
+  expect(errorOf(output, maxDifference)).toBeLessThan(1.5 * errorOf(afresh, maxDifference));
+  expect(meanDifference(pixels(output), pixels(await asPng(source, [mark(red)])))).toBeLessThan(2.5);
+});
+
+test('a JPEG that is saved in many pieces keeps every pixel', async () => {
+  const source = scene('90x2100', '-quality', 95, '-sampling-factor', '2x2');
+  expect(maxDifference(lowerHalf(await asJpeg(source, [mark(red)])), lowerHalf(source))).toBe(0);
+});
+
+test.each([
   ['is coarse', ['-quality', 60], 1],
   ['is progressive', ['-quality', 97, '-interlace', 'JPEG'], 1],
-  ['would start inside a unit once it is turned', ['-quality', 97, '-sampling-factor', '2x2'], 6],
+  ['would start inside a block once it is turned', ['-quality', 97, '-sampling-factor', '2x2'], 6],
   ['is grey, under a coloured mark', ['-quality', 97, '-colorspace', 'Gray'], 1],
 ])('a JPEG that %s is encoded afresh', async (_, steps, orientation) => {
-  const source = tagged(scene('200x152', '-blur', '0x2', ...steps), { 'Orientation#': orientation });
+  const source = tagged(scene('200x150', '-blur', '0x2', ...steps), { 'Orientation#': orientation });
   const output = await asJpeg(source, [mark(red)]);
   expect(qualityOf(output)).toBe(92);
   expect(meanDifference(pixels(output), pixels(await asPng(source, [mark(red)])))).toBeLessThan(3);

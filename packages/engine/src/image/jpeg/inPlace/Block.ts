@@ -55,8 +55,18 @@ export class Block {
     toSamples(coefficients, steps, samples);
     ink.layOn(samples);
     toCoefficients(samples, steps, coefficients);
-    used[0] = used[1] = 0;
-    for (let i = 1; i < 64; i++) if ((tokens[i] = tokenOf(coefficients[i]!)) !== 0) used[i >> 5]! |= 1 << i;
-    return coefficients[0];
+    return this.set(coefficients);
+  }
+
+  /** Takes the AC coefficients, and gives the DC. */
+  set(coefficients: Int32Array): number {
+    const { tokens, used } = this;
+    used.fill(0);
+    for (let i = 1; i < 64; i++) {
+      if (coefficients[i] === 0) continue;
+      tokens[i] = tokenOf(coefficients[i]!);
+      used[i >> 5]! |= 1 << i;
+    }
+    return coefficients[0]!;
   }
 }

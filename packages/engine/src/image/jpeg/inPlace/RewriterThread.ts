@@ -48,10 +48,10 @@ export class RewriterThread implements Disposable {
     return new RewriterThread(await takeWorker(io));
   }
 
-  findBlocks({ scan, axes, size, unit, channels }: BlockGrid): Promise<boolean> {
+  findBlocks({ scan, axes, size, unit, channels, shift }: BlockGrid): Promise<boolean> {
     // The decoder needs the original if the blocks turn out to be unfit.
     const coded = scan.coded.slice();
-    return this.ask({ scan: { ...scan, coded }, axes, size, unit, channels }, [coded.buffer]);
+    return this.ask({ scan: { ...scan, coded }, axes, size, unit, channels, shift }, [coded.buffer]);
   }
 
   /** Uses up the band's inks. */

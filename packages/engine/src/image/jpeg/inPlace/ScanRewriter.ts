@@ -1,47 +1,13 @@
 import type { Bytes } from '../../../context';
 import { tokenOf } from '../bits';
-import { AC_SYMBOLS, codesBySymbol, completed, DC_SYMBOLS, type SymbolTable } from '../huffman';
 import { BlockIndex, ScanWalker } from '../ScanWalker';
 import { BitWriter } from './BitWriter';
 import { Block } from './Block';
-import { BlockInk, CHANNEL_WEIGHTS, type Ink, type Sampling } from './BlockInk';
+import { BlockInk, type Ink } from './BlockInk';
 import { LARGEST_COEFFICIENT } from './dct';
 import { blocksInUnit, type BlockGrid } from './grid';
-
-type Coder = Sampling & { source: SymbolTable; dc: Int32Array; ac: Int32Array; steps: Bytes; lastDc: number };
-
-/** A block of an upright unit: its corner there, and which block of the stored unit it is. */
-type Slot = { coder: Coder; x: number; y: number; stored: number };
-
-function slotsOf({ channels, unit, axes }: BlockGrid, walker: ScanWalker): Slot[] {
-  return channels.flatMap(({ across, down, dc, ac, steps }, i) => {
-    const coder: Coder = {
-      weights: CHANNEL_WEIGHTS[i]!,
-      wide: unit.width / 8 / across,
-      high: unit.height / 8 / down,
-      source: walker.parts[i]!.ac,
-      dc: codesBySymbol(completed(dc, DC_SYMBOLS)),
-      ac: codesBySymbol(completed(ac, AC_SYMBOLS)),
-      steps,
-      lastDc: 0,
-    };
-    return Array.from({ length: across * down }, (_, n) => {
-      const [column, row] = [n % across, Math.floor(n / across)];
-      const stored = blocksInUnit(channels.slice(0, i)) + storedPlace(column, row, across, down, axes);
-      return { coder, x: 8 * column, y: 8 * row, stored };
-    });
-  });
-}
-
-/** Which cell, counted along the stored rows, lies at this place of an upright grid. */
-function storedPlace(column: number, row: number, columns: number, rows: number, axes: BlockGrid['axes']): number {
-  const { swaps } = axes;
-  const x = swaps ? row : column;
-  const y = swaps ? column : row;
-  const width = swaps ? rows : columns;
-  const height = swaps ? columns : rows;
-  return (axes.mirrorsY ? height - 1 - y : y) * width + (axes.mirrorsX ? width - 1 - x : x);
-}
+import { slotsOf, storedPlace, type Coder, type Slot } from './slots';
+import { HALVES, Straddle } from './Straddle';
 
 /** A DC is coded as its difference from the one before, which ink, a turn or a dropped restart may have changed. */
 function dcToken(coder: Coder, dc: number): number {
@@ -64,18 +30,20 @@ export class ScanRewriter {
   private readonly block: Block;
   private readonly blockInk = new BlockInk();
   private readonly isTurned: boolean;
+  private readonly straddle: Straddle | null;
   /** The source's bits that are still to be copied. Most of an upright photo is long runs of them. */
   private runStart = 0;
   private runEnd = 0;
 
   constructor(private readonly grid: BlockGrid) {
-    const { size, unit, channels, scan, axes } = grid;
+    const { size, unit, channels, scan, axes, shift } = grid;
     this.columns = Math.ceil(size.width / unit.width);
     this.rows = Math.ceil(size.height / unit.height);
     this.index = new BlockIndex(this.columns * this.rows * blocksInUnit(channels));
     this.walker = new ScanWalker(scan, this.index);
     this.slots = slotsOf(grid, this.walker);
     this.block = new Block(axes);
+    this.straddle = shift && new Straddle(shift);
     this.isTurned = axes.swaps || axes.mirrorsX || axes.mirrorsY;
   }
 
@@ -100,19 +68,22 @@ export class ScanRewriter {
   }
 
   private writeRow(row: number, inks: Ink[]): void {
-    const { slots, columns, rows, blockInk } = this;
-    const { unit, axes } = this.grid;
+    const { slots, columns, blockInk } = this;
+    const { unit, shift } = this.grid;
     this.writer.makeRoom(columns * slots.length);
     for (let column = 0; column < columns; column++) {
       const left = column * unit.width;
-      const first = slots.length * storedPlace(column, row, columns, rows, axes);
+      const first = this.firstBlockOf(column, row);
+      const next = shift === 'x' ? this.firstBlockOf(column + 1, row) : this.firstBlockOf(column, row + 1);
       let ink: Ink | undefined;
       for (const each of inks) if (left >= each.x && left < each.x + each.width) ink = each;
       for (let i = 0; i < slots.length; i++) {
-        const { coder, x, y, stored } = slots[i]!;
+        const slot = slots[i]!;
+        const { coder, x, y, stored } = slot;
         const isInked = ink !== undefined && blockInk.take(ink, left + x, row * unit.height + y, coder);
-        if (isInked || this.isTurned || this.index.lengths[first + stored] === 0)
-          this.recodeBlock(first + stored, coder, isInked);
+        if (slot.lies !== 'here') this.putBlock(this.readShifted(slot, first, next), coder, isInked);
+        else if (isInked || this.isTurned || this.index.lengths[first + stored] === 0)
+          this.putBlock(this.readBlock(first + stored, coder), coder, isInked);
         else this.copyBlock(first + stored, coder);
       }
     }
@@ -130,12 +101,34 @@ export class ScanRewriter {
     this.runEnd = starts[number]! + lengths[number]!;
   }
 
-  private recodeBlock(number: number, coder: Coder, isInked: boolean): void {
-    const { index, writer, block } = this;
+  /** The number of the first block of the stored unit that lies at this upright place. Negative past the edge. */
+  private firstBlockOf(column: number, row: number): number {
+    const { slots, columns, rows } = this;
+    return column < columns && row < rows ? slots.length * storedPlace(column, row, columns, rows, this.grid.axes) : -1;
+  }
+
+  /** Fills `block`, and gives its DC. */
+  private readBlock(number: number, coder: Coder): number {
+    this.block.read(this.walker.bits.view, this.index.starts[number]!, coder.source);
+    return this.index.dc[number]!;
+  }
+
+  private readShifted({ coder, stored, lies }: Slot, first: number, next: number): number {
+    const { block, straddle } = this;
+    if (lies === 'next') {
+      if (next >= 0) return this.readBlock(next + stored, coder);
+      block.used.fill(0);
+      return coder.lastDc;
+    }
+    straddle!.add(block, this.readBlock(first + stored, coder), coder.steps, next < 0 ? HALVES.last : HALVES.first);
+    if (next >= 0) straddle!.add(block, this.readBlock(next + stored, coder), coder.steps, HALVES.second);
+    return straddle!.take(block, coder.steps);
+  }
+
+  private putBlock(dc: number, coder: Coder, isInked: boolean): void {
+    const { writer, block } = this;
     this.endRun();
-    block.read(this.walker.bits.view, index.starts[number]!, coder.source);
-    const dc = isInked ? block.blend(index.dc[number]!, this.blockInk, coder.steps) : index.dc[number]!;
-    writer.putToken(coder.dc, 0, dcToken(coder, dc));
+    writer.putToken(coder.dc, 0, dcToken(coder, isInked ? block.blend(dc, this.blockInk, coder.steps) : dc));
     writer.putAc(coder.ac, block.tokens, block.used);
   }
 

@@ -7,7 +7,7 @@ export const ZIGZAG = Uint8Array.from({ length: 64 }, (_, i) => i).sort((a, b) =
 /** Where each coefficient goes when rows become columns. */
 export const TRANSPOSED = ZIGZAG.map((place) => ZIGZAG.indexOf(((place & 7) << 3) | (place >> 3)));
 
-const wave = (frequency: number, x: number): number =>
+export const wave = (frequency: number, x: number): number =>
   Math.cos(((2 * x + 1) * frequency * Math.PI) / 16) / (frequency === 0 ? Math.sqrt(8) : 2);
 
 const FORWARD = Float64Array.from({ length: 64 }, (_, i) => wave(i >> 3, i & 7));
@@ -50,8 +50,13 @@ export const LARGEST_COEFFICIENT = 1023;
 /** Uses up `samples`. */
 export function toCoefficients(samples: Float64Array, steps: Uint8Array, coefficients: Int32Array): void {
   transform(samples, FORWARD);
+  quantise(samples, steps, coefficients);
+}
+
+/** `waves` are in the rows of a block. */
+export function quantise(waves: Float64Array, steps: Uint8Array, coefficients: Int32Array): void {
   for (let i = 0; i < 64; i++) {
-    const rounded = Math.floor(samples[ZIGZAG[i]!]! / steps[i]! + 0.5);
+    const rounded = Math.floor(waves[ZIGZAG[i]!]! / steps[i]! + 0.5);
     coefficients[i] = Math.max(-LARGEST_COEFFICIENT, Math.min(LARGEST_COEFFICIENT, rounded));
   }
 }

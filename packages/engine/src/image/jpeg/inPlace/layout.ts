@@ -76,10 +76,13 @@ export function layoutOf(frame: Frame, segments: Segment[], orientation: number)
   const most = (side: 'across' | 'down'): number => Math.max(...channels.map((channel) => channel[side]));
   const unit = { width: 8 * most('across'), height: 8 * most('down') };
   const [{ width, height }, storedUnit] = [frame.size, turnedSize(unit, orientation)];
-  // Only the last column and row of units may be partly outside the picture, so those cannot become the first.
-  const canTurn = !(axes.mirrorsX && width % storedUnit.width) && !(axes.mirrorsY && height % storedUnit.height);
+  // Only the last column and row of units may be partly outside the picture, so those become the first only if
+  // that part is a whole block, which can be left out.
+  const [restX, restY] = [axes.mirrorsX ? width % storedUnit.width : 0, axes.mirrorsY ? height % storedUnit.height : 0];
+  const canTurn = restX * restY === 0 && (restX + restY) % 8 === 0;
+  const shift = restX + restY === 0 ? null : restX > 0 === axes.swaps ? 'y' : 'x';
   const isFine = meanStep(channels[0]!.steps) <= COARSEST_MEAN_STEP;
   const isLegal = blocksInUnit(channels) <= MOST_BLOCKS_IN_UNIT && Math.max(width, height) <= MAX_SIDE;
   if (!canTurn || !isFine || !isLegal) return null;
-  return { frame, scan, axes, size: turnedSize(frame.size, orientation), unit, channels, profile };
+  return { frame, scan, axes, size: turnedSize(frame.size, orientation), unit, channels, shift, profile };
 }
