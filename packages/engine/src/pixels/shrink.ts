@@ -4,8 +4,13 @@ import type { Size } from '@video-stamp/model';
 export type Pixels = Size & { data: Int32Array<ArrayBuffer> };
 
 const LOBES = 3;
-const WEIGHT_BITS = 14;
-const HALF = 1 << (WEIGHT_BITS - 1);
+/** Two channels are summed in the halves of one word, which leaves this many bits for a weight. */
+const WEIGHT_BITS = 7;
+const HALVES = 0x00ff00ff;
+/** Keeps a sum above zero where the filter undershoots. */
+const BIAS = 128;
+const START = (BIAS + 0.5) * (1 << WEIGHT_BITS) * 0x10001;
+const LEVELS = Uint8ClampedArray.from({ length: 1 << (16 - WEIGHT_BITS) }, (_, i) => i - BIAS);
 
 const sinc = (x: number): number => (x === 0 ? 1 : Math.sin(Math.PI * x) / (Math.PI * x));
 const lanczos = (x: number): number => (Math.abs(x) < LOBES ? sinc(x) * sinc(x / LOBES) : 0);
@@ -22,39 +27,49 @@ function filterFor(length: number, extent: number, count: number): Filter {
     const first = (firsts[i] = Math.max(0, Math.min(length - taps, Math.ceil(centre - LOBES * step))));
     const shares = Array.from({ length: taps }, (_, tap) => lanczos((first + tap - centre) / step));
     const scale = (1 << WEIGHT_BITS) / shares.reduce((sum, share) => sum + share);
-    shares.forEach((share, tap) => (weights[i * taps + tap] = Math.round(share * scale)));
+    // Rounding the running sum makes the weights add up exactly.
+    let sum = 0;
+    shares.forEach((share, tap) => (weights[i * taps + tap] = -Math.round(sum) + Math.round((sum += share * scale))));
   }
   return { taps, firsts, weights };
 }
 
-/** Writes the row as a column of `to`, whose width is `stride`. */
-function shrinkRow(row: Int32Array, { taps, firsts, weights }: Filter, to: Uint8ClampedArray, stride: number): void {
-  for (let i = 0, tap = 0, out = 0; i < firsts.length; i++, out += 4 * stride) {
-    let red = HALF;
-    let green = HALF;
-    let blue = HALF;
-    let pixel = 0;
-    for (let at = firsts[i]!, end = at + taps; at < end; at++, tap++) {
-      pixel = row[at]!;
+const pixelOf = (even: number, odd: number): number =>
+  LEVELS[(even & 0xffff) >> WEIGHT_BITS]! |
+  (LEVELS[(odd & 0xffff) >> WEIGHT_BITS]! << 8) |
+  (LEVELS[even >>> (16 + WEIGHT_BITS)]! << 16) |
+  (LEVELS[odd >>> (16 + WEIGHT_BITS)]! << 24);
+
+/** Writes rows `y` and `z` as columns of `to`. Two at once share the cost of the short inner loop. */
+function shrinkRows({ data, width, height }: Pixels, y: number, z: number, filter: Filter, to: Int32Array): void {
+  const { taps, firsts, weights } = filter;
+  const apart = (z - y) * width;
+  for (let i = 0, tap = 0; i < firsts.length; i++) {
+    let even = START | 0;
+    let odd = START | 0;
+    let nextEven = START | 0;
+    let nextOdd = START | 0;
+    for (let at = y * width + firsts[i]!, end = at + taps; at < end; at++, tap++) {
       const weight = weights[tap]!;
-      red = (red + Math.imul(pixel & 255, weight)) | 0;
-      green = (green + Math.imul((pixel >> 8) & 255, weight)) | 0;
-      blue = (blue + Math.imul((pixel >> 16) & 255, weight)) | 0;
+      const pixel = data[at]!;
+      const next = data[at + apart]!;
+      even = (even + Math.imul(pixel & HALVES, weight)) | 0;
+      odd = (odd + Math.imul((pixel >> 8) & HALVES, weight)) | 0;
+      nextEven = (nextEven + Math.imul(next & HALVES, weight)) | 0;
+      nextOdd = (nextOdd + Math.imul((next >> 8) & HALVES, weight)) | 0;
     }
-    to[out] = red >> WEIGHT_BITS;
-    to[out + 1] = green >> WEIGHT_BITS;
-    to[out + 2] = blue >> WEIGHT_BITS;
-    to[out + 3] = pixel >>> 24;
+    to[i * height + y] = pixelOf(even, odd);
+    to[i * height + z] = pixelOf(nextEven, nextOdd);
   }
 }
 
 /** Rows become columns, so the same pass serves both directions. */
-function pass({ data, width, height }: Pixels, extent: number, count: number): Pixels {
+function pass(pixels: Pixels, extent: number, count: number): Pixels {
+  const { width, height } = pixels;
   const filter = filterFor(width, extent, count);
-  const turned = new Int32Array(count * height);
-  for (let y = 0; y < height; y++)
-    shrinkRow(data.subarray(y * width), filter, new Uint8ClampedArray(turned.buffer, 4 * y), height);
-  return { data: turned, width: height, height: count };
+  const data = new Int32Array(count * height);
+  for (let y = 0; y < height; y += 2) shrinkRows(pixels, y, Math.min(y + 1, height - 1), filter, data);
+  return { data, width: height, height: count };
 }
 
 /** Lanczos scaling of an opaque picture that fills `extent` of the pixels, which may end inside the last of them. */
