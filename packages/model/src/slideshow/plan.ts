@@ -18,8 +18,8 @@ export function slideRect(photo: Size, frame: Size): Rect {
 /** Nothing moves, so few frames are needed, and each can have the bits that make it sharp at once. */
 const FRAME_RATE = 2;
 
-/** Bits per second for each pixel. An encoder gives a key frame about two seconds' worth, if it can use them. */
-export const SLIDE_BITS: Record<Quality, number> = { low: 0.25, medium: 1, high: 3 };
+/** Bits per second for each pixel. An encoder gives a key frame a few seconds' worth, if it can use them. */
+const SLIDE_BITS: Record<Quality, number> = { low: 0.25, medium: 1, high: 3 };
 
 export type SlideshowPlan = {
   kind: 'slideshow';
