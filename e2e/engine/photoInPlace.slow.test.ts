@@ -93,7 +93,20 @@ test.each([
   const output = await asJpeg(source, [mark(red)]);
   expect([qualityOf(output), tagsOf(output).Orientation]).toEqual([96, 1]);
   const luma = (file) =>
-    run('convert', '-colorspace', 'YCbCr', file, '-auto-orient', '+repage', '-crop', '+0+80', '-channel', 'R', '-separate', 'gray:-');
+    run(
+      'convert',
+      '-colorspace',
+      'YCbCr',
+      file,
+      '-auto-orient',
+      '+repage',
+      '-crop',
+      '+0+80',
+      '-channel',
+      'R',
+      '-separate',
+      'gray:-',
+    );
   expect(maxDifference(luma(output), luma(source))).toBeLessThan(3);
   // Its chroma is rounded once more, as in any copy that is encoded afresh.
   const afresh = drawn('afresh.jpg', [source, '-auto-orient', '-quality', 96]);

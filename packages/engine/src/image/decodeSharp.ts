@@ -37,5 +37,7 @@ export async function decodeSharp(stored: StoredImage, size: Size, io: Io): Prom
   const { image, extent } = reduced ?? { image: await stored.decode(between, io), extent: between };
   const whole = { width: Math.ceil(extent.width), height: Math.ceil(extent.height) };
   const { data } = shrink(pixelsOf(image, whole), extent, size);
-  return createImageBitmap(new ImageData(new Uint8ClampedArray(data.buffer), size.width, size.height));
+  return createImageBitmap(
+    new ImageData(new Uint8ClampedArray(data.buffer, 0, data.byteLength), size.width, size.height),
+  );
 }

@@ -4,7 +4,13 @@ import { decodePhoto, type Photo, type Scaling } from './photo';
 import type { Scene } from './strips';
 
 /** The photo turned and cropped, at `size`. Its pixels land on pixels, and are scaled only once. */
-export async function framedScene(photo: Photo, framing: Framing, size: Size, io: Io, scaling: Scaling): Promise<Scene & Disposable> {
+export async function framedScene(
+  photo: Photo,
+  framing: Framing,
+  size: Size,
+  io: Io,
+  scaling: Scaling,
+): Promise<Scene & Disposable> {
   const kept = framedRect(photo.info, framing);
   const whole = turnSize(photo.info, framing.rotation);
   const [across, down] = [size.width / kept.width, size.height / kept.height];

@@ -73,7 +73,12 @@ export type DecodedPhoto = Disposable & { paint(context: Context2d): void };
 /** A preview is wanted quickly, and an export sharp. */
 export type Scaling = 'quick' | 'sharp';
 
-export async function decodePhoto({ stored, metadata }: Photo, upright: Size, io: Io, scaling: Scaling = 'quick'): Promise<DecodedPhoto> {
+export async function decodePhoto(
+  { stored, metadata }: Photo,
+  upright: Size,
+  io: Io,
+  scaling: Scaling = 'quick',
+): Promise<DecodedPhoto> {
   const size = turnedSize(upright, metadata.orientation);
   const bitmap = await (scaling === 'sharp' ? decodeSharp(stored, size, io) : stored.decode(size, io));
   if (!stored.mayBeTransparent && !leavesPixels(bitmap)) {

@@ -33,7 +33,9 @@ async function screenCopy({ uri, within, slide, ...framing }: Wanted, file: Read
     shrinkToFit(slide ? sizeOfAspect(slide.aspect) : framedSize(photo.info, framing), within),
     LARGEST_CANVAS,
   );
-  using scene = await (slide ? slideScene(photo, slide, size, io, 'quick') : framedScene(photo, framing, size, io, 'quick'));
+  using scene = await (slide
+    ? slideScene(photo, slide, size, io, 'quick')
+    : framedScene(photo, framing, size, io, 'quick'));
   const { canvas } = drawScene(scene);
   return { size, hasAlpha: scene.hasAlpha, paint: (context) => context.drawImage(canvas, 0, 0) };
 }

@@ -64,14 +64,23 @@ function shrinkRows({ data, width, height }: Pixels, y: number, z: number, filte
 }
 
 /** Rows become columns, so the same pass serves both directions. */
-function pass(pixels: Pixels, extent: number, count: number): Pixels {
+function pass(pixels: Pixels, extent: number, count: number, room: Pixels['data']): Pixels {
   const { width, height } = pixels;
   const filter = filterFor(width, extent, count);
-  const data = new Int32Array(count * height);
+  const data = room.subarray(0, count * height);
   for (let y = 0; y < height; y += 2) shrinkRows(pixels, y, Math.min(y + 1, height - 1), filter, data);
   return { data, width: height, height: count };
 }
 
-/** Lanczos scaling of an opaque picture that fills `extent` of the pixels, which may end inside the last of them. */
-export const shrink = (pixels: Pixels, extent: Size, { width, height }: Size): Pixels =>
-  pass(pass(pixels, extent.width, width), extent.height, height);
+/** Used again for the next slide, since a browser is slow to give back the memory of large buffers. */
+let spare: WeakRef<Pixels['data']> | undefined;
+
+/**
+ * Lanczos scaling of an opaque picture that fills `extent` of the pixels, which may end inside the last of them. The
+ * result takes the place of those pixels.
+ */
+export function shrink(pixels: Pixels, extent: Size, { width, height }: Size): Pixels {
+  let room = spare?.deref();
+  if (!room || room.length < width * pixels.height) spare = new WeakRef((room = new Int32Array(width * pixels.height)));
+  return pass(pass(pixels, extent.width, width, room), extent.height, height, pixels.data);
+}

@@ -8,7 +8,11 @@ export type Channel = ScanPart & { across: number; down: number; steps: Bytes };
 
 /** A scan's blocks, and how they lie in the upright picture. `size` and `unit` are upright, in pixels. */
 export type BlockGrid = {
-scan: Scan<ScanPart>; axes: Axes; size: Size; unit: Size; channels: Channel[];
+  scan: Scan<ScanPart>;
+  axes: Axes;
+  size: Size;
+  unit: Size;
+  channels: Channel[];
   /** The upright axis that would start with half a unit of padding, so that the picture has to move back by as much. */
   shift: 'x' | 'y' | null;
 };

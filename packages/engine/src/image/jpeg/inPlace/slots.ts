@@ -8,7 +8,10 @@ export type Coder = Sampling & { source: SymbolTable; dc: Int32Array; ac: Int32A
 
 /** A block of an upright unit: its corner there, and which block of a stored unit it is. */
 export type Slot = {
-  coder: Coder; x: number; y: number; stored: number;
+  coder: Coder;
+  x: number;
+  y: number;
+  stored: number;
   /** In a shifted grid, a block may come from the next unit, or half from each. */
   lies: 'here' | 'next' | 'between';
 };
@@ -37,7 +40,13 @@ export function slotsOf({ channels, unit, axes, shift }: BlockGrid, walker: Scan
 }
 
 /** Which cell, counted along the stored rows, lies at this place of an upright grid. */
-export function storedPlace(column: number, row: number, columns: number, rows: number, axes: BlockGrid['axes']): number {
+export function storedPlace(
+  column: number,
+  row: number,
+  columns: number,
+  rows: number,
+  axes: BlockGrid['axes'],
+): number {
   const { swaps } = axes;
   const x = swaps ? row : column;
   const y = swaps ? column : row;
@@ -45,4 +54,3 @@ export function storedPlace(column: number, row: number, columns: number, rows: 
   const height = swaps ? columns : rows;
   return (axes.mirrorsY ? height - 1 - y : y) * width + (axes.mirrorsX ? width - 1 - x : x);
 }
-
