@@ -134,7 +134,7 @@ describe.each(['worker', 'webview-ios16'] as const)('on %s', (host) => {
       [makeSound('alac.m4a', 0.2, '-c:a alac'), unsupported('ALAC')],
       [makeSound('a.aiff', 0.2), unsupported('AIF')],
       [makeSound('a.wma', 0.2), unsupported('ASF')],
-      [makeSound('adpcm.wav', 0.2, '-c:a adpcm_ms'), unsupported('This kind of WAV')],
+      [makeSound('adpcm.wav', 0.2, '-c:a adpcm_ms'), { code: 'sound-file-compressed-wave' }],
     ]) {
       await expect(app.engine.inspectSound({ uri })).rejects.toMatchObject({ problem });
       await expect(replaced(uri)).rejects.toMatchObject({ problem });

@@ -60,7 +60,7 @@ export async function openSoundFile(uri: string, io: Io): Promise<SoundFile> {
     return { ...(await readSound(input, file)), [Symbol.dispose]: () => input?.dispose() };
   } catch (error) {
     input?.dispose();
-    if (isUnknownWave(error)) throw new ProblemError('sound-file-unsupported', { format: 'This kind of WAV' });
+    if (isUnknownWave(error)) throw new ProblemError('sound-file-compressed-wave');
     throw aboutSoundFile(asDamage(error));
   }
 }

@@ -18,6 +18,8 @@ export const problems = {
   'sound-undecodable': "This file's {{format}} sound is damaged, or of a kind that this device cannot decode.",
   'sound-file-missing': 'The sound file is missing. Choose it again.',
   'sound-file-no-sound': 'The file chosen for its sound has none. Choose an MP3, M4A, WAV, FLAC or Ogg file.',
+  'sound-file-compressed-wave':
+    "The sound file can't be used. Its WAV is compressed. Choose a plain WAV, or an MP3, M4A, FLAC or Ogg file.",
   'sound-file-unsupported':
     "The sound file can't be used. {{format}} is not supported. Choose an MP3, M4A, WAV, FLAC or Ogg file.",
   'sound-file-damaged': "The sound file can't be used. It is damaged or cut short.",
