@@ -10,6 +10,7 @@ import { engine } from '../platform/engine';
 import { files } from '../platform/files';
 import { pickImage } from '../stores/pickImage';
 import { saveTemplate } from '../stores/saveTemplate';
+import { batches } from './batches';
 import { table } from './database';
 import { DRAFT_IMAGES_FOLDER, newProjectId, sourcePath } from './paths';
 import { projects } from './projects';
@@ -63,6 +64,22 @@ test('a save on a full disk changes nothing', async () => {
   await expect(templates.save(draft, saved.id)).rejects.toMatchObject(failure('no-space'));
   expect(await templates.find(saved.id)).toEqual(saved);
   expect(await files.list(`templates/${saved.id}`)).toHaveLength(2);
+});
+
+test('a template stays while one file of an exporting batch uses it', async () => {
+  const [shared, own] = [await templates.save(await draftWith('a')), await templates.save(await draftWith('b'))];
+  const id = newProjectId();
+  const source = { uri: sourcePath(id, 'a.jpg'), name: 'a.jpg', info: await engine.inspect() };
+  const edit = { ...EMPTY_EDIT, overlays: [await templates.applyTo(id, shared)] };
+  await projects.create({ id, type: 'watermark', sources: [source], edit, items: [{ name: 'a.jpg', source }] });
+  const [item] = await batches.items(id);
+  const layers = [{ index: 0, kind: 'watermark', fields: await templates.applyTo(id, own), style: {} }];
+  await batches.saveEdit(id, edit, new Map([[item.id, { leftOut: false, adjustments: { layers } }]]));
+  await projects.setState(id, { status: 'exporting' });
+  await expect(templates.remove(own.id)).rejects.toMatchObject(failure('template-in-use'));
+
+  await projects.remove(id);
+  for (const template of [shared, own]) await templates.remove(template.id);
 });
 
 test('a template stays while an export uses it, and the project outlives it', async () => {

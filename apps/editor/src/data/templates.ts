@@ -1,8 +1,11 @@
 import {
   FREE_LIMITS,
   imagesOf,
+  itemEdit,
+  marksOf,
   mayAddTemplate,
   NOT_BOUGHT,
+  ORDINARY_PICTURE,
   parseTemplateDraft,
   ProblemError,
   type Design,
@@ -14,6 +17,7 @@ import { randomUUID } from 'expo-crypto';
 import { engine } from '../platform/engine';
 import { files } from '../platform/files';
 import { folderOf, nameOf } from '../platform/pathParts';
+import { batches } from './batches';
 import { batch, table, write, type Row } from './database';
 import { copyImages, drawDesign } from './designImages';
 import { drafts } from './drafts';
@@ -79,10 +83,15 @@ function writeRows(
   });
 }
 
-const isExporting = async (id: string): Promise<boolean> =>
-  (await projects.exporting()).some(({ edit }) =>
-    edit.overlays.some((layer) => 'templateId' in layer && layer.templateId === id),
-  );
+async function isExporting(templateId: string): Promise<boolean> {
+  for (const { id, edit } of await projects.exporting()) {
+    // One file of a batch can have a template of its own.
+    const own = (await batches.items(id)).map(({ adjustments }) => itemEdit(edit, adjustments, ORDINARY_PICTURE));
+    if ([edit, ...own].flatMap(marksOf).some((mark) => 'templateId' in mark && mark.templateId === templateId))
+      return true;
+  }
+  return false;
+}
 
 export const templates: Templates = {
   // Images that a new design drops stay until `recover`, since an undo in the designer may bring them back.
