@@ -1,4 +1,5 @@
 export * from './batch/counters';
+export * from './batch/effort';
 export * from './batch/item';
 export * from './batch/itemChange';
 export * from './batch/itemTime';

@@ -4,6 +4,9 @@ import type { MediaInfo } from '../media';
 import { DEFAULT_EXPORT, RESOLUTIONS, type Resolution } from './job';
 import { planExport } from './plan';
 
+/** A slideshow's original is 1080p. */
+export const SLIDESHOW_RESOLUTIONS: readonly Resolution[] = ['original', '720p'];
+
 /** The resolutions that are worth offering: the original, and each cap that makes this source smaller. */
 export function resolutionsFor(source: MediaInfo, edit: EditSpec): Resolution[] {
   const sideAt = (resolution: Resolution): number =>

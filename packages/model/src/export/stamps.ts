@@ -1,10 +1,10 @@
 import { stampsOf } from '../edit/overlays';
-import type { TimestampLayer } from '../edit/types';
+import type { EditSpec, TimestampLayer } from '../edit/types';
 import { ProblemError, type Notice } from '../problem';
 import type { CaptureTime } from '../time/capture';
 import { fixClock, shiftFault } from '../time/clockFix';
 import type { ZoneRules } from '../time/moment';
-import { stampClock, stampNotices, type StampClock } from '../time/stampText';
+import { stampClock, stampNotices, stampStart, type StampClock } from '../time/stampText';
 import type { SourceMs } from '../units';
 import type { RenderJob } from './job';
 
@@ -20,6 +20,10 @@ export function jobCapture(
   if (capture && shiftFault(capture.moment, edit.clock.shiftMs, nowMs)) throw new ProblemError('shift-out-of-range');
   return fixClock(capture, edit.clock);
 }
+
+/** Whether some stamp has no time to show, on any of an edit's sources. */
+export const lacksTime = (edit: EditSpec, captures: readonly (CaptureTime | null)[]): boolean =>
+  stampsOf(edit).some(({ style }) => captures.every((capture) => !stampStart(style, capture)));
 
 /** What each stamp of a job will read. It refuses a job that has no time to show, or only one it may not use. */
 export function planStamps(

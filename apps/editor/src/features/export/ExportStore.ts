@@ -2,8 +2,7 @@ import {
   allowedEdit,
   allowedOptions,
   DEFAULT_EXPORT,
-  stampsOf,
-  stampStart,
+  lacksTime,
   toProblem,
   type ExportOptions,
   type Problem,
@@ -41,10 +40,12 @@ export class ExportStore {
     return forecast({ ...this.project, edit: allowedEdit(entitlementStore.value, this.project.edit) }, this.options);
   }
 
-  /** Whether a stamp has no time to show, on any source. */
   get lacksTime(): boolean {
     const { edit, sources } = this.project;
-    return stampsOf(edit).some(({ style }) => sources.every(({ info }) => !stampStart(style, info.capture)));
+    return lacksTime(
+      edit,
+      sources.map(({ info }) => info.capture),
+    );
   }
 
   choose(patch: Partial<ExportOptions>): void {

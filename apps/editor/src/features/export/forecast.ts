@@ -8,6 +8,7 @@ import {
   planSlideshow,
   planSound,
   resolutionsFor,
+  SLIDESHOW_RESOLUTIONS,
   slideTimeNotices,
   stampNotices,
   stampsOf,
@@ -45,8 +46,7 @@ export function forecast({ sources, edit, show }: Project, options: ExportOption
         slideshow,
         options,
       ),
-      // The original is 1080p.
-      resolutions: ['original', '720p'],
+      resolutions: SLIDESHOW_RESOLUTIONS,
       notices: sources.flatMap(({ name, info }) => slideTimeNotices(edit, name, info.capture, deviceZone)),
       hasLocation: false,
     };

@@ -1,4 +1,4 @@
-import { ProblemError, runBatch, toProblem } from '@video-stamp/model';
+import { effortOf, ProblemError, runBatch, toProblem } from '@video-stamp/model';
 import { runInAction } from 'mobx';
 import type { ItemExport } from '../../../data/batches.types';
 import type { ItemRecord, Recipe } from '../../../data/batchQueue';
@@ -6,7 +6,7 @@ import { engine } from '../../../platform/engine';
 import { files } from '../../../platform/files';
 import { selfTestStore } from '../../../stores/selfTest';
 import { record, WAITING, type TaskRow } from './Row';
-import { effortOf, jobOf } from './tasks';
+import { jobOf } from './tasks';
 
 type Options = {
   signal: AbortSignal;
