@@ -23,6 +23,18 @@ const withFile = <Result>(path: string, flags: string, use: (file: FileHandle) =
     return use(file).finally(() => file.close());
   });
 
+/** Fresh memory costs more than filling it does, and many megabytes of it set off a full garbage collection. */
+const spareBuffers: Buffer[] = [];
+
+/** Bytes that must not be used once they are given back. */
+export type Lent = { bytes: Buffer; giveBack(): void };
+
+function borrow(length: number): Lent {
+  const spare = spareBuffers.pop();
+  const whole = spare && spare.length >= length ? spare : Buffer.allocUnsafe(length);
+  return { bytes: whole.subarray(0, length), giveBack: () => void spareBuffers.push(whole) };
+}
+
 /** The files that both hosts give the engine. Their URIs are absolute paths. */
 export const disk = {
   /** Null if there is no such file. */
@@ -32,10 +44,11 @@ export const disk = {
       (error: Error) => (errorCode(error) === 'ENOENT' ? null : Promise.reject(error)),
     ),
 
-  read: (path: string, position: number, length: number): Promise<Buffer> =>
+  read: (path: string, position: number, length: number): Promise<Lent> =>
     withFile(path, 'r', async (file) => {
-      const { buffer, bytesRead } = await file.read(Buffer.allocUnsafe(length), 0, length, position);
-      return buffer.subarray(0, bytesRead);
+      const { bytes, giveBack } = borrow(length);
+      const { bytesRead } = await file.read(bytes, 0, length, position);
+      return { bytes: bytes.subarray(0, bytesRead), giveBack };
     }),
 
   // Synchronous, so that the file cannot appear just after Ctrl-C has removed it.

@@ -12,8 +12,13 @@ async function readRange(uri: string, range = ''): Promise<Reply> {
   const [, first, last] = /^bytes=(\d+)-(\d+)$/.exec(range) ?? [];
   if (!first || !last) throw new Error(`Not a range of bytes: ${range}`);
   const start = Number(first);
-  const body = await disk.read(uri, start, Number(last) - start + 1);
-  return { body, status: 206, headers: { 'content-range': `bytes ${start}-${start + body.length - 1}/*` } };
+  const { bytes: body, giveBack } = await disk.read(uri, start, Number(last) - start + 1);
+  return {
+    body,
+    onSent: giveBack,
+    status: 206,
+    headers: { 'content-range': `bytes ${start}-${start + body.length - 1}/*` },
+  };
 }
 
 /** The other end of the engine's `httpIo`. It serves only the files that are on loan. */

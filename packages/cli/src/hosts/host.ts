@@ -7,7 +7,7 @@ import type { Launch } from '../browser/process';
 import { CliError } from '../messages';
 import { ENGINE_DIST } from '../paths';
 
-export type Reply = { body?: string | Buffer; status?: number; headers?: Record<string, string> };
+export type Reply = { body?: string | Buffer; status?: number; headers?: Record<string, string>; onSent?(): void };
 
 /** Answers a request for `path`, which is relative to the host's page, or returns nothing if there is no such thing. */
 export type Routes = (path: string, query: URLSearchParams, request: IncomingMessage) => Promise<Reply | undefined>;

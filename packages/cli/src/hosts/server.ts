@@ -23,9 +23,11 @@ export async function serveHost({ page, routes }: Host): Promise<HostServer> {
   const server = createServer((request, response) => {
     void answer(request)
       .catch((error: unknown): Reply => ({ status: 500, body: JSON.stringify(toProblem(error)) }))
-      .then(({ body = '', status = 200, headers }) => {
+      .then(({ body = '', status = 200, headers, onSent }) => {
         const common = { 'cache-control': 'no-store', 'content-length': Buffer.byteLength(body) };
-        response.writeHead(status, { 'content-type': 'application/octet-stream', ...common, ...headers }).end(body);
+        response
+          .writeHead(status, { 'content-type': 'application/octet-stream', ...common, ...headers })
+          .end(body, onSent);
       });
   });
   // A write that met a connection just as it was closed for being idle would fail.

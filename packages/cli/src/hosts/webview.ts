@@ -16,7 +16,12 @@ export const standIn = (target: 'document' | 'window'): string => `<script>
 
 export const diskFiles: HostFiles = {
   size: disk.size,
-  read: async (uri, position, length) => (await disk.read(uri, position, length)).toString('base64'),
+  async read(uri, position, length) {
+    const { bytes, giveBack } = await disk.read(uri, position, length);
+    const base64 = bytes.toString('base64');
+    giveBack();
+    return base64;
+  },
   create: disk.create,
   append: (uri, base64) => disk.write(uri, 'end', Buffer.from(base64, 'base64')),
   appendFrom: (uri, source, { pieces, base64 }) => disk.appendFrom(uri, source, pieces, Buffer.from(base64, 'base64')),

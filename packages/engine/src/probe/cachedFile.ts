@@ -8,10 +8,10 @@ export function withBlockCache(file: ReadableFile): ReadableFile {
   const blocks = new Map<number, Promise<Bytes>>();
   return {
     size: file.size,
-    async read(start, end) {
+    async read(start, end, room) {
       if (end <= start) return new Uint8Array();
       const first = start - (start % BLOCK);
-      if (end > first + BLOCK) return file.read(start, end);
+      if (end > first + BLOCK) return file.read(start, end, room);
       let block = blocks.get(first);
       if (!block) {
         if (blocks.size === MAX_BLOCKS) blocks.clear();
