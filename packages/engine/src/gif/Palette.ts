@@ -71,10 +71,11 @@ export class Palette {
     if (this.used.length === 0) this.put(colours[counts.indexOf(Math.max(...counts))]!, this.taken.indexOf(0));
     const gaps = new Int32Array(colours.length).fill(-1);
     this.match(shades, gaps);
+    const needy = needyOf(shades, gaps);
     for (;;) {
       const free = this.taken.indexOf(0);
       if (free === NO_INDEX && (!mayEvict || this.evicted.length === MOST_EVICTIONS)) break;
-      const colour = worstServed(shades, gaps, free === NO_INDEX ? PLAINLY_WRONG : 1);
+      const colour = worstServed(shades, gaps, needy, free === NO_INDEX ? PLAINLY_WRONG : 1);
       if (colour === undefined) break;
       let index = this.claim(colour);
       if (index === NO_INDEX) index = this.put(colour, free === NO_INDEX ? this.evict() : free);
@@ -154,15 +155,32 @@ function offer({ colours, indices }: Shades, gaps: Int32Array, colour: number, i
   }
 }
 
-/** The colour of the shade with the largest error, of those that are at least `leastGap` from theirs. */
-function worstServed({ colours, counts }: Shades, gaps: Int32Array, leastGap: number): number | undefined {
-  let worst: number | undefined;
-  let most = SLIGHT_ERROR;
-  for (let n = 0; n < colours.length; n++) {
+/** The numbers of the shades whose error is worth a place. */
+function needyOf({ counts }: Shades, gaps: Int32Array): number[] {
+  const needy: number[] = [];
+  for (let n = 0; n < counts.length; n++) if (gaps[n]! * counts[n]! > SLIGHT_ERROR) needy.push(n);
+  return needy;
+}
+
+/** The colour of the `needy` shade with the largest error, of those at least `leastGap` from theirs. It drops any that are served by now. */
+function worstServed(
+  { colours, counts }: Shades,
+  gaps: Int32Array,
+  needy: number[],
+  leastGap: number,
+): number | undefined {
+  let worst = -1;
+  let most = 0;
+  let kept = 0;
+  for (let at = 0; at < needy.length; at++) {
+    const n = needy[at]!;
     const error = gaps[n]! * counts[n]!;
+    if (error <= SLIGHT_ERROR) continue;
+    needy[kept++] = n;
     if (error <= most || gaps[n]! < leastGap) continue;
-    worst = colours[n];
+    worst = n;
     most = error;
   }
-  return worst;
+  needy.length = kept;
+  return worst < 0 ? undefined : colours[worst];
 }

@@ -14,11 +14,6 @@ const ROOM_TO_MEND = 64;
 /** Of the screen. A smaller frame is unlikely to hold the overlays, so the survey would be wasted. */
 const LEAST_SHARE = 0.75;
 
-const hasSameInks = (a: Frame, b: Frame): boolean =>
-  a.transparent === b.transparent &&
-  a.palette.length === b.palette.length &&
-  (a.palette === b.palette || a.palette.every((byte, at) => byte === b.palette[at]));
-
 const isPlain = ({ rect, disposal, interlaced, data }: Frame, size: Size): boolean =>
   holds(wholeOf(size), rect) &&
   areaOf(rect) >= LEAST_SHARE * areaOf(size) &&
@@ -34,14 +29,13 @@ function colourCount(counts: Int32Array): number {
 
 /**
  * Finds whether some areas of a GIF's frames can be redrawn while the codes around them stay. Each frame must hold the
- * areas and stay on the screen, and whatever shows through one must have a colour in its palette.
+ * areas and stay on the screen.
  */
 export class Surveyor {
   private surveyed: Surveyed[] | null = [];
   private readonly room = reusedBytes();
   /** Of the frames so far. */
   private allSolid = true;
-  private allSameInks = true;
   private mostUsed = 0;
 
   /** Surveys the frames that have come since the last call. */
@@ -69,10 +63,9 @@ export class Surveyor {
 
   private admits({ frame, counts }: Surveyed, size: Size, first: Frame): boolean {
     this.allSolid &&= areaOf(frame.rect) === areaOf(size) && !counts[frame.transparent];
-    this.allSameInks &&= hasSameInks(frame, first);
     const used = colourCount(counts);
     this.mostUsed = Math.max(this.mostUsed, used);
     // Over transparent ground, which is what shows through a first frame, only clearing takes an old clock away.
-    return this.allSolid || (frame !== first && this.allSameInks && this.mostUsed - used < ROOM_TO_MEND);
+    return this.allSolid || (frame !== first && this.mostUsed - used < ROOM_TO_MEND);
   }
 }

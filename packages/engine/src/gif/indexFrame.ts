@@ -138,6 +138,20 @@ function toIndices({ origin }: FrameTask, sorted: Sorted, fit: Fit, { members }:
   return { indices, palette, places, dulled, standIns };
 }
 
+/** Around an inset the source's indices stay, so its palette cannot be made anew. What finds no place is dulled. */
+function indexBeside(task: FrameTask, { frame }: Origin, sorted: Sorted, room: Room): IndexedFrame {
+  const palette = new Palette(frame.palette, sorted.counts);
+  palette.reserveTransparent(frame.transparent);
+  const shades = shadesOf(sorted.others, DRAWN, room.members);
+  palette.addNearly(shades, true);
+  const indexed = toIndices(task, sorted, { palette, plain: shades.indices, touched: shades.indices }, room);
+  sorted.others.forEach((pixel, n) => {
+    const at = sorted.places[n]!;
+    if ((pixel & OPAQUE) === OPAQUE && palette.colours[indexed.indices[at]!] !== pixel) indexed.dulled.push(at);
+  });
+  return indexed;
+}
+
 /** Chooses a frame's palette and indices. The source's own are kept where they can be, since they pack as well as it did. */
 export function indexFrame(task: FrameTask, room: Room): IndexedFrame {
   let sorted: Sorted | undefined;
@@ -145,6 +159,8 @@ export function indexFrame(task: FrameTask, room: Room): IndexedFrame {
     sorted = sortPixels(task, way, room);
     const fit = fitExactly(task, sorted, room);
     if (fit) return toIndices(task, sorted, fit, room);
+    if (task.origin?.surround && task.origin.frame.transparent !== NO_INDEX)
+      return indexBeside(task, task.origin, sorted, room);
   }
   return toIndices(task, sorted!, fitNearly(sorted!, room), room);
 }

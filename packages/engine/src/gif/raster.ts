@@ -84,8 +84,8 @@ export function toCanvas(raster: Raster, context: Context2d = createCanvas(raste
 }
 
 /** The pixels of a canvas, with any alpha. */
-export const readCanvas = (context: Context2d): Int32Array =>
-  new Int32Array(context.getImageData(0, 0, context.canvas.width, context.canvas.height).data.buffer);
+export const readCanvas = (context: Context2d, { width, height }: Size = context.canvas): Int32Array =>
+  new Int32Array(context.getImageData(0, 0, width, height).data.buffer);
 
 /** A frame's palette as pixels, with 0 for its transparent index. */
 export function inksOf({ palette, transparent }: Pick<Frame, 'palette' | 'transparent'>): Int32Array {

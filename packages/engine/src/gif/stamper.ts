@@ -1,22 +1,47 @@
-import { type Rect } from '@video-stamp/model';
-import { createCanvas } from '../draw/canvas';
+import type { Rect, Size } from '@video-stamp/model';
+import { createCanvas, type Context2d } from '../draw/canvas';
 import type { Drawing } from '../draw/drawing';
 import type { GifPicture } from './picture';
-import { areaOf, blankRaster, copyRect, eachRow, intersection, readCanvas, RGB, TOUCHED, union } from './raster';
+import {
+  areaOf,
+  blankRaster,
+  copyRect,
+  eachRow,
+  holds,
+  intersection,
+  readCanvas,
+  RGB,
+  TOUCHED,
+  union,
+  wholeOf,
+} from './raster';
 import type { Raster } from './raster';
 
 /** A drawing's pixels. Over transparent ground, those with at least `solidAlpha` are drawn solid, and the rest not. */
 type Patch = { drawing: Drawing; rect: Rect; pixels: Int32Array; solidAlpha: number };
 
-function patchOf(drawing: Drawing, area: Rect): Patch {
+/** Gives a blank canvas of at least this size. A new one for each tick of a clock costs more than drawing on it. */
+function reusedCanvas(): (size: Size) => Context2d {
+  let context: Context2d | undefined;
+  return (size) => {
+    if (context && holds(wholeOf(context.canvas), wholeOf(size))) {
+      context.resetTransform();
+      context.clearRect(0, 0, context.canvas.width, context.canvas.height);
+      return context;
+    }
+    if (context) context.canvas.width = 0;
+    return (context = createCanvas(size));
+  };
+}
+
+function patchOf(drawing: Drawing, area: Rect, canvasFor: (size: Size) => Context2d): Patch {
   const seen = intersection(drawing.bounds, area);
   const rect = { ...seen, x: seen.x - area.x, y: seen.y - area.y };
   if (areaOf(rect) === 0) return { drawing, rect, pixels: new Int32Array(), solidAlpha: 0 };
-  const context = createCanvas(rect);
-  context.translate(-seen.x, -seen.y);
+  const context = canvasFor(rect);
+  context.setTransform(1, 0, 0, 1, -seen.x, -seen.y);
   drawing.paint(context);
-  const pixels = readCanvas(context);
-  context.canvas.width = 0;
+  const pixels = readCanvas(context, rect);
   // By the drawing's own strongest pixel, or a faint watermark would vanish.
   return { drawing, rect, pixels, solidAlpha: pixels.reduce((most, pixel) => Math.max(most, pixel >>> 24), 0) / 2 };
 }
@@ -46,12 +71,13 @@ function lay(raster: Raster, { rect, pixels, solidAlpha }: Patch, within: Rect):
 export function stamper(area: Rect): (picture: GifPicture, drawings: Drawing[]) => GifPicture {
   const raster = blankRaster(area);
   const patches: Patch[] = [];
+  const canvasFor = reusedCanvas();
   return (picture, drawings) => {
     let { changed } = picture;
     drawings.forEach((drawing, layer) => {
       const old = patches[layer];
       if (old?.drawing === drawing) return;
-      const { rect } = (patches[layer] = patchOf(drawing, area));
+      const { rect } = (patches[layer] = patchOf(drawing, area, canvasFor));
       changed = union(changed, rect, old?.rect ?? rect);
     });
     copyRect(raster, picture.raster, changed);

@@ -1,6 +1,5 @@
 import { ProblemError, type Size } from '@video-stamp/model';
 import type { ByteRange, Bytes, Io, WritableFile } from '../context';
-import { concat } from '../metadata/bytes';
 import { Encoder } from './Encoder';
 import { BLOCK, type Gif } from './format';
 import type { GifPicture } from './picture';
@@ -13,13 +12,19 @@ const MOST_COPIED = 2 * WRITE_BYTES;
 /** Each piece is a step for the host, which is not worth taking to save fewer bytes than this. */
 const PIECE_COST = 256;
 
+function isSame(a: Uint8Array, b: Uint8Array): boolean {
+  let at = 0;
+  while (at < a.length && a[at] === b[at]) at++;
+  return at === a.length;
+}
+
 /** Reading all of a large file back would cost as much as making it, so its length and both its ends are compared. */
 async function checkOutput(uri: string, length: number, head: Bytes, tail: Bytes, io: Io): Promise<void> {
   const file = await io.open(uri);
   if (file.size !== length)
     throw new ProblemError('output-check-failed', { detail: `${file.size} of ${length} bytes` });
-  const found = concat(await file.read(0, head.length), await file.read(length - tail.length, length));
-  if (concat(head, tail).some((byte, at) => byte !== found[at]))
+  const found = await Promise.all([file.read(0, head.length), file.read(length - tail.length, length)]);
+  if (![head, tail].every((written, n) => isSame(written, found[n]!)))
     throw new ProblemError('output-check-failed', { detail: 'not the frames that were written' });
 }
 
