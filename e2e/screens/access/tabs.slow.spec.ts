@@ -17,6 +17,14 @@ test('the tabs of a fresh install', async ({ page }) => {
   }
 });
 
+test('the app cannot start, since it is open in another tab', async ({ page, context }) => {
+  await expect(button(page, 'Timestamp')).toBeVisible();
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(button(second, 'Retry')).toBeVisible();
+  await audit(second, 'cannot-start');
+});
+
 test('the sheets of Settings', async ({ page }) => {
   await openTab(page, 'Settings');
   for (const row of ['Default format', 'Default time zone', 'Language']) {
