@@ -49,6 +49,26 @@ test('lines too fine for the smaller size become an even grey', async () => {
   expect(Math.max(...row) - Math.min(...row)).toBeLessThan(16);
 });
 
+test('a scaled JPEG is sharp and in place, though its size is no multiple of eight', async () => {
+  const source = drawn(
+    'in.jpg',
+    '-seed',
+    1,
+    '-size',
+    '2052x1541',
+    'xc:gray',
+    '+noise',
+    'Random',
+    '-blur',
+    '0x2',
+    '-colorspace',
+    'Gray',
+    '-normalize',
+  );
+  const output = await exported(source, 'out.png', { export: { resolution: '720p' } });
+  expect(meanDifference(pixels(output), pixels(source, '-filter', 'Lanczos', '-resize', '959x720!'))).toBeLessThan(1);
+});
+
 test('transparency stays in a PNG and lies on white in a JPEG', async () => {
   const source = drawn('in.png', '-size', '32x32', 'xc:none', 'xc:rgba(255,0,0,0.6)', '+append');
   const rgba = (file, x) => [...run('convert', file, '-crop', `1x1+${x}+16`, '-depth', 8, 'rgba:-')];

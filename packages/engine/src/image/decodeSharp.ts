@@ -5,8 +5,8 @@ import { shrink, type Pixels } from '../pixels/shrink';
 import type { Reduced, StoredImage } from './format';
 import { fitsOneCanvas } from './strips';
 
-/** How much larger than the result a rough copy must be for its softness not to show. A JPEG's own is less rough. */
-const MARGIN = { reduced: 1.4, scaled: 2 };
+/** How much larger than the result a rough copy must be for its softness not to show. */
+const MARGIN = 1.35;
 /** Twice 1080p each way. A few copies of this size are held at once. */
 const MOST_PIXELS = 3840 * 2160;
 
@@ -22,18 +22,22 @@ function pixelsOf(image: Reduced['image'], { width, height }: Size): Pixels {
   }
 }
 
+const times = ({ width, height }: Size, factor: number): Size => ({ width: width * factor, height: height * factor });
+const exceeds = (size: Size, other: Size): boolean => size.width > other.width && size.height > other.height;
+const isBearable = (size: Size): boolean => fitsOneCanvas(size) && size.width * size.height <= MOST_PIXELS;
+
+/** The size to have the platform scale to. Only halving is safe: at other ratios Chromium turns fine lines into waves. */
+function halvedFor(whole: Size, size: Size): Size {
+  const half = { width: Math.floor(whole.width / 2), height: Math.floor(whole.height / 2) };
+  return exceeds(half, isBearable(whole) ? times(size, MARGIN) : size) ? halvedFor(half, size) : whole;
+}
+
 /** As `stored.decode`, with the last step of scaling done here: Chromium's best is bilinear, which blurs fine detail. */
 export async function decodeSharp(stored: StoredImage, size: Size, io: Io): Promise<ImageBitmap> {
-  const larger = (margin: number): Size => ({
-    width: Math.min(stored.size.width, Math.ceil(size.width * margin)),
-    height: Math.min(stored.size.height, Math.ceil(size.height * margin)),
-  });
-  const between = larger(MARGIN.scaled);
-  const shrinks = size.width < between.width && size.height < between.height;
-  if (!shrinks || stored.mayBeTransparent || !fitsOneCanvas(between) || between.width * between.height > MOST_PIXELS)
-    return stored.decode(size, io);
+  const between = halvedFor(stored.size, size);
+  if (stored.mayBeTransparent || !exceeds(between, size) || !isBearable(between)) return stored.decode(size, io);
 
-  const reduced = await stored.decodeReduced?.(larger(MARGIN.reduced), between);
+  const reduced = await stored.decodeReduced?.(times(size, MARGIN), between);
   const { image, extent } = reduced ?? { image: await stored.decode(between, io), extent: between };
   const whole = { width: Math.ceil(extent.width), height: Math.ceil(extent.height) };
   const { data } = shrink(pixelsOf(image, whole), extent, size);
