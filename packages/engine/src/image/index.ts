@@ -10,6 +10,7 @@ import type { Context, ReadableFile } from '../context';
 import { prepareOverlays } from '../draw/overlays';
 import { exifBlock } from '../metadata/exifBlock';
 import { framedScene } from './framed';
+import { prepareRewriter } from './jpeg/inPlace/RewriterThread';
 import { openPhoto } from './photo';
 import { savePieces, saveScene, writerFor } from './save';
 import { editedScene, onGround } from './scene';
@@ -23,7 +24,8 @@ export async function renderImage(
 ): Promise<{ bytes: number; notices: Notice[] }> {
   const { keepsTransparency } = writerFor(job.output);
   const [source] = job.sources;
-  const photo = await openPhoto(source, file);
+  const mayKeepBlocks = job.output.format === 'jpg' && job.export.resolution === 'original';
+  const [photo] = await Promise.all([openPhoto(source, file), mayKeepBlocks && prepareRewriter(context.io)]);
   const capture = jobCapture(job, photo.info.capture, Date.now());
   const { size, jpegQuality } = planImage(photo.info, job.export, job.edit);
   const keepsBlocks = job.output.format === 'jpg' && keepsPhotoPixels(photo.info, job.export, job.edit);

@@ -28,6 +28,11 @@ function keepWorker(worker: Worker): void {
   idle.set(worker, setTimeout(end, IDLE_MS));
 }
 
+/** Has a thread start while the photo is still being read. */
+export async function prepareRewriter(io: Io): Promise<void> {
+  keepWorker(await takeWorker(io));
+}
+
 /** A `ScanRewriter` on a thread of its own, so that a batch uses two cores and a file is saved while it is made. */
 export class RewriterThread implements Disposable {
   /** The worker answers in the order in which it is asked. */

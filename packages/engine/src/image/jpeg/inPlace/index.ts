@@ -16,8 +16,8 @@ const MOST_COVERED = 0.35;
 const BAND_BYTES = 0.85 * CHUNK_BYTES;
 /** Bounds the memory of a band's ink. */
 const MOST_BAND_ROWS = 512;
-/** The thread works on these while one is saved. */
-const BANDS_AHEAD = 2;
+/** The thread works on these while others are saved. */
+const BANDS_AHEAD = 8;
 
 function bandsOf({ size, scan }: Layout): { top: number; height: number }[] {
   const rows = clamp((size.height * BAND_BYTES) / scan.coded.length, GRAIN, MOST_BAND_ROWS);
@@ -39,7 +39,6 @@ function canTake(layout: Layout, drawings: Drawing[]): boolean {
 async function startRewriting(layout: Layout, io: Io): Promise<Rewriting> {
   const thread = await RewriterThread.start(io);
   const found = thread.findBlocks(layout);
-  const bands = bandsOf(layout);
 
   async function overlaid(
     drawings: Drawing[],
@@ -47,17 +46,34 @@ async function startRewriting(layout: Layout, io: Io): Promise<Rewriting> {
     { onProgress }: Context,
   ): Promise<AsyncIterable<Bytes> | null> {
     if (!canTake(layout, drawings)) return null;
-    const write = ({ top, height }: (typeof bands)[number]): Promise<Bytes> =>
-      thread.write({ top, height, inks: inkOn(drawings, top, height, layout) });
-    const ahead = bands.slice(0, BANDS_AHEAD).map(write);
+    const unsent = bandsOf(layout);
+    const count = unsent.length;
+    const made: Bytes[] = [];
+    const making: Promise<unknown>[] = [];
+    function send(more: number): void {
+      for (const { top, height } of unsent.splice(0, more)) {
+        const writing = thread.write({ top, height, inks: inkOn(drawings, top, height, layout) });
+        // A failure is heard when its turn comes.
+        writing.then(
+          (bytes) => made.push(bytes),
+          () => undefined,
+        );
+        making.push(writing);
+      }
+    }
+    send(BANDS_AHEAD);
 
+    /** A write has a cost of its own, so each takes all the bands that were made during the one before. */
     async function* pieces(): AsyncGenerator<Bytes> {
-      for (let i = 0; i < bands.length; i++) {
-        if (i + BANDS_AHEAD < bands.length) ahead.push(write(bands[i + BANDS_AHEAD]!));
-        let piece = await ahead.shift()!;
-        if (i === 0) piece = concat(headerOf(layout, exif), piece);
-        yield i === bands.length - 1 ? concat(piece, END_OF_IMAGE) : piece;
-        onProgress((i + 1) / bands.length);
+      for (let done = 0; done < count;) {
+        await making[0];
+        const parts = made.splice(0);
+        void making.splice(0, parts.length);
+        send(parts.length);
+        const start = done === 0 ? [headerOf(layout, exif)] : [];
+        done += parts.length;
+        yield concat(...start, ...parts, ...(done === count ? [END_OF_IMAGE] : []));
+        onProgress(done / count);
       }
     }
     return (await found) ? pieces() : null;
