@@ -1,6 +1,6 @@
 import { DEFAULT_STYLE, STAMP_FONTS } from '@video-stamp/model';
 import { expect, test } from 'vitest';
-import { makeClip, makePhoto, plainStamp } from '../support/fixtures';
+import { CUSTOM_TIME, makeClip, makePhoto, plainStamp } from '../support/fixtures';
 import { fileOfPicture, frameOf, inkBox, maxDifference, pixels, readStamp, tagsOf } from '../support/readers';
 import { useEngine } from '../support/useEngine';
 
@@ -93,4 +93,16 @@ test.each(STAMP_FONTS)('in %s the longest lines stay within the frame and half i
 test('a long note wraps whole, under a time that is still read', async () => {
   const note = 'North wall of the boiler room, second floor, after the repair of the cracked pipe and before painting';
   expect(read(await app.stamp(black(), [plainStamp({ note })], { name: 'out.png' }))).toBe(`${TIME} ${note}`);
+});
+
+test('on a white picture, every letter of the default stamp has a dark rim', async () => {
+  const style = { source: 'custom', customEpochMs: CUSTOM_TIME, zone: 'gmt', note: 'Job 4471' };
+  const on = (colour) =>
+    app.stamp(black({ picture: `color=${colour}` }), [{ kind: 'timestamp', style }], { name: 'out.png' });
+  const grey = async (colour) => pixels(await on(colour)).filter((_, at) => at % 3 === 0);
+  const [letters, onWhite] = [await grey('black'), await grey('white')];
+  const rim = [...onWhite].filter((_, at) => letters[at] === 0 && [at - 1, at + 1].some((next) => letters[next] > 64));
+  expect(rim.length).toBeGreaterThan(200);
+  // Against white, this grey has a contrast of 4.5.
+  expect(rim.filter((value) => value <= 118).length / rim.length).toBeGreaterThan(0.95);
 });

@@ -65,6 +65,7 @@ export * from './videoLimits';
 export * from './mark/appMark';
 export * from './mark/blank';
 export * from './mark/design';
+export * from './mark/ink';
 export * from './mark/lines';
 export * from './mark/schema';
 export * from './mark/watermark';

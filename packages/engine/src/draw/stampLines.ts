@@ -1,7 +1,7 @@
 import type { MarkFont, Size, StampFont, StampStyle } from '@video-stamp/model';
 import type { Context2d } from './canvas';
 import { cssFont, LAYOUT_SIZE } from './fonts';
-import { castShadows } from './shadow';
+import { castShadows, type Write } from './shadow';
 import { wrapText } from './wrap';
 
 /** The lines under a time. `side` is 0 for flush left, 0.5 for centred and 1 for flush right, within `width`. */
@@ -35,14 +35,14 @@ export function lineBlock(texts: readonly string[], style: StampStyle, em: numbe
       context.save();
       context.scale(scale, scale);
       Object.assign(context, { font, textAlign: 'left', fillStyle: style.color });
-      const fill = (): void => {
+      const write: Write = (how) => {
         for (const { line, direction, ink, y } of lines) {
           context.direction = direction;
-          context.fillText(line, side * (width / scale - ink.width), y);
+          context[how](line, side * (width / scale - ink.width), y);
         }
       };
-      if (style.shadow) castShadows(context, fill);
-      fill();
+      if (style.shadow) castShadows(context, write, style.color);
+      write('fillText');
       context.restore();
     },
   };

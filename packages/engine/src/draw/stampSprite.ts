@@ -3,7 +3,7 @@ import type { SpriteRequest } from '../api';
 import type { Io } from '../context';
 import { createCanvas } from './canvas';
 import { LAYOUT_SIZE, loadFont, stampRuns } from './fonts';
-import { castShadows } from './shadow';
+import { castShadows, type Write } from './shadow';
 import { lineBlock, linesFont } from './stampLines';
 
 /** A stamp's measures. Its pixels reach `bleed` past `box` on every side, and are drawn only when asked for. */
@@ -69,14 +69,14 @@ export function stampSprite({ text, lines = [], anchor = 0, style, frame }: Spri
     context.translate(padding + side * spare, (timeHeight + EM.digitHeight * em) / 2);
     context.scale(em / LAYOUT_SIZE, em / LAYOUT_SIZE);
     context.fillStyle = style.color;
-    const fill = (): void => {
+    const write: Write = (how) => {
       for (const run of runs) {
         context.font = run.font;
-        context.fillText(run.text, run.x, 0);
+        context[how](run.text, run.x, 0);
       }
     };
-    if (style.shadow) castShadows(context, fill);
-    fill();
+    if (style.shadow) castShadows(context, write, style.color);
+    write('fillText');
     return context.canvas;
   }
   return { box, bleed, size, draw };

@@ -1,7 +1,7 @@
 import type { Size, TextLayer } from '@video-stamp/model';
 import type { Context2d } from '../canvas';
 import { cssFont, LAYOUT_SIZE } from '../fonts';
-import { castShadows } from '../shadow';
+import { castShadows, type Write } from '../shadow';
 import { wrapText } from '../wrap';
 
 /** A layer that can be drawn. It paints around (0, 0), in the units of its size. */
@@ -33,14 +33,13 @@ export function textFigure({ text, style, size }: TextLayer): Figure {
       context.font = font;
       context.textAlign = 'center';
       context.fillStyle = style.color;
-      const write = (how: 'fillText' | 'strokeText'): void => {
+      const write: Write = (how) => {
         for (const { line, direction, y } of lines) {
           context.direction = direction;
           context[how](line, 0, y);
         }
       };
-      const fill = (): void => write('fillText');
-      if (style.shadow) castShadows(context, fill);
+      if (style.shadow) castShadows(context, write);
       if (style.outlineColor) {
         Object.assign(context, {
           strokeStyle: style.outlineColor,
@@ -49,7 +48,7 @@ export function textFigure({ text, style, size }: TextLayer): Figure {
         });
         write('strokeText');
       }
-      fill();
+      write('fillText');
     },
   };
 }
