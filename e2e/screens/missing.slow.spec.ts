@@ -68,6 +68,21 @@ test("a slideshow's photos go back to their places, and then its music is asked 
   expect(Number(probe(await exportFile(page)).audio.duration)).toBeCloseTo(6.5, 1);
 });
 
+test('a different photo in a slideshow does not get the time that was typed for the others', async ({ page }) => {
+  await importPhotos(page, [photoAt('10:00:00', 'a.jpg'), photoAt('10:01:00', 'b.jpg')]);
+  await openTab(page, 'Stamp');
+  await button(page, 'Add timestamp').click();
+  await typeTime(page, '2020-01-02', '03:04:05');
+  await openExport(page);
+  await loseFiles(page, /slides/);
+  await page.goto('/projects');
+  await openFirst(page);
+  await pickFiles(page, FIND, [photoAt('11:30:00', 'a.jpg'), photoAt('10:01:00', 'b.jpg')]);
+  await expect(page.getByRole('dialog')).toContainText('a typed time is reset');
+  await button(page, 'Use').click();
+  await expect(stampOf(page)).toHaveAccessibleName('2024-03-05 11:30:00');
+});
+
 test("a clip's replacement sound is asked for", async ({ page }) => {
   const sound = tune();
   await importFile(page, makeClip({ audio: null }), 'Video Edit');

@@ -4,7 +4,7 @@ import { ffmpeg, scratch } from '../support/tools';
 import { colourAt, expectSlides, frameAt, importPhotos, pickFiles, plainPhoto, slide, step } from './slideshowSupport';
 import { button, expect, exportFile, openExport, openTab, pickFile, runExport, storedFiles, test } from './support';
 import { stampOf } from './timestampSupport';
-import { typeMark } from './watermarkSupport';
+import { centreMark, typeMark } from './watermarkSupport';
 
 test('slides are added, dragged, moved, removed and undone, and survive a reload', async ({ page }) => {
   await importPhotos(page, [plainPhoto('red'), plainPhoto('green')]);
@@ -74,6 +74,7 @@ test('each slide shows the watermark and its own time, and a doubtful one is nam
   await openTab(page, 'Layers');
   await button(page, 'Add watermark').click();
   await typeMark(page, 'ACME');
+  await centreMark(page);
 
   await openExport(page);
   await expect(page.getByRole('alert')).toContainText('maroon.jpg: The file holds no capture time');

@@ -12,8 +12,9 @@ export const stepper = (page: Page, name: string) => page.getByRole('group', { n
 export async function stripBox(page: Page) {
   await page.getByRole('tabpanel').locator('img').first().waitFor();
   const [start, end] = [await handle(page, 'Start').boundingBox(), await handle(page, 'End').boundingBox()];
-  const x = start.x + start.width;
-  return { x, y: start.y + start.height / 2, width: end.x - x };
+  // A handle's target is wider than its 16 points.
+  const x = start.x + start.width / 2 + 8;
+  return { x, y: start.y + start.height / 2, width: end.x - start.x - 16 };
 }
 
 export async function dragHandle(page: Page, name: 'Start' | 'End', by: number) {

@@ -4,7 +4,7 @@ import { pixels, readStamp } from '../support/readers';
 import { scratch } from '../support/tools';
 import { button, choose, expect, exportFile, importFile, openExport, pickFile, test } from './support';
 import { openTool, preview, stampOf, typeTime } from './timestampSupport';
-import { centreOf, markOf, markWithImage, slider, slideTo, touch, typeMark } from './watermarkSupport';
+import { centreMark, centreOf, markOf, markWithImage, slider, slideTo, touch, typeMark } from './watermarkSupport';
 
 const photo = () => makePhoto({ picture: 'color=c=navy', tags: { DateTimeOriginal: '2024:03:05 23:07:00' } });
 const logo = () => makePhoto({ name: 'logo.png', picture: 'color=c=red', size: '200x100' });
@@ -20,6 +20,7 @@ function timeless() {
 
 test('a mark is dragged, pinched and twisted, each as one step to undo', async ({ page }) => {
   await markWithImage(page, photo(), logo());
+  await centreMark(page);
   await openTool(page, 'Adjust');
   const { x, y } = await centreOf(markOf(page));
   const round = (radius, degrees) => ({
@@ -74,7 +75,7 @@ test('a logo and a timestamp go on in one export, and undo spans both editors', 
   await expect(radio(page, 'GMT')).toBeVisible();
   const file = await exportFile(page);
   expect(readStamp(file, 8, '50%x12%')).toBe('2024-03-05 23:07:00');
-  const [red] = pixels(file, '-gravity', 'Center', '-crop', '8x8+0+0', '-scale', '1x1');
+  const [red] = pixels(file, '-gravity', 'SouthWest', '-crop', '8x8+100+100', '-scale', '1x1');
   expect(Math.abs(red - 0.8 * 255)).toBeLessThan(5);
 });
 

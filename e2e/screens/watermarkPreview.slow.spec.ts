@@ -4,7 +4,7 @@ import { run, scratch } from '../support/tools';
 import { addText, saveAs } from './designerSupport';
 import { button, choose, expect, importFile, openExport, runExport, test } from './support';
 import { openTool, preview } from './timestampSupport';
-import { markOf, markWithImage, slideTo, typeMark } from './watermarkSupport';
+import { centreMark, markOf, markWithImage, slideTo, typeMark } from './watermarkSupport';
 
 test.use({ deviceScaleFactor: 2 });
 
@@ -36,6 +36,7 @@ async function compare(page, still = (file) => file) {
 
 test('the preview of a turned image matches its export', async ({ page }) => {
   await markWithImage(page, makePhoto({ picture: 'color=c=navy' }), makePhoto({ name: 'logo.png', size: '300x200' }));
+  await centreMark(page);
   await openTool(page, 'Adjust');
   await slideTo(page, 'Rotation', -35);
   const { apart, shifted } = await compare(page);

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { button, expect, importFile, pickFile } from './support';
-import { preview } from './timestampSupport';
+import { button, choose, expect, importFile, pickFile } from './support';
+import { openTool, preview } from './timestampSupport';
 
 export const markOf = (page: Page, name: string | RegExp = /watermark/i) => preview(page).getByRole('img', { name });
 
@@ -47,4 +47,10 @@ export async function touch(page: Page, from: { x: number; y: number }[], to: { 
     );
   await send('touchEnd', []);
   await session.detach();
+}
+
+/** A new mark starts in a corner. */
+export async function centreMark(page: Page) {
+  await openTool(page, 'Position');
+  await choose(page, 'Centre');
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { DISABLED_OPACITY, space, TARGET, type Palette } from '../theme/tokens';
+import { BAR_TEXT_SCALE, DISABLED_OPACITY, space, TARGET, type Palette } from '../theme/tokens';
 import { useLargeText } from '../theme/useLargeText';
 import { usePalette } from '../theme/usePalette';
 import { Icon, type Glyph } from './Icon';
@@ -23,6 +23,8 @@ type Props = {
   variant?: keyof typeof LOOKS;
   /** For a header or a banner. */
   compact?: boolean;
+  /** It is in a bar, which cannot grow with large text. */
+  inBar?: boolean;
   icon?: Glyph;
   disabled?: boolean;
   /** What it started is under way, so it cannot be pressed. */
@@ -35,6 +37,7 @@ export function Button({
   onPress,
   variant = 'secondary',
   compact,
+  inBar,
   icon,
   disabled,
   busy,
@@ -59,7 +62,12 @@ export function Button({
       ]}
     >
       {busy ? <Spinner tone={look.ink} /> : icon && roomy && <Icon icon={icon} size="sm" tone={look.ink} />}
-      <Text variant={compact ? 'label' : 'body'} tone={look.ink} style={styles.label}>
+      <Text
+        variant={compact ? 'label' : 'body'}
+        tone={look.ink}
+        maxFontSizeMultiplier={inBar ? BAR_TEXT_SCALE : undefined}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Pressable>

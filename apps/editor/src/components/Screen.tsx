@@ -8,21 +8,24 @@ type Props = {
   children: ReactNode;
   /** A tab's screen leaves the bottom edge to the tab bar. */
   tab?: boolean;
+  /** An editor's stage takes a tablet's whole width. */
+  wide?: boolean;
 };
 
 /** The ground of a screen, clear of the notch and the home bar. */
-export function Screen({ children, tab }: Props): ReactElement {
+export function Screen({ children, tab, wide }: Props): ReactElement {
   const { ground } = usePalette();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const edges = { paddingTop: top, paddingRight: right, paddingBottom: tab ? 0 : bottom, paddingLeft: left };
   return (
     <View style={[styles.ground, edges, { backgroundColor: ground }]}>
-      <View style={styles.content}>{children}</View>
+      <View style={[styles.content, !wide && styles.narrow]}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   ground: { flex: 1, alignItems: 'center' },
-  content: { flex: 1, width: '100%', maxWidth: CONTENT_WIDTH },
+  content: { flex: 1, width: '100%' },
+  narrow: { maxWidth: CONTENT_WIDTH },
 });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { frameOf, ORDINARY_PICTURE, type OverlayLayer } from '@video-stamp/model';
 import Layers from 'lucide-react-native/icons/layers';
+import Stamp from 'lucide-react-native/icons/stamp';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,8 @@ import type { GifPlayhead } from './stage/GifPlayhead';
 import type { Lens } from './stage/Lens';
 import type { Playhead } from './stage/Playhead';
 import { Stage } from './stage/Stage';
-import type { Tool } from './ToolRow';
+import { toolById, type Tool } from './tool';
+
 import { Unsaved } from './Unsaved';
 import { Workbench } from './Workbench';
 
@@ -24,8 +26,6 @@ type Props = {
   kind?: OverlayLayer['kind'];
   /** Layers follows them, and leads to the editors of overlays. */
   tools: readonly Tool[];
-  /** Another name for Layers, where it is the only sign that a stamp or a watermark can be added. */
-  layersAs?: Pick<Tool, 'label' | 'icon'>;
   /** False while the edit lacks something. The tool that can supply it should warn. */
   canExport: boolean;
   playhead?: Playhead;
@@ -38,7 +38,6 @@ export const EditorFrame = observer(function EditorFrame({
   editor,
   kind,
   tools: own,
-  layersAs,
   playhead,
   gifPlayhead,
   lens,
@@ -46,8 +45,8 @@ export const EditorFrame = observer(function EditorFrame({
 }: Props): ReactElement {
   const { t } = useTranslation('editor');
   const navigation = useNavigation();
-  const [chosenLabel, setChosenLabel] = useState<string>();
-  const handOff = useHandOff(editor, kind, () => setChosenLabel(undefined));
+  const [chosenId, setChosenId] = useState<string>();
+  const handOff = useHandOff(editor, kind, () => setChosenId(undefined));
   const selected = kind && editor.indexOf(kind);
   /** Gives an overlay to this editor's tool for it, or else to `other`. */
   const toToolOr =
@@ -57,12 +56,14 @@ export const EditorFrame = observer(function EditorFrame({
       const owner = layer && own.find(({ overlays }) => overlays?.kinds.includes(layer.kind));
       if (!owner) return other(index);
       owner.overlays?.select(index);
-      setChosenLabel(owner.label);
+      setChosenId(owner.id);
     };
   const open = toToolOr(handOff.open);
   const layers = <LayersPanel editor={editor} selected={selected} handOff={{ ...handOff, open }} />;
-  const tools: Tool[] = [...own, { label: t('layers.title'), icon: Layers, ...layersAs, panel: layers }];
-  const tool = tools.find(({ label }) => label === chosenLabel) ?? tools[0];
+  // An editor of the picture itself has no other sign that a stamp or a watermark can be added.
+  const layersLook = kind ? { label: t('layers.title'), icon: Layers } : { label: t('layers.stamp'), icon: Stamp };
+  const tools: Tool[] = [...own, { id: 'layers', ...layersLook, panel: layers }];
+  const tool = toolById(tools, chosenId);
 
   const { batch } = editor;
   const handling = {
@@ -93,8 +94,8 @@ export const EditorFrame = observer(function EditorFrame({
         onPress: () => void openExport(),
       }}
       tools={tools}
-      chosenLabel={chosenLabel}
-      onChoose={setChosenLabel}
+      tool={tool}
+      onChoose={setChosenId}
     >
       {editor.slidePlayhead ? (
         <SlideStage playhead={editor.slidePlayhead} edit={editor.edit} handling={handling} />

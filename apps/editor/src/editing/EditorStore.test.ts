@@ -54,3 +54,16 @@ test('a failed save is reported and keeps the edit for a retry', async () => {
   expect(saveEdit).toHaveBeenLastCalledWith('p', at(1));
   warn.mockRestore();
 });
+
+test('an overlay stays chosen when it changes places, also through undo', () => {
+  const overlays = [0, 1, 2].map((anchor) => ({ ...DEFAULT_TIMESTAMP, anchor }));
+  const editor = new EditorStore({ id: 'p', edit: { ...EMPTY_EDIT, overlays } }, { saveEdit: async () => {} });
+  const state = () => [editor.edit.overlays.map(({ anchor }) => anchor), editor.indexOf('timestamp')];
+  editor.select(0);
+  editor.raise(0, 1);
+  expect(state()).toEqual([[1, 0, 2], 1]);
+  editor.raise(2, -1);
+  expect(state()).toEqual([[1, 2, 0], 2]);
+  editor.undo();
+  expect(state()).toEqual([[1, 0, 2], 1]);
+});

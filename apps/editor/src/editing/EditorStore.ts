@@ -1,7 +1,8 @@
 import {
+  moved,
   sizeOfAspect,
   withOverlay,
-  withoutOverlay,
+  withOverlaysIn,
   type EditSpec,
   type MediaInfo,
   type OverlayLayer,
@@ -168,10 +169,12 @@ export class EditorStore {
   }
 
   remove(index: number): void {
-    const { present } = this.steps;
-    this.step(() =>
-      this.steps.apply(this.batch?.withoutOverlay(index) ?? { ...present, edit: withoutOverlay(present.edit, index) }),
-    );
+    this.arrange([...this.edit.overlays.keys()].filter((each) => each !== index));
+  }
+
+  /** Moves an overlay towards the top by so many places. */
+  raise(index: number, places: number): void {
+    this.arrange(moved([...this.edit.overlays.keys()], index, index + places));
   }
 
   undo(): void {
@@ -190,6 +193,13 @@ export class EditorStore {
     return this.saving;
   }
 
+  private arrange(order: readonly number[]): void {
+    const { present } = this.steps;
+    this.step(() =>
+      this.steps.apply(this.batch?.arranged(order) ?? { ...present, edit: withOverlaysIn(present.edit, order) }),
+    );
+  }
+
   private travel(change: () => void): void {
     const before = this.steps.present;
     this.step(change);
@@ -201,7 +211,7 @@ export class EditorStore {
     this.timer ??= setTimeout(() => void this.save(), SAVE_EVERY_MS);
   }
 
-  /** When overlays come or go, each choice follows its overlay. If that has gone, no other is chosen in its place. */
+  /** When overlays come, go or change places, each choice follows its overlay. If that has gone, no other is chosen in its place. */
   private step(change: () => void): void {
     const before = this.steps.present.edit.overlays;
     const kinds = new Set([...before.map(({ kind }) => kind), ...this.selection.keys()]);
@@ -209,7 +219,8 @@ export class EditorStore {
     change();
     void this.save();
     const after = this.steps.present.edit.overlays;
-    if (after.length === before.length) return;
+    const reordered = after.some((layer, index) => layer !== before[index] && before.includes(layer));
+    if (after.length === before.length && !reordered) return;
     for (const { kind, layer } of chosen) {
       const index = after.findIndex((each) => (layer ? each === layer : each.kind === kind && !before.includes(each)));
       this.selection.set(kind, index < 0 ? 'new' : index);

@@ -2,24 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { Header } from '../components/Header';
 import { Icon } from '../components/Icon';
 import { Screen } from '../components/Screen';
 import { problemText } from '../i18n';
-import { usePalette } from '../theme/usePalette';
 import type { EditorStore } from './EditorStore';
 import { MissingFiles } from './missing/MissingFiles';
 import { holdEditor, type HeldEditor, type Opening } from './openEditor';
+import { Waiting } from './Waiting';
 
 type Props = { projectId: string; children(editor: EditorStore): ReactElement };
 
 /** Opens a project for an editor, and stands in for that editor while it loads or if it cannot. Key it by the id. */
 export function OpenProject({ projectId, children }: Props): ReactElement {
-  const { t } = useTranslation(['editor', 'common']);
-  const { muted } = usePalette();
+  const { t } = useTranslation('editor');
   const navigation = useNavigation();
   const [opening, setOpening] = useState<Opening>({ status: 'loading' });
   const held = useRef<HeldEditor>(null);
@@ -40,7 +38,7 @@ export function OpenProject({ projectId, children }: Props): ReactElement {
     <Screen>
       <Header />
       {opening.status === 'loading' ? (
-        <ActivityIndicator aria-label={t('common:loading')} color={muted} style={styles.fill} />
+        <Waiting />
       ) : opening.status === 'missing' ? (
         <MissingFiles
           key={JSON.stringify(opening.missing)}
@@ -64,5 +62,3 @@ export function OpenProject({ projectId, children }: Props): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,53 +1,58 @@
+import Maximize from 'lucide-react-native/icons/maximize-2';
+import Minimize from 'lucide-react-native/icons/minimize-2';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { observer } from 'mobx-react-lite';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../components/Button';
-import { useTrayHeight } from '../components/controls/useTrayHeight';
+import { TrayContext, useTrayPlace } from '../components/controls/tray';
 import { Header } from '../components/Header';
 import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
 import { space } from '../theme/tokens';
-import { PanelScroll } from './PanelScroll';
-import { ToolRow, type Tool } from './ToolRow';
+import type { Tool } from './tool';
+import { Tray } from './Tray';
 
 type Steps = { canUndo: boolean; canRedo: boolean; undo(): void; redo(): void; settle(): void };
 
 type Props = {
-  title?: string;
   steps: Steps;
   /** The screen's main action. */
   action: { label: string; disabled: boolean; onPress(): void };
   tools: readonly Tool[];
-  /** By name, since tools may come and go. Without a match, it is the first. */
-  chosenLabel: string | undefined;
-  onChoose(label: string | undefined): void;
+  tool: Tool | undefined;
+  onChoose(id: string): void;
   /** The stage. */
   children: ReactNode;
 };
 
 /** Undo, redo and the main action above a stage, and one panel over a row of tools. */
 export const Workbench = observer(function Workbench(props: Props): ReactElement {
-  const { title, steps, action, tools, chosenLabel, onChoose, children } = props;
+  const { steps, action, tools, tool, onChoose, children } = props;
   const { t } = useTranslation('editor');
   const { top } = useSafeAreaInsets();
-  const height = useTrayHeight();
-  const chosen = Math.max(
-    0,
-    tools.findIndex(({ label }) => label === chosenLabel),
-  );
-  const tool = tools[chosen];
+  const place = useTrayPlace();
+  const [cover, onCover] = useState<number | null>(null);
+  // Kept by tool, so that the panel comes back when a touch on the picture chooses another.
+  const [foldedId, setFoldedId] = useState<string | null>(null);
+  if (foldedId !== null && foldedId !== tool?.id) setFoldedId(null);
+  const folded = !place.beside && foldedId !== null;
 
   const finishTyping = (): void => {
     Keyboard.dismiss();
     steps.settle();
   };
-  const choose = (index: number): void => {
+  const choose = (id: string): void => {
     finishTyping();
-    onChoose(tools[index]?.label);
+    setFoldedId(null);
+    onChoose(id);
+  };
+  const fold = (): void => {
+    finishTyping();
+    setFoldedId(folded || !tool ? null : tool.id);
   };
   const act = (): void => {
     finishTyping();
@@ -55,24 +60,22 @@ export const Workbench = observer(function Workbench(props: Props): ReactElement
   };
 
   return (
-    <Screen>
+    <Screen wide>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.fill}>
-        <Header title={title}>
+        <Header>
+          {!place.beside && (
+            <IconButton icon={folded ? Minimize : Maximize} label={t(folded ? 'unfold' : 'fold')} onPress={fold} />
+          )}
           <IconButton icon={Undo2} label={t('undo')} disabled={!steps.canUndo} onPress={steps.undo} />
           <IconButton icon={Redo2} label={t('redo')} disabled={!steps.canRedo} onPress={steps.redo} />
-          <Button compact variant="primary" {...action} onPress={act} style={styles.action} />
+          <Button compact variant="primary" inBar {...action} onPress={act} style={styles.action} />
         </Header>
-        <View style={styles.fill}>{children}</View>
-        <View style={[styles.tray, { height }]}>
-          {tool?.scrollsItself ? (
-            tool.panel
-          ) : (
-            <PanelScroll key={tool?.label} label={tool?.label}>
-              {tool?.panel}
-            </PanelScroll>
-          )}
-          <ToolRow tools={tools} chosen={chosen} onChoose={choose} />
-        </View>
+        <TrayContext value={{ ...place, onCover }}>
+          <View style={[styles.fill, place.beside && styles.row]}>
+            <View style={styles.fill}>{children}</View>
+            <Tray place={place} cover={cover} folded={folded} tools={tools} tool={tool} onChoose={choose} />
+          </View>
+        </TrayContext>
       </KeyboardAvoidingView>
     </Screen>
   );
@@ -80,7 +83,6 @@ export const Workbench = observer(function Workbench(props: Props): ReactElement
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  action: { marginLeft: space.sm },
-  // It gives way only when a keyboard leaves the stage no room at all.
-  tray: { flexShrink: 1 },
+  row: { flexDirection: 'row' },
+  action: { marginLeft: space.xs },
 });

@@ -4,12 +4,16 @@ import { newPathIn } from '../data/paths';
 import { files } from '../platform/files';
 import { picker } from '../platform/picker';
 
-/** The path of a copy in `folder` of a picture that the user picks, or null if none is picked. A failure leaves no file. */
-export async function pickImage(folder: string): Promise<string | null> {
+/**
+ * The path of a copy in `folder` of a picture that the user picks, or null if none is picked. A failure leaves no file.
+ * `onReading` is told when the copying and checking start and end.
+ */
+export async function pickImage(folder: string, onReading: (reading: boolean) => void): Promise<string | null> {
   if ((await picker.requestAccess()) === 'denied') throw new ProblemError('photos-denied');
   const [picked] = await picker.fromLibrary({ kinds: ['image'], limit: 1 });
   if (!picked) return null;
   const path = newPathIn(folder, picked.name);
+  onReading(true);
   try {
     await files.adopt(picked, path);
     await checkImage(path);
@@ -17,5 +21,7 @@ export async function pickImage(folder: string): Promise<string | null> {
   } catch (error) {
     await files.remove(path);
     throw error;
+  } finally {
+    onReading(false);
   }
 }

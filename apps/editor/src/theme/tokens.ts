@@ -64,6 +64,9 @@ export const typography = {
 /** Headings are large already, so they grow less with the user's text size, as the systems' own do. */
 export const maxTextScale: Partial<Record<keyof typeof typography, number>> = { display: 1.35, title: 1.7 };
 
+/** How far words in a bar of controls grow with the user's text size, since the bar cannot wrap. */
+export const BAR_TEXT_SCALE = 1.3;
+
 export const iconSize = { xs: 12, sm: 18, md: 22, lg: 28, xl: 40 } as const;
 
 /** How wide content may grow on a tablet. */

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { DEFAULT_TIMESTAMP, EMPTY_EDIT } from '../edit/defaults';
-import { withOverlay } from '../edit/overlays';
+import { withOverlay, withOverlaysIn } from '../edit/overlays';
 import { parseEdit } from '../edit/schema';
 import { markPlacementOf } from '../mark/watermark';
 import { itemEdit } from './item';
-import { changeItem, withoutLayerPatch } from './itemChange';
+import { changeItem, withLayerPatchesIn } from './itemChange';
 
 const PHOTO = { width: 4000, height: 3000 };
 const [TEXT] = parseEdit({ overlays: [{ kind: 'watermark', text: 'Shop' }] }).overlays;
@@ -57,8 +57,18 @@ test("a mark in a file's own colour follows the shared text", () => {
 test('adjustments follow their overlay when one below it goes', () => {
   const { change, owns } = batchOfTwo();
   change(0, 'one', layer(1, { opacity: 0.1 }));
-  expect(itemEdit({ ...START, overlays: [TEXT] }, withoutLayerPatch(owns[0], 0), PHOTO).overlays[0].opacity).toBe(0.1);
-  expect(withoutLayerPatch(owns[0], 1)).toBeNull();
+  expect(itemEdit({ ...START, overlays: [TEXT] }, withLayerPatchesIn(owns[0], [1]), PHOTO).overlays[0].opacity).toBe(
+    0.1,
+  );
+  expect(withLayerPatchesIn(owns[0], [0])).toBeNull();
+});
+
+test('adjustments follow their overlay when the overlays change places', () => {
+  const { shown, change, owns } = batchOfTwo();
+  change(0, 'one', layer(1, { opacity: 0.1 }));
+  change(0, 'one', layer(0, { anchor: 2 }));
+  const swapped = itemEdit(withOverlaysIn(START, [1, 0]), withLayerPatchesIn(owns[0], [1, 0]), PHOTO);
+  expect(swapped.overlays).toEqual([...shown(0).overlays].reverse());
 });
 
 test('a small picture gets a stamp that can be read', () => {

@@ -142,13 +142,13 @@ export function changeItem(
   };
 }
 
-/** A file's adjustments once the shared overlay at `index` has gone. */
-export const withoutLayerPatch = (own: ItemAdjustments | null, index: number): ItemAdjustments | null =>
+/** A file's adjustments once the shared overlays are those that `order` lists by their old places. */
+export const withLayerPatchesIn = (own: ItemAdjustments | null, order: readonly number[]): ItemAdjustments | null =>
   own?.layers
     ? tidyAdjustments({
         ...own,
-        layers: own.layers
-          .filter((patch) => patch.index !== index)
-          .map((patch) => (patch.index > index ? { ...patch, index: patch.index - 1 } : patch)),
+        layers: order.flatMap((old, index) =>
+          own.layers!.filter((patch) => patch.index === old).map((patch) => ({ ...patch, index })),
+        ),
       })
     : own;

@@ -10,9 +10,10 @@ export const withOverlay = (edit: EditSpec, index: number, layer: OverlayLayer):
   overlays: [...edit.overlays.slice(0, index), layer, ...edit.overlays.slice(index + 1)],
 });
 
-export const withoutOverlay = (edit: EditSpec, index: number): EditSpec => ({
+/** Keeps the overlays that `order` lists by their places, bottom first. */
+export const withOverlaysIn = (edit: EditSpec, order: readonly number[]): EditSpec => ({
   ...edit,
-  overlays: edit.overlays.filter((_, at) => at !== index),
+  overlays: order.flatMap((index) => edit.overlays[index] ?? []),
 });
 
 export const stampsOf = ({ overlays }: EditSpec): TimestampLayer[] =>

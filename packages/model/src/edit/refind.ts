@@ -35,16 +35,21 @@ export function pairFiles<File extends Known>(lost: readonly File[], picked: rea
   return [...pairs.values()];
 }
 
-/** An edit without what it says about one file's time and length, so that another file shows its own. */
-export const editForOtherFile = (edit: EditSpec): EditSpec => ({
+/** An edit whose stamps show each file's time, and none that was typed or frozen. */
+export const withFileTimes = (edit: EditSpec): EditSpec => ({
   ...edit,
-  clock: NO_CLOCK_FIX,
-  trimStartMs: 0,
-  trimEndMs: undefined,
-  frames: undefined,
   overlays: edit.overlays.map((layer) =>
     layer.kind === 'timestamp'
       ? { ...layer, style: { ...layer.style, source: 'fileTime', customEpochMs: undefined } }
       : layer,
   ),
+});
+
+/** An edit without what it says about one file's time and length, so that another file shows its own. */
+export const editForOtherFile = (edit: EditSpec): EditSpec => ({
+  ...withFileTimes(edit),
+  clock: NO_CLOCK_FIX,
+  trimStartMs: 0,
+  trimEndMs: undefined,
+  frames: undefined,
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { FIT, pictureAt, visibleRegion, zoomByFingers } from './zoom';
+import { FIT, pictureAt, toggleZoom, visibleRegion, zoomByFingers } from './zoom';
 
 const viewport = { room: { width: 300, height: 200 }, fitted: { width: 300, height: 200 } };
 
@@ -21,4 +21,11 @@ test('a pinch keeps what lies between the fingers in its place', () => {
 test('a pan stops at the edge of the picture', () => {
   const zoom = zoomByFingers({ ...FIT, scale: 2 }, [{ x: 0, y: 0 }], [{ x: 900, y: -900 }], viewport);
   expect(visibleRegion(zoom, viewport)).toEqual({ x: 0, y: 0.5, w: 0.5, h: 0.5 });
+});
+
+test('a double tap brings its point to the middle, and another shows the whole picture', () => {
+  const closer = toggleZoom(FIT, { x: 120, y: 120 }, viewport);
+  const { x, y } = pictureAt({ x: 150, y: 100 }, closer, viewport);
+  expect([closer.scale, x, y]).toEqual([2.5, expect.closeTo(0.4), expect.closeTo(0.6)]);
+  expect(toggleZoom(closer, { x: 0, y: 0 }, viewport)).toBe(FIT);
 });

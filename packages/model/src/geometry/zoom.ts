@@ -10,6 +10,7 @@ export type Viewport = Readonly<{ room: Size; fitted: Size }>;
 
 export const FIT: Zoom = { scale: 1, x: 0, y: 0 };
 export const MAX_ZOOM = 6;
+const CLOSER = 2.5;
 
 /** The nearest zoom that leaves no needless gap beside the picture. */
 export function keepInView({ scale, x, y }: Zoom, { room, fitted }: Viewport): Zoom {
@@ -40,6 +41,14 @@ export function zoomByFingers(zoom: Zoom, from: readonly Point[], to: readonly P
   const x = middle.x - room.width / 2 - (held.x - 0.5) * fitted.width * scale;
   const y = middle.y - room.height / 2 - (held.y - 0.5) * fitted.height * scale;
   return keepInView({ scale, x, y }, viewport);
+}
+
+/** Shows the whole picture again, or else looks closer at what lies at a point of the room. */
+export function toggleZoom(zoom: Zoom, at: Point, viewport: Viewport): Zoom {
+  if (zoom.scale > 1) return FIT;
+  const { x, y } = pictureAt(at, zoom, viewport);
+  const { width, height } = viewport.fitted;
+  return keepInView({ scale: CLOSER, x: (0.5 - x) * width * CLOSER, y: (0.5 - y) * height * CLOSER }, viewport);
 }
 
 /** The part of the picture that is in the room. */

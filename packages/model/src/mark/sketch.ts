@@ -1,3 +1,4 @@
+import { moved } from '../edit/moved';
 import { clamp, type Size } from '../geometry/shapes';
 import { isBlankText } from './blank';
 import {
@@ -41,9 +42,7 @@ export const withoutLayer = (sketch: Sketch, id: number): Sketch => ({
 export function withLayerRaised(sketch: Sketch, id: number, places: number): Sketch {
   const from = sketch.layers.findIndex((each) => each.id === id);
   if (from < 0) return sketch;
-  const layers = [...sketch.layers];
-  layers.splice(Math.max(0, from + places), 0, ...layers.splice(from, 1));
-  return { ...sketch, layers };
+  return { ...sketch, layers: moved(sketch.layers, from, from + places) };
 }
 
 const ROWS = [0.5, 0.7, 0.3, 0.86, 0.14];

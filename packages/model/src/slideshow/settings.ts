@@ -39,6 +39,12 @@ export const DEFAULT_SLIDESHOW: SlideshowSettings = {
   fadeOut: false,
 };
 
+/** A new slideshow is upright if most of its photos are, so that they fill the frame. */
+export function slideshowFor(photos: readonly Size[]): SlideshowSettings {
+  const upright = photos.filter(({ width, height }) => height > width).length;
+  return 2 * upright > photos.length ? { ...DEFAULT_SLIDESHOW, aspect: 'portrait' } : DEFAULT_SLIDESHOW;
+}
+
 /** `durationsMs` has one length for each source. */
 export type Slideshow = SlideshowSettings & Readonly<{ durationsMs: readonly number[] }>;
 

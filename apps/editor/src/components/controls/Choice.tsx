@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../theme/tokens';
+import { space, TARGET } from '../../theme/tokens';
+import { usePalette } from '../../theme/usePalette';
 import { Text } from '../Text';
 import { Option } from './Option';
 
@@ -13,15 +14,17 @@ type Props<Value> = {
   onChange(value: Value): void;
 };
 
-/** Pills that share a row, and wrap when their words need more room. */
+/** Options on one track, which sets them apart from buttons. They wrap when their words need more room. */
 export function Choice<Value extends string | number>({ label, options, value, onChange }: Props<Value>): ReactElement {
-  // Just under an equal share, so that short words give pills of one width.
-  const share = `${100 / options.length - 3}%` as const;
+  const { raised } = usePalette();
+  // Most of an equal share, so that short words give pills of about one width and still leave room for a long one.
+  const share = `${80 / options.length}%` as const;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View role="radiogroup" aria-label={label} style={[styles.group, { backgroundColor: raised }]}>
       {options.map((option) => (
         <Option
           key={option.value}
+          bare
           label={option.tag ? `${option.label}, ${option.tag}` : option.label}
           chosen={option.value === value}
           onChoose={() => onChange(option.value)}
@@ -42,7 +45,7 @@ export function Choice<Value extends string | number>({ label, options, value, o
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  pill: { flexGrow: 1, paddingHorizontal: space.sm },
+  group: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: TARGET / 2 },
+  pill: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: space.sm },
   tagged: { flexDirection: 'row', gap: space.xs },
 });

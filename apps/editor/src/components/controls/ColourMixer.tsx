@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { space } from '../../theme/tokens';
+import { useLargeText } from '../../theme/useLargeText';
+import { usePalette } from '../../theme/usePalette';
 import { Slider } from './Slider';
 import { TextField } from './TextField';
 
@@ -20,6 +22,7 @@ const CHANNELS = [
 
 function Ramp({ colours }: { colours: HslaColor[] }): ReactElement {
   const id = useId();
+  const { outline } = usePalette();
   return (
     <Svg width="100%" height={space.sm}>
       <Defs>
@@ -34,13 +37,14 @@ function Ramp({ colours }: { colours: HslaColor[] }): ReactElement {
           ))}
         </LinearGradient>
       </Defs>
-      <Rect width="100%" height="100%" rx={space.xs} fill={`url(#${id})`} />
+      <Rect width="100%" height="100%" rx={space.xs} fill={`url(#${id})`} stroke={outline} />
     </Svg>
   );
 }
 
 export function ColourMixer({ initial, onChange }: { initial: string; onChange(colour: string): void }): ReactElement {
   const { t } = useTranslation('editor');
+  const large = useLargeText();
   // Kept apart from the code, which forgets the hue of a grey.
   const [mix, setMix] = useState(() => colord(initial).toHsl());
   const [code, setCode] = useState(initial);
@@ -68,11 +72,11 @@ export function ColourMixer({ initial, onChange }: { initial: string; onChange(c
 
   return (
     <>
-      <View style={styles.channels}>
+      <View style={!large && styles.channels}>
         {CHANNELS.map((channel) => {
           const value = Math.round(mix[channel.key] * channel.scale);
           return (
-            <View key={channel.key} style={styles.channel}>
+            <View key={channel.key} style={!large && styles.channel}>
               <Slider
                 stacked
                 label={t(`controls.${channel.name}`)}

@@ -3,10 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, StyleSheet } from 'react-native';
 import { useLanguage } from '../../i18n/language';
+import { TARGET, typography } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { Text } from '../Text';
 import type { DateFieldProps } from './DateField.types';
-import { FieldBox, inputStyle } from './FieldBox';
+import { FieldBox } from './FieldBox';
 import { Sheet } from './Sheet';
 
 // The pickers speak in instants. Noon on the device's clock is safely inside the day in every zone.
@@ -67,6 +68,6 @@ export function DateField({ label, value, invalid, onChange, onSettle }: DateFie
 }
 
 const styles = StyleSheet.create({
-  day: { flex: 1, lineHeight: inputStyle.minHeight },
+  day: { flex: 1, paddingVertical: (TARGET - typography.body.lineHeight) / 2 },
   calendar: { alignSelf: 'center' },
 });

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { useColorScheme } from 'react-native';
+import { palettes } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import type { DateFieldProps } from './DateField.types';
 import { FieldBox, inputStyle } from './FieldBox';
 
 export function DateField({ label, value, invalid, onChange, onSettle }: DateFieldProps): ReactElement {
   const palette = usePalette();
-  const colorScheme = useColorScheme();
+  const colorScheme = palette === palettes.dark ? 'dark' : 'light';
   const [focused, setFocused] = useState(false);
   return (
     <FieldBox label={label} focused={focused} invalid={invalid}>

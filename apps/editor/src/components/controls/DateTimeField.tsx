@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/tokens';
+import { useLargeText } from '../../theme/useLargeText';
 import { DateField } from './DateField';
 import { FieldError } from './FieldBox';
 import { TextField } from './TextField';
@@ -17,10 +18,11 @@ type Props = {
 /** A clock face in no zone. The day comes from the system's calendar; the time is typed, as no picker has seconds. */
 export function DateTimeField({ value, error, onChange, onSettle }: Props): ReactElement {
   const { t } = useTranslation('editor');
+  const large = useLargeText();
   return (
     <View>
-      <View style={styles.row}>
-        <View style={styles.date}>
+      <View style={[styles.fields, !large && styles.row]}>
+        <View style={!large && styles.date}>
           <DateField
             label={t('controls.date')}
             value={value.date}
@@ -29,7 +31,7 @@ export function DateTimeField({ value, error, onChange, onSettle }: Props): Reac
             onSettle={onSettle}
           />
         </View>
-        <View style={styles.time}>
+        <View style={!large && styles.time}>
           <TextField
             label={t('controls.time')}
             placeholder={t('controls.timePlaceholder')}
@@ -48,7 +50,8 @@ export function DateTimeField({ value, error, onChange, onSettle }: Props): Reac
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.sm },
+  fields: { gap: space.sm },
+  row: { flexDirection: 'row' },
   date: { flex: 7 },
   time: { flex: 5 },
 });

@@ -9,7 +9,7 @@ import {
 } from '@video-stamp/model';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { problemText } from '../../i18n';
 import { useLanguage } from '../../i18n/language';
 import { space } from '../../theme/tokens';
@@ -37,37 +37,34 @@ export function PatternSheet({ format, example, zone, dims, onChange, onClose }:
   const problem = formatProblem(typed);
   return (
     <Sheet dims={dims} title={t('pattern.title')} onClose={onClose}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.rows}>
-        <Text role="status" variant="title" tone={problem ? 'muted' : 'accentText'} style={styles.sample}>
-          {problem ? t('pattern.noSample') : formatMoment(example ?? opened.now, typed, zone, deviceZone, language)}
-        </Text>
-        <TextField
-          label={t('pattern.field')}
-          autoCapitalize="none"
-          autoCorrect={false}
-          spellCheck={false}
-          value={typed}
-          error={problem ? problemText(problem) : undefined}
-          onChange={(text) => {
-            setTyped(text);
-            onChange(formatProblem(text) ? opened.format : text);
-          }}
-        />
-        <View style={styles.key}>
-          {Object.entries(t('pattern.key', { returnObjects: true })).map(([letters, meaning]) => (
-            <Text key={letters} variant="caption" tone="muted" style={styles.entry}>
-              <Text variant="label">{letters}</Text> {meaning}
-            </Text>
-          ))}
-        </View>
-      </ScrollView>
+      <Text role="status" variant="title" tone={problem ? 'muted' : 'accentText'} style={styles.sample}>
+        {problem ? t('pattern.noSample') : formatMoment(example ?? opened.now, typed, zone, deviceZone, language)}
+      </Text>
+      <TextField
+        label={t('pattern.field')}
+        autoCapitalize="none"
+        autoCorrect={false}
+        spellCheck={false}
+        value={typed}
+        error={problem ? problemText(problem) : undefined}
+        onChange={(text) => {
+          setTyped(text);
+          onChange(formatProblem(text) ? opened.format : text);
+        }}
+      />
+      <View style={styles.key}>
+        {Object.entries(t('pattern.key', { returnObjects: true })).map(([letters, meaning]) => (
+          <Text key={letters} variant="caption" tone="muted" style={styles.entry}>
+            <Text variant="label">{letters}</Text> {meaning}
+          </Text>
+        ))}
+      </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  rows: { gap: space.md },
   sample: { textAlign: 'center' },
   key: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs },
-  entry: { minWidth: '33%' },
+  entry: { minWidth: '33%', maxWidth: '100%', paddingRight: space.sm },
 });

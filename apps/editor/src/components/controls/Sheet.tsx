@@ -1,13 +1,14 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CONTENT_WIDTH, space, TARGET } from '../../theme/tokens';
+import { BAR_TEXT_SCALE, CONTENT_WIDTH, space, TARGET } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { Button } from '../Button';
 import { Text } from '../Text';
-import { useTrayHeight } from './useTrayHeight';
+import { SIDE_TRAY_WIDTH, TrayContext } from './tray';
+import { useKeyboardShown } from './useKeyboardShown';
 
 type Props = {
   title: string;
@@ -21,13 +22,19 @@ type Props = {
 export function Sheet({ title, dims = false, onClose, children }: Props): ReactElement {
   const { t } = useTranslation('editor');
   const palette = usePalette();
-  const { top, bottom } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
+  const typing = useKeyboardShown();
+  const tray = useContext(TrayContext);
+  const onCover = tray?.onCover;
+  useEffect(() => () => onCover?.(null), [onCover]);
   // In a browser, the touch that opened the sheet ends in a click on whatever is then under the finger.
   const touchedOutside = useRef(false);
+  // The keyboard covers the home bar, and leaves no height to spare.
+  const bottom = typing ? 0 : insets.bottom;
   const surface = {
-    minHeight: useTrayHeight() + bottom,
+    minHeight: tray && !typing ? tray.height + bottom : 0,
     backgroundColor: palette.ground,
-    paddingBottom: bottom + space.md,
+    paddingBottom: bottom,
   };
   return (
     <Modal
@@ -46,16 +53,25 @@ export function Sheet({ title, dims = false, onClose, children }: Props): ReactE
             tabIndex={-1}
             onPressIn={() => (touchedOutside.current = true)}
             onPress={() => touchedOutside.current && onClose()}
-            style={[styles.fill, dims && { minHeight: top + TARGET }]}
+            style={[styles.fill, { minHeight: insets.top + TARGET }]}
           />
-          <View style={[styles.tray, surface]}>
+          <View
+            onLayout={({ nativeEvent }) => onCover?.(nativeEvent.layout.height - bottom)}
+            style={[styles.tray, surface, tray && (tray.beside ? styles.beside : !typing && styles.underPicture)]}
+          >
             <View style={styles.head}>
-              <Text role="heading" variant="title" style={styles.title}>
+              <Text role="heading" variant="title" maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.title}>
                 {title}
               </Text>
-              <Button compact label={t('controls.done')} onPress={onClose} />
+              <Button compact inBar label={t('controls.done')} onPress={onClose} />
             </View>
-            {children}
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.rows}
+            >
+              <TrayContext value={null}>{children}</TrayContext>
+            </ScrollView>
           </View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
@@ -65,16 +81,17 @@ export function Sheet({ title, dims = false, onClose, children }: Props): ReactE
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  tray: {
-    flexShrink: 1,
-    width: '100%',
-    maxWidth: CONTENT_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: space.lg,
-    paddingTop: space.md,
-    gap: space.md,
+  tray: { flexShrink: 1, width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
+  underPicture: { maxHeight: '62%' },
+  beside: { width: SIDE_TRAY_WIDTH, alignSelf: 'flex-end', height: '100%' },
+  rows: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.md },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'space-between',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
   },
-  head: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
   title: { flexShrink: 1 },
 });

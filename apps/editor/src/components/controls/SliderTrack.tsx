@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { onStage, radius, space, TARGET } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
-import { onKeys } from './keys';
+import { adjustable } from './adjustable';
 
 export type SliderProps = {
   label: string;
@@ -31,7 +31,7 @@ const RAIL = 2;
 
 /** A slider with no words of its own. It is moved by a drag, a tap, the arrow keys or a screen reader. */
 export function SliderTrack(props: SliderProps): ReactElement {
-  const { label, value, valueText, min, max, step = 1, keyStep = step, rail, staged, onChange, onSettle } = props;
+  const { value, min, max, step = 1, keyStep = step, rail, staged, onChange, onSettle } = props;
   const scheme = usePalette();
   const palette = staged ? onStage : scheme;
   const [travel, setTravel] = useState(0);
@@ -43,7 +43,7 @@ export function SliderTrack(props: SliderProps): ReactElement {
     moveTo(next);
     onSettle?.();
   };
-  const by = (steps: number) => (): void => jumpTo(value + steps * keyStep);
+  const by = (steps: number): void => jumpTo(value + steps * keyStep);
 
   // A mostly upright stroke is left to whatever scrolls around the slider.
   const drag = Gesture.Pan()
@@ -69,24 +69,9 @@ export function SliderTrack(props: SliderProps): ReactElement {
   return (
     <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
       <View
-        accessible
-        tabIndex={0}
-        // With `role="slider"`, iOS gives no adjustable trait, so VoiceOver could not move it.
-        accessibilityRole="adjustable"
-        aria-label={label}
-        aria-valuemin={Math.round(min)}
-        aria-valuemax={Math.round(max)}
-        aria-valuenow={Math.round(value)}
-        aria-valuetext={valueText}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent }) => by(nativeEvent.actionName === 'increment' ? 1 : -1)()}
-        {...onKeys({
-          ArrowRight: by(1),
-          ArrowUp: by(1),
-          ArrowLeft: by(-1),
-          ArrowDown: by(-1),
-          PageUp: by(10),
-          PageDown: by(-10),
+        {...adjustable(props, by, {
+          PageUp: () => by(10),
+          PageDown: () => by(-10),
           Home: () => jumpTo(min),
           End: () => jumpTo(max),
         })}

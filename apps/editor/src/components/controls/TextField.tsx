@@ -10,6 +10,7 @@ type Props = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur' | 'onChange' | 
   error?: string;
   /** Marks the field when its error is shown elsewhere. */
   invalid?: boolean;
+  narrow?: boolean;
   onChange(text: string): void;
   /** Called when the user leaves the field. */
   onSettle?(): void;
@@ -18,13 +19,22 @@ type Props = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur' | 'onChange' | 
   ref?: Ref<TextInput>;
 };
 
-export function TextField({ label, error, invalid, onChange, onSettle, onEdit, ...input }: Props): ReactElement {
+export function TextField({
+  label,
+  error,
+  invalid,
+  narrow,
+  onChange,
+  onSettle,
+  onEdit,
+  ...input
+}: Props): ReactElement {
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
   const faulty = invalid ?? error !== undefined;
   return (
     <View>
-      <FieldBox label={label} focused={focused} invalid={faulty} tall={input.multiline}>
+      <FieldBox label={label} focused={focused} invalid={faulty} tall={input.multiline} narrow={narrow}>
         <TextInput
           aria-label={label}
           aria-invalid={faulty}

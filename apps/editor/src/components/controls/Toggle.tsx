@@ -57,7 +57,7 @@ export function Toggle({ label, hint, value, onChange }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { flex: 1 },
+  words: { flexGrow: 1, flexShrink: 1 },
   track: { ...TRACK, padding: INSET, borderRadius: radius.pill, borderWidth: 1 },
   knob: { width: KNOB, height: KNOB, borderRadius: radius.pill },
 });

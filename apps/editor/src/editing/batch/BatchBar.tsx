@@ -9,7 +9,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
-import { onStage, radius, space, TARGET } from '../../theme/tokens';
+import { BAR_TEXT_SCALE, onStage, radius, space, TARGET } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import type { BatchStore } from './BatchStore';
 import { FileSheet } from './FileSheet';
@@ -33,12 +33,24 @@ export const BatchBar = observer(function BatchBar({ batch }: { batch: BatchStor
         onPress={() => batch.show(index - 1)}
       />
       <View accessible role="status" style={styles.words}>
-        <Text variant="label" numberOfLines={1} style={[styles.centred, { color: onStage.text }]}>
+        <Text
+          variant="label"
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          numberOfLines={1}
+          style={[styles.centred, { color: onStage.text }]}
+        >
           {`${index + 1} / ${files.length}`}
-          {mark && <Text variant="caption" style={{ color: onStage.accentText }}>{` · ${mark}`}</Text>}
+          {mark && (
+            <Text
+              variant="caption"
+              maxFontSizeMultiplier={BAR_TEXT_SCALE}
+              style={{ color: onStage.accentText }}
+            >{` · ${mark}`}</Text>
+          )}
         </Text>
         <Text
           variant="caption"
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
           numberOfLines={1}
           ellipsizeMode="middle"
           style={[styles.centred, { color: onStage.muted }]}
@@ -60,7 +72,7 @@ export const BatchBar = observer(function BatchBar({ batch }: { batch: BatchStor
         style={({ pressed }) => [styles.scope, { backgroundColor: pressed ? onStage.pressed : fill }]}
       >
         {batch.unopened.length > 0 && <Icon icon={TriangleAlert} size="sm" color={onStage.accentText} />}
-        <Text variant="label" style={{ color: ink }}>
+        <Text variant="label" maxFontSizeMultiplier={BAR_TEXT_SCALE} style={{ color: ink }}>
           {t(`scope.short.${scope}`)}
         </Text>
         <Icon icon={ChevronDown} size="sm" color={ink} />

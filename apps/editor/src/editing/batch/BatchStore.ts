@@ -4,8 +4,8 @@ import {
   itemEdit,
   tidyAdjustments,
   timeDoubt,
-  withoutLayerPatch,
-  withoutOverlay,
+  withLayerPatchesIn,
+  withOverlaysIn,
   type Counter,
   type EditSpec,
   type ItemAdjustments,
@@ -123,11 +123,12 @@ export class BatchStore {
     return { edit: shared, choices };
   }
 
-  withoutOverlay(index: number): BatchState {
+  /** With the shared overlays that `order` lists by their places. */
+  arranged(order: readonly number[]): BatchState {
     const { edit, choices } = this.history.present();
     return {
-      edit: withoutOverlay(edit, index),
-      choices: choices.map((each) => withChange(each, { adjustments: withoutLayerPatch(each.adjustments, index) })),
+      edit: withOverlaysIn(edit, order),
+      choices: choices.map((each) => withChange(each, { adjustments: withLayerPatchesIn(each.adjustments, order) })),
     };
   }
 

@@ -1,7 +1,8 @@
 import { SCALE_RANGE, type MarkPlacement } from '@video-stamp/model';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Slider } from '../../components/controls/Slider';
+import { AngleSlider } from './AngleSlider';
+import { ShareSlider } from './ShareSlider';
 
 type Props = {
   layer: MarkPlacement;
@@ -12,37 +13,28 @@ type Props = {
 
 /** A mark's size, opacity and rotation, to go in a `Panel`. */
 export function MarkSliders({ layer, stacked, onChange, onSettle }: Props): ReactElement {
-  const { t } = useTranslation(['watermark', 'editor']);
-  const percent = (label: string, key: 'scale' | 'opacity', range: { min: number; max: number }): ReactElement => {
-    const value = Math.round(100 * layer[key]);
-    return (
-      <Slider
-        stacked={stacked}
-        label={label}
-        value={value}
-        valueText={t('editor:units.percent', { value })}
-        min={100 * range.min}
-        max={100 * range.max}
-        onChange={(chosen) => onChange({ [key]: chosen / 100 })}
-        onSettle={onSettle}
-      />
-    );
-  };
+  const { t } = useTranslation('watermark');
+  const shared = { stacked, onSettle };
   return (
     <>
-      {percent(t('size'), 'scale', SCALE_RANGE)}
-      {percent(t('opacity'), 'opacity', { min: 0, max: 1 })}
-      <Slider
-        stacked={stacked}
+      <ShareSlider
+        {...shared}
+        label={t('size')}
+        value={layer.scale}
+        range={SCALE_RANGE}
+        onChange={(scale) => onChange({ scale })}
+      />
+      <ShareSlider
+        {...shared}
+        label={t('opacity')}
+        value={layer.opacity}
+        onChange={(opacity) => onChange({ opacity })}
+      />
+      <AngleSlider
+        {...shared}
         label={t('rotation')}
         value={layer.rotationDeg}
-        valueText={t('editor:units.degrees', { value: Math.round(layer.rotationDeg) })}
-        min={-180}
-        max={180}
-        // A finger cannot pick out one degree in 360, and must be able to find a right angle.
-        step={5}
         onChange={(rotationDeg) => onChange({ rotationDeg })}
-        onSettle={onSettle}
       />
     </>
   );

@@ -1,7 +1,6 @@
 import { MAX_TEXT_LENGTH } from '@video-stamp/model';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Sheet } from '../../components/controls/Sheet';
 import { TextField } from '../../components/controls/TextField';
 
@@ -17,21 +16,17 @@ export function TextSheet({ initialText, onChange, onClose }: Props): ReactEleme
   };
   return (
     <Sheet title={t('text')} onClose={onClose}>
-      <View style={styles.fill}>
-        <TextField
-          autoFocus
-          multiline
-          numberOfLines={3}
-          returnKeyType="default"
-          maxLength={MAX_TEXT_LENGTH}
-          label={t('textField')}
-          placeholder={t('textExample')}
-          value={text}
-          onChange={change}
-        />
-      </View>
+      <TextField
+        autoFocus
+        multiline
+        numberOfLines={3}
+        returnKeyType="default"
+        maxLength={MAX_TEXT_LENGTH}
+        label={t('textField')}
+        placeholder={t('textExample')}
+        value={text}
+        onChange={change}
+      />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flexGrow: 1 } });

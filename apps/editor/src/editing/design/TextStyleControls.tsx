@@ -1,12 +1,12 @@
-import { MARK_FONTS, type TextStyle } from '@video-stamp/model';
-import { colord } from 'colord';
-import { useRef, type ReactElement } from 'react';
+import { isDarkInk, MARK_FONTS, type TextStyle } from '@video-stamp/model';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { INKS, TEXT_INKS } from '../../components/controls/inks';
 import { Swatches } from '../../components/controls/Swatches';
 import { Toggle } from '../../components/controls/Toggle';
 import { space } from '../../theme/tokens';
+import { Strip } from '../Strip';
 import { FontOption } from './FontOption';
 
 const OUTLINE_INKS = ['black', 'white', 'amber', 'red', 'green', 'blue'] as const;
@@ -22,39 +22,27 @@ type Props = {
 /** The rows that style a text, to go in a `Panel`. */
 export function TextStyleControls({ style, onChange, onSettle }: Props): ReactElement {
   const { t } = useTranslation('designer');
-  const strip = useRef<ScrollView>(null);
-  const showChosenFont = (width: number): void =>
-    strip.current?.scrollTo({
-      x: (width * Math.max(0, MARK_FONTS.indexOf(style.font) - 2)) / MARK_FONTS.length,
-      animated: false,
-    });
+  // The two fonts before the chosen one stay in view.
+  const startAt = (MARK_FONTS.indexOf(style.font) - 2) / MARK_FONTS.length;
   const step = (change: Partial<TextStyle>): void => {
     onChange({ ...style, ...change });
     onSettle?.();
   };
-  const legibleOutline = colord(style.color).isDark() ? INKS.white : INKS.black;
+  const legibleOutline = isDarkInk(style.color) ? INKS.white : INKS.black;
   return (
     <>
-      <ScrollView
-        ref={strip}
-        onContentSizeChange={showChosenFont}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.strip}
-      >
-        <View role="radiogroup" aria-label={t('style.font')} style={styles.fonts}>
-          {MARK_FONTS.map((font) => (
-            <FontOption
-              key={font}
-              font={font}
-              sample={t('style.sample')}
-              chosen={font === style.font}
-              onChoose={() => step({ font })}
-              style={styles.font}
-            />
-          ))}
-        </View>
-      </ScrollView>
+      <Strip label={t('style.font')} startAt={startAt}>
+        {MARK_FONTS.map((font) => (
+          <FontOption
+            key={font}
+            font={font}
+            sample={t('style.sample')}
+            chosen={font === style.font}
+            onChoose={() => step({ font })}
+            style={styles.font}
+          />
+        ))}
+      </Strip>
       <Swatches
         label={t('style.colour')}
         inks={TEXT_INKS}
@@ -88,10 +76,7 @@ export function TextStyleControls({ style, onChange, onSettle }: Props): ReactEl
 }
 
 const styles = StyleSheet.create({
-  // It runs to the screen's edges, where a font cut in half shows that there are more.
-  strip: { flexGrow: 0, marginHorizontal: -space.lg },
-  fonts: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg },
   font: { minWidth: space.xxl + space.lg, paddingHorizontal: space.sm, paddingVertical: space.xs },
   pair: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl },
-  half: { flexGrow: 1 },
+  half: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,7 +1,5 @@
-import { frameOf, type Size } from '@video-stamp/model';
+import { frameOf } from '@video-stamp/model';
 import Focus from 'lucide-react-native/icons/focus';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import RotateLeft from 'lucide-react-native/icons/rotate-ccw-square';
 import RotateRight from 'lucide-react-native/icons/rotate-cw-square';
 import { observer } from 'mobx-react-lite';
@@ -10,12 +8,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Choice } from '../../components/controls/Choice';
-import { RepeatButton } from '../../components/controls/RepeatButton';
-import { StepperPill } from '../../components/controls/StepperPill';
+import { Halves } from '../../components/controls/Halves';
 import { IconButton } from '../../components/IconButton';
 import { space } from '../../theme/tokens';
 import { Panel } from '../Panel';
 import { NudgePad } from '../position/NudgePad';
+import { SizeSteppers } from '../position/SizeSteppers';
 import { RATIO_NAMES, type FramingStore } from './FramingStore';
 
 /** Everything that the crop box does, without dragging, and rotation. */
@@ -23,22 +21,6 @@ export const FramingPanel = observer(function FramingPanel({ store }: { store: F
   const { t } = useTranslation('framing');
   const { editor } = store;
   const { crop, rotation } = editor.edit;
-  const size = frameOf(editor.info, editor.edit);
-  const stepper = (side: keyof Size): ReactElement => {
-    const button = (name: 'less' | 'more', way: -1 | 1): ReactElement => (
-      <RepeatButton
-        icon={way < 0 ? Minus : Plus}
-        label={t(`${side}.${name}`)}
-        disabled={!store.stepped(side, way)}
-        onStep={() => store.adjust(store.stepped(side, way) ?? store.box)}
-        onSettle={editor.settle}
-      />
-    );
-    const valueText = t('pixels', { value: size[side] });
-    return (
-      <StepperPill label={t(`${side}.name`)} valueText={valueText} less={button('less', -1)} more={button('more', 1)} />
-    );
-  };
   return (
     <Panel>
       <Choice
@@ -47,7 +29,7 @@ export const FramingPanel = observer(function FramingPanel({ store }: { store: F
         value={store.ratio}
         onChange={store.chooseRatio}
       />
-      <View style={styles.halves}>
+      <Halves>
         <View style={styles.rows}>
           <View style={styles.turns}>
             <IconButton icon={RotateLeft} label={t('left')} onPress={() => store.turn(270)} />
@@ -61,20 +43,23 @@ export const FramingPanel = observer(function FramingPanel({ store }: { store: F
             />
             <IconButton icon={RotateRight} label={t('right')} onPress={() => store.turn(90)} />
           </View>
-          {stepper('width')}
-          {stepper('height')}
+          <SizeSteppers
+            size={frameOf(editor.info, editor.edit)}
+            canStep={(side, way) => store.stepped(side, way) !== undefined}
+            onStep={(side, way) => store.adjust(store.stepped(side, way) ?? store.box)}
+            onSettle={editor.settle}
+          />
         </View>
         <NudgePad label={t('move')} onNudge={store.nudge} onSettle={editor.settle}>
           <IconButton icon={Focus} label={t('centre')} disabled={!crop} onPress={store.centre} />
         </NudgePad>
-      </View>
+      </Halves>
     </Panel>
   );
 });
 
 const styles = StyleSheet.create({
-  halves: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  rows: { flex: 1, gap: space.xs },
+  rows: { gap: space.xs },
   turns: { flexDirection: 'row', alignItems: 'center' },
   reset: { flex: 1, paddingHorizontal: 0 },
 });

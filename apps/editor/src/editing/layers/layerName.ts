@@ -1,12 +1,18 @@
 import { designOf, type OverlayLayer } from '@video-stamp/model';
 import type { TFunction } from 'i18next';
 
-const oneLine = (text: string): string => text.trim().replace(/\s+/g, ' ');
+export const oneLine = (text: string): string => text.trim().replace(/\s+/g, ' ');
+
+/** The first text that an overlay shows, on one line. */
+export function wordsOf(layer: OverlayLayer): string | undefined {
+  if (layer.kind === 'timestamp' || layer.kind === 'sticker') return undefined;
+  const words = designOf(layer).layers.find((part) => part.kind === 'text');
+  return words && oneLine(words.text);
+}
 
 export function layerName(t: TFunction<'editor'>, layer: OverlayLayer): string {
   if (layer.kind === 'timestamp') return t('layers.timestamp');
   if (layer.kind === 'sticker') return t(`layers.stickers.${layer.sticker}`);
-  if (layer.kind === 'text') return t('layers.words', { text: oneLine(layer.text) });
-  const words = designOf(layer).layers.find((part) => part.kind === 'text');
-  return words ? t('layers.text', { text: oneLine(words.text) }) : t('layers.image');
+  const text = wordsOf(layer);
+  return text === undefined ? t('layers.image') : t(layer.kind === 'text' ? 'layers.words' : 'layers.text', { text });
 }

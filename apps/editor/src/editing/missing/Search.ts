@@ -4,6 +4,7 @@ import {
   pairFiles,
   ProblemError,
   toProblem,
+  withFileTimes,
   type MediaKind,
   type Pair,
   type Problem,
@@ -113,8 +114,9 @@ export class Search {
     const found = new Map(pairs.map((pair) => [pair.lost.uri, pair.found]));
     // A save that fails may yet go through with the next. If it does not, start-up clears these.
     this.copies = this.copies.filter((uri) => !pairs.some((pair) => pair.found.uri === uri));
-    // The edit of a slideshow or a batch is that of all its files.
-    await projects.replaceSources(id, found, same ? undefined : show || batchSize ? edit : editForOtherFile(edit));
+    // The edit of a slideshow or a batch is that of all its files. Only a batch keeps its typed times elsewhere.
+    const forOthers = batchSize ? edit : show ? withFileTimes(edit) : editForOtherFile(edit);
+    await projects.replaceSources(id, found, same ? undefined : forOthers);
     this.onFound();
     return { status: 'reading' };
   }

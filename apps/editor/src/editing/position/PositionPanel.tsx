@@ -14,6 +14,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Halves } from '../../components/controls/Halves';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { decimalText } from '../../i18n';
@@ -50,7 +51,7 @@ export const PositionPanel = observer(function PositionPanel({ editor, index, ba
   };
   return (
     <Panel>
-      <View style={styles.halves}>
+      <Halves>
         <View style={styles.half}>
           {!bare && (
             <Text variant="eyebrow" tone="muted">
@@ -82,12 +83,11 @@ export const PositionPanel = observer(function PositionPanel({ editor, index, ba
             </Text>
           )}
         </View>
-      </View>
+      </Halves>
     </Panel>
   );
 });
 
 const styles = StyleSheet.create({
-  halves: { flexDirection: 'row' },
-  half: { flex: 1, alignItems: 'center', gap: space.sm },
+  half: { alignItems: 'center', gap: space.sm },
 });

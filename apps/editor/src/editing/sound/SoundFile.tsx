@@ -10,6 +10,7 @@ import { problemText } from '../../i18n';
 import { engine } from '../../platform/engine';
 import { nameOf } from '../../platform/pathParts';
 import { space } from '../../theme/tokens';
+import { useLargeText } from '../../theme/useLargeText';
 import { useLatestAnswer } from '../useLatestAnswer';
 
 type Props = {
@@ -22,11 +23,12 @@ type Props = {
 /** The chosen sound, and the way to another. */
 export const SoundFile = observer(function SoundFile({ path, describe, onChange }: Props): ReactElement {
   const { t } = useTranslation('video');
+  const large = useLargeText();
   const { answer, problem } = useLatestAnswer(engine.inspectSound, { uri: path });
   return (
-    <View style={styles.row}>
-      <Icon icon={Music} tone="muted" />
-      <View style={styles.words}>
+    <View style={large ? styles.stacked : styles.row}>
+      {!large && <Icon icon={Music} tone="muted" />}
+      <View style={!large && styles.words}>
         <Text numberOfLines={1} ellipsizeMode="middle">
           {nameOf(path)}
         </Text>
@@ -41,5 +43,6 @@ export const SoundFile = observer(function SoundFile({ path, describe, onChange 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  stacked: { gap: space.sm },
   words: { flex: 1 },
 });

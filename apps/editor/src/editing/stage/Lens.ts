@@ -2,8 +2,10 @@ import {
   FIT,
   keepInView,
   MAX_ZOOM,
+  toggleZoom,
   visibleRegion,
   WHOLE,
+  type Point,
   type Region,
   type Viewport,
   type Zoom,
@@ -58,6 +60,10 @@ export class Lens {
   settle(): void {
     this.rest = this.live;
     this.touched = false;
+  }
+
+  toggle(at: Point): void {
+    if (this.viewport) this.rest = this.live = toggleZoom(this.rest, at, this.viewport);
   }
 
   fit(): void {

@@ -1,18 +1,20 @@
 import { pictureAt, zoomByFingers, type Point, type Size, type Zoom } from '@video-stamp/model';
-import { space } from '../../theme/tokens';
+import { space, TARGET } from '../../theme/tokens';
 import type { Drag, Surface } from './handling';
 import type { Lens } from './Lens';
 
 const HOLD_MS = 350;
+const DOUBLE_TAP_MS = 300;
 
 type Touch = Point & { id: number };
 type Finger = { from: Point; to: Point };
 type Doing = { kind: 'waiting' | 'done' } | { kind: 'zooming'; base: Zoom } | { kind: 'dragging'; drag: Drag };
 
-/** Tells apart what fingers on a photo mean: a tap, a hold to compare, a tool's drag, or a pan and pinch. */
+/** Tells apart what fingers on a photo mean: taps, a hold to compare, a tool's drag, or a pan and pinch. */
 export class LensFingers {
   private readonly fingers = new Map<number, Finger>();
   private doing: Doing = { kind: 'done' };
+  private lastTap: (Point & { atMs: number }) | null = null;
   private timer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly lens: Lens) {}
@@ -54,7 +56,7 @@ export class LensFingers {
     const [first] = this.fingers.values();
     for (const { id } of touches) this.fingers.delete(id);
     if (this.fingers.size > 0) return this.regrip();
-    if (first && this.doing.kind === 'waiting' && !this.lens.comparing) surface?.tap(...this.onPicture(first.from));
+    if (first && this.doing.kind === 'waiting' && !this.lens.comparing) this.tap(first.from, surface);
     this.end(true);
   }
 
@@ -64,6 +66,15 @@ export class LensFingers {
     this.fingers.clear();
     this.stopHolding();
     this.lens.settle();
+  }
+
+  /** A second tap zooms, which needs neither a pinch nor a drag. Where a tool draws, every tap is the tool's. */
+  private tap(at: Point, surface: Surface | undefined): void {
+    const [last, atMs] = [this.lastTap, performance.now()];
+    const second = last && atMs - last.atMs < DOUBLE_TAP_MS && Math.hypot(at.x - last.x, at.y - last.y) < TARGET;
+    this.lastTap = second ? null : { ...at, atMs };
+    if (second && !surface?.drag) this.lens.toggle(at);
+    else surface?.tap(...this.onPicture(at));
   }
 
   private regrip(): void {

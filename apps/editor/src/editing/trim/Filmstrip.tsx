@@ -1,17 +1,18 @@
 import type { FrameRequest } from '@video-stamp/engine/client';
-import { clamp, type Size } from '@video-stamp/model';
+import { clamp, EMPTY_EDIT, frameOf, type Framing } from '@video-stamp/model';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ProjectSource } from '../../data/projects.types';
 import { engine } from '../../platform/engine';
 import { Bitmap } from '../Bitmap';
 import { toDevicePixels } from '../stage/pixels';
 import { STRIP } from './range';
 
 export type Film = {
-  /** The shape of a frame. */
-  picture: Size;
+  source: ProjectSource;
+  framing: Framing;
   /** Which frame lies this far along, from 0 to 1. */
-  frameAt(share: number): Omit<FrameRequest, 'within'>;
+  frameAt(share: number): Pick<FrameRequest, 'atMs' | 'frameIndex'>;
 };
 
 type Props = Film & {
@@ -26,13 +27,17 @@ const CELL = { min: 32, max: 64 };
 const drawn = new Map<string, string>();
 
 /** Frames side by side. They are asked for one at a time and in order, which is how the engine decodes fastest. */
-export function Filmstrip({ picture, frameAt, width, waits }: Props): ReactElement {
+export function Filmstrip({ source, framing, frameAt, width, waits }: Props): ReactElement {
+  const edit = { ...EMPTY_EDIT, rotation: framing.rotation, crop: framing.crop };
+  const picture = frameOf(source.info, edit);
   const aspect = picture.width / picture.height;
   const count = Math.max(1, Math.round(width / clamp(STRIP.height * aspect, CELL.min, CELL.max)));
   const height = Math.max(STRIP.height, width / count / aspect);
   const cover = { width: height * aspect, height };
   const within = toDevicePixels(cover);
-  const keys = Array.from({ length: count }, (_, i) => JSON.stringify({ ...frameAt((i + 0.5) / count), within }));
+  const keys = Array.from({ length: count }, (_, i) =>
+    JSON.stringify({ uri: source.uri, ...frameAt((i + 0.5) / count), within, edit }),
+  );
 
   const [pictures, setPictures] = useState<ReadonlyMap<string, string | null>>(() => new Map(drawn));
   const next = keys.find((key) => !pictures.has(key));

@@ -2,7 +2,6 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { StepperPill } from '../../components/controls/StepperPill';
 import { IconButton } from '../../components/IconButton';
 
@@ -26,9 +25,6 @@ export function Stepper({ label, valueText, canGoBack, canGoOn, onStep }: Props)
       more={
         <IconButton icon={ChevronRight} label={t('step.on', { label })} disabled={!canGoOn} onPress={() => onStep(1)} />
       }
-      style={styles.share}
     />
   );
 }
-
-const styles = StyleSheet.create({ share: { flex: 1 } });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Halves } from '../../components/controls/Halves';
 import { space } from '../../theme/tokens';
 import { EDGES } from './range';
 import { RangeStrip, type RangeStripProps } from './RangeStrip';
@@ -18,7 +19,7 @@ export function TrimRange({ least, ...strip }: Props): ReactElement {
     <View style={styles.rows}>
       <RangeStrip {...strip} fixed={length <= least} />
       {length > least && (
-        <View style={styles.pair}>
+        <Halves>
           {EDGES.map((edge) => (
             <Stepper
               key={edge}
@@ -28,10 +29,10 @@ export function TrimRange({ least, ...strip }: Props): ReactElement {
               onStep={(by) => onStep(edge, by)}
             />
           ))}
-        </View>
+        </Halves>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ rows: { gap: space.sm }, pair: { flexDirection: 'row', gap: space.sm } });
+const styles = StyleSheet.create({ rows: { gap: space.sm } });

@@ -13,6 +13,7 @@ import { Text } from '../../components/Text';
 import type { BatchStore } from '../../editing/batch/BatchStore';
 import { useLanguage } from '../../i18n/language';
 import { DISABLED_OPACITY, space } from '../../theme/tokens';
+import { useLargeText } from '../../theme/useLargeText';
 import { usePalette } from '../../theme/usePalette';
 import { timeAt } from './timeAt';
 
@@ -21,6 +22,7 @@ type Props = { batch: BatchStore; index: number; onSet(): void };
 export const TimeRow = observer(function TimeRow({ batch, index, onSet }: Props): ReactElement {
   const { t } = useTranslation(['batch', 'timestamp']);
   const language = useLanguage();
+  const large = useLargeText();
   const { hairline } = usePalette();
   const { name, source } = batch.files[index]!;
   const { capture, kind } = source.info;
@@ -30,11 +32,11 @@ export const TimeRow = observer(function TimeRow({ batch, index, onSet }: Props)
   const doubt = batch.doubtAt(index);
   const origin = !doubt ? t('times.typed') : capture ? t(`timestamp:origin.${capture.source}`) : t('times.missing');
   return (
-    <View role="listitem" style={[styles.row, { borderColor: hairline }]}>
+    <View role="listitem" style={[styles.row, large && styles.wraps, { borderColor: hairline }]}>
       <View style={[styles.picture, leftOut && styles.faded]}>
         <ProjectPicture thumbnail={thumbnail} kind={kind} />
       </View>
-      <View accessible style={styles.words}>
+      <View accessible style={[styles.words, large && styles.wide]}>
         <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
           {name}
         </Text>
@@ -60,6 +62,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md, borderTopWidth: 1 },
   picture: { width: 56 },
   faded: { opacity: DISABLED_OPACITY },
+  wraps: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   words: { flex: 1 },
+  wide: { minWidth: '70%' },
   actions: { flexDirection: 'row', marginRight: -space.md },
 });

@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Choice } from '../../components/controls/Choice';
+import { Named } from '../../components/controls/Named';
 import { Swatches } from '../../components/controls/Swatches';
-import { Text } from '../../components/Text';
+import { Note } from '../../editing/Note';
 import { space } from '../../theme/tokens';
 import type { DesignerStore } from './DesignerStore';
 
@@ -20,10 +21,7 @@ export const BackgroundPanel = observer(function BackgroundPanel({
   const { sketch } = designer;
   const { background, bgColors } = sketch;
   const colours = (label: string, at: 0 | 1): ReactElement => (
-    <View>
-      <Text aria-hidden variant="eyebrow" tone="muted">
-        {label}
-      </Text>
+    <Named name={label}>
       <Swatches
         label={label}
         inks={PLATE_INKS}
@@ -33,7 +31,7 @@ export const BackgroundPanel = observer(function BackgroundPanel({
         }
         onSettle={designer.settle}
       />
-    </View>
+    </Named>
   );
   return (
     <View style={styles.rows}>
@@ -44,7 +42,7 @@ export const BackgroundPanel = observer(function BackgroundPanel({
         onChange={(chosen) => designer.apply({ ...sketch, background: chosen })}
       />
       {background === 'none' || background === 'blur' ? (
-        <Text tone="muted">{t(`background.hints.${background}`)}</Text>
+        <Note text={t(`background.hints.${background}`)} />
       ) : (
         colours(t(background === 'solid' ? 'background.colour' : 'background.from'), 0)
       )}
@@ -54,4 +52,4 @@ export const BackgroundPanel = observer(function BackgroundPanel({
 });
 
 // The rows start at the top, so that the choice stays under the finger as rows come and go.
-const styles = StyleSheet.create({ rows: { gap: space.md, paddingTop: space.md } });
+const styles = StyleSheet.create({ rows: { gap: space.md, paddingTop: space.sm } });

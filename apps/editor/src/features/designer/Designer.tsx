@@ -7,23 +7,24 @@ import Palette from 'lucide-react-native/icons/palette';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Banner } from '../../components/Banner';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { LeaveGuard } from '../../components/LeaveGuard';
 import { TemplateNameDialog } from '../../components/TemplateNameDialog';
 import { DRAFT_IMAGES_FOLDER } from '../../data/paths';
 import { TextSheet } from '../../editing/design/TextSheet';
+import { StageAlert } from '../../editing/StageAlert';
+import { toolById } from '../../editing/tool';
+import { Waiting } from '../../editing/Waiting';
 import { Workbench } from '../../editing/Workbench';
 import { problemText } from '../../i18n';
 import { pickImage } from '../../stores/pickImage';
 import { saveTemplate } from '../../stores/saveTemplate';
-import { space } from '../../theme/tokens';
 import { BackgroundPanel } from './BackgroundPanel';
 import { Canvas } from './Canvas';
 import { DesignerStore } from './DesignerStore';
 import { DraftKeeper } from './DraftKeeper';
 import { LayersPanel } from './LayersPanel';
+import { NoLayers } from './NoLayers';
 import { PlacePanel } from './PlacePanel';
 import { StartersPanel } from './StartersPanel';
 import { StylePanel } from './StylePanel';
@@ -38,7 +39,8 @@ export const Designer = observer(function Designer({ template, draft, onSaved }:
     return store;
   });
   const [offering, setOffering] = useState(designer.hasChanges);
-  const [tool, setTool] = useState<string>();
+  const [toolId, setToolId] = useState<string>();
+  const [readingImage, setReadingImage] = useState(false);
   const [naming, setNaming] = useState(false);
   const [saved, setSaved] = useState<Template | null>(null);
   const [refusal, setRefusal] = useState<Problem | null>(null);
@@ -56,7 +58,7 @@ export const Designer = observer(function Designer({ template, draft, onSaved }:
     setRefusal(null);
     // A phone may end the app while its picker is in front.
     void keeper.keep();
-    pickImage(DRAFT_IMAGES_FOLDER).then(
+    pickImage(DRAFT_IMAGES_FOLDER, setReadingImage).then(
       (uri) => uri !== null && use(uri),
       (error: unknown) => setRefusal(toProblem(error)),
     );
@@ -73,36 +75,55 @@ export const Designer = observer(function Designer({ template, draft, onSaved }:
     setOffering(false);
   };
 
+  const start = <NoLayers designer={designer} pickImage={pick} />;
   const tools = [
     {
+      id: 'layers',
       label: t('tools.layers'),
       icon: Layers,
-      panel: <LayersPanel designer={designer} pickImage={pick} />,
-      scrollsItself: true,
+      panel: chosen ? <LayersPanel designer={designer} pickImage={pick} /> : start,
+      scrollsItself: chosen !== undefined,
     },
-    { label: t('tools.style'), icon: Palette, panel: <StylePanel designer={designer} pickImage={pick} /> },
-    { label: t('tools.place'), icon: Move, panel: <PlacePanel designer={designer} /> },
-    { label: t('tools.background'), icon: PaintBucket, panel: <BackgroundPanel designer={designer} /> },
-    { label: t('tools.starters'), icon: LayoutTemplate, panel: <StartersPanel onOpen={designer.open} /> },
+    {
+      id: 'style',
+      label: t('tools.style'),
+      icon: Palette,
+      panel: chosen ? <StylePanel designer={designer} chosen={chosen} pickImage={pick} /> : start,
+    },
+    {
+      id: 'place',
+      label: t('tools.place'),
+      icon: Move,
+      panel: chosen ? <PlacePanel designer={designer} chosen={chosen} /> : start,
+    },
+    {
+      id: 'background',
+      label: t('tools.background'),
+      icon: PaintBucket,
+      panel: <BackgroundPanel designer={designer} />,
+    },
+    {
+      id: 'starters',
+      label: t('tools.starters'),
+      icon: LayoutTemplate,
+      panel: <StartersPanel onOpen={designer.open} />,
+    },
   ];
   return (
     <Workbench
-      title={template?.name ?? t('title')}
       steps={designer}
       action={{ label: t('save'), disabled: !design, onPress: () => setNaming(true) }}
       tools={tools}
-      chosenLabel={tool}
-      onChoose={setTool}
+      tool={toolById(tools, toolId)}
+      onChoose={setToolId}
     >
-      <Canvas designer={designer} showsChosen={tool !== t('tools.background') && tool !== t('tools.starters')} />
+      <Canvas designer={designer} showsChosen={toolId !== 'background' && toolId !== 'starters'} />
+      {readingImage && <Waiting staged />}
       {refusal && (
-        <View style={styles.banner}>
-          <Banner
-            kind="error"
-            text={problemText(refusal)}
-            action={{ label: t('templates:dismiss'), onPress: () => setRefusal(null) }}
-          />
-        </View>
+        <StageAlert
+          text={problemText(refusal)}
+          action={{ label: t('templates:dismiss'), onPress: () => setRefusal(null) }}
+        />
       )}
       {designer.typing && chosen?.layer.kind === 'text' && (
         <TextSheet initialText={chosen.layer.text} onChange={designer.type} onClose={designer.finishTyping} />
@@ -137,5 +158,3 @@ export const Designer = observer(function Designer({ template, draft, onSaved }:
     </Workbench>
   );
 });
-
-const styles = StyleSheet.create({ banner: { position: 'absolute', top: space.sm, left: space.sm, right: space.sm } });

@@ -1,16 +1,15 @@
 import { toProblem, type Problem, type Template, type UnnamedDraft } from '@video-stamp/model';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { drafts } from '../../data/drafts';
 import { templates } from '../../data/templates';
+import { Waiting } from '../../editing/Waiting';
 import { problemText } from '../../i18n';
 import type { ScreenProps } from '../../navigation';
-import { usePalette } from '../../theme/usePalette';
 import { Designer } from './Designer';
 
 type Opening =
@@ -25,8 +24,7 @@ async function open(templateId: string | undefined): Promise<Opening> {
 }
 
 export function DesignerScreen({ route, navigation }: ScreenProps<'Designer'>): ReactElement {
-  const { t } = useTranslation(['designer', 'common']);
-  const { muted } = usePalette();
+  const { t } = useTranslation('designer');
   const { templateId, forProjectId } = route.params ?? {};
   const [opening, setOpening] = useState<Opening>({ status: 'loading' });
 
@@ -48,7 +46,7 @@ export function DesignerScreen({ route, navigation }: ScreenProps<'Designer'>): 
     <Screen>
       <Header />
       {opening.status === 'loading' ? (
-        <ActivityIndicator aria-label={t('common:loading')} color={muted} style={styles.fill} />
+        <Waiting />
       ) : (
         <EmptyState title={t('gone.title')} text={opening.problem ? problemText(opening.problem) : t('gone.text')}>
           <Button variant="primary" label={t('gone.back')} onPress={() => navigation.goBack()} />
@@ -57,5 +55,3 @@ export function DesignerScreen({ route, navigation }: ScreenProps<'Designer'>): 
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,20 +1,19 @@
+import type { SketchLayer } from '@video-stamp/model';
 import ImageUp from 'lucide-react-native/icons/image-up';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { Text } from '../../components/Text';
 import { TextStyleControls } from '../../editing/design/TextStyleControls';
+import { Note } from '../../editing/Note';
 import { Panel } from '../../editing/Panel';
 import type { DesignerStore } from './DesignerStore';
-import { NoLayers } from './NoLayers';
 
-type Props = { designer: DesignerStore; pickImage(use: (uri: string) => void): void };
+type Props = { designer: DesignerStore; chosen: SketchLayer; pickImage(use: (uri: string) => void): void };
 
-export const StylePanel = observer(function StylePanel({ designer, pickImage }: Props): ReactElement {
+export const StylePanel = observer(function StylePanel({ designer, chosen, pickImage }: Props): ReactElement {
   const { t } = useTranslation('designer');
-  if (!designer.chosen) return <NoLayers />;
-  const { id, layer } = designer.chosen;
+  const { id, layer } = chosen;
   if (layer.kind === 'text') {
     return (
       <Panel>
@@ -29,7 +28,7 @@ export const StylePanel = observer(function StylePanel({ designer, pickImage }: 
   const replace = (uri: string): void => designer.replaceImage(id, uri);
   return (
     <Panel>
-      <Text tone="muted">{t('layers.imageHasNoStyle')}</Text>
+      <Note text={t('layers.imageHasNoStyle')} />
       <Button icon={ImageUp} label={t('layers.replace')} onPress={() => pickImage(replace)} />
     </Panel>
   );

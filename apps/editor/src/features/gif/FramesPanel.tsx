@@ -31,13 +31,14 @@ export const FramesPanel = observer(function FramesPanel({ editor, playhead }: P
     move(edge, kept()[edge] + by);
     editor.settle();
   };
-  const { uri } = editor.project.sources[0];
+
   return (
     <Panel>
       <TrimRange
         film={{
-          picture: info,
-          frameAt: (share) => ({ uri, atMs: 0 as SourceMs, frameIndex: Math.floor(share * total) }),
+          source: editor.source,
+          framing: editor.edit,
+          frameAt: (share) => ({ atMs: 0 as SourceMs, frameIndex: Math.floor(share * total) }),
         }}
         previewBusy={false}
         length={total}

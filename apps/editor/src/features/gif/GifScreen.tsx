@@ -1,11 +1,10 @@
 import type { GifInfo } from '@video-stamp/model';
 import Scissors from 'lucide-react-native/icons/scissors';
-import Stamp from 'lucide-react-native/icons/stamp';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EditorFrame } from '../../editing/EditorFrame';
 import type { EditorStore } from '../../editing/EditorStore';
-import { useFramingTools } from '../../editing/framing/useFramingTools';
+import { useFramingTool } from '../../editing/framing/useFramingTool';
 import { OpenProject } from '../../editing/OpenProject';
 import { GifPlayhead } from '../../editing/stage/GifPlayhead';
 import type { ScreenProps } from '../../navigation';
@@ -14,16 +13,13 @@ import { FramesPanel } from './FramesPanel';
 function GifEditor({ editor, info }: { editor: EditorStore; info: GifInfo }): ReactElement {
   const { t } = useTranslation('gif');
   const [playhead] = useState(() => new GifPlayhead(info));
-  const trim = { label: t('trim'), icon: Scissors, panel: <FramesPanel editor={editor} playhead={playhead} /> };
-  return (
-    <EditorFrame
-      editor={editor}
-      tools={[trim, ...useFramingTools(editor)]}
-      layersAs={{ label: t('stamp'), icon: Stamp }}
-      gifPlayhead={playhead}
-      canExport
-    />
-  );
+  const trim = {
+    id: 'trim',
+    label: t('trim'),
+    icon: Scissors,
+    panel: <FramesPanel editor={editor} playhead={playhead} />,
+  };
+  return <EditorFrame editor={editor} tools={[trim, useFramingTool(editor)]} gifPlayhead={playhead} canExport />;
 }
 
 export function GifScreen({ route }: ScreenProps<'Gif'>): ReactElement {

@@ -7,17 +7,17 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Option } from '../../components/controls/Option';
+import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Note } from '../../editing/Note';
 import { Panel } from '../../editing/Panel';
+import { Strip } from '../../editing/Strip';
+import { Tile } from '../../editing/Tile';
 import { space } from '../../theme/tokens';
 import { blurName } from './blurName';
 import { BlurSettings, BrushSettings } from './BlurSettings';
 import type { BlurStore } from './BlurStore';
-import { Strip } from './Strip';
-import { Tile } from './Tile';
 
 const SHAPES = [
   ['rect', SquareDashed],
@@ -43,11 +43,9 @@ export const BlurPanel = observer(function BlurPanel({ store }: { store: BlurSto
         ))}
       </View>
       {names.length > 0 && (
-        <Strip label={t('blur.list')}>
+        <Strip role="group" label={t('blur.list')}>
           {names.map((name, index) => (
-            <Option key={index} label={name} chosen={false} onChoose={() => store.select(index)}>
-              <Text variant="label">{name}</Text>
-            </Option>
+            <Button key={index} compact label={name} onPress={() => store.select(index)} />
           ))}
         </Strip>
       )}
@@ -56,4 +54,4 @@ export const BlurPanel = observer(function BlurPanel({ store }: { store: BlurSto
   );
 });
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: space.sm } });
+const styles = StyleSheet.create({ row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm } });

@@ -4,19 +4,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Option } from '../../components/controls/Option';
-import { Slider } from '../../components/controls/Slider';
 import { Text } from '../../components/Text';
+import { ShareSlider } from '../../editing/design/ShareSlider';
 import type { EditorStore } from '../../editing/EditorStore';
 import { Note } from '../../editing/Note';
 import { Panel } from '../../editing/Panel';
+import { Strip } from '../../editing/Strip';
 import { radius, space, TARGET } from '../../theme/tokens';
 import { FilterThumb } from './FilterThumb';
-import { Strip } from './Strip';
 
 export const FilterPanel = observer(function FilterPanel({ editor }: { editor: EditorStore }): ReactElement {
-  const { t } = useTranslation(['image', 'editor']);
+  const { t } = useTranslation('image');
   const { name: chosen, intensity } = editor.edit.filters[0] ?? { name: 'none', intensity: 1 };
-  const value = Math.round(100 * intensity);
+
   const choose = (name: FilterName): void => {
     if (name !== chosen) editor.apply({ ...editor.edit, filters: name === 'none' ? [] : [{ name, intensity: 1 }] });
   };
@@ -43,14 +43,11 @@ export const FilterPanel = observer(function FilterPanel({ editor }: { editor: E
         {chosen === 'none' ? (
           <Note text={t('lookHint')} />
         ) : (
-          <Slider
+          <ShareSlider
             stacked
             label={t('intensity')}
-            value={value}
-            valueText={t('editor:units.percent', { value })}
-            min={0}
-            max={100}
-            onChange={(to) => editor.adjust({ ...editor.edit, filters: [{ name: chosen, intensity: to / 100 }] })}
+            value={intensity}
+            onChange={(to) => editor.adjust({ ...editor.edit, filters: [{ name: chosen, intensity: to }] })}
             onSettle={editor.settle}
           />
         )}

@@ -22,7 +22,7 @@ export const FilterThumb = observer(function FilterThumb({ editor, name }: Props
   const scale = SIDE / shortSide(frame);
   const size = { width: frame.width * scale, height: frame.height * scale };
   const { answer } = useLatestAnswer(engine.frame, {
-    uri: editor.project.sources[0].uri,
+    uri: editor.source.uri,
     atMs: 0 as SourceMs,
     within: toDevicePixels(size),
     edit: { ...pictureEditOf(editor.edit), filters: [{ name, intensity: 1 }], adjust: NO_ADJUSTMENTS, overlays: [] },

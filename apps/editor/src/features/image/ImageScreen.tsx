@@ -2,16 +2,15 @@ import Blend from 'lucide-react-native/icons/blend';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Sliders from 'lucide-react-native/icons/sliders-horizontal';
-import Stamp from 'lucide-react-native/icons/stamp';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EditorFrame } from '../../editing/EditorFrame';
 import type { EditorStore } from '../../editing/EditorStore';
-import { useFramingTools } from '../../editing/framing/useFramingTools';
+import { useFramingTool } from '../../editing/framing/useFramingTool';
 import { OpenProject } from '../../editing/OpenProject';
 import { Lens } from '../../editing/stage/Lens';
-import type { Tool } from '../../editing/ToolRow';
+import type { Tool } from '../../editing/tool';
 import type { ScreenProps } from '../../navigation';
 import { AdjustPanel } from './AdjustPanel';
 import { BlurOutlines } from './BlurOutlines';
@@ -27,16 +26,18 @@ const ImageEditor = observer(function ImageEditor({ editor }: { editor: EditorSt
   const [blurs] = useState(() => new BlurStore(editor, lens));
   const [marks] = useState(() => new MarkUpStore(editor, lens));
   const tools: Tool[] = [
-    { label: t('tools.filter'), icon: Blend, panel: <FilterPanel editor={editor} /> },
-    { label: t('tools.adjust'), icon: Sliders, panel: <AdjustPanel editor={editor} /> },
-    ...useFramingTools(editor).map((tool) => ({ ...tool, label: t('tools.crop') })),
+    { id: 'filter', label: t('tools.filter'), icon: Blend, panel: <FilterPanel editor={editor} /> },
+    { id: 'adjust', label: t('tools.adjust'), icon: Sliders, panel: <AdjustPanel editor={editor} /> },
+    { ...useFramingTool(editor), label: t('tools.crop') },
     {
+      id: 'blur',
       label: t('tools.blur'),
       icon: EyeOff,
       panel: <BlurPanel store={blurs} />,
       surface: { tap: blurs.tap, drag: blurs.drag, over: (frame) => <BlurOutlines store={blurs} frame={frame} /> },
     },
     {
+      id: 'markUp',
       label: t('tools.markUp'),
       icon: Shapes,
       panel: <MarkUpPanel store={marks} />,
@@ -44,8 +45,7 @@ const ImageEditor = observer(function ImageEditor({ editor }: { editor: EditorSt
       overlays: { kinds: ['text', 'sticker'], selected: marks.index, select: marks.select, deselect: marks.deselect },
     },
   ];
-  const layersAs = { label: t('tools.stamp'), icon: Stamp };
-  return <EditorFrame editor={editor} tools={tools} layersAs={layersAs} lens={lens} canExport />;
+  return <EditorFrame editor={editor} tools={tools} lens={lens} canExport />;
 });
 
 export function ImageScreen({ route }: ScreenProps<'Image'>): ReactElement {

@@ -9,11 +9,11 @@ import { Button } from '../../components/Button';
 import { TextSheet } from '../../editing/design/TextSheet';
 import { Note } from '../../editing/Note';
 import { Panel } from '../../editing/Panel';
+import { Tile } from '../../editing/Tile';
 import { iconSize, space } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { MarkUpSettings } from './MarkUpSettings';
 import type { MarkUpStore } from './MarkUpStore';
-import { Tile } from './Tile';
 
 export const MarkUpPanel = observer(function MarkUpPanel({ store }: { store: MarkUpStore }): ReactElement {
   const { t } = useTranslation(['image', 'editor']);

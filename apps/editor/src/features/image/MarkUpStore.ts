@@ -4,6 +4,7 @@ import {
   isBlankText,
   MAX_OVERLAYS,
   SCALE_RANGE,
+  scaleOfText,
   withOverlay,
   type EditSpec,
   type MarkPlacement,
@@ -19,10 +20,6 @@ import type { EditorStore } from '../../editing/EditorStore';
 import type { Lens } from '../../editing/stage/Lens';
 
 type MarkUp = TextOverlay | StickerLayer;
-
-/** A new text's share of the width that is in view. It grows as it is typed, so that its letters keep about one size. */
-const shareOf = (text: string): number =>
-  Math.min(0.9, 0.045 * Math.max(...text.split('\n').map((line) => [...line.trim()].length)));
 
 /** The texts and stickers on a photo, and the one that is selected. */
 export class MarkUpStore {
@@ -94,7 +91,7 @@ export class MarkUpStore {
   type(text: string): void {
     if (!this.typing) return;
     const { before, index, layer } = this.typing;
-    const grown = index === before.overlays.length && this.inView(shareOf(text));
+    const grown = index === before.overlays.length && this.inView(scaleOfText('text', text));
     this.editor.adjust(isBlankText(text) ? before : withOverlay(before, index, { ...layer, ...grown, text }));
     this.select(index);
   }

@@ -8,6 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { Panel } from '../../editing/Panel';
 import { space } from '../../theme/tokens';
+import { useLargeText } from '../../theme/useLargeText';
 
 type Page = 'style' | 'size' | 'move';
 
@@ -25,12 +26,13 @@ type Props = {
 export function Selected({ title, pages, children, onRemove, onDone }: Props): ReactElement {
   const { t } = useTranslation(['image', 'editor']);
   const [wanted, setWanted] = useState<Page>('style');
+  const large = useLargeText();
   const page = wanted in pages ? wanted : 'style';
   const options = (Object.keys(pages) as Page[]).map((value) => ({ value, label: t(`pages.${value}`) }));
   return (
     <>
       <View style={styles.row}>
-        <View style={styles.pages}>
+        <View style={[styles.pages, large ? styles.ownRow : styles.share]}>
           {options.length > 1 ? (
             <Choice<Page> label={t('pages.label')} options={options} value={page} onChange={setWanted} />
           ) : (
@@ -47,6 +49,15 @@ export function Selected({ title, pages, children, onRemove, onDone }: Props): R
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingTop: space.xs, marginRight: -space.sm },
-  pages: { flex: 1, marginRight: space.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    paddingTop: space.xs,
+    marginRight: -space.sm,
+  },
+  pages: { paddingRight: space.sm },
+  share: { flex: 1 },
+  ownRow: { width: '100%' },
 });

@@ -1,4 +1,4 @@
-import { DEFAULT_SLIDESHOW, SLIDE_COUNT, type EditSpec } from '@video-stamp/model';
+import { SLIDE_COUNT, slideshowFor, type EditSpec } from '@video-stamp/model';
 import { newProjectId, projectFolder } from '../../data/paths';
 import { projects } from '../../data/projects';
 import type { Project, Slide } from '../../data/projects.types';
@@ -30,7 +30,7 @@ export class PhotoBatch {
   }
 
   async create(edit: EditSpec): Promise<Project> {
-    const show = { slides: this.slides, settings: DEFAULT_SLIDESHOW };
+    const show = { slides: this.slides, settings: slideshowFor(this.slides.map(({ source }) => source.info)) };
     try {
       return await (this.made ??= projects.create({
         id: this.id,

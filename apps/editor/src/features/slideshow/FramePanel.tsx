@@ -3,6 +3,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Named } from '../../components/controls/Named';
 import { Option } from '../../components/controls/Option';
 import { Swatches } from '../../components/controls/Swatches';
 import { Text } from '../../components/Text';
@@ -40,10 +41,7 @@ export const FramePanel = observer(function FramePanel({ store }: { store: Slide
           );
         })}
       </View>
-      <View style={styles.group}>
-        <Text aria-hidden variant="eyebrow" tone="muted">
-          {t('letterbox')}
-        </Text>
+      <Named name={t('letterbox')}>
         <Swatches
           label={t('letterbox')}
           inks={LETTERBOX_INKS}
@@ -51,7 +49,7 @@ export const FramePanel = observer(function FramePanel({ store }: { store: Slide
           onChange={(colour) => store.adjust({ letterboxColor: colour })}
           onSettle={store.editor.settle}
         />
-      </View>
+      </Named>
     </Panel>
   );
 });
@@ -60,5 +58,4 @@ const styles = StyleSheet.create({
   ratios: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   ratio: { flexGrow: 1, minWidth: '47%', flexDirection: 'row', gap: space.sm, paddingHorizontal: space.xs },
   glyph: { borderWidth: 1.5, borderRadius: radius.picture / 2 },
-  group: { gap: space.xs },
 });

@@ -78,10 +78,10 @@ export const MusicPanel = observer(function MusicPanel({ store, picker }: Props)
       )}
       {musicUri === undefined || picker.checking ? (
         <View style={styles.none}>
-          <Text role="status" tone="muted">
+          <Text role="status" tone="muted" style={styles.centred}>
             {t(picker.checking ? 'video:sound.checking' : 'music.none')}
           </Text>
-          <Button icon={Music} label={t('music.choose')} disabled={picker.checking} onPress={picker.pick} />
+          <Button icon={Music} label={t('music.choose')} busy={picker.checking} onPress={picker.pick} />
         </View>
       ) : (
         <Chosen key={musicUri} store={store} picker={picker} path={musicUri} />
@@ -93,5 +93,6 @@ export const MusicPanel = observer(function MusicPanel({ store, picker }: Props)
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   file: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md, paddingBottom: space.xs },
+  centred: { textAlign: 'center' },
   none: { alignItems: 'center', gap: space.lg },
 });

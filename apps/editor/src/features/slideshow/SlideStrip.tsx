@@ -13,7 +13,7 @@ import { useThumbnail } from '../../components/projects/thumbnails';
 import { Text } from '../../components/Text';
 import type { Slide } from '../../data/projects.types';
 import { lengthText } from '../../i18n/times';
-import { onStage, radius, space } from '../../theme/tokens';
+import { BAR_TEXT_SCALE, onStage, radius, space } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import type { SlideshowStore } from './SlideshowStore';
 import { useScrollLock } from './useScrollLock';
@@ -54,7 +54,12 @@ const Frame = observer(function Frame({ store, slide, lifted, onLift }: FramePro
         )}
         {thumbnail.status === 'failed' && <Icon icon={ImageOff} color={onStage.muted} />}
       </Print>
-      <Text variant="caption" tone={chosen ? 'accentText' : 'muted'} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="caption"
+        tone={chosen ? 'accentText' : 'muted'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
+      >
         {length}
       </Text>
     </Pressable>

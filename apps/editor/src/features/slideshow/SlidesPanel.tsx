@@ -18,6 +18,7 @@ import { Text } from '../../components/Text';
 import { Panel } from '../../editing/Panel';
 import { lengthText } from '../../i18n/times';
 import { space } from '../../theme/tokens';
+import { useLargeText } from '../../theme/useLargeText';
 import type { SlideshowStore } from './SlideshowStore';
 import { SlideStrip } from './SlideStrip';
 
@@ -58,6 +59,7 @@ const Progress = observer(function Progress({ store, children }: Props & { child
 export const SlidesPanel = observer(function SlidesPanel({ store }: Props): ReactElement {
   const { t } = useTranslation('slideshow');
   const [choosing, setChoosing] = useState(false);
+  const large = useLargeText();
   const { slides, news } = store;
   const { index, slide, lengthMs } = store.playhead;
   return (
@@ -67,8 +69,8 @@ export const SlidesPanel = observer(function SlidesPanel({ store }: Props): Reac
         <Banner kind="warning" text={news.join('\n')} action={{ label: t('dismiss'), onPress: () => store.tell([]) }} />
       )}
       <View>
-        <View style={styles.heading}>
-          <Text variant="caption" tone="muted" numberOfLines={1} ellipsizeMode="middle" style={styles.fill}>
+        <View style={[styles.heading, !large && styles.oneLine]}>
+          <Text variant="caption" tone="muted" numberOfLines={1} ellipsizeMode="middle" style={!large && styles.fill}>
             {slide.source.name}
           </Text>
           <Text variant="label" aria-live="polite">
@@ -118,7 +120,8 @@ export const SlidesPanel = observer(function SlidesPanel({ store }: Props): Reac
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  heading: { flexDirection: 'row', alignItems: 'baseline', gap: space.md, paddingBottom: space.xs },
+  heading: { paddingBottom: space.xs },
+  oneLine: { flexDirection: 'row', alignItems: 'baseline', gap: space.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginLeft: -space.md },
   sources: { gap: space.md, paddingVertical: space.md },
 });

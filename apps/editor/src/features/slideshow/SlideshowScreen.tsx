@@ -1,7 +1,6 @@
 import Images from 'lucide-react-native/icons/images';
 import Music from 'lucide-react-native/icons/music';
 import Ratio from 'lucide-react-native/icons/ratio';
-import Stamp from 'lucide-react-native/icons/stamp';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,23 +23,23 @@ const SlideshowMaker = observer(function SlideshowMaker({ editor, playhead }: Pr
   useEffect(() => store.stopAdding, [store]);
   const picker = useSoundPicker(editor.project.id, (musicUri) => store.set({ musicUri, musicOffsetMs: 0 }));
   const tools = [
-    { label: t('tools.slides'), icon: Images, panel: <SlidesPanel store={store} />, warns: store.news.length > 0 },
-    { label: t('tools.frame'), icon: Ratio, panel: <FramePanel store={store} /> },
     {
+      id: 'slides',
+      label: t('tools.slides'),
+      icon: Images,
+      panel: <SlidesPanel store={store} />,
+      warns: store.news.length > 0,
+    },
+    { id: 'frame', label: t('tools.frame'), icon: Ratio, panel: <FramePanel store={store} /> },
+    {
+      id: 'music',
       label: t('tools.music'),
       icon: Music,
       panel: <MusicPanel store={store} picker={picker} />,
       warns: picker.problem !== null,
     },
   ];
-  return (
-    <EditorFrame
-      editor={editor}
-      tools={tools}
-      layersAs={{ label: t('tools.stamp'), icon: Stamp }}
-      canExport={!picker.checking && !store.adding}
-    />
-  );
+  return <EditorFrame editor={editor} tools={tools} canExport={!picker.checking && !store.adding} />;
 });
 
 export function SlideshowScreen({ route }: ScreenProps<'Slideshow'>): ReactElement {

@@ -1,8 +1,8 @@
-import { SLIDE_COUNT, toProblem, type SlideshowSettings } from '@video-stamp/model';
+import { moved, SLIDE_COUNT, toProblem, type SlideshowSettings } from '@video-stamp/model';
 import { makeAutoObservable, observableRef, runInAction } from 'mobx';
 import type { Show, Slide } from '../../data/projects.types';
-import type { EditorStore } from '../../editing/EditorStore';
 import type { AdoptionProgress } from '../../editing/adoptFiles';
+import type { EditorStore } from '../../editing/EditorStore';
 import { adoptPhotos } from '../../editing/slides/adoptPhotos';
 import { leftOutTexts } from '../../editing/slides/leftOutTexts';
 import type { SlidePlayhead } from '../../editing/slides/SlidePlayhead';
@@ -71,9 +71,7 @@ export class SlideshowStore {
   }
 
   move(from: number, to: number): void {
-    const slides = [...this.slides];
-    slides.splice(to, 0, ...slides.splice(from, 1));
-    this.apply({ slides });
+    this.apply({ slides: moved(this.slides, from, to) });
     this.playhead.goTo(to);
   }
 

@@ -1,14 +1,13 @@
-import { colord } from 'colord';
+import { isDarkInk } from '@video-stamp/model';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { INKS, TEXT_INKS } from '../../components/controls/inks';
+import { Named } from '../../components/controls/Named';
 import { Swatches } from '../../components/controls/Swatches';
 import { Toggle } from '../../components/controls/Toggle';
-import { Text } from '../../components/Text';
 import { Panel } from '../../editing/Panel';
-import { space } from '../../theme/tokens';
 import type { TimestampStore } from './TimestampStore';
 
 const BOX_INKS = ['smoke', 'black', 'white', 'yellow', 'red', 'blue'] as const;
@@ -16,20 +15,19 @@ const BOX_INKS = ['smoke', 'black', 'white', 'yellow', 'red', 'blue'] as const;
 export const ColourPanel = observer(function ColourPanel({ stamp }: { stamp: TimestampStore }): ReactElement {
   const { t } = useTranslation('timestamp');
   const { style, editor } = stamp;
-  const legibleBox = colord(style.color).isDark() ? INKS.white : INKS.smoke;
+  const legibleBox = isDarkInk(style.color) ? INKS.white : INKS.smoke;
   return (
     <Panel>
       <View>
-        <Text aria-hidden variant="eyebrow" tone="muted" style={styles.name}>
-          {t('textColour')}
-        </Text>
-        <Swatches
-          label={t('textColour')}
-          inks={TEXT_INKS}
-          value={style.color}
-          onChange={(color) => stamp.adjustStyle({ color })}
-          onSettle={editor.settle}
-        />
+        <Named name={t('textColour')}>
+          <Swatches
+            label={t('textColour')}
+            inks={TEXT_INKS}
+            value={style.color}
+            onChange={(color) => stamp.adjustStyle({ color })}
+            onSettle={editor.settle}
+          />
+        </Named>
         <Toggle label={t('shadow')} value={style.shadow} onChange={(shadow) => stamp.setStyle({ shadow })} />
       </View>
       <View>
@@ -49,5 +47,3 @@ export const ColourPanel = observer(function ColourPanel({ stamp }: { stamp: Tim
     </Panel>
   );
 });
-
-const styles = StyleSheet.create({ name: { marginBottom: space.xs } });

@@ -42,5 +42,5 @@ export const FontPanel = observer(function FontPanel({ stamp }: { stamp: Timesta
 
 const styles = StyleSheet.create({
   fonts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  font: { flexBasis: '30%', flexGrow: 1, paddingHorizontal: 0 },
+  font: { minWidth: '30%', flexGrow: 1, paddingHorizontal: space.xs },
 });

@@ -8,7 +8,7 @@ import { Option } from '../../components/controls/Option';
 import { PatternSheet } from '../../components/controls/PatternSheet';
 import { Text } from '../../components/Text';
 import { useLanguage } from '../../i18n/language';
-import { space } from '../../theme/tokens';
+import { space, TARGET } from '../../theme/tokens';
 import type { TimestampStore } from './TimestampStore';
 
 type RowProps = { name: string; sample: string; chosen: boolean; onChoose(): void };
@@ -70,6 +70,14 @@ export const FormatPanel = observer(function FormatPanel({ stamp }: { stamp: Tim
 
 const styles = StyleSheet.create({
   list: { flexGrow: 1, justifyContent: 'space-evenly', marginHorizontal: -space.sm },
-  row: { flexDirection: 'row', gap: space.sm },
-  sample: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: TARGET / 2,
+  },
+  sample: { flexShrink: 1 },
 });

@@ -16,6 +16,7 @@ import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { useLanguage } from '../../i18n/language';
 import { space, TARGET } from '../../theme/tokens';
+import { useLargeText } from '../../theme/useLargeText';
 import { ClockSheet } from './ClockSheet';
 import type { TimestampStore } from './TimestampStore';
 
@@ -33,6 +34,7 @@ export const TimeOrigin = observer(function TimeOrigin({ stamp }: { stamp: Times
   const { t } = useTranslation('timestamp');
   const language = useLanguage();
   const [correcting, setCorrecting] = useState(false);
+  const large = useLargeText();
   const { start, style } = stamp;
   const capture = style.source === 'fileTime' ? stamp.capture : null;
   const { asRead } = stamp;
@@ -44,8 +46,8 @@ export const TimeOrigin = observer(function TimeOrigin({ stamp }: { stamp: Times
   // Other formats hide the hour or are too long for this row.
   const format = STAMP_FORMATS.find((preset) => preset === style.format && preset !== ISO_FORMAT) ?? STAMP_FORMATS[0];
   return (
-    <View style={styles.row}>
-      <View accessible style={[styles.words, !capture && styles.centred]}>
+    <View style={large ? styles.stacked : styles.row}>
+      <View accessible style={[!large && styles.words, !capture && styles.centred]}>
         <Text variant="title">{formatMoment(start, format, style.zone, deviceZone, language)}</Text>
         <Text variant="caption" tone={stamp.notices.length > 0 ? 'accentText' : 'muted'}>
           {capture ? originText(t, capture) : t('origin.now')}
@@ -60,6 +62,7 @@ export const TimeOrigin = observer(function TimeOrigin({ stamp }: { stamp: Times
 const styles = StyleSheet.create({
   // As tall as the fields that take its place, so that the rows around it stay still.
   row: { minHeight: TARGET + 2, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  stacked: { gap: space.xs },
   words: { flex: 1 },
   centred: { alignItems: 'center' },
   open: { paddingHorizontal: space.md },

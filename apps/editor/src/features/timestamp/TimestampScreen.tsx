@@ -26,12 +26,17 @@ const TimestampEditor = observer(function TimestampEditor({ editor }: { editor: 
   const { stamp } = useMemo(() => ({ source, stamp: new TimestampStore(editor) }), [editor, source]);
   const warns = !stamp.hasTime || stamp.skipsSlide || stamp.notices.length > 0;
   const tools = [
-    { label: t('tools.time'), icon: Clock, panel: <TimePanel stamp={stamp} />, warns },
-    { label: t('tools.format'), icon: CalendarDays, panel: <FormatPanel stamp={stamp} /> },
-    { label: t('tools.lines'), icon: List, panel: <LinesPanel stamp={stamp} /> },
-    { label: t('tools.font'), icon: Type, panel: <FontPanel stamp={stamp} /> },
-    { label: t('tools.colour'), icon: Palette, panel: <ColourPanel stamp={stamp} /> },
-    { label: t('editor:position.title'), icon: Move, panel: <PositionPanel editor={editor} index={stamp.index} /> },
+    { id: 'time', label: t('tools.time'), icon: Clock, panel: <TimePanel stamp={stamp} />, warns },
+    { id: 'format', label: t('tools.format'), icon: CalendarDays, panel: <FormatPanel stamp={stamp} /> },
+    { id: 'lines', label: t('tools.lines'), icon: List, panel: <LinesPanel stamp={stamp} /> },
+    { id: 'font', label: t('tools.font'), icon: Type, panel: <FontPanel stamp={stamp} /> },
+    { id: 'colour', label: t('tools.colour'), icon: Palette, panel: <ColourPanel stamp={stamp} /> },
+    {
+      id: 'position',
+      label: t('editor:position.title'),
+      icon: Move,
+      panel: <PositionPanel editor={editor} index={stamp.index} />,
+    },
   ];
   const { length } = editor.edit.overlays;
   const askedLater = batch !== undefined && !stamp.start;

@@ -2,8 +2,9 @@ import { SECOND_MS, SHORTEST_TRIM_MS, type SourceMs } from '@video-stamp/model';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
+import { Halves } from '../../components/controls/Halves';
 import { Panel } from '../../editing/Panel';
 import { Stepper } from '../../editing/trim/Stepper';
 import { TrimRange } from '../../editing/trim/TrimRange';
@@ -33,14 +34,18 @@ const FrameStepper = observer(function FrameStepper({ video }: Props): ReactElem
 
 export const TrimPanel = observer(function TrimPanel({ video }: Props): ReactElement {
   const { t } = useTranslation('video');
-  const { info, uri, stretch, playhead } = video;
+  const { info, stretch, playhead } = video;
   // A trim no longer than this cannot lose another frame.
   const least = SHORTEST_TRIM_MS - 1 + Math.min(SECOND_MS / info.frameRate, LONGEST_STEP_MS);
   return (
     <Panel>
       <TrimStatus video={video} least={least} />
       <TrimRange
-        film={{ picture: info, frameAt: (share) => ({ uri, atMs: (share * info.durationMs) as SourceMs }) }}
+        film={{
+          source: video.editor.source,
+          framing: video.editor.edit,
+          frameAt: (share) => ({ atMs: (share * info.durationMs) as SourceMs }),
+        }}
         previewBusy={playhead.playing && !playhead.usesPlayer}
         length={info.durationMs}
         least={least}
@@ -55,24 +60,21 @@ export const TrimPanel = observer(function TrimPanel({ video }: Props): ReactEle
         onStep={video.step}
         onSeek={playhead.seek}
       />
-      <View style={styles.pair}>
+      <Halves>
         <FrameStepper video={video} />
-        <View style={styles.half}>
-          <Button
-            compact
-            label={t('thumbnail.extract')}
-            disabled={video.news?.kind === 'saving'}
-            onPress={video.extractThumbnail}
-            style={styles.extract}
-          />
-        </View>
-      </View>
+
+        <Button
+          compact
+          label={t('thumbnail.extract')}
+          busy={video.news?.kind === 'saving'}
+          onPress={video.extractThumbnail}
+          style={styles.extract}
+        />
+      </Halves>
     </Panel>
   );
 });
 
 const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', gap: space.sm },
-  half: { flex: 1 },
   extract: { paddingHorizontal: space.sm },
 });

@@ -1,13 +1,12 @@
 import type { VideoInfo } from '@video-stamp/model';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Scissors from 'lucide-react-native/icons/scissors';
-import Stamp from 'lucide-react-native/icons/stamp';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EditorFrame } from '../../editing/EditorFrame';
 import type { EditorStore } from '../../editing/EditorStore';
-import { useFramingTools } from '../../editing/framing/useFramingTools';
+import { useFramingTool } from '../../editing/framing/useFramingTool';
 import { OpenProject } from '../../editing/OpenProject';
 import { useSoundPicker } from '../../editing/sound/useSoundPicker';
 import { playheadFor } from '../../editing/stage/usePlayhead';
@@ -24,25 +23,18 @@ const VideoEditor = observer(function VideoEditor({ editor, info }: Props): Reac
   const [video] = useState(() => new VideoStore(editor, info, playheadFor(info)));
   const picker = useSoundPicker(editor.project.id, (audioUri) => video.change({ audioMode: 'replace', audioUri }));
   const tools = [
-    { label: t('tools.trim'), icon: Scissors, panel: <TrimPanel video={video} /> },
-    ...useFramingTools(editor),
-    { label: t('tools.speed'), icon: Gauge, panel: <SpeedPanel video={video} /> },
+    { id: 'trim', label: t('tools.trim'), icon: Scissors, panel: <TrimPanel video={video} /> },
+    useFramingTool(editor),
+    { id: 'speed', label: t('tools.speed'), icon: Gauge, panel: <SpeedPanel video={video} /> },
     {
+      id: 'sound',
       label: t('tools.sound'),
       icon: soundIcon(video.sound),
       panel: <SoundPanel video={video} picker={picker} />,
       warns: picker.problem !== null,
     },
   ];
-  return (
-    <EditorFrame
-      editor={editor}
-      tools={tools}
-      layersAs={{ label: t('tools.stamp'), icon: Stamp }}
-      playhead={video.playhead}
-      canExport={!picker.checking}
-    />
-  );
+  return <EditorFrame editor={editor} tools={tools} playhead={video.playhead} canExport={!picker.checking} />;
 });
 
 export function VideoScreen({ route }: ScreenProps<'Video'>): ReactElement {

@@ -44,10 +44,6 @@ export class VideoStore {
     );
   }
 
-  get uri(): string {
-    return this.editor.project.sources[0].uri;
-  }
-
   get stretch(): Stretch {
     return stretchOf(this.info, this.editor.edit);
   }
@@ -113,7 +109,7 @@ export class VideoStore {
       this.tell({ kind: 'saving' });
       const { start } = await this.frameAt(atMs);
       if (playhead.atMs === atMs && !playhead.playing) playhead.seek(start);
-      const outcome = await saveThumbnail(editor.project.sources[0], edit, start);
+      const outcome = await saveThumbnail(editor.source, edit, start);
       this.tell(outcome === 'saved' ? { kind: 'saved', atMs: start } : { kind: 'denied' });
     });
   }
@@ -124,7 +120,7 @@ export class VideoStore {
   }
 
   private frameAt(atMs: SourceMs): Promise<Span> {
-    return engine.frameSpan({ uri: this.uri, atMs });
+    return engine.frameSpan({ uri: this.editor.source.uri, atMs });
   }
 
   private async boundaryFrom(at: SourceMs, by: 1 | -1): Promise<SourceMs> {

@@ -27,7 +27,7 @@ export const MarkPanel = observer(function MarkPanel({ mark }: { mark: Watermark
   const { problem, templateId } = mark;
   const sources = [
     { icon: Type, label: t(mark.words ? 'editText' : 'text'), onPress: mark.startTyping },
-    { icon: Image, label: t('image'), onPress: () => void mark.chooseImage() },
+    { icon: Image, label: t('image'), busy: mark.readingImage, onPress: () => void mark.chooseImage() },
     {
       icon: PenTool,
       label: t('design'),

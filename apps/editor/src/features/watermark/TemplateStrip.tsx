@@ -1,10 +1,11 @@
 import type { Template } from '@video-stamp/model';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Option } from '../../components/controls/Option';
 import { TemplatePreview } from '../../components/TemplatePreview';
 import { Text } from '../../components/Text';
+import { Strip } from '../../editing/Strip';
 import { radius, space } from '../../theme/tokens';
 
 type Props = { all: readonly Template[]; chosenId: string | undefined; onChoose(id: string): void };
@@ -18,35 +19,26 @@ export function TemplateStrip({ all, chosenId, onChoose }: Props): ReactElement 
       </Text>
     );
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
-      <View role="radiogroup" aria-label={t('templates')} style={styles.row}>
-        {all.map((template) => {
-          const { id, name } = template;
-          return (
-            <Option
-              key={id}
-              bare
-              label={name}
-              chosen={id === chosenId}
-              onChoose={() => onChoose(id)}
-              style={styles.item}
+    <Strip label={t('templates')}>
+      {all.map((template) => {
+        const { id, name } = template;
+        return (
+          <Option key={id} bare label={name} chosen={id === chosenId} onChoose={() => onChoose(id)} style={styles.item}>
+            <View style={styles.picture}>
+              <TemplatePreview template={template} />
+            </View>
+            <Text
+              variant="caption"
+              tone={id === chosenId ? 'accentText' : 'text'}
+              numberOfLines={1}
+              style={styles.name}
             >
-              <View style={styles.picture}>
-                <TemplatePreview template={template} />
-              </View>
-              <Text
-                variant="caption"
-                tone={id === chosenId ? 'accentText' : 'text'}
-                numberOfLines={1}
-                style={styles.name}
-              >
-                {name}
-              </Text>
-            </Option>
-          );
-        })}
-      </View>
-    </ScrollView>
+              {name}
+            </Text>
+          </Option>
+        );
+      })}
+    </Strip>
   );
 }
 
@@ -54,8 +46,7 @@ const PICTURE = { width: 84, height: 60 };
 
 const styles = StyleSheet.create({
   none: { textAlign: 'center', paddingHorizontal: space.xl, paddingVertical: space.lg },
-  strip: { flexGrow: 0, marginHorizontal: -space.lg },
-  row: { flexDirection: 'row', gap: space.xs, paddingHorizontal: space.lg },
+
   item: { gap: space.xs, paddingHorizontal: space.xs, paddingVertical: space.xs, borderRadius: 2 * radius.picture },
   picture: { ...PICTURE, borderRadius: radius.picture, overflow: 'hidden' },
   name: { maxWidth: PICTURE.width },

@@ -38,11 +38,12 @@ const WatermarkEditor = observer(function WatermarkEditor({ editor, route, navig
     </Panel>
   );
   const tools = [
-    { label: t('tools.mark'), icon: Droplet, panel: <MarkPanel mark={mark} /> },
-    ...(stylePanel ? [{ label: t('tools.style'), icon: Palette, panel: stylePanel }] : []),
+    { id: 'mark', label: t('tools.mark'), icon: Droplet, panel: <MarkPanel mark={mark} /> },
+    ...(stylePanel ? [{ id: 'style', label: t('tools.style'), icon: Palette, panel: stylePanel }] : []),
     ...(layer
       ? [
           {
+            id: 'adjust',
             label: t('tools.adjust'),
             icon: Sliders,
             panel: (
@@ -52,11 +53,17 @@ const WatermarkEditor = observer(function WatermarkEditor({ editor, route, navig
             ),
           },
           {
+            id: 'position',
             label: t('editor:position.title'),
             icon: Move,
             panel: <PositionPanel editor={editor} index={mark.index} />,
           },
-          { label: t('tools.repeat'), icon: LayoutGrid, panel: <RepeatPanel mark={mark} layer={layer} /> },
+          {
+            id: 'repeat',
+            label: t('tools.repeat'),
+            icon: LayoutGrid,
+            panel: <RepeatPanel mark={mark} layer={layer} />,
+          },
         ]
       : []),
   ];

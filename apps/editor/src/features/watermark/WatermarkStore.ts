@@ -1,10 +1,10 @@
 import {
-  DEFAULT_MARK_PLACEMENT,
   designOf,
   designOfLayer,
   fitLayer,
   fittingScale,
   framedSize,
+  freshMarkPlacement,
   isBlankText,
   markPlacementOf,
   MAX_OVERLAYS,
@@ -31,6 +31,7 @@ import { saveTemplate } from '../../stores/saveTemplate';
 /** The selected watermark of an edit, or the one that is about to be added. */
 export class WatermarkStore {
   problem: Problem | null = null;
+  readingImage = false;
   /** While a text is typed: the edit before it, and the mark that it makes or replaces. */
   typing: { before: EditSpec; index: number; layer: WatermarkLayer | null } | null = null;
   private saved: { name: string; layer: WatermarkLayer } | null = null;
@@ -91,7 +92,7 @@ export class WatermarkStore {
       return this.editor.select(layer ? index : 'watermark');
     }
     const style = layer && 'text' in layer ? layer.style : QUICK_STYLE;
-    this.editor.adjust(withOverlay(before, index, showing({ text, style }, layer)));
+    this.editor.adjust(withOverlay(before, index, showing({ text, style }, layer, before)));
     this.editor.select(index);
   }
 
@@ -103,8 +104,10 @@ export class WatermarkStore {
   chooseImage(): Promise<void> {
     const { layer, editor } = this;
     return this.bring(async () => {
-      const imageUri = await pickImage(projectImagesFolder(editor.project.id));
-      return imageUri ? showing({ imageUri }, layer) : null;
+      const imageUri = await pickImage(projectImagesFolder(editor.project.id), (now) =>
+        runInAction(() => (this.readingImage = now)),
+      );
+      return imageUri ? showing({ imageUri }, layer, editor.edit) : null;
     });
   }
 
@@ -169,8 +172,8 @@ async function designToKeep(content: MarkContent): Promise<Design> {
 }
 
 /** New content takes the place of the mark that it replaces. */
-const showing = (content: MarkContent, replaced: MarkPlacement | null): WatermarkLayer => ({
+const showing = (content: MarkContent, replaced: MarkPlacement | null, { overlays }: EditSpec): WatermarkLayer => ({
   kind: 'watermark',
-  ...markPlacementOf(replaced ?? DEFAULT_MARK_PLACEMENT),
+  ...(replaced ? markPlacementOf(replaced) : freshMarkPlacement(content, overlays)),
   ...content,
 });

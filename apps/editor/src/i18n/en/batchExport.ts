@@ -10,8 +10,10 @@ export const batchExport = {
   timeless_one: '{{count}} file has no time and will fail. Go back to set one, or leave it out.',
   timeless_other: '{{count}} files have no time and will fail. Go back to set theirs, or leave them out.',
   kept: 'Already exported, and not made again: {{done}} of {{total}}.',
-  changed_one: '{{count}} exported file is out of date and will be made again. The copy that you saved stays.',
-  changed_other: '{{count}} exported files are out of date and will be made again. Copies that you saved stay.',
+  changed_one:
+    'The edit or options changed, so Export replaces {{count}} file that it made before. The copy that you saved stays.',
+  changed_other:
+    'The edit or options changed, so Export replaces {{count}} files that it made before. Copies that you saved stay.',
   packing: 'Making the ZIP',
   leave: 'Leaving stops it. Finished files are kept, and you can go on later.',
   status: {

@@ -1,5 +1,4 @@
 export const designer = {
-  title: 'Designer',
   save: 'Save',
   canvas: 'Canvas',
   tools: { layers: 'Layers', style: 'Style', place: 'Place', background: 'Background', starters: 'Starters' },

@@ -3,6 +3,8 @@ export const editor = {
   redo: 'Redo',
   export: 'Export',
   tools: 'Tools',
+  fold: 'Enlarge the picture',
+  unfold: 'Show the controls',
   needsAttention: '{{tool}}, needs a look',
   unsaved: {
     banner: 'Your last change is not saved yet.',
@@ -24,6 +26,7 @@ export const editor = {
   },
   layers: {
     title: 'Layers',
+    stamp: 'Stamp',
     timestamp: 'Timestamp',
     text: 'Watermark: {{text}}',
     image: 'Image watermark',
@@ -42,7 +45,9 @@ export const editor = {
     },
     add: { timestamp: 'Add timestamp', watermark: 'Add watermark' },
     remove: 'Remove {{name}}',
-    none: 'Nothing is on this picture yet.',
+    forward: 'Bring {{name}} forward',
+    backward: 'Send {{name}} backward',
+    none: 'Put the date and time, your name or a logo on the picture.',
     full: 'A project holds up to {{most}} layers.',
   },
   position: {

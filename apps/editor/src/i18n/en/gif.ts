@@ -1,6 +1,5 @@
 export const gif = {
   trim: 'Trim',
-  stamp: 'Stamp',
   start: 'First frame',
   end: 'Last frame',
   kept_one: '{{count}} frame of {{total}} · {{seconds}} s',

@@ -1,9 +1,9 @@
 export const image = {
-  tools: { filter: 'Filter', adjust: 'Adjust', crop: 'Crop', blur: 'Blur', markUp: 'Mark up', stamp: 'Stamp' },
+  tools: { filter: 'Filter', adjust: 'Adjust', crop: 'Crop', blur: 'Blur', markUp: 'Mark up' },
   filters: { none: 'None', mono: 'Mono', sepia: 'Sepia', vivid: 'Vivid', cool: 'Cool', warm: 'Warm', fade: 'Fade' },
   intensity: 'Intensity',
   adjustments: { brightness: 'Brightness', contrast: 'Contrast', saturation: 'Saturation' },
-  lookHint: 'Hold the photo to compare. Pinch to zoom.',
+  lookHint: 'Hold the photo to compare. Pinch or double-tap to zoom.',
   original: 'Original',
   fit: 'Show the whole photo',
   pages: { label: 'Settings', style: 'Style', size: 'Size', move: 'Move' },

@@ -32,9 +32,9 @@ export const projects = {
       title_other: 'Use different files?',
       text: '{{name}} is not the file that this edit was made for. Stamps will show its own time. A typed time, a clock correction and the trim are reset. Check the crop and any blurs.',
       slides_one:
-        "{{name}} is not the photo that this slide had. It comes with its own capture time. The slideshow's typed time or clock correction, if it has one, applies to it too.",
+        "{{name}} is not the photo that this slide had. Stamps will show each photo's own time, so a typed time is reset. A clock correction still applies to all.",
       slides_other:
-        "{{count}} photos are not those that their slides had. They come with their own capture times. The slideshow's typed time or clock correction, if it has one, applies to them too.",
+        "{{count}} photos are not those that their slides had. Stamps will show each photo's own time, so a typed time is reset. A clock correction still applies to all.",
       confirm: 'Use',
     },
   },

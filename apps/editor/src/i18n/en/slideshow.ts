@@ -1,5 +1,5 @@
 export const slideshow = {
-  tools: { slides: 'Photos', frame: 'Frame', music: 'Music', stamp: 'Stamp' },
+  tools: { slides: 'Photos', frame: 'Frame', music: 'Music' },
   name_one: '{{name}} and {{count}} more',
   name_other: '{{name}} and {{count}} more',
   summary: '{{photos}} photos, {{length}} in all',

@@ -1,5 +1,5 @@
 export const video = {
-  tools: { trim: 'Trim', speed: 'Speed', sound: 'Sound', stamp: 'Stamp' },
+  tools: { trim: 'Trim', speed: 'Speed', sound: 'Sound' },
   length: { seconds: '{{seconds}} s', minutes: '{{minutes}} min {{seconds}} s' },
   trim: {
     start: 'Start',

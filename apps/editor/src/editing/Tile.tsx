@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import { DISABLED_OPACITY, radius, space, TARGET } from '../../theme/tokens';
-import { usePalette } from '../../theme/usePalette';
+import { DISABLED_OPACITY, radius, space, TARGET } from '../theme/tokens';
+import { usePalette } from '../theme/usePalette';
 
-type Props = { label: string; disabled: boolean; onPress(): void; children: ReactNode };
+type Props = { label: string; disabled?: boolean; onPress(): void; children: ReactNode };
 
 /** A button that adds what it shows. Tiles share a row equally. */
 export function Tile({ label, children, ...press }: Props): ReactElement {
@@ -27,12 +27,13 @@ export function Tile({ label, children, ...press }: Props): ReactElement {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    flexBasis: '17%',
+    minWidth: '17%',
     minHeight: TARGET,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
     paddingVertical: space.md,
+    paddingHorizontal: space.xs,
     borderRadius: radius.panel,
   },
   off: { opacity: DISABLED_OPACITY },
