@@ -7,6 +7,10 @@ const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('woff2', 'fillin');
 // The address is compiled in, and Metro would otherwise reuse a file that was compiled with another.
 config.cacheVersion += process.env.EXPO_PUBLIC_PAYMENTS_URL ?? '';
+// A module runs when it is first used, so start-up does not wait for the editors and their libraries.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 
 // Every kind of build loads this file, so each gets the licences of the very packages that it bundles.
 const notices = join(__dirname, '.expo/licence-notices');

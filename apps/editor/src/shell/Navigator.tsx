@@ -28,8 +28,12 @@ import { palettes, type Palette } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
 import { linking } from './linking';
 import { Tabs } from './Tabs';
+import { warmUpEditors } from './warmUp';
 
 const Stack = createNativeStackNavigator<StackParams>();
+
+/** A swipe anywhere would take the drags that are meant for the stamp and the sliders. */
+const EDITOR = { fullScreenGestureEnabled: false };
 
 const navigation = createNavigationContainerRef<StackParams>();
 
@@ -45,6 +49,7 @@ function navigationTheme(palette: Palette): Theme {
   return { ...base, colors: { ...base.colors, primary, background: ground, card: ground, text, border } };
 }
 
+/** With `getComponent`, a screen's code does not run until the screen is first opened. */
 export function Navigator(): ReactElement {
   const { t } = useTranslation();
   const theme = navigationTheme(usePalette());
@@ -59,20 +64,24 @@ export function Navigator(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {/* The system's picker slides in at once, over this screen. */}
-        <Stack.Screen name="Import" component={ImportScreen} options={{ animation: 'none' }} />
-        {/* A swipe anywhere would take the drags that are meant for the stamp and the sliders. */}
-        <Stack.Screen name="Timestamp" component={TimestampScreen} options={{ fullScreenGestureEnabled: false }} />
-        <Stack.Screen name="Watermark" component={WatermarkScreen} options={{ fullScreenGestureEnabled: false }} />
-        <Stack.Screen name="Gif" component={GifScreen} options={{ fullScreenGestureEnabled: false }} />
-        <Stack.Screen name="Image" component={ImageScreen} options={{ fullScreenGestureEnabled: false }} />
-        <Stack.Screen name="Video" component={VideoScreen} options={{ fullScreenGestureEnabled: false }} />
-        <Stack.Screen name="Slideshow" component={SlideshowScreen} options={{ fullScreenGestureEnabled: false }} />
-        <Stack.Screen name="Designer" component={DesignerScreen} options={{ fullScreenGestureEnabled: false }} />
-        <Stack.Screen name="BatchTimes" component={TimesScreen} />
-        <Stack.Screen name="Export" component={ExportScreen} />
-        <Stack.Screen name="Viewer" component={ViewerScreen} />
-        <Stack.Screen name="Upgrade" component={UpgradeScreen} />
-        <Stack.Screen name="Licences" component={LicencesScreen} />
+        <Stack.Screen
+          name="Import"
+          getComponent={() => ImportScreen}
+          options={{ animation: 'none' }}
+          listeners={{ focus: warmUpEditors }}
+        />
+        <Stack.Screen name="Timestamp" getComponent={() => TimestampScreen} options={EDITOR} />
+        <Stack.Screen name="Watermark" getComponent={() => WatermarkScreen} options={EDITOR} />
+        <Stack.Screen name="Gif" getComponent={() => GifScreen} options={EDITOR} />
+        <Stack.Screen name="Image" getComponent={() => ImageScreen} options={EDITOR} />
+        <Stack.Screen name="Video" getComponent={() => VideoScreen} options={EDITOR} />
+        <Stack.Screen name="Slideshow" getComponent={() => SlideshowScreen} options={EDITOR} />
+        <Stack.Screen name="Designer" getComponent={() => DesignerScreen} options={EDITOR} />
+        <Stack.Screen name="BatchTimes" getComponent={() => TimesScreen} />
+        <Stack.Screen name="Export" getComponent={() => ExportScreen} />
+        <Stack.Screen name="Viewer" getComponent={() => ViewerScreen} />
+        <Stack.Screen name="Upgrade" getComponent={() => UpgradeScreen} />
+        <Stack.Screen name="Licences" getComponent={() => LicencesScreen} />
       </Stack.Navigator>
       <IncomingFiles />
     </NavigationContainer>

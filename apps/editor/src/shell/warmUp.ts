@@ -1,0 +1,11 @@
+import { parseEdit } from '@video-stamp/model';
+import { Gesture } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+
+/** The picker opens first. */
+const AFTER_MS = 200;
+
+/** Naming a module runs it. The editors' largest are run while the user picks, rather than between pick and preview. */
+export function warmUpEditors(): void {
+  setTimeout(() => [Animated, Gesture, parseEdit], AFTER_MS);
+}
