@@ -69,7 +69,8 @@ export const EditorFrame = observer(function EditorFrame({
   const handling = {
     onSwipe: batch && ((by: number): void => batch.show(batch.index + by)),
     selected: tool?.overlays?.selected ?? selected,
-    onPress: toToolOr(editor.select),
+    // Choosing it again would draw the whole editor just as a drag begins.
+    onPress: toToolOr((index) => index !== selected && editor.select(index)),
     onTap: open,
     onTapBeside: tool?.overlays?.deselect,
     onChange: editor.put,
