@@ -4,6 +4,7 @@ import type { ItemFile } from '../data/projects.types';
 import { engine } from '../platform/engine';
 import { files } from '../platform/files';
 import type { PickedFile } from '../platform/picker.types';
+import { withSecondChance } from './withSecondChance';
 
 export type AdoptionProgress = { name: string; number: number; total: number };
 
@@ -17,6 +18,9 @@ export type AdoptionOptions = {
   onProgress(progress: AdoptionProgress): void;
 };
 
+/** Small files take far less, and drawing the screen for each would cost more than reading them. */
+const PROGRESS_EVERY_MS = 250;
+
 /** Copies and reads files in order and one at a time, so memory stays flat. One that fails costs only itself. */
 export async function adoptFiles(
   picked: PickedFile[],
@@ -24,21 +28,31 @@ export async function adoptFiles(
 ): Promise<ItemFile[]> {
   const taken: ItemFile[] = [];
   let failures = 0;
+  let tellAtMs = 0;
+  let timer: ReturnType<typeof setTimeout> | undefined;
   for (const file of picked) {
     if (taken.length - failures >= room || signal.aborted) break;
     const { name } = file;
-    onProgress({ name, number: taken.length + 1, total: Math.min(picked.length, room + failures) });
+    const tell = (): void => {
+      tellAtMs = performance.now() + PROGRESS_EVERY_MS;
+      onProgress({ name, number: taken.length + 1, total: Math.min(picked.length, room + failures) });
+    };
+    const waitMs = tellAtMs - performance.now();
+    if (waitMs > 0) timer = setTimeout(tell, waitMs);
+    else tell();
     const source = { ...file, uri: newPathIn(folder, name) };
     try {
       await files.adopt(file, source.uri);
-      const info = await engine.inspect(source, { signal });
+      const info = await withSecondChance(() => engine.inspect(source, { signal }));
       check?.(info);
       taken.push({ name, source: { ...source, info } });
     } catch (error) {
+      clearTimeout(timer);
       failures += 1;
       taken.push({ name, source: null, problem: toProblem(error) });
       await files.remove(source.uri);
     }
+    clearTimeout(timer);
   }
   return taken;
 }

@@ -266,3 +266,9 @@ test('a lower resolution is asked for once, at the end, and used only with conse
   await store.retry({ allowLowerResolution: true });
   expect([store.asksToLower, names()]).toEqual([false, ABC]);
 });
+
+test('a file whose engine stops under it is tried once more', async () => {
+  engine.render.mockRejectedValueOnce(new ProblemError('engine-stopped'));
+  await exported(await create());
+  expect([names(), rendered().sort()]).toEqual([ABC, ['a.jpg', 'a.jpg', 'b.jpg', 'c.jpg']]);
+});

@@ -3,21 +3,30 @@ import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import { space, TARGET } from '../../../theme/tokens';
 import type { BatchExportStore } from './BatchExportStore';
 import { FileRow } from './FileRow';
-import type { Row } from './Row';
+import type { Line } from './Row';
 import { useCalmly } from './useCalmly';
 
-/** What is happening and what needs the user come first, so that neither has to be found among 500 rows. */
-const ORDER: readonly Row['phase'][] = ['running', 'failed', 'unsure', 'waiting', 'done', 'left-out'];
+/**
+ * What is happening and what needs the user come first, so that neither has to be found among 500 rows. With the done
+ * before the waiting, the other rows keep their places, and none is built anew as the queue moves on.
+ */
+const ORDER: readonly Line['phase'][] = ['running', 'failed', 'unsure', 'done', 'waiting', 'left-out'];
+
+/** More in one go would hold up a slow phone's taps. */
+const ROWS_AT_ONCE = 5;
 
 type Props = { store: BatchExportStore; children: ReactNode };
 
-const inOrder = ({ batch }: BatchExportStore): Row[] =>
-  ORDER.flatMap((phase) => batch.rows.filter((row) => row.phase === phase));
+const inOrder = ({ batch }: BatchExportStore): Line[] =>
+  batch.rows.map(({ line }) => line).sort((a, b) => ORDER.indexOf(a.phase) - ORDER.indexOf(b.phase));
+
+/** The files under way take turns in the same rows. */
+const keyOf = ({ row, phase }: Line, index: number): string => (phase === 'running' ? String(index) : row.item.id);
 
 /** The files of a batch, under `children` that speak for them all. */
 export function FileList({ store, children }: Props): ReactElement {
-  const rows = useCalmly(store, inOrder);
-  const renderItem = useCallback(({ item }: { item: Row }) => <FileRow row={item} store={store} />, [store]);
+  const lines = useCalmly(store, inOrder);
+  const renderItem = useCallback(({ item }: { item: Line }) => <FileRow line={item} store={store} />, [store]);
   return (
     <>
       <ScrollView tabIndex={0} style={styles.head} contentContainerStyle={styles.overall}>
@@ -25,11 +34,13 @@ export function FileList({ store, children }: Props): ReactElement {
       </ScrollView>
       <FlatList
         role="list"
-        data={rows}
-        keyExtractor={({ item }) => item.id}
+        data={lines}
+        keyExtractor={keyOf}
         renderItem={renderItem}
         tabIndex={0}
-        windowSize={5}
+        windowSize={3}
+        initialNumToRender={ROWS_AT_ONCE}
+        maxToRenderPerBatch={ROWS_AT_ONCE}
         style={styles.list}
       />
     </>

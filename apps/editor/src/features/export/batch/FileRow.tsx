@@ -14,7 +14,7 @@ import { space, TARGET } from '../../../theme/tokens';
 import { usePalette } from '../../../theme/usePalette';
 import type { BatchExportStore } from './BatchExportStore';
 import { remarksOf } from './report';
-import type { Row } from './Row';
+import type { Line } from './Row';
 
 const LOOKS = {
   running: { icon: CircleDashed, tone: 'accentText' },
@@ -25,19 +25,25 @@ const LOOKS = {
   'left-out': { icon: CircleMinus, tone: 'muted' },
 } as const;
 
-export const FileRow = observer(function FileRow({ row, store }: { row: Row; store: BatchExportStore }): ReactElement {
+export const FileRow = observer(function FileRow({
+  line,
+  store,
+}: {
+  line: Line;
+  store: BatchExportStore;
+}): ReactElement {
   const { t } = useTranslation('batchExport');
   const palette = usePalette();
-  const { item, phase } = row;
+  const { row, phase, percent, stored } = line;
+  const { item } = row;
   const { icon, tone } = LOOKS[phase];
-  const percent = Math.floor((row.progress ?? 0) * 100);
   const remarks = phase === 'unsure' ? [t('unsure')] : phase === 'failed' || phase === 'done' ? remarksOf(row) : [];
   return (
     <View role="listitem" style={[styles.row, { borderColor: palette.hairline }]}>
       <Icon icon={icon} size="sm" tone={tone} />
       <View style={styles.words}>
         <Text numberOfLines={1} ellipsizeMode="middle">
-          {row.stored.outputName ?? item.name}
+          {stored.outputName ?? item.name}
         </Text>
         {remarks.map((text) => (
           <Text key={text} variant="caption" tone={phase === 'failed' ? 'danger' : 'muted'}>

@@ -1,5 +1,5 @@
 import { isSameOutputName, type Problem } from '@video-stamp/model';
-import { computed, makeObservable, observableRef, runInAction } from 'mobx';
+import { compareShallow, computed, makeObservable, observableRef, runInAction } from 'mobx';
 import { batches } from '../../../data/batches';
 import type { BatchItem, ItemExport } from '../../../data/batches.types';
 import { recordOf } from '../../../data/batchQueue';
@@ -16,7 +16,10 @@ export const WAITING: ItemExport = {
   record: null,
 };
 
-/** One file in the queue. Each is observed by itself, so that a change draws one row of the list. */
+/** What the list shows of a file at one moment. */
+export type Line = Readonly<{ row: Row; phase: Row['phase']; percent: number; stored: ItemExport }>;
+
+/** One file in the queue. */
 export class Row {
   stored: ItemExport;
   /** Null unless it is being exported now. */
@@ -29,7 +32,12 @@ export class Row {
     readonly task: Task | null,
   ) {
     this.stored = item.export;
-    makeObservable(this, { stored: observableRef, progress: observableRef, isSaving: observableRef, phase: computed });
+    makeObservable(this, {
+      stored: observableRef,
+      progress: observableRef,
+      isSaving: observableRef,
+      line: computed({ equals: compareShallow }),
+    });
   }
 
   get status(): 'waiting' | 'done' | 'failed' | 'left-out' {
@@ -38,7 +46,11 @@ export class Row {
     return this.stored.status === 'exporting' ? 'waiting' : this.stored.status;
   }
 
-  /** What the list shows. It is computed, so that a file's progress does not sort the list again. */
+  /** The same object until the file changes, so that the list draws only those that did. */
+  get line(): Line {
+    return { row: this, phase: this.phase, percent: Math.floor((this.progress ?? 0) * 100), stored: this.stored };
+  }
+
   get phase(): Row['status'] | 'running' | 'unsure' {
     if (this.progress !== null) return 'running';
     return this.delivery === 'unsure' ? 'unsure' : this.status;

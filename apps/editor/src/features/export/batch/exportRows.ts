@@ -2,6 +2,7 @@ import { effortOf, ProblemError, runBatch, toProblem } from '@video-stamp/model'
 import { runInAction } from 'mobx';
 import type { ItemExport } from '../../../data/batches.types';
 import type { ItemRecord, Recipe } from '../../../data/batchQueue';
+import { withSecondChance } from '../../../editing/withSecondChance';
 import { engine } from '../../../platform/engine';
 import { files } from '../../../platform/files';
 import { selfTestStore } from '../../../stores/selfTest';
@@ -35,22 +36,25 @@ export async function exportRows(
   /** Never throws for a bad file, so that its hash is reported too. */
   async function work(row: TaskRow): Promise<ItemExport> {
     const { source, name, output, key } = row.task;
+    const hashOf = (uri: string): Promise<string> => withSecondChance(() => engine.sha256({ uri }, { signal }));
     let sourceSha256: string | null = null;
     advance(row, 0);
     try {
-      sourceSha256 = await engine.sha256({ uri: source.uri }, { signal });
+      sourceSha256 = await hashOf(source.uri);
       const job = selfTestStore.withPaths({ ...jobOf(row.task, recipe), allowLowerResolution });
-      const { notices } = await engine.render(job, {
-        signal,
-        onProgress: (fraction) => row.progress !== null && advance(row, fraction),
-      });
+      const { notices } = await withSecondChance(() =>
+        engine.render(job, {
+          signal,
+          onProgress: (fraction) => row.progress !== null && advance(row, fraction),
+        }),
+      );
       return {
         ...WAITING,
         status: 'done',
         outputName: name,
         outputUri: output.uri,
         sourceSha256,
-        outputSha256: await engine.sha256({ uri: output.uri }, { signal }),
+        outputSha256: await hashOf(output.uri),
         record: { key, notices } satisfies ItemRecord,
       };
     } catch (error) {
