@@ -1,4 +1,5 @@
-import { appendFileSync } from 'node:fs';
+import { createHash } from 'node:crypto';
+import { appendFileSync, readFileSync } from 'node:fs';
 import { filesLike, leaveFree, longClip, openFirst, photoAt, test, toProjects } from './projectsSupport';
 import { button, expect, importFile, openExport, openTab, pickFile, runExport, storedFiles } from './support';
 import { openTool, stampOf, timeField, typeTime } from './timestampSupport';
@@ -130,4 +131,51 @@ test('a full disk refuses an import whole, and the app still starts and deletes'
   await page.waitForTimeout(SAVED_WITHIN_MS);
   await page.reload();
   await expect(page.getByText('Your edits will appear here')).toBeVisible();
+});
+
+/** Keeps the page from finishing a file until `release()` is called in it. */
+const holdCopies = (page) =>
+  page.evaluate(() => {
+    const { close } = WritableStream.prototype;
+    const released = new Promise((resolve) => (window.release = resolve));
+    FileSystemWritableFileStream.prototype.close = function () {
+      return released.then(() => close.call(this));
+    };
+  });
+
+test('a large file is edited and exported while it is still being copied, and its copy ends whole', async ({
+  device,
+}) => {
+  const photo = padded(photoAt('23:07:00'), 40 * 2 ** 20);
+  const page = await device.start();
+  await holdCopies(page);
+  await importFile(page, photo);
+  await openExport(page);
+  await runExport(page);
+  expect(await filesLike(page, /source/)).toEqual([]);
+
+  await page.evaluate(() => window.release());
+  await expect.poll(() => filesLike(page, /source|^scratch/)).toEqual([expect.stringMatching(/\/source\.jpg$/)]);
+  const [path] = await filesLike(page, /source/);
+  const hash = await page.evaluate(async ([top, id, name]) => {
+    const folder = await (
+      await (await navigator.storage.getDirectory()).getDirectoryHandle(top)
+    ).getDirectoryHandle(id);
+    const file = await (await folder.getFileHandle(name)).getFile();
+    return [...new Uint8Array(await crypto.subtle.digest('SHA-256', await file.arrayBuffer()))];
+  }, path.split('/'));
+  expect(Buffer.from(hash)).toEqual(createHash('sha256').update(readFileSync(photo)).digest());
+});
+
+test('killed while a large file is being copied, the project asks for its original', async ({ device }) => {
+  let page = await device.start();
+  await holdCopies(page);
+  await importFile(page, padded(photoAt('23:07:00'), 40 * 2 ** 20));
+  await expect(stampOf(page)).toHaveAccessibleName('2024-03-05 23:07:00');
+  await device.kill();
+
+  page = await device.start('/projects');
+  await openFirst(page);
+  await expect(page.getByText('Original file missing')).toBeVisible();
+  expect(await storedFiles(page)).toEqual([]);
 });

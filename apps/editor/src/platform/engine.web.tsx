@@ -1,4 +1,5 @@
 import { connectWorker, toEngine, type Engine } from '@video-stamp/engine/client';
+import { standIns } from './standIns.web';
 
 /** Each build has its own, which the build writes into the page. */
 const folder = document.querySelector<HTMLMetaElement>('meta[name="engine-folder"]')?.content;
@@ -9,10 +10,14 @@ let connection: Engine | null = connect();
 function connect(): Engine {
   const worker = new Worker(`${folder}worker.js`);
   const assetsUrl = new URL(`${folder}assets/`, location.href).href;
-  return connectWorker(worker, { kind: 'opfs', assetsUrl }, () => {
+  const connected = connectWorker(worker, { kind: 'opfs', assetsUrl }, () => {
     worker.terminate();
     connection = null;
   });
+  const tellStandIns = (): void => worker.postMessage(standIns.all);
+  standIns.onChange(tellStandIns);
+  tellStandIns();
+  return connected;
 }
 
 export const engine: Engine = toEngine((name, ...rest) => (connection ??= connect())[name](...rest));

@@ -5,8 +5,11 @@ import type { PickedFile } from './picker.types';
  * update. The engine takes the same paths as its URIs.
  */
 export type Files = {
-  /** Takes a picked file in at `path`. The user's original is never touched. */
-  adopt(picked: PickedFile, path: string): Promise<void>;
+  /**
+   * Takes a picked file in at `path`. The user's original is never touched. With `early`, a browser resolves as soon as
+   * the path can be read, and goes on copying; until it has done, `list` does not name the file.
+   */
+  adopt(picked: PickedFile, path: string, options?: { early?: boolean }): Promise<void>;
   copy(from: string, to: string): Promise<void>;
   /** With `base64`, the file gets the bytes that `text` spells. */
   write(path: string, text: string, encoding: 'utf8' | 'base64'): Promise<void>;

@@ -1,32 +1,67 @@
 import { ProblemError } from '@video-stamp/model';
 import { newPathIn, SCRATCH_FOLDER } from '../data/paths';
 import type { Files } from './files.types';
-import { isDomError, openFile, openFolder, readFile, unlessMissing } from './opfs.web';
+import { findFile, isDomError, readFile, unlessMissing } from './opfs.web';
+import { openFile, openFolder } from './opfsHandles.web';
 import { folderOf, nameOf } from './pathParts';
 import { takePicked } from './pickedFiles.web';
+import { standIns } from './standIns.web';
 
-/** The browser copies a blob by itself, and none of its bytes pass through the page. */
-async function writeBlob(target: FileSystemWritableFileStream, blob: Blob): Promise<void> {
-  // Chromium would report a disk that fills during the copy as a blob that cannot be read.
-  await target.truncate(blob.size);
-  await target.write(blob);
-  await target.close();
-}
+/** A file of up to this size is copied in about the time that a screen takes to open. */
+const SLICE_BYTES = 16 * 1024 * 1024;
 
-export async function put(path: string, contents: Blob | ReadableStream<Uint8Array>): Promise<void> {
-  // Not awaited: Firefox leaves this pending until the user answers its question.
-  void navigator.storage.persist();
+/** Browsers have `move` for their private files, but it is in no standard yet. */
+type Movable = FileSystemFileHandle & { move(folder: FileSystemDirectoryHandle, name: string): Promise<void> };
+
+async function orRemove<Result>(path: string, work: () => Promise<Result>): Promise<Result> {
   try {
-    const target = await (await openFile(path, { create: true })).createWritable();
-    await (contents instanceof Blob ? writeBlob(target, contents) : contents.pipeTo(target));
+    return await work();
   } catch (error) {
     await files.remove(path);
     throw isDomError(error, 'QuotaExceededError') ? new ProblemError('no-space') : error;
   }
 }
 
+async function reserve(path: string, bytes: number): Promise<FileSystemWritableFileStream> {
+  // Not awaited: Firefox leaves this pending until the user answers its question.
+  void navigator.storage.persist();
+  const target = await (await openFile(path, { create: true })).createWritable();
+  // Chromium would report a disk that fills during the copy as a blob that cannot be read.
+  await target.truncate(bytes);
+  return target;
+}
+
+/** The browser copies a blob by itself, and none of its bytes pass through the page. */
+const put = (path: string, blob: Blob): Promise<void> =>
+  orRemove(path, async () => {
+    const target = await reserve(path, blob.size);
+    await target.write(blob);
+    await target.close();
+  });
+
+/** Resolves once there is room. The copy is made elsewhere, so that one which is cut off leaves nothing at `path`. */
+async function putBehind(path: string, file: File): Promise<void> {
+  const partial = newPathIn(SCRATCH_FOLDER);
+  const target = await orRemove(partial, () => reserve(partial, file.size));
+  standIns.add(path, file);
+  const isWanted = (): boolean => standIns.all.get(path) === file;
+  // If this fails, the picked file serves for as long as the page lives. Then the project asks for its original.
+  orRemove(partial, async () => {
+    for (let at = 0; at < file.size && isWanted(); at += SLICE_BYTES)
+      await target.write(file.slice(at, at + SLICE_BYTES));
+    await target.close();
+    if (!isWanted()) return files.remove(partial);
+    const copy = (await openFile(partial)) as Movable;
+    await copy.move(await openFolder(folderOf(path), { create: true }), nameOf(path));
+    standIns.drop(path);
+  }).catch(console.warn);
+}
+
 export const files: Files = {
-  adopt: async ({ uri }, path) => put(path, takePicked(uri)),
+  async adopt({ uri }, path, { early = false } = {}) {
+    const file = takePicked(uri);
+    await (early && file.size > SLICE_BYTES ? putBehind(path, file) : put(path, file));
+  },
 
   copy: async (from, to) => put(to, await readFile(from)),
 
@@ -35,9 +70,9 @@ export const files: Files = {
 
   readText: async (path) => (await readFile(path)).text(),
 
-  size: async (path) => (await unlessMissing(openFile(path).then((file) => file.getFile())))?.size ?? null,
+  size: async (path) => (await findFile(path))?.size ?? null,
 
-  exists: async (path) => (await unlessMissing(openFile(path))) !== null,
+  exists: async (path) => standIns.all.has(path) || (await unlessMissing(openFile(path))) !== null,
 
   async list(path) {
     const names: string[] = [];
@@ -47,6 +82,7 @@ export const files: Files = {
   },
 
   async remove(path) {
+    standIns.drop(path);
     await unlessMissing(
       openFolder(folderOf(path)).then((folder) => folder.removeEntry(nameOf(path), { recursive: true })),
     );

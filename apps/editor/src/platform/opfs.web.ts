@@ -1,15 +1,6 @@
 import { ProblemError } from '@video-stamp/model';
-import { folderOf, nameOf } from './pathParts';
-
-export async function openFolder(path: string, options?: { create: boolean }): Promise<FileSystemDirectoryHandle> {
-  let folder = await navigator.storage.getDirectory();
-  for (const name of path.split('/').filter(Boolean)) folder = await folder.getDirectoryHandle(name, options);
-  return folder;
-}
-
-export async function openFile(path: string, options?: { create: boolean }): Promise<FileSystemFileHandle> {
-  return (await openFolder(folderOf(path), options)).getFileHandle(nameOf(path), options);
-}
+import { openFile } from './opfsHandles.web';
+import { standIns } from './standIns.web';
 
 export const isDomError = (error: unknown, name: string): boolean =>
   error instanceof DOMException && error.name === name;
@@ -24,8 +15,11 @@ export async function unlessMissing<T>(work: Promise<T>): Promise<T | null> {
   }
 }
 
+export const findFile = async (path: string): Promise<File | null> =>
+  standIns.all.get(path) ?? unlessMissing(openFile(path).then((handle) => handle.getFile()));
+
 export async function readFile(path: string): Promise<File> {
-  const handle = await unlessMissing(openFile(path));
-  if (!handle) throw new ProblemError('source-missing');
-  return handle.getFile();
+  const file = await findFile(path);
+  if (!file) throw new ProblemError('source-missing');
+  return file;
 }

@@ -24,7 +24,7 @@ export async function importFile(
   const id = newProjectId();
   const source = { ...picked, uri: sourcePath(id, picked.name) };
   try {
-    await files.adopt(picked, source.uri);
+    await files.adopt(picked, source.uri, { early: true });
     onCopied();
     const info = await engine.inspect(source, { signal });
     // A picker's filter goes by a file's name, and can be switched off.

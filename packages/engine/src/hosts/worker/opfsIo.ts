@@ -20,13 +20,22 @@ async function locate(uri: string, create: boolean): Promise<{ folder: FileSyste
   return { folder, name: names.at(-1) ?? '' };
 }
 
-async function fileAt(uri: string): Promise<File> {
+async function storedAt(uri: string): Promise<File> {
   const { folder, name } = await locate(uri, false);
   return (await folder.getFileHandle(name)).getFile();
 }
 
+/** Chromium never answers `createSyncAccessHandle` if the handle is collected meanwhile, so each is held here. */
+const opening = new Set<FileSystemFileHandle>();
+
+function openForWriting(file: FileSystemFileHandle): Promise<FileSystemSyncAccessHandle> {
+  opening.add(file);
+  return file.createSyncAccessHandle().finally(() => opening.delete(file));
+}
+
 /** The files of the web app, in the origin's private file system. */
-export function opfsIo(assetsUrl: string): Io {
+export function opfsIo(assetsUrl: string, standInFor: (uri: string) => File | undefined): Io {
+  const fileAt = async (uri: string): Promise<File> => standInFor(uri) ?? storedAt(uri);
   const writing = new Map<string, FileSystemSyncAccessHandle>();
 
   function unlock(uri: string): void {
@@ -46,7 +55,7 @@ export function opfsIo(assetsUrl: string): Io {
     create: (uri) =>
       withProblems(async () => {
         const { folder, name } = await locate(uri, true);
-        const handle = await (await folder.getFileHandle(name, { create: true })).createSyncAccessHandle();
+        const handle = await openForWriting(await folder.getFileHandle(name, { create: true }));
         writing.set(uri, handle);
         handle.truncate(0);
         const write = (at: number, bytes: Uint8Array): void => {
