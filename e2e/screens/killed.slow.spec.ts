@@ -176,6 +176,6 @@ test('killed while a large file is being copied, the project asks for its origin
 
   page = await device.start('/projects');
   await openFirst(page);
-  await expect(page.getByText('Original file missing')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Original file missing' })).toBeVisible();
   expect(await storedFiles(page)).toEqual([]);
 });
