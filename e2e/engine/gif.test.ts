@@ -110,6 +110,16 @@ test('a grainy GIF, most of whose codes are copied, keeps its picture away from 
   expect(meanDifference(last(output), last(source))).toBeLessThan(0.1);
 });
 
+test('a lossy GIF of 128 colours keeps its size, and its picture between overlays at both ends', async () => {
+  const args = ['-O3', '--lossy=80', '--colors=128'];
+  const source = makeGif({ picture: 'testsrc2,noise=alls=60:allf=t', size: '320x1200', frames: 2, args });
+  const output = await edited(source, { overlays: [clock(), { kind: 'watermark', text: 'Site', anchor: 8 }] });
+  const [between, bottom] = ['320x900+0+150', '320x150+0+1050'].map((part) => ['-crop', part]);
+  expect(gifPixels(output, ...between).equals(gifPixels(source, ...between))).toBe(true);
+  expect(gifPixels(output, ...bottom).equals(gifPixels(source, ...bottom))).toBe(false);
+  expect(statSync(output).size).toBeLessThan(1.15 * statSync(source).size);
+});
+
 test('the capture time comes from XMP and goes on with the trim, and other notes are dropped', async () => {
   const source = makeGif({ frames: 4, delays: [150] });
   run('exiftool', '-overwrite_original', '-Comment=private words', source);

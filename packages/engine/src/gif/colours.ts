@@ -69,10 +69,10 @@ const lightOf = (colour: number): number => (colour & 255) + ((colour >> 8) & 25
 /** The first place in `sorted` whose value is at least `value`. */
 export function placeIn(sorted: Int32Array, value: number): number {
   let low = 0;
-  for (let high = sorted.length; low < high;) {
-    const middle = (low + high) >> 1;
-    if (sorted[middle]! < value) low = middle + 1;
-    else high = middle;
+  // It halves what is left with no branch to guess wrong.
+  for (let left = sorted.length; left > 0; left >>= 1) {
+    const half = left >> 1;
+    low += (left - half) & ((sorted[low + half]! - value) >> 31);
   }
   return low;
 }

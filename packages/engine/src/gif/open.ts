@@ -5,13 +5,16 @@ import { xmpDates } from '../metadata/videoXmp';
 import type { Gif } from './format';
 import { GifParser } from './parse';
 
-const READS_AT_ONCE = 4;
+const READS_AT_ONCE = 3;
+
+/** Each read has a cost of its own, and nothing can be done until the first has come. */
+const PIECE_BYTES = 5 * CHUNK_BYTES;
 
 /** `meanwhile` gets the frames found so far, while the host reads more. */
 export async function readGif(
   file: ReadableFile,
   meanwhile?: (soFar: Gif) => void,
-  pieceBytes: number = 2 * CHUNK_BYTES,
+  pieceBytes: number = PIECE_BYTES,
 ): Promise<Gif & { bytes: Uint8Array }> {
   const { size } = file;
   checkGifLimits({ bytes: size });

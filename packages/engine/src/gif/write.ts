@@ -5,7 +5,7 @@ import { BLOCK, type Gif } from './format';
 import type { GifPicture } from './picture';
 
 /** Each write crosses the bridge, so small frames go together. */
-const WRITE_BYTES = 3 * 1024 * 1024;
+const WRITE_BYTES = 6 * 1024 * 1024;
 
 const MOST_COPIED = 2 * WRITE_BYTES;
 
