@@ -45,11 +45,12 @@ export function Tray({ place, cover, folded, tools, tool, onChoose }: Props): Re
 }
 
 /** Beside the stage a panel has more height than its rows could fill. */
-const SIDE_PANEL_SHARE = 1.4;
+const SIDE_PANEL_SHARE = 1.5;
 
 const styles = StyleSheet.create({
   // It gives way only when a keyboard leaves the stage no room at all.
   under: { flexShrink: 1, width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
-  beside: { width: SIDE_TRAY_WIDTH, justifyContent: 'flex-end' },
+  // The tools lead, at the top, since no thumb rests at the bottom of a wide window.
+  beside: { width: SIDE_TRAY_WIDTH, flexDirection: 'column-reverse', justifyContent: 'flex-end' },
   panel: { flex: 1 },
 });

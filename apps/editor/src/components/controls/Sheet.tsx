@@ -18,6 +18,8 @@ type Props = {
   children: ReactNode;
 };
 
+const HEADER_HEIGHT = TARGET + 2 * space.sm;
+
 /** A tray for choosing one value. Over an editor it dims nothing, so that the picture above shows each change truly. */
 export function Sheet({ title, dims = false, onClose, children }: Props): ReactElement {
   const { t } = useTranslation('editor');
@@ -53,7 +55,7 @@ export function Sheet({ title, dims = false, onClose, children }: Props): ReactE
             tabIndex={-1}
             onPressIn={() => (touchedOutside.current = true)}
             onPress={() => touchedOutside.current && onClose()}
-            style={[styles.fill, { minHeight: insets.top + TARGET }]}
+            style={[styles.fill, { minHeight: insets.top + HEADER_HEIGHT }]}
           />
           <View
             onLayout={({ nativeEvent }) => onCover?.(nativeEvent.layout.height - bottom)}

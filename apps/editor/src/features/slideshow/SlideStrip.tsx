@@ -48,7 +48,7 @@ const Frame = observer(function Frame({ store, slide, lifted, onLift }: FramePro
         lifted && { borderColor: palette.text },
       ]}
     >
-      <Print style={styles.print}>
+      <Print aria-hidden style={styles.print}>
         {thumbnail.status === 'ready' && (
           <Image source={thumbnail.uri} cachePolicy="none" style={StyleSheet.absoluteFill} />
         )}
