@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { onKeys } from '../../components/controls/keys';
 import { Sheet } from '../../components/controls/Sheet';
 import { Icon } from '../../components/Icon';
@@ -60,9 +60,9 @@ export function ChoiceRow<Value extends string>({ name, options, value, onChange
       />
       {open && (
         <Sheet dims title={name} onClose={() => setOpen(false)}>
-          <ScrollView role="radiogroup" aria-label={name}>
+          <View role="radiogroup" aria-label={name}>
             {options.map(row)}
-          </ScrollView>
+          </View>
         </Sheet>
       )}
     </>

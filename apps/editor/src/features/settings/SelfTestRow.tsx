@@ -5,7 +5,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -39,7 +39,7 @@ export const SelfTestRow = observer(function SelfTestRow(): ReactElement {
       <SettingRow name={t('selfTest.name')} value={t(`selfTest.status.${status}`)} onPress={show} />
       {open && (
         <Sheet dims title={t('selfTest.name')} onClose={() => setOpen(false)}>
-          <ScrollView tabIndex={0} contentContainerStyle={styles.body}>
+          <View tabIndex={0} style={styles.body}>
             <Text role="status">{t(`selfTest.meaning.${status}`)}</Text>
             {text !== null && (
               <Print style={styles.print}>
@@ -48,7 +48,7 @@ export const SelfTestRow = observer(function SelfTestRow(): ReactElement {
                 </Text>
               </Print>
             )}
-          </ScrollView>
+          </View>
           {copied === false && <Banner kind="error" text={t('selfTest.copyFailed')} />}
           <ButtonRow>
             <Button label={t('selfTest.run')} busy={status === 'running'} onPress={run} />

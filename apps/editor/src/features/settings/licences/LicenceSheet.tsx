@@ -1,7 +1,7 @@
 import { paragraphs, type LicenceNotice } from 'licence-notices';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Sheet } from '../../../components/controls/Sheet';
 import { Text } from '../../../components/Text';
 import { space } from '../../../theme/tokens';
@@ -10,7 +10,7 @@ export function LicenceSheet({ notice, onClose }: { notice: LicenceNotice; onClo
   const { t } = useTranslation('settings');
   return (
     <Sheet dims title={notice.name} onClose={onClose}>
-      <ScrollView tabIndex={0} contentContainerStyle={styles.text}>
+      <View tabIndex={0} style={styles.text}>
         <Text selectable variant="caption">
           {t('licences.source', { address: notice.source })}
         </Text>
@@ -19,7 +19,7 @@ export function LicenceSheet({ notice, onClose }: { notice: LicenceNotice; onClo
             {paragraphs[paragraph]}
           </Text>
         ))}
-      </ScrollView>
+      </View>
     </Sheet>
   );
 }
