@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
@@ -19,8 +19,7 @@ import { useProject } from './useProject';
 
 const Step = observer(function Step({ store }: { store: ExportStore }): ReactElement {
   const { t } = useTranslation(['exporting', 'common']);
-  // Deferred, so that the next step is built in slices and holds up no frame.
-  const state = useDeferredValue(store.state);
+  const { state } = store;
   const cancel = (): void => store.cancel();
   switch (state.status) {
     case 'draft':

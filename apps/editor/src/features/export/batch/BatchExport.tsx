@@ -1,6 +1,6 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { observer } from 'mobx-react-lite';
-import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { Header } from '../../../components/Header';
@@ -27,8 +27,7 @@ export const BatchExport = observer(function BatchExport({ project }: { project:
       hold.release();
     };
   }, [project, showBoundary]);
-  // Deferred, so that the next step is built in slices and holds up no frame.
-  const step = useDeferredValue(store?.activity ? 'working' : store?.step);
+  const step = store?.activity ? 'working' : store?.step;
   const Step = step && STEPS[step];
   return (
     <>

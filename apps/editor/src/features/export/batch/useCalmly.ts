@@ -1,5 +1,5 @@
 import { reaction, untracked } from 'mobx';
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import type { BatchExportStore } from './BatchExportStore';
 
 const EVERY_MS = 500;
@@ -10,6 +10,10 @@ const EVERY_MS = 500;
  */
 export function useCalmly<Value>(store: BatchExportStore, read: (store: BatchExportStore) => Value): Value {
   const [value, setValue] = useState(() => untracked(() => read(store)));
-  useEffect(() => reaction(() => read(store), setValue, { delay: EVERY_MS, fireImmediately: true }), [store, read]);
+  useEffect(() => {
+    // A transition is drawn in slices, which leaves room for a tap on Cancel.
+    const show = (next: Value): void => startTransition(() => setValue(next));
+    return reaction(() => read(store), show, { delay: EVERY_MS, fireImmediately: true });
+  }, [store, read]);
   return value;
 }
