@@ -10,7 +10,7 @@ import { Icon, type Glyph } from '../components/Icon';
 import { Text } from '../components/Text';
 import type { TabParams } from '../navigation';
 import { useTextScale } from '../theme/textScale';
-import { CONTENT_WIDTH, radius, space } from '../theme/tokens';
+import { BAR_TEXT_SCALE, CONTENT_WIDTH, radius, space } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
 
 const ICONS: Record<keyof TabParams, Glyph> = { Home: Aperture, Templates: Stamp, Projects: Film, Settings };
@@ -42,7 +42,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                   <View style={[styles.pill, { backgroundColor: pressed ? palette.pressed : fill }]}>
                     <Icon icon={ICONS[name]} tone={tone} />
                   </View>
-                  <Text variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                  <Text variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
                     {t(`tabs.${name}`)}
                   </Text>
                 </>

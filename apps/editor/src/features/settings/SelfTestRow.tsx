@@ -5,7 +5,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -39,16 +39,7 @@ export const SelfTestRow = observer(function SelfTestRow(): ReactElement {
       <SettingRow name={t('selfTest.name')} value={t(`selfTest.status.${status}`)} onPress={show} />
       {open && (
         <Sheet dims title={t('selfTest.name')} onClose={() => setOpen(false)}>
-          <View tabIndex={0} style={styles.body}>
-            <Text role="status">{t(`selfTest.meaning.${status}`)}</Text>
-            {text !== null && (
-              <Print style={styles.print}>
-                <Text selectable testID="self-test-report" variant="caption" style={styles.report}>
-                  {text}
-                </Text>
-              </Print>
-            )}
-          </View>
+          <Text role="status">{t(`selfTest.meaning.${status}`)}</Text>
           {copied === false && <Banner kind="error" text={t('selfTest.copyFailed')} />}
           <ButtonRow>
             <Button label={t('selfTest.run')} busy={status === 'running'} onPress={run} />
@@ -59,6 +50,13 @@ export const SelfTestRow = observer(function SelfTestRow(): ReactElement {
               onPress={copy}
             />
           </ButtonRow>
+          {text !== null && (
+            <Print style={styles.print}>
+              <Text selectable testID="self-test-report" variant="caption" style={styles.report}>
+                {text}
+              </Text>
+            </Print>
+          )}
         </Sheet>
       )}
     </>
@@ -66,7 +64,6 @@ export const SelfTestRow = observer(function SelfTestRow(): ReactElement {
 });
 
 const styles = StyleSheet.create({
-  body: { gap: space.md },
   print: { padding: space.md },
   report: { color: onStage.muted },
 });

@@ -10,6 +10,7 @@ export function LicenceSheet({ notice, onClose }: { notice: LicenceNotice; onClo
   const { t } = useTranslation('settings');
   return (
     <Sheet dims title={notice.name} onClose={onClose}>
+      {/* It takes the focus, so that a keyboard can scroll it. */}
       <View tabIndex={0} style={styles.text}>
         <Text selectable variant="caption">
           {t('licences.source', { address: notice.source })}
