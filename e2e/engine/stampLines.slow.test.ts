@@ -54,7 +54,7 @@ test('each slide prints its own number and coordinates', async () => {
   const job = { sources: [black(), black({ tags: GPS })], slideshow: { durationsMs: [500, 500], aspect: 'square' } };
   const output = await app.stamp('', [plainStamp({ showCounter: true, showCoordinates: true })], job);
   expect(read(frameOf(output, 0))).toMatch(/GMT 1 ?\/ ?2$/);
-  expect(read(frameOf(output, 1))).toMatch(/GMT 48.85837° N, 2.29448° W 2 ?\/ ?2$/);
+  expect(read(frameOf(output, 'last'))).toMatch(/GMT 48.85837° N, 2.29448° W 2 ?\/ ?2$/);
 });
 
 test.each(['موقع البناء رقم ١٢', 'אתר בנייה 12', '第三工区 🏗️ 点検', '<b>{{x}}</b> ${1}'])(
