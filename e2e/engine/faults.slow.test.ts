@@ -1,3 +1,4 @@
+import { appendFileSync } from 'node:fs';
 import { choosePaths, parseJobFile, selfTestVerdict } from '@video-stamp/model';
 import { describe, expect, test } from 'vitest';
 import { sourceFile } from '../support/engine';
@@ -65,6 +66,15 @@ test.for([
   ];
   for (const job of jobs)
     await expectFailure(render(job), job.output, { code: 'output-check-failed', values: { detail } });
+});
+
+test('a JPEG is decoded if the thread that rewrites its blocks does not start', async () => {
+  const { render } = await engineWith({ kind: 'deadThread' });
+  // So large that the thread fails while the file is still being read.
+  const [photo, output] = [makePhoto({ size: '2400x1600', picture: 'mandelbrot' }), scratch('out.jpg')];
+  appendFileSync(photo, Buffer.alloc(20e6));
+  await render({ sources: [photo], output });
+  expect(meanDifference(pixels(output), pixels(photo))).toBeLessThan(3);
 });
 
 test('a sound decoder that gives silence saves no silent file', async () => {

@@ -41,8 +41,8 @@ describe.runIf(process.platform === 'linux')('in WebKitGTK', () => {
     expect(differenceBelowStamp(frameOf(output, 'last'), frameOf(source, 'last'))).toBeLessThan(3);
   });
 
-  test('a photo gets its stamp', async () => {
-    const source = makePhoto({ name: 'photo.png' });
+  test.each(['photo.png', 'photo.jpg'])('%s gets its stamp', async (name) => {
+    const source = makePhoto({ name });
     const output = await webkit.stamp(source, [plainStamp()], { name: 'out.jpg' });
     expect(readStamp(output)).toBe(STAMP);
     expect(differenceBelowStamp(output, source)).toBeLessThan(3);

@@ -178,7 +178,17 @@ class SilentDecoder extends AudioDecoder {
   }
 }
 
+/** A worker that the engine's worker starts fails to load its script. */
+class DeadThread extends Worker {
+  constructor() {
+    const url = URL.createObjectURL(new Blob([]));
+    URL.revokeObjectURL(url);
+    super(url);
+  }
+}
+
 if (kind === 'greyPlanes') greyPlanes();
+else if (kind === 'deadThread') Object.assign(self, typeof document === 'undefined' && { Worker: DeadThread });
 else if (kind === 'paddedPlanes') paddedPlanes();
 else if (kind === 'deadCanvas')
   skipDrawing(['drawImage', 'fillRect', 'putImageData'], ({ width, height }) => width * height > 500_000);

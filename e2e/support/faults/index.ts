@@ -23,6 +23,7 @@ export type Fault = {
     | 'paddedPlanes'
     | 'deadCanvas'
     | 'emptyBitmap'
+    | 'deadThread'
     | 'silentDecoder'
     | 'silence';
   /** Which video codecs have it. By default, all but those in software. */

@@ -7,30 +7,12 @@ import type { Band } from './ScanRewriter';
 const IDLE_MS = 5000;
 
 /** Their code is compiled by now, which makes a photo nearly twice as quick. */
-const idle = new Map<Worker, ReturnType<typeof setTimeout>>();
+const idle = new Map<RewriterThread, ReturnType<typeof setTimeout>>();
 let scriptUrl: string | undefined;
-
-async function takeWorker(io: Io): Promise<Worker> {
-  for (const [worker, timer] of idle) {
-    clearTimeout(timer);
-    idle.delete(worker);
-    return worker;
-  }
-  scriptUrl ??= URL.createObjectURL(new Blob([await io.asset('jpegRewriter.fillin')], { type: 'text/javascript' }));
-  return new Worker(scriptUrl);
-}
-
-function keepWorker(worker: Worker): void {
-  const end = (): void => {
-    idle.delete(worker);
-    worker.terminate();
-  };
-  idle.set(worker, setTimeout(end, IDLE_MS));
-}
 
 /** Has a thread start while the photo is still being read. */
 export async function prepareRewriter(io: Io): Promise<void> {
-  keepWorker(await takeWorker(io));
+  (await RewriterThread.start(io))[Symbol.dispose]();
 }
 
 /** A `ScanRewriter` on a thread of its own, so that a batch uses two cores and a file is saved while it is made. */
@@ -50,13 +32,21 @@ export class RewriterThread implements Disposable {
   }
 
   static async start(io: Io): Promise<RewriterThread> {
-    return new RewriterThread(await takeWorker(io));
+    for (const [thread, timer] of idle) {
+      clearTimeout(timer);
+      idle.delete(thread);
+      return thread;
+    }
+    scriptUrl ??= URL.createObjectURL(new Blob([await io.asset('jpegRewriter.fillin')], { type: 'text/javascript' }));
+    return new RewriterThread(new Worker(scriptUrl));
   }
 
+  /** False if they are unfit, or if the thread has failed: the decoder needs no thread. */
   findBlocks({ scan, axes, size, unit, channels, shift }: BlockGrid): Promise<boolean> {
     // The decoder needs the original if the blocks turn out to be unfit.
     const coded = scan.coded.slice();
-    return this.ask({ scan: { ...scan, coded }, axes, size, unit, channels, shift }, [coded.buffer]);
+    const grid = { scan: { ...scan, coded }, axes, size, unit, channels, shift };
+    return this.ask<boolean>(grid, [coded.buffer]).catch(() => false);
   }
 
   /** Uses up the band's inks. */
@@ -66,8 +56,12 @@ export class RewriterThread implements Disposable {
   }
 
   [Symbol.dispose](): void {
-    if (this.fault || this.waiting.length > 0) this.worker.terminate();
-    else keepWorker(this.worker);
+    const end = (): void => {
+      idle.delete(this);
+      this.worker.terminate();
+    };
+    if (this.fault || this.waiting.length > 0) end();
+    else idle.set(this, setTimeout(end, IDLE_MS));
   }
 
   private ask<Answer>(question: BlockGrid | Band, buffers: ArrayBuffer[]): Promise<Answer> {
