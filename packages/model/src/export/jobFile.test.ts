@@ -13,6 +13,7 @@ test('several sources make a slideshow, and one does not', () => {
   });
   expect(parse({}).slideshow).toBeUndefined();
   expect(() => parse({ slideshow: {} })).toThrow('at least 2');
+  expect(() => parse({ sources: ['a.jpg', 'b.jpg'], output: 'out.jpg' })).toThrow('its own job');
   expect(() => parse({ sources: [] })).toThrow('sources');
 });
 

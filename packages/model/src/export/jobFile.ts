@@ -1,4 +1,5 @@
 import Joi from 'joi';
+import { extensionOf } from '../batch/fileNames';
 import { stampsOf } from '../edit/overlays';
 import { editSchema } from '../edit/schema';
 import type { EditSpec, StampStyle } from '../edit/types';
@@ -67,6 +68,8 @@ export function parseJobFile(value: unknown, nowMs: number): JobFile {
   if (!job.slideshow) return job;
   if (job.sources.length < SLIDE_COUNT.min)
     throw invalid(`"sources" must hold at least ${SLIDE_COUNT.min} photos for a slideshow`);
+  if (extensionOf(job.output) !== '.mp4')
+    throw invalid('several "sources" make one slideshow, so "output" must end in .mp4; else give each its own job');
   const { durationsMs = job.sources.map(() => SLIDE_MS.usual) } = job.slideshow as Partial<Slideshow>;
   if (durationsMs.length !== job.sources.length)
     throw invalid('"slideshow.durationsMs" must have one length for each source');
