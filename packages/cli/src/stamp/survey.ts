@@ -21,7 +21,9 @@ export async function fullSurvey(source: SourceFile, engine: Engine): Promise<Su
 
 /** The engine reads a whole photo to inspect it, and again to render it. A JPEG's header spares the first. */
 export async function quickSurvey(source: SourceFile, engine: Engine): Promise<Survey> {
-  const head = new Uint8Array((await disk.read(source.uri, 0, HEAD_BYTES)).bytes);
+  const { bytes, giveBack } = await disk.read(source.uri, 0, HEAD_BYTES);
+  const head = new Uint8Array(bytes);
+  giveBack();
   const frame = START_OF_IMAGE.every((byte, i) => head[i] === byte) && frameOf(segmentsOf(head));
   return frame ? { source, kind: 'image', ...frame.size, format: 'jpg' } : fullSurvey(source, engine);
 }
