@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { makeClip } from '../support/fixtures';
-import { frameOf, pixels } from '../support/readers';
-import { scratch } from '../support/tools';
+import { frameOf, meanDifference, pixels } from '../support/readers';
+import { ffmpeg, scratch } from '../support/tools';
 import { useEngine } from '../support/useEngine';
 
 const { render } = useEngine();
@@ -33,4 +33,18 @@ test.each([1080, 2160])('a %ip clip at 720p is as sharp as a canvas would make i
   const [found, wanted] = [contrasts(frameOf(video, 'last')), contrasts(photo)];
   expect(wanted.at(-1)).toBeGreaterThan(20);
   found.forEach((contrast, band) => expect(contrast).toBeGreaterThan(0.97 * wanted[band]));
+});
+
+test('an event that is trimmed out of a quiet clip is as sharp as it would be alone', async () => {
+  const event = makeClip({ audio: null });
+  const quiet = makeClip({ picture: 'color=c=gray', audio: null, seconds: 30 });
+  const whole = scratch('whole.mp4');
+  ffmpeg('-i', quiet, '-i', event, '-filter_complex', 'concat', '-crf', 16, '-preset', 'veryfast', whole);
+
+  async function lossOf(source: string, trimStartMs: number) {
+    const output = scratch('out.mp4');
+    await render({ sources: [source], output, edit: { trimStartMs }, export: { quality: 'medium' } });
+    return meanDifference(pixels(frameOf(output, 'last')), pixels(frameOf(source, 'last')));
+  }
+  expect(await lossOf(whole, 30_000)).toBeLessThan(1.1 * (await lossOf(event, 0)));
 });

@@ -6,6 +6,7 @@ import {
   type Rotation,
   type Size,
   type SourceMs,
+  type Span,
 } from '@video-stamp/model';
 import {
   EncodedPacketSink,
@@ -50,6 +51,12 @@ const SOUND_OVERHANG_S = 0.1;
 
 /** Rounded to the microsecond, so that a frame which starts on the second is not a hair before it. */
 export const toSourceMs = (seconds: number): SourceMs => (Math.round(seconds * 1e6) / 1e3) as SourceMs;
+
+/** Where a span lies in the picture track of a clip without cuts, and how far that is ahead, in seconds. */
+export function trackTimes({ video }: Clip, { start, end }: Span): [from: number, to: number, lead: number] {
+  const lead = video.segments[0]!.from - video.segments[0]!.at;
+  return [start / 1000 + lead, end / 1000 + lead, lead];
+}
 
 // The index of a file that was cut short still lists every frame, and the demuxer would just end early.
 async function assertWhole(file: ReadableFile): Promise<void> {

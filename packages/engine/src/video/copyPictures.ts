@@ -1,14 +1,6 @@
-import {
-  addRotations,
-  toOutputMs,
-  turnSize,
-  type OutputMs,
-  type Rotation,
-  type Stretch,
-  type VideoPlan,
-} from '@video-stamp/model';
+import { addRotations, toOutputMs, turnSize, type OutputMs, type Rotation, type VideoPlan } from '@video-stamp/model';
 import { EncodedPacketSink, EncodedVideoPacketSource, MPEG_TS, type EncodedPacket } from 'mediabunny';
-import { toSourceMs, type Clip } from '../clip/openClip';
+import { toSourceMs, trackTimes, type Clip } from '../clip/openClip';
 import type { Splicer } from '../clip/Splicer';
 import { endOf, SLIVER_S } from '../clip/timeline';
 import { lengthSizeOf } from '../h264/stream';
@@ -61,11 +53,6 @@ async function cleanRun(sink: EncodedPacketSink, from: number, to: number): Prom
 function startsAfresh({ data }: EncodedPacket, lengthSize: number): boolean {
   return !mayHoldLocation(data, lengthSize) && holdsIdr(data, lengthSize);
 }
-
-const trackTimes = ({ video }: Clip, { start, end }: Stretch): [number, number, number] => {
-  const lead = video.segments[0]!.from - video.segments[0]!.at;
-  return [start / 1000 + lead, end / 1000 + lead, lead];
-};
 
 /** Copies the packets as they are, if that gives exactly the frames of the plan and leaves none hidden in the file. */
 export async function copyPictures(

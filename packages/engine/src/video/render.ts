@@ -10,6 +10,7 @@ import { copyPictures } from './copyPictures';
 import { decodeClip } from './decode';
 import { encodePictures } from './encodePictures';
 import { describeClip } from './inspect';
+import { keptBitrate } from './keptBitrate';
 import { pictureEditor } from './pictureEditor';
 import { renderStill } from './renderStill';
 import { startEarly } from './startEarly';
@@ -41,7 +42,8 @@ async function attempt(job: RenderJob, file: ReadableFile, ladder: Ladder, conte
   const overlays = await prepareOverlays(job, { capture, location: info.location }, editor.frame, context, {
     firstShown: stretch.start,
   });
-  const pictures = copied ?? (await encodePictures(decoded!, clip.frameRate, plan, editor, overlays, ladder));
+  const encoding = copied ? plan : planVideo(info, job.export, edit, await keptBitrate(clip, stretch));
+  const pictures = copied ?? (await encodePictures(decoded!, clip.frameRate, encoding, editor, overlays, ladder));
   const sound = await soundOf(clip, plan, io, splicer);
   const tags = videoTags(metadata, captureAt(capture, stretch.start, stretch.speed), job.export);
   const { bytes, notices } = await writeMp4({ pictures, sound, tags, durationMs, splicer }, job.output.uri, context);

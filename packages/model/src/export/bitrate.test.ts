@@ -27,10 +27,15 @@ test('HEVC counts for more, and sound for nothing', () => {
   expect(megabitsOf(clip(6.5, { audio: { codec: 'pcm-s16', channels: 2, bitrate: 1.5e6 } }))).toBe(7);
 });
 
-test('a trim changes nothing, a crop takes its share, and a grid needs more', () => {
+test('a trim alone changes nothing, a crop takes its share, and a grid needs more', () => {
   expect(megabitsOf(clip(6), { trimStartMs: 4000 })).toBe(8.4);
   expect(megabitsOf(clip(6), { crop: { x: 0, y: 0, w: 0.5, h: 1 } })).toBe(4.2);
   expect(megabitsOf(clip(6), { overlays: [{ kind: 'watermark', repeat: 'grid' }] })).toBe(12.6);
+});
+
+test('a trim that is busier than the rest gets more, and a quieter one no less', () => {
+  const keeping = (megabits) => planVideo(clip(5), DEFAULT_EXPORT, EMPTY_EDIT, megabits * 1e6).bitrate / 1e6;
+  expect([1, 10, 50].map(keeping)).toEqual([7, 14, 16]);
 });
 
 test('each quality gives clearly more bits than the one below, whatever the source', () => {

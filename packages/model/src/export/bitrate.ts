@@ -36,18 +36,27 @@ export const pictureBitrateOf = ({ bytes, durationMs, audio }: VideoInfo): numbe
 export const hasGrid = ({ overlays }: EditSpec): boolean =>
   overlays.some((layer) => layer.kind !== 'timestamp' && layer.repeat === 'grid');
 
-/** What the source spent on the part of it that is kept, grown to what H.264 needs at this size and speed. */
-export function neededBitrate(source: VideoInfo, edit: EditSpec, size: Size): number {
+/**
+ * What the source spent on the area that is kept, grown to what H.264 needs at this size and speed. `keptBitrate` is
+ * what it spent within the trim, if that is known: an event in a quiet recording has many times the mean.
+ */
+export function neededBitrate(source: VideoInfo, edit: EditSpec, size: Size, keptBitrate = 0): number {
   const kept = areaOf(framedSize(source, edit, 2));
   const share = (kept / areaOf(source)) * (areaOf(size) / kept) ** 0.6 * edit.speed ** 0.8;
   const growth = OVER_SOURCE * (BEHIND[source.codec] ?? 1) * (hasGrid(edit) ? UNDER_GRID : 1);
-  return pictureBitrateOf(source) * share * growth;
+  return Math.max(pictureBitrateOf(source), keptBitrate) * share * growth;
 }
 
 /** Bits per second for a clip's picture. At high quality it is hard to tell from the source, and not much larger. */
-export function clipBitrate(source: VideoInfo, edit: EditSpec, frames: Frames, quality: Quality): number {
+export function clipBitrate(
+  source: VideoInfo,
+  edit: EditSpec,
+  frames: Frames,
+  quality: Quality,
+  keptBitrate?: number,
+): number {
   const most = mostUseful(frames);
-  const high = clamp(neededBitrate(source, edit, frames.size), Math.min(most, leastSafe(frames)), most);
+  const high = clamp(neededBitrate(source, edit, frames.size, keptBitrate), Math.min(most, leastSafe(frames)), most);
   return Math.round(high * SHARE_OF_HIGH[quality]);
 }
 

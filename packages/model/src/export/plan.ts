@@ -41,7 +41,12 @@ export type VideoPlan = {
 /** A phone's "60" wanders a little above it, and loses no frame for that. */
 export const isTooFast = (frameRate: number): boolean => frameRate > MAX_FRAME_RATE * 1.03;
 
-export function planVideo(source: VideoInfo, { resolution, quality }: ExportOptions, edit: EditSpec): VideoPlan {
+export function planVideo(
+  source: VideoInfo,
+  { resolution, quality }: ExportOptions,
+  edit: EditSpec,
+  keptBitrate?: number,
+): VideoPlan {
   const [whole, framed] = [turnSize(source, edit.rotation), framedSize(source, edit, 2)];
   if (shortSide(framed) < VIDEO_LIMITS.least) throw new ProblemError('crop-too-small', VIDEO_LIMITS);
   const size = toEvenSize(cappedSize(edit.crop ? framed : whole, resolution));
@@ -53,7 +58,7 @@ export function planVideo(source: VideoInfo, { resolution, quality }: ExportOpti
     stretch,
     durationMs: toOutputMs(stretch.end, stretch),
     frameRate,
-    bitrate: clipBitrate(source, edit, { size, frameRate }, quality),
+    bitrate: clipBitrate(source, edit, { size, frameRate }, quality, keptBitrate),
     sound: planSound(source, edit),
     keepsPixels:
       edit.overlays.length === 0 &&
