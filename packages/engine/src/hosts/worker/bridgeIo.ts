@@ -5,6 +5,18 @@ import type { ByteRange, Bytes, Io, WritableFile } from '../../context';
 import { fromBase64, setFromBase64, toBase64 } from './base64';
 import { toBatch } from './batch';
 
+/** One can be made while another crosses and a third is taken in. The app makes a file's changes in their order. */
+const CHUNKS_UNDER_WAY = 3;
+
+/** Starts `carry` on each chunk of a range in turn, and on no more after a failure. */
+async function inChunks(start: number, end: number, carry: (from: number, to: number) => Promise<void>): Promise<void> {
+  let next = start;
+  async function lane(): Promise<void> {
+    while (next < end) await carry(next, (next = Math.min(end, next + CHUNK_BYTES)));
+  }
+  await Promise.all(Array.from({ length: CHUNKS_UNDER_WAY }, lane)).finally(() => (next = end));
+}
+
 /** The files of a phone, which the app reads and writes for us. */
 export function bridgeIo(callApp: Calls<FileCalls>): Io {
   async function read(
@@ -13,12 +25,13 @@ export function bridgeIo(callApp: Calls<FileCalls>): Io {
     end: number,
     bytes: Bytes = new Uint8Array(end - start),
   ): Promise<Bytes> {
-    for (let position = start; position < end;) {
-      const length = Math.min(CHUNK_BYTES, end - position);
-      const { base64 } = await callApp('read', { uri, position, length });
-      if (base64.length === 0) throw new ProblemError('damaged-file');
-      position += setFromBase64(bytes.subarray(position - start), base64);
-    }
+    await inChunks(start, end, async (from, to) => {
+      for (let position = from; position < to;) {
+        const { base64 } = await callApp('read', { uri, position, length: to - position });
+        if (base64.length === 0) throw new ProblemError('damaged-file');
+        position += setFromBase64(bytes.subarray(position - start, to - start), base64);
+      }
+    });
     return bytes;
   }
 
@@ -26,15 +39,13 @@ export function bridgeIo(callApp: Calls<FileCalls>): Io {
     let size = 0;
     async function write(position: number, bytes: Bytes): Promise<void> {
       if (position > size) await write(size, new Uint8Array(position - size));
-      for (let at = position; at < position + bytes.length;) {
-        const patching = at < size;
-        const length = patching ? Math.min(CHUNK_BYTES, size - at) : CHUNK_BYTES;
-        const chunk = bytes.subarray(at - position, at - position + length);
-        const base64 = toBase64(chunk);
-        await (patching ? callApp('patch', { uri, position: at, base64 }) : callApp('append', { uri, base64 }));
-        at += chunk.length;
-        size = Math.max(size, at);
-      }
+      const end = position + bytes.length;
+      const textOf = (from: number, to: number): string => toBase64(bytes.subarray(from - position, to - position));
+      await inChunks(position, Math.min(size, end), (from, to) =>
+        callApp('patch', { uri, position: from, base64: textOf(from, to) }),
+      );
+      await inChunks(size, end, (from, to) => callApp('append', { uri, base64: textOf(from, to) }));
+      size = Math.max(size, end);
     }
     async function appendFrom(source: string, pieces: (ByteRange | Bytes)[]): Promise<void> {
       const batch: typeof pieces = [];
