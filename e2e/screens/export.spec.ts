@@ -9,12 +9,6 @@ const tags = { DateTimeOriginal: '2024:03:05 23:07:00' };
 
 const exportsOf = async (page: Page) => (await storedFiles(page)).filter((path) => path.includes('/exports/'));
 
-async function backToProjects(page: Page) {
-  await button(page, 'Back').click();
-  await button(page, 'Back').click();
-  await openTab(page, 'Projects');
-}
-
 const renameStored = (page: Page, path: string, name: string) =>
   page.evaluate(
     async ([parts, name]) => {
@@ -98,7 +92,7 @@ test('a failed export gives its reason, which the project keeps, and Retry finis
   await expect(page.getByText('The export failed. Original file missing.')).toBeVisible();
 
   await renameStored(page, source.replace(/[^/]+$/, 'away'), basename(source));
-  await backToProjects(page);
+  await button(page, 'See your projects').click();
   await expect(page.getByRole('listitem')).toContainText('Export failed');
   await page.getByRole('listitem').getByRole('button', { name: 'Open' }).click();
   await openExport(page);

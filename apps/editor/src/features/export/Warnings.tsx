@@ -8,6 +8,7 @@ import { problemText } from '../../i18n';
 import { noticeTexts } from '../../i18n/byFiles';
 import type { ExportStore } from './ExportStore';
 import { LowSpace } from './LowSpace';
+import { useToProjects } from './useToProjects';
 
 /** Each notice once, however many stamps or photos gave it. */
 export const Notices = ({ notices }: { notices: readonly Notice[] }): ReactElement[] =>
@@ -17,10 +18,16 @@ export const Notices = ({ notices }: { notices: readonly Notice[] }): ReactEleme
 export const Warnings = observer(function Warnings({ store }: { store: ExportStore }): ReactElement {
   const { t } = useTranslation('exporting');
   const navigation = useNavigation();
+  const toProjects = useToProjects();
   const { state, project, forecast } = store;
   return (
     <>
-      {state.status === 'failed' && <Banner kind="error" text={t('failed', { reason: problemText(state.problem) })} />}
+      {state.status === 'failed' &&
+        (state.problem.code === 'source-missing' ? (
+          <Banner kind="error" text={t('failed', { reason: t('findOriginal') })} action={toProjects} />
+        ) : (
+          <Banner kind="error" text={t('failed', { reason: problemText(state.problem) })} />
+        ))}
       {store.lacksTime && (
         <Banner
           kind="error"

@@ -27,6 +27,7 @@ export const exporting = {
     minutes_one: 'About {{count}} minute left',
     minutes_other: 'About {{count}} minutes left',
   },
+  findOriginal: 'Original file missing. Open the project again to find it.',
   failed: 'The export failed. {{reason}}',
   lower: { title: 'Export at a lower resolution?', confirm: 'Export smaller' },
   leave: {
