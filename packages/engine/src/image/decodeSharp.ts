@@ -2,7 +2,7 @@ import type { Size } from '@video-stamp/model';
 import type { Io } from '../context';
 import { createCanvas } from '../draw/canvas';
 import { shrink, type Pixels } from '../pixels/shrink';
-import type { Reduced, StoredImage } from './format';
+import type { StoredImage } from './format';
 import { fitsOneCanvas } from './strips';
 
 /** How much larger than the result a rough copy must be for its softness not to show. */
@@ -10,7 +10,7 @@ const MARGIN = 1.35;
 /** Twice 1080p each way. A few copies of this size are held at once. */
 const MOST_PIXELS = 3840 * 2160;
 
-function pixelsOf(image: Reduced['image'], { width, height }: Size): Pixels {
+function pixelsOf(image: ImageBitmap, { width, height }: Size): Pixels {
   try {
     const context = createCanvas({ width, height });
     context.drawImage(image, 0, 0);
@@ -40,7 +40,9 @@ export async function decodeSharp(stored: StoredImage, size: Size, io: Io): Prom
   const reduced = await stored.decodeReduced?.(times(size, MARGIN), between);
   const { image, extent } = reduced ?? { image: await stored.decode(between, io), extent: between };
   const whole = { width: Math.ceil(extent.width), height: Math.ceil(extent.height) };
-  const { data } = shrink(pixelsOf(image, whole), extent, size);
+  // Chromium keeps a copy of each `VideoFrame` that is drawn on a canvas, up to half a gigabyte of them.
+  const bitmap = await createImageBitmap(image).finally(() => image.close());
+  const { data } = shrink(pixelsOf(bitmap, whole), extent, size);
   return createImageBitmap(
     new ImageData(new Uint8ClampedArray(data.buffer, 0, data.byteLength), size.width, size.height),
   );
