@@ -115,7 +115,7 @@ onDevice('a killed batch goes on when the app is next opened, and Cancel keeps w
 onDevice('memory is flat from 50 to 500 files', async ({ device }) => {
   onDevice.skip(!CAN_MEASURE_MEMORY);
   onDevice.setTimeout(1_200_000);
-  const photos = makePhotos(500, { size: '1280x720', picture: 'mandelbrot=start_scale=0.02' });
+  const photos = makePhotos(500, { size: '4032x3024', picture: 'mandelbrot' });
   const measure = async (count: number) => {
     const page = await device.start();
     let peak = 0;

@@ -8,9 +8,12 @@ addEventListener('message', ({ data }: MessageEvent<BlockGrid | Band>) => {
   if ('scan' in data) {
     rewriter = new ScanRewriter(data);
     if (!rewriter.findBlocks()) rewriter = null;
-    return postMessage(rewriter !== null);
+    return postMessage({ answer: rewriter !== null });
   }
   // The first bands are sent before that answer is heard.
   const bytes = rewriter?.write(data) ?? new Uint8Array();
-  postMessage(bytes, [bytes.buffer]);
+  // This thread makes so few objects that it seldom collects, so used buffers go to the engine's, which often does.
+  const used = [...data.inks.map(({ pixels }) => pixels), ...(rewriter?.isLast(data) ? rewriter.buffers : [])];
+  const buffers = [bytes, ...used].map(({ buffer }) => buffer as ArrayBuffer);
+  postMessage({ answer: bytes, buffers }, buffers);
 });

@@ -6,9 +6,12 @@ import { nextFull } from '../segments';
 /** With the bits of a byte that is not full yet, this many fit in a word. */
 const MOST_AT_ONCE = 24;
 
+/** A thread writes one scan at a time, so each writer takes over the room of the one before. */
+let room = new DataView(new ArrayBuffer(0));
+
 /** Writes a scan. Tables of `codes` are from `codesBySymbol`, and tokens from `tokenOf`. */
 export class BitWriter {
-  private view = new DataView(new ArrayBuffer(0));
+  private view = room;
   private at = 0;
   /** The last bits written, and how many of them are in a byte that is not full yet. */
   private pending = 0;
@@ -19,7 +22,7 @@ export class BitWriter {
     if (needed <= this.view.byteLength) return;
     const larger = new Uint8Array(Math.ceil(1.5 * needed));
     larger.set(new Uint8Array(this.view.buffer, 0, this.at));
-    this.view = new DataView(larger.buffer);
+    this.view = room = new DataView(larger.buffer);
   }
 
   putToken(codes: Int32Array, zeros: number, token: number): void {

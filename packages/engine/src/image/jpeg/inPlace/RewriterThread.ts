@@ -22,7 +22,7 @@ export class RewriterThread implements Disposable {
   private fault: Error | undefined;
 
   private constructor(private readonly worker: Worker) {
-    worker.onmessage = ({ data }) => this.waiting.shift()?.resolve(data);
+    worker.onmessage = ({ data }: MessageEvent<{ answer: unknown }>) => this.waiting.shift()?.resolve(data.answer);
     worker.onerror = (event) => {
       // It would otherwise reach the engine's own handler, which stops every call.
       event.preventDefault();

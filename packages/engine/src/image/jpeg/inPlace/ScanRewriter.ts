@@ -54,8 +54,9 @@ export class ScanRewriter {
   }
 
   /** The scan's bytes for the next band. */
-  write({ top, height, inks }: Band): Bytes {
-    const { unit, size } = this.grid;
+  write(band: Band): Bytes {
+    const { top, height, inks } = band;
+    const { unit } = this.grid;
     for (let row = top / unit.height; row < Math.min(this.rows, (top + height) / unit.height); row++) {
       const y = row * unit.height;
       this.writeRow(
@@ -63,8 +64,19 @@ export class ScanRewriter {
         inks.filter((ink) => y >= ink.y && y < ink.y + ink.height),
       );
     }
-    if (top + height >= size.height) this.writer.end();
+    if (this.isLast(band)) this.writer.end();
     return this.writer.take();
+  }
+
+  /** The large buffers that it needs until the last band is written. */
+  get buffers(): ArrayBufferView[] {
+    const { dc, starts, lengths } = this.index;
+    const tables = this.walker.parts.flatMap((part) => [part.dc.full, part.ac.full]);
+    return [this.grid.scan.coded, this.walker.bits.view, dc, starts, lengths, ...tables];
+  }
+
+  isLast({ top, height }: Band): boolean {
+    return top + height >= this.grid.size.height;
   }
 
   private writeRow(row: number, inks: Ink[]): void {
