@@ -1,10 +1,11 @@
 import { expect, test } from 'vitest';
 import { makeClip } from '../support/fixtures';
-import { frameOf, meanDifference, pixels } from '../support/readers';
+import { fileOfPicture, frameOf, meanDifference, pixels } from '../support/readers';
 import { ffmpeg, scratch } from '../support/tools';
 import { useEngine } from '../support/useEngine';
 
-const { render } = useEngine();
+const running = useEngine();
+const { render } = running;
 
 /** Of the stripes in each band from the top down, in pixels of the export. */
 const PERIODS = [12, 6, 4, 3];
@@ -26,9 +27,11 @@ test.each([1080, 2160])('a %ip clip at 720p is as sharp as a canvas would make i
     audio: null,
     args: ['-vf', `geq=lum='128+60*sin(2*PI*X/(${period}))':cb=128:cr=128`],
   });
-  const [video, photo] = [scratch('small.mp4'), scratch('small.png')];
+  const video = scratch('small.mp4');
   await render({ sources: [clip], output: video, export: { resolution: '720p' } });
-  await render({ sources: [frameOf(clip)], output: photo, export: { resolution: '720p' } });
+  // A photo's preview is scaled by the browser.
+  const within = { width: 1280, height: 720 };
+  const photo = fileOfPicture(await running.engine.frame({ uri: frameOf(clip), atMs: 0, within }));
 
   const [found, wanted] = [contrasts(frameOf(video, 'last')), contrasts(photo)];
   expect(wanted.at(-1)).toBeGreaterThan(20);
