@@ -1,4 +1,5 @@
 import { ProblemError } from '@video-stamp/model';
+import { folderOpener } from '../../client/folderOpener';
 import type { Io } from '../../context';
 import { fetchAsset } from './fetchAsset';
 
@@ -13,11 +14,11 @@ async function withProblems<Result>(run: () => Result | Promise<Result>): Promis
   }
 }
 
+const openFolder = folderOpener(() => navigator.storage.getDirectory());
+
 async function locate(uri: string, create: boolean): Promise<{ folder: FileSystemDirectoryHandle; name: string }> {
-  const names = uri.split('/');
-  let folder = await navigator.storage.getDirectory();
-  for (const name of names.slice(0, -1)) folder = await folder.getDirectoryHandle(name, { create });
-  return { folder, name: names.at(-1) ?? '' };
+  const cut = uri.lastIndexOf('/') + 1;
+  return { folder: await openFolder(uri.slice(0, cut), { create }), name: uri.slice(cut) };
 }
 
 async function storedAt(uri: string): Promise<File> {
