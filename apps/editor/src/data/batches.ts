@@ -2,7 +2,7 @@ import type { Model } from '@nozbe/watermelondb';
 import type { EditSpec } from '@video-stamp/model';
 import { choiceColumns, exportColumns, fileColumns, readItem, type ItemColumns } from './batchColumns';
 import type { BatchItem, ItemChoices, ItemExport, OpenedItem } from './batches.types';
-import { batch, table, write } from './database';
+import { batch, table, write, type Saving } from './database';
 import { parseJson } from './parseJson';
 import { editColumns, stateColumns, type ProjectColumns } from './projectColumns';
 import type { ItemFile, ProjectSource } from './projects.types';
@@ -55,13 +55,13 @@ export const batches = {
   },
 
   /** Changes the given fields of each item, by its id. All or none. */
-  setExports: (changes: ReadonlyMap<string, Partial<ItemExport>>): Promise<void> =>
+  setExports: (changes: ReadonlyMap<string, Partial<ItemExport>>, saving?: Saving): Promise<void> =>
     write(async () => {
       const rows = await Promise.all([...changes.keys()].map(itemRows.find));
       await batch(
         rows.flatMap((row) => (row ? [row.prepareUpdate(() => row.assign(exportColumns(changes.get(row.id)!)))] : [])),
       );
-    }),
+    }, saving),
 
   /** Undefined until some are saved. */
   exportOptions: async (projectId: string): Promise<unknown> =>

@@ -72,11 +72,15 @@ export function table<C extends Columns>(name: string): Table<C> {
 /** Single JSON values by key, kept beside the tables. Change them only inside `write`. */
 export const values = database.localStorage;
 
-/** Runs `work` after every earlier write, and resolves when its changes are on disk. */
-export async function write<T>(work: () => Promise<T>): Promise<T> {
+/** `soon` is for a change that does no harm if a kill loses it. */
+export type Saving = 'now' | 'soon';
+
+/** Runs `work` after every earlier write. Saved `now`, its changes are on disk when it resolves. */
+export async function write<T>(work: () => Promise<T>, saving: Saving = 'now'): Promise<T> {
   await store.claim();
   const result = await database.write(work);
-  await store.flush(database);
+  if (saving === 'now') await store.flush(database);
+  else store.flushSoon(database);
   return result;
 }
 

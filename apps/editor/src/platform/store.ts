@@ -8,4 +8,5 @@ export const store: Store = {
   claim: async () => {},
   // SQLite has committed a write by the time that it resolves.
   flush: async () => {},
+  flushSoon: () => undefined,
 };

@@ -9,4 +9,6 @@ export type Store = {
   claim(): Promise<void>;
   /** Resolves when every finished write is on disk. */
   flush(database: Database): Promise<void>;
+  /** Puts them there within moments, together with the writes that follow. */
+  flushSoon(database: Database): void;
 };

@@ -11,6 +11,10 @@ function toError(failure: unknown): unknown {
   return cause?.name === 'QuotaExceededError' ? new ProblemError('no-space', undefined, { cause }) : (cause ?? failure);
 }
 
+/** LokiJS writes a hundred rows out for each that changes, which is too much for every file of a batch. */
+const SOON_MS = 2000;
+let isDue = false;
+
 export const store: Store = {
   open: (options) =>
     new LokiJSAdapter({
@@ -29,4 +33,14 @@ export const store: Store = {
       const save = (loki: Loki): void => loki.saveDatabase((error) => (error ? reject(toError(error)) : resolve()));
       database.adapter.unsafeExecute({ loki: save }).catch(reject);
     }),
+
+  flushSoon(database) {
+    if (isDue) return;
+    isDue = true;
+    setTimeout(() => {
+      isDue = false;
+      // The next write that waits for the disk meets the failure.
+      store.flush(database).catch(() => undefined);
+    }, SOON_MS);
+  },
 };

@@ -156,6 +156,9 @@ export class BatchExportStore {
         await exportRows(waiting, recipe, {
           signal,
           allowLowerResolution,
+          // A file whose record is lost is made again in the same place. After a kill, though, each record tells
+          // which file is to blame for the next.
+          saving: mode === 'resume' ? 'now' : 'soon',
           onProgress: (fraction) => onProgress(before + fraction * (1 - before)),
           onDone: save,
         });

@@ -3,6 +3,7 @@ import { compareShallow, computed, makeObservable, observableRef, runInAction } 
 import { batches } from '../../../data/batches';
 import type { BatchItem, ItemExport } from '../../../data/batches.types';
 import { recordOf } from '../../../data/batchQueue';
+import type { Saving } from '../../../data/database';
 import type { Task } from './tasks';
 
 export const WAITING: ItemExport = {
@@ -78,9 +79,9 @@ export class Row {
 
 export type TaskRow = Row & { task: Task };
 
-/** Writes one change to each row. A row shows it only once it is on disk. */
-export async function record(rows: readonly Row[], change: Partial<ItemExport>): Promise<void> {
+/** Writes one change to each row. A row shows it only once it is stored. */
+export async function record(rows: readonly Row[], change: Partial<ItemExport>, saving?: Saving): Promise<void> {
   if (rows.length === 0) return;
-  await batches.setExports(new Map(rows.map(({ item }) => [item.id, change])));
+  await batches.setExports(new Map(rows.map(({ item }) => [item.id, change])), saving);
   runInAction(() => rows.forEach((row) => (row.stored = { ...row.stored, ...change })));
 }

@@ -2,6 +2,7 @@ import { effortOf, ProblemError, runBatch, toProblem } from '@video-stamp/model'
 import { runInAction } from 'mobx';
 import type { ItemExport } from '../../../data/batches.types';
 import type { ItemRecord, Recipe } from '../../../data/batchQueue';
+import type { Saving } from '../../../data/database';
 import { withSecondChance } from '../../../editing/withSecondChance';
 import { engine } from '../../../platform/engine';
 import { files } from '../../../platform/files';
@@ -12,6 +13,7 @@ import { jobOf } from './tasks';
 type Options = {
   signal: AbortSignal;
   allowLowerResolution: boolean;
+  saving: Saving;
   onProgress(fraction: number): void;
   /** Called once a file's export is recorded. */
   onDone(row: TaskRow): Promise<void>;
@@ -21,7 +23,7 @@ type Options = {
 export async function exportRows(
   rows: readonly TaskRow[],
   recipe: Recipe,
-  { signal, allowLowerResolution, onProgress, onDone }: Options,
+  { signal, allowLowerResolution, saving, onProgress, onDone }: Options,
 ): Promise<void> {
   const effort = ({ task }: TaskRow): number => effortOf(task.source.info);
   const total = rows.reduce((sum, row) => sum + effort(row), 0);
@@ -72,7 +74,7 @@ export async function exportRows(
       async onSettled(row, outcome) {
         const result = outcome.status === 'done' ? outcome.result : failure(row, outcome.error);
         if (result.error?.code === 'interrupted') throw new ProblemError('interrupted');
-        await record([row], result);
+        await record([row], result, saving);
         if (row.status === 'done') await onDone(row);
         advance(row, null);
       },
