@@ -18,8 +18,8 @@ const clip = (megabits, more = {}) => ({
 const megabitsOf = (source, edit = {}, options = {}) =>
   planVideo(source, { ...DEFAULT_EXPORT, ...options }, { ...EMPTY_EDIT, ...edit }).bitrate / 1e6;
 
-test('1080p30 gets a little more than its source, from 4 to 16 Mb/s', () => {
-  expect([1, 5, 10, 50].map((megabits) => megabitsOf(clip(megabits)))).toEqual([4, 7, 14, 16]);
+test('1080p30 gets a little more than its source, from 4 to 12 Mb/s', () => {
+  expect([1, 5, 8, 50].map((megabits) => megabitsOf(clip(megabits)))).toEqual([4, 7, 11.2, 12]);
 });
 
 test('HEVC counts for more, and sound for nothing', () => {
@@ -30,7 +30,7 @@ test('HEVC counts for more, and sound for nothing', () => {
 test('a trim alone changes nothing, a crop takes its share, and a grid needs more', () => {
   expect(megabitsOf(clip(6), { trimStartMs: 4000 })).toBe(8.4);
   expect(megabitsOf(clip(6), { crop: { x: 0, y: 0, w: 0.5, h: 1 } })).toBe(4.2);
-  expect(megabitsOf(clip(6), { overlays: [{ kind: 'watermark', repeat: 'grid' }] })).toBe(12.6);
+  expect(megabitsOf(clip(5), { overlays: [{ kind: 'watermark', repeat: 'grid' }] })).toBe(10.5);
 });
 
 test('a trim that is busier than the rest gets more, and a quieter one no less', () => {

@@ -7,7 +7,7 @@ import type { Quality } from './job';
 type Frames = { size: Size; frameRate: number };
 
 /** Bits per second at high quality, for 1080p at 30 frames a second. */
-const AT_1080P30 = { least: 4e6, most: 16e6 };
+const AT_1080P30 = { least: 4e6, most: 12e6 };
 /** Below this a stamp's own edges would suffer. */
 const LEAST = 200e3;
 
