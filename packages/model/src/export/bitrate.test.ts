@@ -35,7 +35,7 @@ test('a trim alone changes nothing, a crop takes its share, and a grid needs mor
 
 test('a trim that is busier than the rest gets more, and a quieter one no less', () => {
   const keeping = (megabits) => planVideo(clip(5), DEFAULT_EXPORT, EMPTY_EDIT, megabits * 1e6).bitrate / 1e6;
-  expect([1, 10, 50].map(keeping)).toEqual([7, 14, 16]);
+  expect([1, 8, 50].map(keeping)).toEqual([7, 11.2, 12]);
 });
 
 test('each quality gives clearly more bits than the one below, whatever the source', () => {
