@@ -22,7 +22,7 @@ const remember = (layer, picture = PHOTO) => lastStyle.remember({ ...EMPTY_EDIT,
 const markFor = async (id) => (await lastStyle.marksFor(id)).overlays[0];
 function imageIn(folder, contents) {
   phone.choice = [{ name: 'logo.png', contents, type: 'image' }];
-  return pickImage(folder);
+  return pickImage(folder, () => {});
 }
 
 beforeEach(async () => {

@@ -25,7 +25,7 @@ const failure = (code) => ({ problem: { code } });
 
 async function draftWith(contents) {
   phone.choice = [{ name: 'logo.png', contents, type: 'image' }];
-  const layers = [{ kind: 'image', size: 0.5, imageUri: await pickImage(DRAFT_IMAGES_FOLDER) }];
+  const layers = [{ kind: 'image', size: 0.5, imageUri: await pickImage(DRAFT_IMAGES_FOLDER, () => {}) }];
   return { name: ' Shop ', design: { layers }, placement };
 }
 
