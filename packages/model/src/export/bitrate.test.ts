@@ -31,6 +31,7 @@ test('a trim alone changes nothing, a crop takes its share, and a grid needs mor
   expect(megabitsOf(clip(6), { trimStartMs: 4000 })).toBe(8.4);
   expect(megabitsOf(clip(6), { crop: { x: 0, y: 0, w: 0.5, h: 1 } })).toBe(4.2);
   expect(megabitsOf(clip(5), { overlays: [{ kind: 'watermark', repeat: 'grid' }] })).toBe(10.5);
+  expect(megabitsOf(clip(50), { overlays: [{ kind: 'watermark', repeat: 'grid' }] })).toBe(18);
 });
 
 test('a trim that is busier than the rest gets more, and a quieter one no less', () => {

@@ -55,7 +55,7 @@ export function clipBitrate(
   quality: Quality,
   keptBitrate?: number,
 ): number {
-  const most = mostUseful(frames);
+  const most = mostUseful(frames) * (hasGrid(edit) ? UNDER_GRID : 1);
   const high = clamp(neededBitrate(source, edit, frames.size, keptBitrate), Math.min(most, leastSafe(frames)), most);
   return Math.round(high * SHARE_OF_HIGH[quality]);
 }
