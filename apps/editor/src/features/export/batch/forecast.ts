@@ -1,11 +1,4 @@
-import {
-  RESOLUTIONS,
-  stampsOf,
-  stampStart,
-  type ExportOptions,
-  type Notice,
-  type OutputFormat,
-} from '@video-stamp/model';
+import { lacksTime, RESOLUTIONS, type ExportOptions, type Notice, type OutputFormat } from '@video-stamp/model';
 import { forecast, type Forecast } from '../forecast';
 import type { Batch } from './Batch';
 
@@ -32,8 +25,6 @@ export function batchForecast({ project, tasks: rows }: Batch, options: ExportOp
     formats: [...new Set(tasks.map(({ output }) => output.format))],
     largest: each.map(({ plan }) => plan.size).sort((a, b) => b.width * b.height - a.width * a.height)[0],
     files: each,
-    timeless: tasks.filter(({ source, edit }) =>
-      stampsOf(edit).some(({ style }) => !stampStart(style, source.info.capture)),
-    ).length,
+    timeless: tasks.filter(({ source, edit }) => lacksTime(edit, [source.info.capture])).length,
   };
 }
