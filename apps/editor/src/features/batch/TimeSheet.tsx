@@ -19,10 +19,13 @@ export function TimeSheet({ batch, index, onClose }: Props): ReactElement {
   const typed = draft ?? (start ? toTypedTime(start, zone, deviceZone) : { date: '', time: '' });
   const [nowMs] = useState(Date.now);
   const reading = draft && readTypedTime(draft, zone, deviceZone, nowMs);
-  const { error, setTyping } = useTimeError(typed, reading && 'fault' in reading ? reading.fault : null);
+  const field = useTimeError(
+    { value: typed, onChange: setDraft },
+    reading && 'fault' in reading ? reading.fault : null,
+  );
 
   const finish = (): void => {
-    if (reading && 'fault' in reading) return setTyping(false);
+    if (reading && 'fault' in reading) return field.onSettle();
     if (reading) batch.setTime(index, reading.epochMs);
     onClose();
   };
@@ -32,14 +35,8 @@ export function TimeSheet({ batch, index, onClose }: Props): ReactElement {
       <Text tone="muted" numberOfLines={1} ellipsizeMode="middle">
         {batch.files[index]?.name}
       </Text>
-      <DateTimeField
-        value={typed}
-        error={error}
-        onChange={(next) => {
-          setTyping(true);
-          setDraft(next);
-        }}
-      />
+      {/* An error on leaving a field would move Cancel from under the finger. */}
+      <DateTimeField {...field} onSettle={undefined} />
       <Button variant="quiet" label={t('common:cancel')} onPress={onClose} />
     </Sheet>
   );

@@ -30,7 +30,8 @@ export const ClockSheet = observer(function ClockSheet({ stamp, capture, onClose
   const { draft, amount, time } = form;
   const { precision } = capture.moment;
   const fault = draft && 'fault' in draft.reading ? draft.reading.fault : null;
-  const { error, setTyping } = useTimeError(time, draft?.time && fault !== 'no-amount' ? fault : null);
+  const timeFault = draft?.time && fault !== 'no-amount' ? fault : null;
+  const timeField = useTimeError({ value: time, onChange: (next) => form.typeTime(next) }, timeFault);
   const amountError = draft?.amount && fault ? t(`fault.${fault}`) : undefined;
   const close = (): void => {
     stamp.editor.settle();
@@ -45,15 +46,7 @@ export const ClockSheet = observer(function ClockSheet({ stamp, capture, onClose
       )}
       {precision !== 'day' && (
         <Named name={t(`clock.trueTime.${stamp.style.zone}`)}>
-          <DateTimeField
-            value={time}
-            error={error}
-            onChange={(next) => {
-              setTyping(true);
-              form.typeTime(next);
-            }}
-            onSettle={() => setTyping(false)}
-          />
+          <DateTimeField {...timeField} />
         </Named>
       )}
       <Named name={t(precision === 'day' ? 'clock.shiftDay' : 'clock.shift')}>

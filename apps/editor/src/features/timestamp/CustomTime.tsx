@@ -13,21 +13,13 @@ export const CustomTime = observer(function CustomTime({ stamp }: { stamp: Times
 
   // Fields that were never filled are no mistake.
   const untouched = !stamp.start && typed.date === '' && typed.time === '';
-  const { error, setTyping } = useTimeError(typed, untouched ? null : fault);
+  const field = useTimeError(
+    { value: typed, onChange: stamp.type, onSettle: stamp.editor.settle },
+    untouched ? null : fault,
+  );
   return (
     <>
-      <DateTimeField
-        value={typed}
-        error={error}
-        onChange={(next) => {
-          setTyping(true);
-          stamp.type(next);
-        }}
-        onSettle={() => {
-          setTyping(false);
-          stamp.editor.settle();
-        }}
-      />
+      <DateTimeField {...field} />
       {repeat && (
         <Banner
           kind="info"
