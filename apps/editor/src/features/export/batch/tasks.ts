@@ -22,6 +22,8 @@ import type { Project, ProjectSource } from '../../../data/projects.types';
 export type Task = Readonly<{
   source: ProjectSource;
   edit: EditSpec;
+  /** The shared edit was checked when it was read, but a file's own changes to it were not. */
+  isAdjusted: boolean;
   counter: Counter;
   name: string;
   /** The same at every run, so the app's folder never holds a file twice. */
@@ -45,17 +47,28 @@ export function tasksOf(project: Project, items: readonly BatchItem[]): (Task | 
     const output = { uri: batchOutputPath(project.id, order, name), format };
     // Leaving a file out renumbers the others, which only matters where the number is printed.
     const printed = stampsOf(edit).some(({ style }) => style.showCounter) ? counter : null;
-    return { source, edit, counter, name, output, key: JSON.stringify([adjustments, printed]) };
+    return {
+      source,
+      edit,
+      isAdjusted: adjustments !== null,
+      counter,
+      name,
+      output,
+      key: JSON.stringify([adjustments, printed]),
+    };
   });
 }
 
-export const jobOf = ({ source, edit, counter, output }: Task, { options, isPro, language }: Recipe): RenderJob =>
+export const jobOf = (
+  { source, edit, isAdjusted, counter, output }: Task,
+  { options, isPro, language }: Recipe,
+): RenderJob =>
   allowedJob(
     { isPro },
     {
       sources: [toJobSource(source)],
       output,
-      edit: parseEdit(edit),
+      edit: isAdjusted ? parseEdit(edit) : edit,
       export: options,
       language,
       counter,
