@@ -4,11 +4,15 @@ import { palettes, type Palette } from './tokens';
 
 // Not `useColorScheme`: on the web it reads the media query at every render, and then Chromium can drop its change event.
 let scheme = Appearance.getColorScheme();
-Appearance.addChangeListener(({ colorScheme }) => (scheme = colorScheme));
+const listeners = new Set<() => void>();
+Appearance.addChangeListener(({ colorScheme }) => {
+  scheme = colorScheme;
+  for (const listener of listeners) listener();
+});
 
-function subscribe(onChange: () => void): () => void {
-  const subscription = Appearance.addChangeListener(onChange);
-  return () => subscription.remove();
+function subscribe(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
 }
 
 const current = (): Palette => palettes[scheme === 'light' ? 'light' : 'dark'];

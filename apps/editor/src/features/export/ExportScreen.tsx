@@ -1,4 +1,3 @@
-import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -9,18 +8,31 @@ import { holdProject } from '../../editing/holdProject';
 import type { ScreenProps } from '../../navigation';
 import { BatchExport } from './batch/BatchExport';
 import { DonePanel } from './DonePanel';
-import { ExportStore } from './ExportStore';
+import { ExportStore, type ExportState, type Figures } from './ExportStore';
 import { Gone } from './Gone';
 import { OptionsPanel } from './OptionsPanel';
 import { Actions, Panel } from './Panel';
 import { PreviewStage } from './PreviewStage';
 import { Progress } from './Progress';
+import { useCalmly } from './useCalmly';
 import { useProject } from './useProject';
 
-const Step = observer(function Step({ store }: { store: ExportStore }): ReactElement {
-  const { t } = useTranslation(['exporting', 'common']);
-  const { state } = store;
-  const cancel = (): void => store.cancel();
+const PROGRESS_EVERY_MS = 200;
+
+type Props = { store: ExportStore };
+
+const stateOf = ({ state }: ExportStore): ExportState => state;
+const figuresOf = ({ figures }: ExportStore): Figures => figures;
+
+function Working({ store }: Props): ReactElement {
+  const { t } = useTranslation('exporting');
+  const figures = useCalmly(store, figuresOf, PROGRESS_EVERY_MS);
+  return <Progress title={t('working')} {...figures} leaveText={t('leave.text')} onLeave={() => store.cancel()} />;
+}
+
+function Step({ store }: Props): ReactElement {
+  const { t } = useTranslation();
+  const state = useCalmly(store, stateOf);
   switch (state.status) {
     case 'draft':
     case 'failed':
@@ -30,23 +42,17 @@ const Step = observer(function Step({ store }: { store: ExportStore }): ReactEle
         <Panel
           actions={
             <Actions>
-              <Button label={t('common:cancel')} onPress={cancel} />
+              <Button label={t('cancel')} onPress={() => store.cancel()} />
             </Actions>
           }
         >
-          <Progress
-            title={t('working')}
-            progress={state.progress}
-            leftMs={state.leftMs}
-            leaveText={t('leave.text')}
-            onLeave={cancel}
-          />
+          <Working store={store} />
         </Panel>
       );
     case 'done':
       return <DonePanel projectId={store.project.id} result={state.result} delivery={state.delivery} />;
   }
-});
+}
 
 function Export({ project }: { project: Project }): ReactElement {
   const [store] = useState(() => new ExportStore(project));

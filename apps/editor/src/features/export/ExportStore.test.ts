@@ -89,7 +89,7 @@ test.each([
   cancelled.onProgress(0.9);
   await end(cancelled);
 
-  expect(store.state).toMatchObject({ status: 'exporting', progress: 0.2 });
+  expect([store.state.status, store.figures.progress]).toEqual(['exporting', 0.2]);
   expect(await storedState(store)).toEqual({ status: 'exporting' });
   expect(gallery.save).not.toHaveBeenCalled();
   expect(remove.mock.calls).toEqual(Array(removals).fill([cancelled.job.output.uri]));

@@ -13,7 +13,7 @@ import { Warnings } from './Warnings';
 
 export const OptionsPanel = observer(function OptionsPanel({ store }: { store: ExportStore }): ReactElement {
   const { t } = useTranslation(['exporting', 'slideshow']);
-  const { project, options, forecast, state } = store;
+  const { project, options, forecast, problem } = store;
   const { plan } = forecast;
   const facts: string[] = [t('pixels', plan.size)];
   if (plan.kind === 'video') facts.push(t(`length.${plan.sound.kind}`, { length: lengthText(plan.durationMs) }));
@@ -21,7 +21,7 @@ export const OptionsPanel = observer(function OptionsPanel({ store }: { store: E
     const sound = project.show?.settings.musicUri ? 'music' : 'silent';
     facts.push(t(`slideshow:length.${sound}`, { length: lengthText(plan.durationMs) }));
   }
-  const start = t(state.status === 'failed' ? 'retry' : 'start');
+  const start = t(problem ? 'retry' : 'start');
   return (
     <Panel
       actions={
@@ -31,9 +31,9 @@ export const OptionsPanel = observer(function OptionsPanel({ store }: { store: E
       }
     >
       <Warnings store={store} />
-      {state.status === 'failed' && state.asksToLower && (
+      {problem && store.asksToLower && (
         <LowerResolutionDialog
-          text={problemText(state.problem)}
+          text={problemText(problem)}
           onAllow={() => void store.start({ allowLowerResolution: true })}
           onRefuse={() => store.refuseToLower()}
         />

@@ -19,15 +19,17 @@ export const Warnings = observer(function Warnings({ store }: { store: ExportSto
   const { t } = useTranslation('exporting');
   const navigation = useNavigation();
   const toProjects = useToProjects();
-  const { state, project, forecast } = store;
+  const { problem, project, forecast } = store;
+  const isMissing = problem?.code === 'source-missing';
   return (
     <>
-      {state.status === 'failed' &&
-        (state.problem.code === 'source-missing' ? (
-          <Banner kind="error" text={t('failed', { reason: t('findOriginal') })} action={toProjects} />
-        ) : (
-          <Banner kind="error" text={t('failed', { reason: problemText(state.problem) })} />
-        ))}
+      {problem && (
+        <Banner
+          kind="error"
+          text={t('failed', { reason: isMissing ? t('findOriginal') : problemText(problem) })}
+          action={isMissing ? toProjects : undefined}
+        />
+      )}
       {store.lacksTime && (
         <Banner
           kind="error"

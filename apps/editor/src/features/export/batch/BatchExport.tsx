@@ -1,5 +1,4 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { Header } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
 import type { Project } from '../../../data/projects.types';
 import { holdProject } from '../../../editing/holdProject';
+import { useCalmly } from '../useCalmly';
 import { BatchExportStore } from './BatchExportStore';
 import { BatchOptions } from './BatchOptions';
 import { BatchProgress } from './BatchProgress';
@@ -14,8 +14,26 @@ import { BatchResult } from './BatchResult';
 
 const STEPS = { options: BatchOptions, working: BatchProgress, result: BatchResult };
 
-export const BatchExport = observer(function BatchExport({ project }: { project: Project }): ReactElement {
+const stepOf = ({ activity, step }: BatchExportStore): keyof typeof STEPS => (activity ? 'working' : step);
+
+function Steps({ store }: { store: BatchExportStore }): ReactElement {
   const { t } = useTranslation(['exporting', 'batchExport']);
+  const step = useCalmly(store, stepOf);
+  const Step = STEPS[step];
+  return (
+    <>
+      <Header title={t('title')}>
+        {step === 'result' && !store.batch.rows.some(({ item }) => item.source?.removed) && (
+          <IconButton icon={SlidersHorizontal} label={t('batchExport:options')} onPress={() => store.show('options')} />
+        )}
+      </Header>
+      <Step store={store} />
+    </>
+  );
+}
+
+export function BatchExport({ project }: { project: Project }): ReactElement {
+  const { t } = useTranslation('exporting');
   const [store, setStore] = useState<BatchExportStore | null>(null);
   const { showBoundary } = useErrorBoundary();
   useEffect(() => {
@@ -27,20 +45,5 @@ export const BatchExport = observer(function BatchExport({ project }: { project:
       hold.release();
     };
   }, [project, showBoundary]);
-  const step = store?.activity ? 'working' : store?.step;
-  const Step = step && STEPS[step];
-  return (
-    <>
-      <Header title={t('title')}>
-        {step === 'result' && !store?.batch.rows.some(({ item }) => item.source?.removed) && (
-          <IconButton
-            icon={SlidersHorizontal}
-            label={t('batchExport:options')}
-            onPress={() => store?.show('options')}
-          />
-        )}
-      </Header>
-      {store && Step && <Step store={store} />}
-    </>
-  );
-});
+  return store ? <Steps store={store} /> : <Header title={t('title')} />;
+}

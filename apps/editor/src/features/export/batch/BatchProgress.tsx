@@ -1,28 +1,27 @@
-import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Actions } from '../Panel';
 import { Progress } from '../Progress';
+import { useCalmly } from '../useCalmly';
 import type { BatchExportStore } from './BatchExportStore';
-import { FileList } from './FileList';
-import { useCalmly } from './useCalmly';
+import { BATCH_EVERY_MS, FileList } from './FileList';
 
 type Props = { store: BatchExportStore };
 
-type Figures = Pick<BatchExportStore, 'progress' | 'leftMs'> & { done: number };
+type Figures = Pick<BatchExportStore, 'activity' | 'progress' | 'leftMs'> & { done: number };
 
-const figuresOf = ({ progress, leftMs, batch }: BatchExportStore): Figures => ({
+const figuresOf = ({ activity, progress, leftMs, batch }: BatchExportStore): Figures => ({
+  activity,
   progress,
   leftMs,
   done: batch.settled,
 });
 
-const Overall = observer(function Overall({ store }: Props): ReactElement {
+function Overall({ store }: Props): ReactElement {
   const { t } = useTranslation(['batchExport', 'exporting']);
-  const { batch, activity } = store;
-  const { progress, leftMs, done } = useCalmly(store, figuresOf);
-  const total = batch.tasks.length;
+  const { activity, progress, leftMs, done } = useCalmly(store, figuresOf, BATCH_EVERY_MS);
+  const total = store.batch.tasks.length;
   const titles = {
     exporting: t('ofTotal', { done, total }),
     packing: t('packing'),
@@ -37,7 +36,7 @@ const Overall = observer(function Overall({ store }: Props): ReactElement {
       onLeave={() => store.cancel()}
     />
   );
-});
+}
 
 export function BatchProgress({ store }: Props): ReactElement {
   const { t } = useTranslation();

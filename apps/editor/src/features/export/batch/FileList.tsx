@@ -1,10 +1,10 @@
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import { space, TARGET } from '../../../theme/tokens';
+import { useCalmly } from '../useCalmly';
 import type { BatchExportStore } from './BatchExportStore';
 import { FileRow } from './FileRow';
 import type { Line } from './Row';
-import { useCalmly } from './useCalmly';
 
 /**
  * What is happening and what needs the user come first, so that neither has to be found among 500 rows. With the done
@@ -13,7 +13,10 @@ import { useCalmly } from './useCalmly';
 const ORDER: readonly Line['phase'][] = ['running', 'failed', 'unsure', 'done', 'waiting', 'left-out'];
 
 /** More in one go would hold up a slow phone's taps. */
-const ROWS_AT_ONCE = 5;
+const ROWS_AT_ONCE = 3;
+
+/** Small photos finish far oftener, and drawing the screen for each would take more time and memory than exporting them. */
+export const BATCH_EVERY_MS = 500;
 
 type Props = { store: BatchExportStore; children: ReactNode };
 
@@ -25,7 +28,7 @@ const keyOf = ({ row, phase }: Line, index: number): string => (phase === 'runni
 
 /** The files of a batch, under `children` that speak for them all. */
 export function FileList({ store, children }: Props): ReactElement {
-  const lines = useCalmly(store, inOrder);
+  const lines = useCalmly(store, inOrder, BATCH_EVERY_MS);
   const renderItem = useCallback(({ item }: { item: Line }) => <FileRow line={item} store={store} />, [store]);
   return (
     <>
