@@ -27,6 +27,8 @@ export type Picture = Size & { uri: string };
 export type FrameRequest = {
   uri: string;
   atMs: SourceMs;
+  /** For a clip, a key frame up to this much earlier will do, which spares decoding the frames after it. */
+  slackMs?: number;
   /** For a GIF, in place of `atMs`, since its frames may have no length. Counted from 0. */
   frameIndex?: number;
   within: Size;

@@ -11,8 +11,8 @@ import { STRIP } from './range';
 export type Film = {
   source: ProjectSource;
   framing: Framing;
-  /** Which frame lies this far along, from 0 to 1. */
-  frameAt(share: number): Pick<FrameRequest, 'atMs' | 'frameIndex'>;
+  /** Which frame lies this far along, from 0 to 1. One that is up to `slack` earlier still lies in the same cell. */
+  frameAt(share: number, slack: number): Pick<FrameRequest, 'atMs' | 'slackMs' | 'frameIndex'>;
 };
 
 type Props = Film & {
@@ -36,7 +36,7 @@ export function Filmstrip({ source, framing, frameAt, width, waits }: Props): Re
   const cover = { width: height * aspect, height };
   const within = toDevicePixels(cover);
   const keys = Array.from({ length: count }, (_, i) =>
-    JSON.stringify({ uri: source.uri, ...frameAt((i + 0.5) / count), within, edit }),
+    JSON.stringify({ uri: source.uri, ...frameAt((i + 0.5) / count, 0.5 / count), within, edit }),
   );
 
   const [pictures, setPictures] = useState<ReadonlyMap<string, string | null>>(() => new Map(drawn));

@@ -44,7 +44,10 @@ export const TrimPanel = observer(function TrimPanel({ video }: Props): ReactEle
         film={{
           source: video.editor.source,
           framing: video.editor.edit,
-          frameAt: (share) => ({ atMs: (share * info.durationMs) as SourceMs }),
+          frameAt: (share, slack) => ({
+            atMs: (share * info.durationMs) as SourceMs,
+            slackMs: slack * info.durationMs,
+          }),
         }}
         previewBusy={playhead.playing && !playhead.usesPlayer}
         length={info.durationMs}

@@ -23,9 +23,11 @@ export class FrameCursor {
 
   constructor(private readonly clip: Clip) {}
 
-  async pictureAt({ atMs, within, edit = EMPTY_EDIT }: FrameRequest, io: Io): Promise<Picture> {
+  async pictureAt({ atMs, slackMs, within, edit = EMPTY_EDIT }: FrameRequest, io: Io): Promise<Picture> {
     const { clip } = this;
-    const frame = await this.moveTo(clamp(atMs, 0, clip.durationMs) as SourceMs);
+    const wantedMs = clamp(atMs, 0, clip.durationMs) as SourceMs;
+    const keyMs = slackMs ? await this.keyMsBefore(wantedMs) : wantedMs;
+    const frame = await this.moveTo(wantedMs - keyMs <= (slackMs ?? 0) ? keyMs : wantedMs);
     const key = JSON.stringify(edit);
     if (this.editing?.key !== key) {
       this.editing = { key, editor: await pictureEditor(clip, edit, io) };
@@ -63,12 +65,15 @@ export class FrameCursor {
 
   private async isWorthGoingOn(atMs: SourceMs): Promise<boolean> {
     if (!this.current || atMs + SLIVER_S * 1000 < this.current.start) return false;
+    return (await this.keyMsBefore(atMs)) <= this.current.end + DECODED_AHEAD_MS;
+  }
+
+  private async keyMsBefore(atMs: SourceMs): Promise<SourceMs> {
     const { track, segments } = this.clip.video;
     const { from, at } = segments.filter((segment) => segment.at * 1000 <= atMs).at(-1) ?? segments[0]!;
     const key = await new EncodedPacketSink(track)
       .getKeyPacket(from + atMs / 1000 - at, { metadataOnly: true })
       .catch((error: unknown) => Promise.reject(asDamage(error)));
-    const keyMs = (at + Math.max(0, (key?.timestamp ?? from) - from)) * 1000;
-    return keyMs <= this.current.end + DECODED_AHEAD_MS;
+    return ((at + Math.max(0, (key?.timestamp ?? from) - from)) * 1000) as SourceMs;
   }
 }
