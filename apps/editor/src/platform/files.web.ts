@@ -10,6 +10,9 @@ import { standIns } from './standIns.web';
 /** A file of up to this size is copied in about the time that a screen takes to open. */
 const SLICE_BYTES = 16 * 1024 * 1024;
 
+/** A larger one's copy leaves the processor to the editor's first pictures. */
+const COPY_AFTER_MS = 3000;
+
 /** Browsers have `move` for their private files, but it is in no standard yet. */
 type Movable = FileSystemFileHandle & { move(folder: FileSystemDirectoryHandle, name: string): Promise<void> };
 
@@ -47,6 +50,7 @@ async function putBehind(path: string, file: File): Promise<void> {
   const isWanted = (): boolean => standIns.all.get(path) === file;
   // If this fails, the picked file serves for as long as the page lives. Then the project asks for its original.
   orRemove(partial, async () => {
+    await new Promise((resolve) => setTimeout(resolve, COPY_AFTER_MS));
     for (let at = 0; at < file.size && isWanted(); at += SLICE_BYTES)
       await target.write(file.slice(at, at + SLICE_BYTES));
     await target.close();
