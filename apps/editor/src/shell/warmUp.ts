@@ -1,11 +1,14 @@
 import { parseEdit } from '@video-stamp/model';
 import { Gesture } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
+import { useSharedValue } from 'react-native-reanimated';
 
 /** The picker opens first. */
 const AFTER_MS = 200;
 
-/** Naming a module runs it. The editors' largest are run while the user picks, rather than between pick and preview. */
+/**
+ * Naming a module runs it. The editors' largest are run while the user picks, rather than between pick and preview.
+ * Import them by name: a default import would run at start-up.
+ */
 export function warmUpEditors(): void {
-  setTimeout(() => [Animated, Gesture, parseEdit], AFTER_MS);
+  setTimeout(() => [useSharedValue, Gesture, parseEdit], AFTER_MS);
 }

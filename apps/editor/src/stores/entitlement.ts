@@ -20,7 +20,8 @@ export const entitlementStore = {
 
   /** What cannot be read counts as Free and is left as it is. Restore brings Pro back. */
   async load(): Promise<void> {
-    const stored = readEntitlement(parseJson(await vault.get(KEY).catch(() => null)));
+    const text = await vault.get(KEY).catch(() => null);
+    const stored = text ? readEntitlement(parseJson(text)) : null;
     runInAction(() => current.set(stored ?? NOT_BOUGHT));
   },
 
