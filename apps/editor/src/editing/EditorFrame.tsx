@@ -7,14 +7,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { lastStyle } from '../data/lastStyle';
 import { BatchBar } from './batch/BatchBar';
+import { EditorStage } from './EditorStage';
 import type { EditorStore } from './EditorStore';
 import { LayersPanel } from './layers/LayersPanel';
 import { useHandOff } from './layers/useHandOff';
-import { SlideStage } from './slides/SlideStage';
+import { narrow } from './narrow';
 import type { GifPlayhead } from './stage/GifPlayhead';
 import type { Lens } from './stage/Lens';
 import type { Playhead } from './stage/Playhead';
-import { Stage } from './stage/Stage';
 import { toolById, type Tool } from './tool';
 
 import { Unsaved } from './Unsaved';
@@ -47,7 +47,7 @@ export const EditorFrame = observer(function EditorFrame({
   const navigation = useNavigation();
   const [chosenId, setChosenId] = useState<string>();
   const handOff = useHandOff(editor, kind, () => setChosenId(undefined));
-  const selected = kind && editor.indexOf(kind);
+  const selected = narrow(() => kind && editor.indexOf(kind));
   /** Gives an overlay to this editor's tool for it, or else to `other`. */
   const toToolOr =
     (other: (index: number) => void) =>
@@ -91,29 +91,22 @@ export const EditorFrame = observer(function EditorFrame({
       steps={editor}
       action={{
         label: t('export'),
-        disabled: !canExport || batch?.included.length === 0,
+        disabled: !canExport || narrow(() => batch?.included.length === 0),
         onPress: () => void openExport(),
       }}
       tools={tools}
       tool={tool}
       onChoose={setChosenId}
     >
-      {editor.slidePlayhead ? (
-        <SlideStage playhead={editor.slidePlayhead} edit={editor.edit} handling={handling} />
-      ) : (
-        <Stage
-          key={batch?.file.id}
-          source={editor.source}
-          counter={batch?.counter}
-          edit={editor.edit}
-          playhead={playhead}
-          gifPlayhead={gifPlayhead}
-          overWhole={tool?.overWhole}
-          lens={lens}
-          surface={tool?.surface}
-          handling={handling}
-        />
-      )}
+      <EditorStage
+        editor={editor}
+        playhead={playhead}
+        gifPlayhead={gifPlayhead}
+        overWhole={tool?.overWhole}
+        lens={lens}
+        surface={tool?.surface}
+        handling={handling}
+      />
       {batch && <BatchBar batch={batch} />}
       <Unsaved editor={editor} />
     </Workbench>

@@ -217,7 +217,9 @@ export class EditorStore {
     const kinds = new Set([...before.map(({ kind }) => kind), ...this.selection.keys()]);
     const chosen = [...kinds].map((kind) => ({ kind, layer: before[this.indexOf(kind)] }));
     change();
-    void this.save();
+    // In a task of its own, so that the change is drawn first.
+    clearTimeout(this.timer);
+    this.timer = setTimeout(() => void this.save());
     const after = this.steps.present.edit.overlays;
     const reordered = after.some((layer, index) => layer !== before[index] && before.includes(layer));
     if (after.length === before.length && !reordered) return;

@@ -29,8 +29,18 @@ type Props = {
   children: ReactNode;
 };
 
+const UndoRedo = observer(function UndoRedo({ steps }: Pick<Props, 'steps'>): ReactElement {
+  const { t } = useTranslation('editor');
+  return (
+    <>
+      <IconButton icon={Undo2} label={t('undo')} disabled={!steps.canUndo} onPress={steps.undo} />
+      <IconButton icon={Redo2} label={t('redo')} disabled={!steps.canRedo} onPress={steps.redo} />
+    </>
+  );
+});
+
 /** Undo, redo and the main action above a stage, and one panel over a row of tools. */
-export const Workbench = observer(function Workbench(props: Props): ReactElement {
+export function Workbench(props: Props): ReactElement {
   const { steps, action, tools, tool, onChoose, children } = props;
   const { t } = useTranslation('editor');
   const { top } = useSafeAreaInsets();
@@ -66,8 +76,7 @@ export const Workbench = observer(function Workbench(props: Props): ReactElement
           {!place.beside && (
             <IconButton icon={folded ? Minimize : Maximize} label={t(folded ? 'unfold' : 'fold')} onPress={fold} />
           )}
-          <IconButton icon={Undo2} label={t('undo')} disabled={!steps.canUndo} onPress={steps.undo} />
-          <IconButton icon={Redo2} label={t('redo')} disabled={!steps.canRedo} onPress={steps.redo} />
+          <UndoRedo steps={steps} />
           <Button compact variant="primary" inBar {...action} onPress={act} style={styles.action} />
         </Header>
         <TrayContext value={{ ...place, onCover }}>
@@ -79,7 +88,7 @@ export const Workbench = observer(function Workbench(props: Props): ReactElement
       </KeyboardAvoidingView>
     </Screen>
   );
-});
+}
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

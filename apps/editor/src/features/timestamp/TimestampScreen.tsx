@@ -9,6 +9,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EditorFrame } from '../../editing/EditorFrame';
 import type { EditorStore } from '../../editing/EditorStore';
+import { narrow } from '../../editing/narrow';
 import { OpenProject } from '../../editing/OpenProject';
 import { PositionPanel } from '../../editing/position/PositionPanel';
 import type { ScreenProps } from '../../navigation';
@@ -24,7 +25,7 @@ const TimestampEditor = observer(function TimestampEditor({ editor }: { editor: 
   const { batch, source } = editor;
   // One for each file, so that a time being typed never reaches the next.
   const { stamp } = useMemo(() => ({ source, stamp: new TimestampStore(editor) }), [editor, source]);
-  const warns = !stamp.hasTime || stamp.skipsSlide || stamp.notices.length > 0;
+  const warns = narrow(() => !stamp.hasTime || stamp.skipsSlide || stamp.notices.length > 0);
   const tools = [
     { id: 'time', label: t('tools.time'), icon: Clock, panel: <TimePanel stamp={stamp} />, warns },
     { id: 'format', label: t('tools.format'), icon: CalendarDays, panel: <FormatPanel stamp={stamp} /> },
@@ -38,8 +39,8 @@ const TimestampEditor = observer(function TimestampEditor({ editor }: { editor: 
       panel: <PositionPanel editor={editor} index={stamp.index} />,
     },
   ];
-  const { length } = editor.edit.overlays;
-  const askedLater = batch !== undefined && !stamp.start;
+  const length = narrow(() => editor.edit.overlays.length);
+  const askedLater = narrow(() => batch !== undefined && !stamp.start);
   const hasStamp = stamp.index < length;
   return (
     <EditorFrame

@@ -22,7 +22,7 @@ import {
   type TypedTime,
   type TypedTimeReading,
 } from '@video-stamp/model';
-import { makeAutoObservable, observableRef } from 'mobx';
+import { computedStruct, makeAutoObservable, observableRef } from 'mobx';
 import type { EditorStore } from '../../editing/EditorStore';
 import { settingsStore } from '../../stores/settings';
 import { stampDefaults } from '../../tools';
@@ -39,7 +39,18 @@ export class TimestampStore {
   constructor(readonly editor: EditorStore) {
     makeAutoObservable<this, 'draft' | 'lastTyped'>(
       this,
-      { editor: false, draft: observableRef, lastTyped: false },
+      {
+        editor: false,
+        draft: observableRef,
+        lastTyped: false,
+        // These are made anew at each change to the edit, though few change them.
+        style: computedStruct,
+        capture: computedStruct,
+        start: computedStruct,
+        typed: computedStruct,
+        reading: computedStruct,
+        notices: computedStruct,
+      },
       { autoBind: true },
     );
   }

@@ -26,7 +26,7 @@ export const MarkPanel = observer(function MarkPanel({ mark }: { mark: Watermark
   const all = useTemplates();
   const { problem, templateId } = mark;
   const sources = [
-    { icon: Type, label: t(mark.words ? 'editText' : 'text'), onPress: mark.startTyping },
+    { icon: Type, label: t(mark.isText ? 'editText' : 'text'), onPress: mark.startTyping },
     { icon: Image, label: t('image'), busy: mark.readingImage, onPress: () => void mark.chooseImage() },
     {
       icon: PenTool,
@@ -44,14 +44,14 @@ export const MarkPanel = observer(function MarkPanel({ mark }: { mark: Watermark
           action={problem.code === 'photos-denied' ? settings : undefined}
         />
       )}
-      {!mark.layer && !problem && <Text style={styles.start}>{t('start')}</Text>}
+      {!mark.exists && !problem && <Text style={styles.start}>{t('start')}</Text>}
       <View style={styles.sources}>
         {sources.map((source, index) => (
           <Button key={index} compact {...source} style={styles.source} />
         ))}
       </View>
       {all && <TemplateStrip all={all} chosenId={templateId} onChoose={(id) => void mark.applyTemplate(id)} />}
-      {mark.layer && <SaveTemplate mark={mark} origin={all?.find(({ id }) => id === templateId)} />}
+      {mark.exists && <SaveTemplate mark={mark} origin={all?.find(({ id }) => id === templateId)} />}
       {mark.typing && <TextSheet initialText={mark.words?.text ?? ''} onChange={mark.type} onClose={mark.stopTyping} />}
     </Panel>
   );

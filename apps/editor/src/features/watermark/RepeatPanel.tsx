@@ -1,4 +1,5 @@
-import { GRID_SPACING_RANGE, REPEAT_MODES, type WatermarkLayer } from '@video-stamp/model';
+import { GRID_SPACING_RANGE, REPEAT_MODES } from '@video-stamp/model';
+import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,8 +10,10 @@ import { Text } from '../../components/Text';
 import { space } from '../../theme/tokens';
 import type { WatermarkStore } from './WatermarkStore';
 
-export function RepeatPanel({ mark, layer }: { mark: WatermarkStore; layer: WatermarkLayer }): ReactElement {
+export const RepeatPanel = observer(function RepeatPanel({ mark }: { mark: WatermarkStore }): ReactElement | null {
   const { t } = useTranslation('watermark');
+  const { layer } = mark;
+  if (!layer) return null;
   return (
     <View style={styles.panel}>
       <Choice
@@ -39,7 +42,7 @@ export function RepeatPanel({ mark, layer }: { mark: WatermarkStore; layer: Wate
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   panel: { gap: space.lg, paddingVertical: space.sm },

@@ -6,16 +6,16 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MarkSliders } from '../../editing/design/MarkSliders';
-import { TextStyleControls } from '../../editing/design/TextStyleControls';
 import { EditorFrame } from '../../editing/EditorFrame';
 import type { EditorStore } from '../../editing/EditorStore';
+import { narrow } from '../../editing/narrow';
 import { OpenProject } from '../../editing/OpenProject';
-import { Panel } from '../../editing/Panel';
 import { PositionPanel } from '../../editing/position/PositionPanel';
 import type { ScreenProps } from '../../navigation';
+import { AdjustPanel } from './AdjustPanel';
 import { MarkPanel } from './MarkPanel';
 import { RepeatPanel } from './RepeatPanel';
+import { StylePanel } from './StylePanel';
 import { WatermarkStore } from './WatermarkStore';
 
 type Props = ScreenProps<'Watermark'> & { editor: EditorStore };
@@ -31,43 +31,24 @@ const WatermarkEditor = observer(function WatermarkEditor({ editor, route, navig
     void mark.applyTemplate(applyTemplateId);
   }, [applyTemplateId, mark, navigation]);
 
-  const { layer, words } = mark;
-  const stylePanel = words && (
-    <Panel>
-      <TextStyleControls style={words.style} onChange={(style) => mark.adjust({ style })} onSettle={editor.settle} />
-    </Panel>
-  );
+  const style = { id: 'style', label: t('tools.style'), icon: Palette, panel: <StylePanel mark={mark} /> };
+  const placing = [
+    { id: 'adjust', label: t('tools.adjust'), icon: Sliders, panel: <AdjustPanel mark={mark} /> },
+    {
+      id: 'position',
+      label: t('editor:position.title'),
+      icon: Move,
+      panel: <PositionPanel editor={editor} index={mark.index} />,
+    },
+    { id: 'repeat', label: t('tools.repeat'), icon: LayoutGrid, panel: <RepeatPanel mark={mark} /> },
+  ];
   const tools = [
     { id: 'mark', label: t('tools.mark'), icon: Droplet, panel: <MarkPanel mark={mark} /> },
-    ...(stylePanel ? [{ id: 'style', label: t('tools.style'), icon: Palette, panel: stylePanel }] : []),
-    ...(layer
-      ? [
-          {
-            id: 'adjust',
-            label: t('tools.adjust'),
-            icon: Sliders,
-            panel: (
-              <Panel>
-                <MarkSliders stacked layer={layer} onChange={mark.adjust} onSettle={editor.settle} />
-              </Panel>
-            ),
-          },
-          {
-            id: 'position',
-            label: t('editor:position.title'),
-            icon: Move,
-            panel: <PositionPanel editor={editor} index={mark.index} />,
-          },
-          {
-            id: 'repeat',
-            label: t('tools.repeat'),
-            icon: LayoutGrid,
-            panel: <RepeatPanel mark={mark} layer={layer} />,
-          },
-        ]
-      : []),
+    ...(mark.isText ? [style] : []),
+    ...(mark.exists ? placing : []),
   ];
-  return <EditorFrame editor={editor} kind="watermark" tools={tools} canExport={editor.edit.overlays.length > 0} />;
+  const canExport = narrow(() => editor.edit.overlays.length > 0);
+  return <EditorFrame editor={editor} kind="watermark" tools={tools} canExport={canExport} />;
 });
 
 export function WatermarkScreen(screen: ScreenProps<'Watermark'>): ReactElement {

@@ -58,6 +58,14 @@ export class WatermarkStore {
     return this.layer && 'text' in this.layer ? this.layer : null;
   }
 
+  get exists(): boolean {
+    return this.layer !== null;
+  }
+
+  get isText(): boolean {
+    return this.words !== null;
+  }
+
   get templateId(): string | undefined {
     return this.layer && 'design' in this.layer ? this.layer.templateId : undefined;
   }
