@@ -23,7 +23,7 @@ async function bundle(entry: string, output: string): Promise<void> {
     format: 'esm',
     target: 'node20',
     // A native module cannot be bundled. The root package depends on libsql, so npm installs this platform's binary.
-    external: ['libsql'],
+    external: ['libsql', 'bufferutil'],
     plugins: [paymentsBesideMain],
     // jsonc-parser's `main` is a UMD file whose imports a bundler cannot follow.
     mainFields: ['module', 'main'],

@@ -9,7 +9,14 @@ export const standIn = (target: 'document' | 'window'): string => `<script>
   {
     ${OPEN_SOCKET}
     const opened = new Promise((resolve) => (socket.onopen = resolve));
-    window.ReactNativeWebView = { postMessage: (text) => void opened.then(() => socket.send(text)) };
+    const encoder = new TextEncoder();
+    // Given a string, the socket would copy it twice into fresh memory.
+    let room = new Uint8Array();
+    function send(text) {
+      if (room.length < 3 * text.length) room = new Uint8Array(3 * text.length);
+      socket.send(room.subarray(0, encoder.encodeInto(text, room).written));
+    }
+    window.ReactNativeWebView = { postMessage: (text) => void opened.then(() => send(text)) };
     socket.onmessage = ({ data }) => ${target}.dispatchEvent(new MessageEvent('message', { data }));
   }
 </script>`;

@@ -24,5 +24,5 @@ export function setFromBase64(bytes: Bytes, base64: string): number {
 
 export function fromBase64(base64: string): Bytes {
   const bytes = new Uint8Array(Math.ceil(base64.length / 4) * 3);
-  return bytes.slice(0, setFromBase64(bytes, base64));
+  return bytes.subarray(0, setFromBase64(bytes, base64));
 }

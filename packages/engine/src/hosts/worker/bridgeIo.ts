@@ -5,16 +5,18 @@ import type { ByteRange, Bytes, Io, WritableFile } from '../../context';
 import { fromBase64, setFromBase64, toBase64 } from './base64';
 import { toBatch } from './batch';
 
-/** One can be made while another crosses and a third is taken in. The app makes a file's changes in their order. */
-const CHUNKS_UNDER_WAY = 3;
+/** A message passes four threads, each of which waits for all of it. In parts, even one block keeps several busy. */
+const PART_BYTES = CHUNK_BYTES / 4;
+/** The app makes a file's changes in their order. */
+const PARTS_UNDER_WAY = 6;
 
-/** Starts `carry` on each chunk of a range in turn, and on no more after a failure. */
-async function inChunks(start: number, end: number, carry: (from: number, to: number) => Promise<void>): Promise<void> {
+/** Starts `carry` on each part of a range in turn, and on no more after a failure. */
+async function inParts(start: number, end: number, carry: (from: number, to: number) => Promise<void>): Promise<void> {
   let next = start;
   async function lane(): Promise<void> {
-    while (next < end) await carry(next, (next = Math.min(end, next + CHUNK_BYTES)));
+    while (next < end) await carry(next, (next = Math.min(end, next + PART_BYTES)));
   }
-  await Promise.all(Array.from({ length: CHUNKS_UNDER_WAY }, lane)).finally(() => (next = end));
+  await Promise.all(Array.from({ length: PARTS_UNDER_WAY }, lane)).finally(() => (next = end));
 }
 
 /** The files of a phone, which the app reads and writes for us. */
@@ -25,7 +27,7 @@ export function bridgeIo(callApp: Calls<FileCalls>): Io {
     end: number,
     bytes: Bytes = new Uint8Array(end - start),
   ): Promise<Bytes> {
-    await inChunks(start, end, async (from, to) => {
+    await inParts(start, end, async (from, to) => {
       for (let position = from; position < to;) {
         const { base64 } = await callApp('read', { uri, position, length: to - position });
         if (base64.length === 0) throw new ProblemError('damaged-file');
@@ -41,10 +43,10 @@ export function bridgeIo(callApp: Calls<FileCalls>): Io {
       if (position > size) await write(size, new Uint8Array(position - size));
       const end = position + bytes.length;
       const textOf = (from: number, to: number): string => toBase64(bytes.subarray(from - position, to - position));
-      await inChunks(position, Math.min(size, end), (from, to) =>
+      await inParts(position, Math.min(size, end), (from, to) =>
         callApp('patch', { uri, position: from, base64: textOf(from, to) }),
       );
-      await inChunks(size, end, (from, to) => callApp('append', { uri, base64: textOf(from, to) }));
+      await inParts(size, end, (from, to) => callApp('append', { uri, base64: textOf(from, to) }));
       size = Math.max(size, end);
     }
     async function appendFrom(source: string, pieces: (ByteRange | Bytes)[]): Promise<void> {
