@@ -8,7 +8,6 @@ import {
   runBatch,
   type BatchOutcome,
   type BatchProgress,
-  type Counter,
   type EditSpec,
   type MediaInfo,
 } from '@video-stamp/model';
@@ -34,18 +33,14 @@ type Run = {
   onProgress?(progress: BatchProgress): void;
 };
 
-/** The first file prints the total, so every file is opened before any is stamped. */
-async function countersOf(inputs: Input[], engine: Engine): Promise<(Counter | undefined)[]> {
-  const opens: boolean[] = [];
+/** Null for a file that does not open. */
+async function surveyAll(inputs: Input[], engine: Engine): Promise<(Survey | null)[]> {
+  const surveys: (Survey | null)[] = [];
   for (const { path, error } of inputs) {
-    opens.push(
-      !error &&
-        (await sourceFile(path)
-          .then(engine.inspect)
-          .then(Boolean, () => false)),
-    );
+    const surveying = error ? null : sourceFile(path).then((source) => fullSurvey(source, engine));
+    surveys.push((await surveying?.catch(() => null)) ?? null);
   }
-  return batchCounters(opens);
+  return surveys;
 }
 
 export async function stampFiles(
@@ -58,7 +53,9 @@ export async function stampFiles(
     inputs.map(({ path }) => basename(path)),
     edit,
   );
-  const counters = flags.counter ? await countersOf(inputs, engine) : [];
+  // The first file prints the total, so every file is opened before any is stamped.
+  const surveys = flags.counter ? await surveyAll(inputs, engine) : [];
+  const counters = batchCounters(surveys.map(Boolean));
   const details = new Map<number, MediaInfo | undefined>();
 
   return runBatch(inputs, {
@@ -68,7 +65,9 @@ export async function stampFiles(
 
     async infoOf({ path, error }, index): Promise<Survey> {
       if (error) throw error;
-      const survey = await (flags.report === undefined ? quickSurvey : fullSurvey)(await sourceFile(path), engine);
+      const survey =
+        surveys[index] ??
+        (await (flags.report === undefined ? quickSurvey : fullSurvey)(await sourceFile(path), engine));
       details.set(index, survey.details);
       return survey;
     },

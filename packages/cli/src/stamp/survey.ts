@@ -1,6 +1,6 @@
 import type { Engine } from '@video-stamp/engine/client';
+import { jpegSizeIn } from '@video-stamp/engine/jpegSize';
 import { outputFormatOf, type MediaInfo, type OutputFormat, type SourceFile } from '@video-stamp/model';
-import { frameOf, segmentsOf, START_OF_IMAGE } from '../../../engine/src/image/jpeg/segments';
 import { disk } from '../files/disk';
 
 /** Enough to schedule a file and to name its copy. Without `details`, width and height may be swapped. */
@@ -19,11 +19,10 @@ export async function fullSurvey(source: SourceFile, engine: Engine): Promise<Su
   return { source, kind, width, height, format: outputFormatOf(details), details };
 }
 
-/** The engine reads a whole photo to inspect it, and again to render it. A JPEG's header spares the first. */
+/** A JPEG's header spares a call to the engine, which may read the whole photo to inspect it. */
 export async function quickSurvey(source: SourceFile, engine: Engine): Promise<Survey> {
   const { bytes, giveBack } = await disk.read(source.uri, 0, HEAD_BYTES);
-  const head = new Uint8Array(bytes);
+  const size = jpegSizeIn(new Uint8Array(bytes));
   giveBack();
-  const frame = START_OF_IMAGE.every((byte, i) => head[i] === byte) && frameOf(segmentsOf(head));
-  return frame ? { source, kind: 'image', ...frame.size, format: 'jpg' } : fullSurvey(source, engine);
+  return size ? { source, kind: 'image', ...size, format: 'jpg' } : fullSurvey(source, engine);
 }

@@ -3,7 +3,8 @@ import type { Bytes } from '../../context';
 import { loadFillIn } from '../../loadFillIn';
 import { concat, u16, utf8 } from '../../metadata/bytes';
 import type { ImageWriter } from '../format';
-import { END_OF_IMAGE, frameOf, MARKER, MAX_SIDE, segmentsOf, START_OF_IMAGE, type Segment } from './segments';
+import { END_OF_IMAGE, MARKER, MAX_SIDE, segmentsOf, START_OF_IMAGE, type Segment } from './segments';
+import { jpegSizeIn } from './sizeIn';
 
 /** The side of a 4:2:0 picture's coding unit. */
 const UNIT = 16;
@@ -47,6 +48,5 @@ export const jpegWriter: ImageWriter = {
   keepsTransparency: false,
   withExif: (encoded, exif) => concat(...withExif([...segmentsOf(encoded)], exif), END_OF_IMAGE),
   encodeStrips,
-  sizeIn: (head) =>
-    START_OF_IMAGE.every((byte, i) => head[i] === byte) ? (frameOf(segmentsOf(head))?.size ?? null) : null,
+  sizeIn: jpegSizeIn,
 };
