@@ -116,6 +116,27 @@ test.each([
   expect(meanDifference(pixels(output), pixels(await asPng(source, [mark(red)])))).toBeLessThan(2.5);
 });
 
+test.each([
+  ['medium', 85, 1, '403x307', 96],
+  ['low', 70, 1, '403x307', 100],
+  ['medium', 85, 1, '403x307', 81],
+  ['low', 70, 3, '400x304', 92],
+  ['medium', 85, 6, '400x296', 96],
+])(
+  'at %s quality, rounded blocks are as good and as small as quality %i afresh (%i, %s, %i)',
+  async (quality, number, orientation, size, from) => {
+    const source = tagged(scene(size, '-quality', from, '-sampling-factor', '2x2'), { 'Orientation#': orientation });
+    const output = await asJpeg(source, [mark(red)], { export: { quality } });
+    const exact = await asPng(source, [mark(red)]);
+    const afresh = drawn('afresh.jpg', [exact, '-quality', number, '-sampling-factor', '2x2']);
+    const errorOf = (file) => meanDifference(pixels(file), pixels(exact));
+    expect(qualityOf(output)).toBe(number);
+    expect(errorOf(output)).toBeLessThan(1.03 * errorOf(afresh));
+    // Ours has EXIF, and tables that name every symbol.
+    expect(readFileSync(output).length).toBeLessThan(1.02 * readFileSync(afresh).length + 600);
+  },
+);
+
 test('a JPEG that is saved in many pieces keeps every pixel', async () => {
   const source = scene('90x2100', '-quality', 95, '-sampling-factor', '2x2');
   expect(maxDifference(lowerHalf(await asJpeg(source, [mark(red)])), lowerHalf(source))).toBe(0);

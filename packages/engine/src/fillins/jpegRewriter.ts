@@ -6,9 +6,8 @@ let rewriter: ScanRewriter | null = null;
 
 addEventListener('message', ({ data }: MessageEvent<BlockGrid | Band>) => {
   if ('scan' in data) {
-    rewriter = new ScanRewriter(data);
-    if (!rewriter.findBlocks()) rewriter = null;
-    return postMessage({ answer: rewriter !== null });
+    rewriter = ScanRewriter.of(data);
+    return postMessage({ answer: rewriter?.definitions ?? null });
   }
   // The first bands are sent before that answer is heard.
   const bytes = rewriter?.write(data) ?? new Uint8Array();

@@ -40,9 +40,7 @@ export async function decodeSharp(stored: StoredImage, size: Size, io: Io): Prom
   const reduced = await stored.decodeReduced?.(times(size, MARGIN), between);
   const { image, extent } = reduced ?? { image: await stored.decode(between, io), extent: between };
   const whole = { width: Math.ceil(extent.width), height: Math.ceil(extent.height) };
-  // Chromium keeps a copy of each `VideoFrame` that is drawn on a canvas, up to half a gigabyte of them.
-  const bitmap = await createImageBitmap(image).finally(() => image.close());
-  const { data } = shrink(pixelsOf(bitmap, whole), extent, size);
+  const { data } = shrink(pixelsOf(image, whole), extent, size);
   return createImageBitmap(
     new ImageData(new Uint8ClampedArray(data.buffer, 0, data.byteLength), size.width, size.height),
   );

@@ -7,8 +7,10 @@ export type InPlace = {
   /** How much of the file is the picture. */
   bytes: number;
   isSrgb: boolean;
-  /** Starts to look through the blocks, which goes on while the overlays are drawn. */
-  start(io: Io): Promise<Rewriting>;
+  /** Whether its blocks, rounded to a lower quality, make as small a file as a new encoding would. */
+  canCoarsen: boolean;
+  /** Starts to look through the blocks, which goes on while the overlays are drawn. Without a quality they are kept. */
+  start(io: Io, jpegQuality?: number): Promise<Rewriting>;
 };
 
 export type Rewriting = Disposable & {
@@ -17,7 +19,7 @@ export type Rewriting = Disposable & {
 };
 
 /** A small copy of a picture, which fills `extent` of it. That may end inside the last pixel. */
-export type Reduced = { image: ImageBitmap | VideoFrame; extent: Size };
+export type Reduced = { image: ImageBitmap; extent: Size };
 
 /** A photo file that has been looked through but not decoded. Its size is as stored, before EXIF's orientation. */
 export type StoredImage = {

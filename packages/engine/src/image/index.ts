@@ -7,11 +7,12 @@ import {
   type SourceMs,
 } from '@video-stamp/model';
 import type { Context, ReadableFile } from '../context';
+import { createCanvas } from '../draw/canvas';
 import { prepareOverlays } from '../draw/overlays';
 import { exifBlock } from '../metadata/exifBlock';
 import { framedScene } from './framed';
 import { prepareRewriter } from './jpeg/inPlace/RewriterThread';
-import { openPhoto } from './photo';
+import { earlyFacts, openPhoto } from './photo';
 import { savePieces, saveScene, writerFor } from './save';
 import { editedScene, onGround } from './scene';
 
@@ -24,14 +25,27 @@ export async function renderImage(
 ): Promise<{ bytes: number; notices: Notice[] }> {
   const { keepsTransparency } = writerFor(job.output);
   const [source] = job.sources;
-  const mayKeepBlocks = job.output.format === 'jpg' && job.export.resolution === 'original';
-  const [photo] = await Promise.all([openPhoto(source, file), mayKeepBlocks && prepareRewriter(context.io)]);
-  const capture = jobCapture(job, photo.info.capture, Date.now());
-  const { size, jpegQuality } = planImage(photo.info, job.export, job.edit);
-  const keepsBlocks = job.output.format === 'jpg' && keepsPhotoPixels(photo.info, job.export, job.edit);
-  using rewriting = keepsBlocks ? await photo.inPlace?.start(context.io) : undefined;
-  const overlays = await prepareOverlays(job, { capture, location: photo.info.location }, size, context);
-  const metadata = { ...photo.metadata, capture, location: job.export.keepLocation ? photo.metadata.location : null };
+  const opening = openPhoto(source, file);
+  // A failure is heard when its turn comes. Until then the overlays are made, while the picture is on its way.
+  opening.catch(() => undefined);
+  const { info, metadata: tagged, inPlace } = (await earlyFacts(source, file)) ?? (await opening);
+  const capture = jobCapture(job, info.capture, Date.now());
+  const { size, jpegQuality } = planImage(info, job.export, job.edit);
+  const coarser = job.export.quality === 'high' ? undefined : jpegQuality;
+  const keepsBlocks =
+    job.output.format === 'jpg' &&
+    keepsPhotoPixels(info, job.export, job.edit) &&
+    inPlace &&
+    (coarser === undefined || inPlace.canCoarsen);
+  const [overlays] = await Promise.all([
+    prepareOverlays(job, { capture, location: info.location }, size, context),
+    keepsBlocks && prepareRewriter(context.io),
+  ]);
+  // An overlay is drawn when it is first painted.
+  overlays.paint(createCanvas({ width: 1, height: 1 }));
+  const photo = await opening;
+  using rewriting = keepsBlocks ? await photo.inPlace?.start(context.io, coarser) : undefined;
+  const metadata = { ...tagged, capture, location: job.export.keepLocation ? tagged.location : null };
   context.signal.throwIfAborted();
   context.onProgress(0.1);
 

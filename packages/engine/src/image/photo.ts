@@ -1,12 +1,13 @@
 import { checkPhotoLimits, ProblemError, type ImageInfo, type Size, type SourceFile } from '@video-stamp/model';
-import type { Io, ReadableFile } from '../context';
+import type { Bytes, Io, ReadableFile } from '../context';
 import { createCanvas, type Context2d } from '../draw/canvas';
 import { readPhotoMetadata, type PhotoMetadata } from '../metadata/photo';
+import { BLOCK } from '../probe/cachedFile';
 import { formatOf } from '../probe/sniff';
 import { decodeSharp } from './decodeSharp';
 import type { ImageReader, InPlace, StoredImage } from './format';
 import { readHeif } from './heif';
-import { jpegOutline, readJpeg } from './jpeg';
+import { jpegOutline, outlineIn, readJpeg } from './jpeg';
 import { drawUpright, turnedSize } from './orientation';
 import { readPng } from './png';
 import { readWebp } from './webp';
@@ -23,16 +24,33 @@ const READERS: Record<string, ImageReader> = {
 
 export type Photo = { info: ImageInfo; metadata: PhotoMetadata; stored: StoredImage; inPlace?: InPlace | null };
 
-export const openPhoto = (source: SourceFile, file: ReadableFile): Promise<Photo> => readPhoto(source, file, 'pixels');
+/** What the headers say. */
+export type PhotoFacts = Pick<Photo, 'info' | 'metadata'> & { inPlace?: Omit<InPlace, 'start'> | null };
 
-export const inspectPhoto = async (source: SourceFile, file: ReadableFile): Promise<ImageInfo> =>
-  (await readPhoto(source, file, 'facts')).info;
-
-async function readPhoto(source: SourceFile, file: ReadableFile, need: 'facts' | 'pixels'): Promise<Photo> {
+async function readerOf(file: ReadableFile): Promise<ImageReader> {
   checkPhotoLimits({ bytes: file.size });
   const read = READERS[await formatOf(file)];
   if (!read) throw new ProblemError('not-media');
-  const bytes = (need === 'facts' && read === readJpeg && (await jpegOutline(file))) || (await file.read(0, file.size));
+  return read;
+}
+
+export async function openPhoto(source: SourceFile, file: ReadableFile): Promise<Photo> {
+  const read = await readerOf(file);
+  return photoIn(await file.read(0, file.size), read, source, file);
+}
+
+/** From the block that telling the format has read. Null if that is too little. The picture may yet be damaged. */
+export async function earlyFacts(source: SourceFile, file: ReadableFile): Promise<PhotoFacts | null> {
+  const outline = (await readerOf(file)) === readJpeg && file.size > BLOCK && outlineIn(await file.read(0, BLOCK));
+  return outline ? photoIn(outline, readJpeg, source, file) : null;
+}
+
+export async function inspectPhoto(source: SourceFile, file: ReadableFile): Promise<ImageInfo> {
+  const outline = (await readerOf(file)) === readJpeg && (await jpegOutline(file));
+  return (await (outline ? photoIn(outline, readJpeg, source, file) : openPhoto(source, file))).info;
+}
+
+async function photoIn(bytes: Bytes, read: ImageReader, source: SourceFile, file: ReadableFile): Promise<Photo> {
   const stored = await read(bytes);
   checkPhotoLimits({ pixels: stored.size.width * stored.size.height });
   const tagged = await readPhotoMetadata(source, bytes);

@@ -1,6 +1,6 @@
 import type { Bytes, ReadableFile } from '../context';
 
-const BLOCK = 64 * 1024;
+export const BLOCK = 64 * 1024;
 const MAX_BLOCKS = 32;
 
 /** Serves small reads from a few kept blocks. Walking a file's headers would otherwise cross the bridge for each one. */

@@ -47,3 +47,12 @@ test.each([
   expect(Math.abs(estimate({ quality: 'medium' }) / medium - 1)).toBeLessThan(0.2);
   expect(Math.abs(estimate({ resolution: '720p' }) / small - 1)).toBeLessThan(0.2);
 });
+
+test.each([
+  ['high', 473043],
+  ['medium', 418552],
+  ['low', 349213],
+])('the estimate for a coarse JPEG at %s quality is within a fifth', (quality, exported) => {
+  const jpeg = { ...png, codec: 'jpeg', width: 1800, height: 1200, codedBytes: 346829, lumaStep: 31.2 };
+  expect(Math.abs(estimateBytes(jpeg, { ...options, quality }, EMPTY_EDIT) / exported - 1)).toBeLessThan(0.2);
+});

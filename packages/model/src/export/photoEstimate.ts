@@ -7,17 +7,17 @@ import { keepsPhotoPixels, outputFormatOf, planImage } from './plan';
 
 // The factors and powers here are fitted to exports of real photos.
 
-/** The mean luma step of a JPEG at high quality. */
-const USUAL_STEP = 9;
-/** How many bytes such a JPEG takes for each byte of these codecs. */
-const JPEG_OVER: Record<string, number> = { heic: 1.9, avif: 1.9, webp: 1.5, png: 0.22 };
+/** The mean luma step of our JPEGs. */
+const STEP: Record<Quality, number> = { low: 34.6, medium: 17.3, high: 9.2 };
+/** How many bytes one of high quality takes for each byte of these codecs. */
+const JPEG_OVER: Record<string, number> = { heic: 1.75, avif: 1.75, webp: 1.5, png: 0.22 };
 /** Where the quantiser is unknown, more bytes than these more likely mean a fine one than a busy picture. */
 const MOST_GUESSED_DETAIL = 0.4;
 
-/** How busy a photo is, in bytes per pixel at the usual step. */
+/** How busy a photo is, in bytes per pixel at high quality. */
 function detailOf({ codec, bytes, codedBytes = bytes, lumaStep, width, height }: ImageInfo): number {
   const density = codedBytes / (width * height);
-  if (lumaStep !== undefined) return density * (lumaStep / USUAL_STEP) ** 0.6;
+  if (lumaStep !== undefined) return density * (lumaStep / STEP.high) ** 0.62;
   return Math.min(MOST_GUESSED_DETAIL, density * (JPEG_OVER[codec] ?? 1));
 }
 
@@ -25,11 +25,17 @@ function detailOf({ codec, bytes, codedBytes = bytes, lumaStep, width, height }:
 export function freshJpegBytes(source: ImageInfo, kept: Size, size: Size): number {
   const scale = size.width / kept.width;
   // Shrinking packs more detail into each pixel, and enlarging adds almost none.
-  const crowding = scale ** (scale < 1 ? -0.34 : -0.82);
-  return size.width * size.height * 0.82 * detailOf(source) ** 0.93 * crowding;
+  const crowding = scale ** (scale < 1 ? -0.25 : -0.82);
+  return size.width * size.height * 0.68 * detailOf(source) ** 0.77 * crowding;
 }
 
-const SHARE_OF_HIGH: Record<Quality, number> = { low: 0.5, medium: 0.73, high: 1 };
+const SHARE_OF_HIGH: Record<Quality, number> = { low: 0.5, medium: 0.72, high: 1 };
+
+/** A JPEG whose blocks stay where they are. Finer steps add little to it, since they bring back no detail. */
+function recodedBytes(codedBytes: number, lumaStep: number, quality: Quality): number {
+  const fineness = lumaStep / STEP[quality];
+  return Math.round(0.96 * codedBytes * fineness ** (fineness < 1 ? 0.54 : 0.27));
+}
 
 const PNG_BYTES_PER_PIXEL = 1.5;
 const RGBA_BYTES_PER_PIXEL = 4;
@@ -42,7 +48,11 @@ function pngBytesPerPixel({ bitsPerPixel, bytes, width, height }: ImageInfo): nu
 }
 
 export function photoBytes(source: ImageInfo, options: ExportOptions, edit: EditSpec): number {
-  if (source.reusableBytes && keepsPhotoPixels(source, options, edit)) return source.reusableBytes;
+  const { reusableBytes, codedBytes, lumaStep } = source;
+  if (keepsPhotoPixels(source, options, edit)) {
+    if (reusableBytes && options.quality === 'high') return reusableBytes;
+    if (codedBytes && lumaStep) return recodedBytes(codedBytes, lumaStep, options.quality);
+  }
   const { size } = planImage(source, options, edit);
   if (outputFormatOf(source) === 'png') return Math.round(size.width * size.height * pngBytesPerPixel(source));
   return Math.round(freshJpegBytes(source, framedSize(source, edit), size) * SHARE_OF_HIGH[options.quality]);

@@ -93,8 +93,7 @@ export function keepsPhotoPixels(source: Size, options: ExportOptions, edit: Edi
     edit.blurs.length === 0 &&
     blurringMarksOf(edit).length === 0 &&
     !hasGrid(edit) &&
-    colourMatrix(edit) === null &&
-    options.quality === 'high'
+    colourMatrix(edit) === null
   );
 }
 

@@ -1,7 +1,6 @@
 import type { Size } from '@video-stamp/model';
 import type { Bytes } from '../../context';
 import { concat } from '../../metadata/bytes';
-import type { Reduced } from '../format';
 
 /** Past this many eighths, little would be saved. */
 const MOST_EIGHTHS = 6;
@@ -14,16 +13,16 @@ export function smallExtent(whole: Size, wanted: Size): Size | null {
 }
 
 /** JPEG can be decoded straight to a `smallExtent`, which for a slide takes half the time and a quarter of the memory. */
-export async function decodeSmall(parts: Bytes[], extent: Size): Promise<Reduced['image'] | null> {
+export async function decodeSmall(parts: Bytes[], extent: Size): Promise<ImageBitmap | null> {
   const [desiredWidth, desiredHeight] = [Math.ceil(extent.width), Math.ceil(extent.height)];
   const decoder = new ImageDecoder({ data: concat(...parts), type: 'image/jpeg', desiredWidth, desiredHeight });
   try {
     const { image } = await decoder.decode();
     // The size is only a wish. Planes of YUV would be drawn as video is, with other colours.
     const isWished = image.displayWidth === desiredWidth && image.displayHeight === desiredHeight;
-    if (isWished && /^(RGB|BGR)/.test(image.format ?? '')) return image;
-    image.close();
-    return null;
+    const isUsable = isWished && /^(RGB|BGR)/.test(image.format ?? '');
+    // Chromium keeps a copy of each `VideoFrame` that is drawn on a canvas, up to half a gigabyte of them.
+    return await Promise.resolve(isUsable ? createImageBitmap(image) : null).finally(() => image.close());
   } catch {
     // The usual decoder then says whether the file is at fault.
     return null;

@@ -57,6 +57,25 @@ export function completed(definition: Definition, symbols: number[]): Definition
   return Uint8Array.of(...counts, ...new Set([...kept.map(({ symbol }) => symbol), ...symbols]));
 }
 
+/** A table of all the symbols, with about the shortest codes for these counts of each. */
+export function fitted(counts: Int32Array, symbols: number[]): Definition {
+  const lengths = new Uint8Array(256).fill(16);
+  let free = CODE_SPACE - 1 - symbols.length;
+  // A bit less saves the symbol's count, and doubles the room that its code takes. The best bargains go first.
+  const bargains = symbols
+    .filter((symbol) => counts[symbol]! > 0)
+    .flatMap((symbol) => Array.from({ length: 15 }, (_, i) => ({ symbol, room: 1 << i })))
+    .sort((a, b) => counts[b.symbol]! / b.room - counts[a.symbol]! / a.room);
+  for (const { symbol, room } of bargains) {
+    if (room > free) continue;
+    free -= room;
+    lengths[symbol]!--;
+  }
+  const perLength = new Uint8Array(16);
+  for (const symbol of symbols) perLength[lengths[symbol]! - 1]!++;
+  return Uint8Array.of(...perLength, ...[...symbols].sort((a, b) => lengths[a]! - lengths[b]!));
+}
+
 /** For each symbol: its code times 32, plus the code's length. */
 export function codesBySymbol(definition: Definition): Int32Array {
   const table = new Int32Array(256);

@@ -37,7 +37,7 @@ function pictureIn(bytes: Bytes, frame: Frame): { segments: Segment[]; isClosed:
 const HANDOVER_MS = 15;
 
 /** Counts the picture's blocks while it is decoded. */
-async function ifWhole<Image extends Reduced['image'] | null>(
+async function ifWhole<Image extends ImageBitmap | null>(
   frame: Frame,
   segments: Segment[],
   decoding: Promise<Image>,
@@ -65,21 +65,25 @@ async function decodeReduced(frame: Frame, segments: Segment[], least: Size, mos
   return image && { image, extent };
 }
 
+/** A JPEG without its coded picture, which is enough to describe it. Null unless `head` holds all that comes before. */
+export function outlineIn(head: Bytes): Bytes | null {
+  for (const { marker, coded } of segmentsOf(head)) {
+    if (marker === MARKER.scan) return concat(head.subarray(0, coded.byteOffset - head.byteOffset), END_OF_IMAGE);
+  }
+  return null;
+}
+
 /** Holds the metadata of nearly every camera's file. */
 const HEAD_BYTES = 256 * 1024;
 
-/** A large JPEG without its coded picture, which is enough to describe it. Null unless it ends as a whole one does. */
+/** The outline of a large JPEG. Null unless it ends as a whole one does. */
 export async function jpegOutline(file: ReadableFile): Promise<Bytes | null> {
   if (file.size < 2 * HEAD_BYTES) return null;
   const [head, tail] = await Promise.all([
     file.read(0, HEAD_BYTES),
     file.read(file.size - END_OF_IMAGE.length, file.size),
   ]);
-  if (!END_OF_IMAGE.every((byte, i) => tail[i] === byte)) return null;
-  for (const { marker, coded } of segmentsOf(head)) {
-    if (marker === MARKER.scan) return concat(head.subarray(0, coded.byteOffset - head.byteOffset), END_OF_IMAGE);
-  }
-  return null;
+  return END_OF_IMAGE.every((byte, i) => tail[i] === byte) ? outlineIn(head) : null;
 }
 
 export const readJpeg: ImageReader = (bytes) => {

@@ -2,7 +2,7 @@ import type { Axes } from '../../orientation';
 import { tokenOf, valueOfToken } from '../bits';
 import { END_OF_BLOCK, QUICK_BITS, type SymbolTable } from '../huffman';
 import type { BlockInk } from './BlockInk';
-import { toCoefficients, toSamples, TRANSPOSED, ZIGZAG } from './dct';
+import { scaled, toCoefficients, toSamples, TRANSPOSED, ZIGZAG } from './dct';
 
 /** One block at a time on its way from the source's codes to the export's. It is set upright as it is read. */
 export class Block {
@@ -20,8 +20,8 @@ export class Block {
     this.moves = Int32Array.from(ZIGZAG, (place, i) => (turnsOver(place) << 31) | (swaps ? TRANSPOSED[i]! : i));
   }
 
-  /** The codes must have passed a `ScanWalker`. */
-  read(view: DataView, at: number, { quick, full }: SymbolTable): void {
+  /** The codes must have passed a `ScanWalker`. `scales` are from `scalesOf`. */
+  read(view: DataView, at: number, { quick, full }: SymbolTable, scales: Int32Array | null): void {
     const { tokens, moves } = this;
     let low = 0;
     let high = 0;
@@ -38,10 +38,19 @@ export class Block {
       if (length === 0) continue;
       const move = moves[i]!;
       // A value's negative has the opposite bits.
-      tokens[move & 63] = (length << 16) | ((value ^ (move >> 31)) >>> (32 - length));
+      let token = (length << 16) | ((value ^ (move >> 31)) >>> (32 - length));
+      let isUsed = 1;
+      if (scales !== null) {
+        const sign = ~value >> 31;
+        const height = scaled((value ^ sign) >>> (32 - length), scales[move & 63]!);
+        const newLength = 32 - Math.clz32(height);
+        token = (newLength << 16) | ((height ^ sign ^ (move >> 31)) & ((1 << newLength) - 1));
+        isUsed = (0 - height) >>> 31;
+      }
+      tokens[move & 63] = token;
       const isHigh = (move >> 5) & 1;
-      low |= (isHigh ^ 1) << move;
-      high |= isHigh << move;
+      low |= (isUsed & ~isHigh) << move;
+      high |= (isUsed & isHigh) << move;
     }
     this.used[0] = low;
     this.used[1] = high;

@@ -1,6 +1,6 @@
 import { ProblemError } from '@video-stamp/model';
 import type { Bytes, Io } from '../../../context';
-import type { BlockGrid } from './grid';
+import type { BlockGrid, Definitions } from './grid';
 import type { Band } from './ScanRewriter';
 
 /** Long enough to span the gap between two photos of a batch. Ending a worker frees all its memory at once. */
@@ -41,12 +41,12 @@ export class RewriterThread implements Disposable {
     return new RewriterThread(new Worker(scriptUrl));
   }
 
-  /** False if they are unfit, or if the thread has failed: the decoder needs no thread. */
-  findBlocks({ scan, axes, size, unit, channels, shift }: BlockGrid): Promise<boolean> {
+  /** The export's tables. Null if the blocks are unfit, or if the thread has failed: the decoder needs no thread. */
+  findBlocks({ scan, axes, size, unit, channels, shift }: BlockGrid): Promise<Definitions | null> {
     // The decoder needs the original if the blocks turn out to be unfit.
     const coded = scan.coded.slice();
     const grid = { scan: { ...scan, coded }, axes, size, unit, channels, shift };
-    return this.ask<boolean>(grid, [coded.buffer]).catch(() => false);
+    return this.ask<Definitions | null>(grid, [coded.buffer]).catch(() => null);
   }
 
   /** Uses up the band's inks. */

@@ -4,8 +4,9 @@ import { BlockIndex, ScanWalker } from '../ScanWalker';
 import { BitWriter } from './BitWriter';
 import { Block } from './Block';
 import { BlockInk, type Ink } from './BlockInk';
-import { LARGEST_COEFFICIENT } from './dct';
-import { blocksInUnit, type BlockGrid } from './grid';
+import { LARGEST_COEFFICIENT, scaledDc } from './dct';
+import { fittedDefinitions, keptDefinitions } from './definitions';
+import { blocksInUnit, type BlockGrid, type Definitions } from './grid';
 import { slotsOf, storedPlace, type Coder, type Slot } from './slots';
 import { HALVES, Straddle } from './Straddle';
 
@@ -19,38 +20,43 @@ function dcToken(coder: Coder, dc: number): number {
 /** Rows of pixels that start on a unit, and the ink on them. */
 export type Band = { top: number; height: number; inks: Ink[] };
 
-/** Writes a scan again, upright and with ink on it. A block without ink keeps every coefficient. */
+/** Writes a scan again, upright and with ink on it. A block without ink keeps its coefficients, or rounds them. */
 export class ScanRewriter {
-  private readonly columns: number;
-  private readonly rows: number;
-  private readonly index: BlockIndex;
-  private readonly walker: ScanWalker;
+  readonly definitions: Definitions;
   private readonly slots: Slot[];
   private readonly writer = new BitWriter();
   private readonly block: Block;
   private readonly blockInk = new BlockInk();
-  private readonly isTurned: boolean;
+  private readonly changesAll: boolean;
   private readonly straddle: Straddle | null;
   /** The source's bits that are still to be copied. Most of an upright photo is long runs of them. */
   private runStart = 0;
   private runEnd = 0;
 
-  constructor(private readonly grid: BlockGrid) {
-    const { size, unit, channels, scan, axes, shift } = grid;
-    this.columns = Math.ceil(size.width / unit.width);
-    this.rows = Math.ceil(size.height / unit.height);
-    this.index = new BlockIndex(this.columns * this.rows * blocksInUnit(channels));
-    this.walker = new ScanWalker(scan, this.index);
-    this.slots = slotsOf(grid, this.walker);
-    this.block = new Block(axes);
-    this.straddle = shift && new Straddle(shift);
-    this.isTurned = axes.swaps || axes.mirrorsX || axes.mirrorsY;
+  /** Finds the source's blocks. Null if one is missing or damaged. */
+  static of(grid: BlockGrid): ScanRewriter | null {
+    const { size, unit, channels, scan } = grid;
+    const [columns, rows] = [Math.ceil(size.width / unit.width), Math.ceil(size.height / unit.height)];
+    const index = new BlockIndex(columns * rows * blocksInUnit(channels));
+    const walker = new ScanWalker(scan, index);
+    const isSound = walker.walk(columns * rows) && index.widestDc <= LARGEST_COEFFICIENT;
+    return isSound ? new ScanRewriter(grid, columns, rows, index, walker) : null;
   }
 
-  /** Finds the source's blocks, which comes before any writing. False if one is missing or damaged. */
-  findBlocks(): boolean {
-    if (!this.walker.walk(this.columns * this.rows)) return false;
-    return this.index.widestDc <= LARGEST_COEFFICIENT;
+  private constructor(
+    private readonly grid: BlockGrid,
+    private readonly columns: number,
+    private readonly rows: number,
+    private readonly index: BlockIndex,
+    private readonly walker: ScanWalker,
+  ) {
+    const { channels, axes, shift } = grid;
+    const isCoarsened = channels.some(({ newSteps }) => newSteps);
+    this.definitions = isCoarsened ? fittedDefinitions(grid, walker, index) : keptDefinitions(grid);
+    this.slots = slotsOf(grid, walker, this.definitions);
+    this.block = new Block(axes);
+    this.straddle = shift && new Straddle(shift);
+    this.changesAll = isCoarsened || axes.swaps || axes.mirrorsX || axes.mirrorsY;
   }
 
   /** The scan's bytes for the next band. */
@@ -94,7 +100,7 @@ export class ScanRewriter {
         const { coder, x, y, stored } = slot;
         const isInked = ink !== undefined && blockInk.take(ink, left + x, row * unit.height + y, coder);
         if (slot.lies !== 'here') this.putBlock(this.readShifted(slot, first, next), coder, isInked);
-        else if (isInked || this.isTurned || this.index.lengths[first + stored] === 0)
+        else if (isInked || this.changesAll || this.index.lengths[first + stored] === 0)
           this.putBlock(this.readBlock(first + stored, coder), coder, isInked);
         else this.copyBlock(first + stored, coder);
       }
@@ -120,9 +126,9 @@ export class ScanRewriter {
   }
 
   /** Fills `block`, and gives its DC. */
-  private readBlock(number: number, coder: Coder): number {
-    this.block.read(this.walker.bits.view, this.index.starts[number]!, coder.source);
-    return this.index.dc[number]!;
+  private readBlock(number: number, coder: Coder, scales: Coder['scales'] = coder.scales): number {
+    this.block.read(this.walker.bits.view, this.index.starts[number]!, coder.source, scales);
+    return scaledDc(this.index.dc[number]!, scales);
   }
 
   private readShifted({ coder, stored, lies }: Slot, first: number, next: number): number {
@@ -132,8 +138,15 @@ export class ScanRewriter {
       block.used.fill(0);
       return coder.lastDc;
     }
-    straddle!.add(block, this.readBlock(first + stored, coder), coder.steps, next < 0 ? HALVES.last : HALVES.first);
-    if (next >= 0) straddle!.add(block, this.readBlock(next + stored, coder), coder.steps, HALVES.second);
+    // The halves are taken as they are, so that they are rounded only once.
+    const { sourceSteps } = coder;
+    straddle!.add(
+      block,
+      this.readBlock(first + stored, coder, null),
+      sourceSteps,
+      next < 0 ? HALVES.last : HALVES.first,
+    );
+    if (next >= 0) straddle!.add(block, this.readBlock(next + stored, coder, null), sourceSteps, HALVES.second);
     return straddle!.take(block, coder.steps);
   }
 

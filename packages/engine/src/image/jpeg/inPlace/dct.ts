@@ -47,6 +47,17 @@ export function toSamples(coefficients: Int32Array, steps: Uint8Array, samples: 
 /** The most that the codes of an 8-bit JPEG can hold. */
 export const LARGEST_COEFFICIENT = 1023;
 
+/** What turns coefficients of one quantisation table into those of another, times 65,536. */
+export const scalesOf = (from: Uint8Array, to: Uint8Array): Int32Array =>
+  Int32Array.from(from, (step, i) => (step << 16) / to[i]!);
+
+/** For a coefficient without its sign. A half is rounded down, which is as near and takes fewer bits. */
+export const scaled = (height: number, scale: number): number =>
+  Math.min(LARGEST_COEFFICIENT, (Math.imul(height, scale) + 0x7fff) >>> 16);
+
+export const scaledDc = (dc: number, scales: Int32Array | null): number =>
+  scales === null ? dc : dc < 0 ? 0 - scaled(-dc, scales[0]!) : scaled(dc, scales[0]!);
+
 /** Uses up `samples`. */
 export function toCoefficients(samples: Float64Array, steps: Uint8Array, coefficients: Int32Array): void {
   transform(samples, FORWARD);

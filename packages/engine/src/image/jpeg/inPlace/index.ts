@@ -7,7 +7,7 @@ import type { InPlace, Rewriting } from '../../format';
 import { END_OF_IMAGE, type Frame, type Segment } from '../segments';
 import { headerOf } from './header';
 import { GRAIN, inkOn, isGrey } from './ink';
-import { layoutOf, type Layout } from './layout';
+import { canCoarsen, coarsened, layoutOf, type Layout } from './layout';
 import { RewriterThread } from './RewriterThread';
 
 /** With more of the picture under overlays, the browser's own codec is quicker. */
@@ -64,19 +64,20 @@ async function startRewriting(layout: Layout, io: Io): Promise<Rewriting> {
     send(BANDS_AHEAD);
 
     /** A write has a cost of its own, so each takes all the bands that were made during the one before. */
-    async function* pieces(): AsyncGenerator<Bytes> {
+    async function* pieces(header: Bytes): AsyncGenerator<Bytes> {
       for (let done = 0; done < count;) {
         await making[0];
         const parts = made.splice(0);
         void making.splice(0, parts.length);
         send(parts.length);
-        const start = done === 0 ? [headerOf(layout, exif)] : [];
+        const start = done === 0 ? [header] : [];
         done += parts.length;
         yield concat(...start, ...parts, ...(done === count ? [END_OF_IMAGE] : []));
         onProgress(done / count);
       }
     }
-    return (await found) ? pieces() : null;
+    const definitions = await found;
+    return definitions && pieces(headerOf(layout, definitions, exif));
   }
   return { overlaid, [Symbol.dispose]: () => thread[Symbol.dispose]() };
 }
@@ -87,6 +88,7 @@ export function jpegInPlace(frame: Frame, segments: Segment[], orientation: numb
   return {
     bytes: layout.scan.coded.length,
     isSrgb: layout.profile === null,
-    start: (io) => startRewriting(layout, io),
+    canCoarsen: canCoarsen(layout),
+    start: (io, quality) => startRewriting(quality === undefined ? layout : coarsened(layout, quality), io),
   };
 }

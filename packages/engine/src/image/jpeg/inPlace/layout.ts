@@ -5,7 +5,7 @@ import { axesOf, turnedSize, type Axes } from '../../orientation';
 import { AC_SYMBOLS, DC_SYMBOLS, isSound } from '../huffman';
 import { isDefined, scansOf, type ScanPart } from '../scans';
 import { MARKER, MAX_SIDE, type Frame, type Segment } from '../segments';
-import { meanStep, stepTables } from '../steps';
+import { meanStep, stepsAt, stepTables } from '../steps';
 import { blocksInUnit, type BlockGrid, type Channel } from './grid';
 import { TRANSPOSED } from './dct';
 
@@ -61,6 +61,20 @@ function channelOf(part: ScanPart, isAlone: boolean, stored: Bytes | undefined, 
   const turned = { across: down, down: across, steps: TRANSPOSED.map((i) => stored[i]!) };
   return [{ ...part, ...(swaps ? turned : { across, down, steps: stored }) }];
 }
+
+/** A new encoding has one block of each chroma to four of luma. */
+export const canCoarsen = ({ channels }: Layout): boolean =>
+  channels.length === 3 && channels.every(({ across, down }, i) => across * down === (i === 0 ? 4 : 1));
+
+/** The same blocks, to be rounded to the steps of a JPEG of this quality. */
+export const coarsened = (layout: Layout, quality: number): Layout => ({
+  ...layout,
+  channels: layout.channels.map((channel, i) => ({
+    ...channel,
+    component: { ...channel.component, table: Math.min(i, 1) },
+    newSteps: stepsAt(quality, i === 0 ? 'luma' : 'chroma'),
+  })),
+});
 
 /** Reads only the headers. Null for a JPEG that has to be decoded. */
 export function layoutOf(frame: Frame, segments: Segment[], orientation: number): Layout | null {

@@ -1,10 +1,20 @@
 import type { Bytes } from '../../../context';
-import { AC_SYMBOLS, codesBySymbol, completed, DC_SYMBOLS, type SymbolTable } from '../huffman';
+import { codesBySymbol, type SymbolTable } from '../huffman';
 import type { ScanWalker } from '../ScanWalker';
 import { CHANNEL_WEIGHTS, type Sampling } from './BlockInk';
-import { blocksInUnit, type BlockGrid } from './grid';
+import { scalesOf } from './dct';
+import { acTableOf, blocksInUnit, dcTableOf, type BlockGrid, type Definitions } from './grid';
 
-export type Coder = Sampling & { source: SymbolTable; dc: Int32Array; ac: Int32Array; steps: Bytes; lastDc: number };
+/** `steps`, `dc` and `ac` are the export's. `scales` is null where its steps are the source's. */
+export type Coder = Sampling & {
+  source: SymbolTable;
+  sourceSteps: Bytes;
+  scales: Int32Array | null;
+  steps: Bytes;
+  dc: Int32Array;
+  ac: Int32Array;
+  lastDc: number;
+};
 
 /** A block of an upright unit: its corner there, and which block of a stored unit it is. */
 export type Slot = {
@@ -16,16 +26,23 @@ export type Slot = {
   lies: 'here' | 'next' | 'between';
 };
 
-export function slotsOf({ channels, unit, axes, shift }: BlockGrid, walker: ScanWalker): Slot[] {
-  return channels.flatMap(({ across, down, dc, ac, steps }, i) => {
+export function slotsOf(
+  { channels, unit, axes, shift }: BlockGrid,
+  walker: ScanWalker,
+  definitions: Definitions,
+): Slot[] {
+  return channels.flatMap((channel, i) => {
+    const { across, down, steps, newSteps } = channel;
     const coder: Coder = {
       weights: CHANNEL_WEIGHTS[i]!,
       wide: unit.width / 8 / across,
       high: unit.height / 8 / down,
       source: walker.parts[i]!.ac,
-      dc: codesBySymbol(completed(dc, DC_SYMBOLS)),
-      ac: codesBySymbol(completed(ac, AC_SYMBOLS)),
-      steps,
+      sourceSteps: steps,
+      scales: newSteps ? scalesOf(steps, newSteps) : null,
+      steps: newSteps ?? steps,
+      dc: codesBySymbol(definitions.get(dcTableOf(channel))!),
+      ac: codesBySymbol(definitions.get(acTableOf(channel))!),
       lastDc: 0,
     };
     return Array.from({ length: across * down }, (_, n): Slot => {
