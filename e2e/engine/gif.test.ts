@@ -110,6 +110,17 @@ test('a grainy GIF, most of whose codes are copied, keeps its picture away from 
   expect(meanDifference(last(output), last(source))).toBeLessThan(0.1);
 });
 
+test('a grainy GIF whose last frame is plain starts again with whole frames, and loses none', async () => {
+  const grainy = makeGif({ picture: 'testsrc2,noise=alls=30:allf=t', size: '240x200', frames: 3 });
+  const dot = converted('-size', '240x200', 'xc:none', '+antialias', '-fill', 'red', '-draw', 'circle 99,150 99,160');
+  const source = written(run('gifsicle', '--disposal=asis', grainy, dot));
+  for (const rotation of [0, 180]) {
+    const output = await edited(source, { rotation, overlays: [clock()] });
+    const last = (file, ...steps) => pixels(gifFrame(file, 3), ...steps, ...LOWER_HALF);
+    expect(meanDifference(last(output), last(source, '-rotate', rotation))).toBeLessThan(0.1);
+  }
+});
+
 test('a lossy GIF of 128 colours keeps its size, and its picture between overlays at both ends', async () => {
   const args = ['-O3', '--lossy=80', '--colors=128'];
   const source = makeGif({ picture: 'testsrc2,noise=alls=60:allf=t', size: '320x1200', frames: 2, args });

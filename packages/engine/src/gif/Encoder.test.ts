@@ -5,8 +5,9 @@ import { concat } from '../metadata/bytes';
 import { frameHead, headBytes } from './blocks';
 import { Encoder } from './Encoder';
 import { framer } from './framer';
+import { parseGif, played } from './gifs.test.support';
 import { encodeLzw } from './lzwEncode';
-import { GifParser } from './parse';
+import { moverFor } from './mover';
 import { OPAQUE, TOUCHED, wholeOf } from './raster';
 import { Screen } from './Screen';
 
@@ -60,13 +61,7 @@ function shown({ palette: shared, frames }) {
   });
 }
 
-const parseGif = (bytes) => new GifParser(bytes).finish(bytes);
-
-function played(file) {
-  const gif = parseGif(file);
-  const screen = new Screen(gif);
-  return gif.frames.map(() => (screen.step(), [...screen.raster.pixels]));
-}
+const playedFile = (file) => played(parseGif(file)).map((pixels) => [...pixels]);
 
 const turned = (rows, rotation) =>
   rotation === 0
@@ -78,7 +73,7 @@ const turned = (rows, rotation) =>
 
 test('frames are composed by the rules of the format', () => {
   const property = fc.property(gifs, (gif) => {
-    expect(played(toFile(gif))).toEqual(shown(gif).map((rows) => rows.flat()));
+    expect(playedFile(toFile(gif))).toEqual(shown(gif).map((rows) => rows.flat()));
   });
   fc.assert(property, SEED);
 });
@@ -91,19 +86,19 @@ test('any cut, turn and crop shows exactly what it should, with a mark that move
     const gif = parseGif(toFile(made));
     const start = cut % gif.frames.length;
     const kept = framedRect(size, { rotation, crop });
-    const screen = new Screen(gif);
-    const frame = framer(screen, { rotation, crop });
+    const screen = new Screen(size);
+    const frame = framer(screen, moverFor(size, { rotation, crop }));
     const encoder = new Encoder({ size: kept, palette: gif.palette });
     const withMark = (pixels, n, mark) => pixels.map((pixel, at) => (at === marked[n] ? mark : pixel));
-    const frames = gif.frames.map((_, n) => {
-      const step = screen.step();
+    const frames = gif.frames.map((source, n) => {
+      const step = screen.step(source);
       if (n < start) return [];
       const picture = frame(n === start ? { ...step, changed: wholeOf(size) } : step);
       const raster = { ...picture.raster, pixels: withMark(picture.raster.pixels, n, TOUCHED | 0xff00ff) };
       const hasMoved = marked[n] >= 0 || marked[n - 1] >= 0;
-      return encoder.add({ ...picture, raster, changed: hasMoved ? wholeOf(kept) : picture.changed }, 0);
+      return concat(...encoder.add({ ...picture, raster, changed: hasMoved ? wholeOf(kept) : picture.changed }, 0));
     });
-    frames.push(encoder.flush());
+    frames.push(...encoder.flush());
     const expected = shown(made).map((rows, n) => {
       const inside = turned(rows, rotation).slice(kept.y, kept.y + kept.height);
       return withMark(
@@ -112,7 +107,7 @@ test('any cut, turn and crop shows exactly what it should, with a mark that move
         OPAQUE | 0xff00ff,
       );
     });
-    expect(played(concat(encoder.head(), ...frames.flat()))).toEqual(expected.slice(start));
+    expect(playedFile(concat(encoder.head(), ...frames.flat()))).toEqual(expected.slice(start));
   });
   fc.assert(property, SEED);
 });

@@ -1,4 +1,4 @@
-import type { Rect, Size } from '@video-stamp/model';
+import { areaOf, type Rect, type Size } from '@video-stamp/model';
 import type { Bytes } from '../context';
 import { frameHead, headBytes, paletteBytes } from './blocks';
 import { placeIn } from './colours';
@@ -7,7 +7,6 @@ import { indexFrame, roomFor, type IndexedFrame, type Room } from './indexFrame'
 import { encodeLzw } from './lzwEncode';
 import type { GifPicture, Origin } from './picture';
 import {
-  areaOf,
   blankRaster,
   clearRect,
   coloursOf,
@@ -89,7 +88,7 @@ export class Encoder {
     });
   }
 
-  /** Answers with the frame before this one, in pieces. */
+  /** Answers with the frame before this one, in pieces that last until the next call. */
   add(picture: GifPicture, delayMs: number): Uint8Array[] {
     const isFirst = !this.pending;
     const { staysFilled } = this;

@@ -55,7 +55,6 @@ export class Palette {
 
   /** Gives each shade a place with its very colour. False if there is no room. */
   addExactly({ colours, indices }: Shades): boolean {
-    if (colours.length > MAX_COLOURS) return false;
     // Those that the source has go first, so that they keep their places.
     return Array.from(colours, (colour) => this.claim(colour)).every((claimed, n) => {
       const index = claimed === NO_INDEX ? this.put(colours[n]!, this.taken.indexOf(0)) : claimed;

@@ -1,26 +1,10 @@
-import { overlap, type Rect } from '@video-stamp/model';
-import { reusedBytes, unpack } from './codes';
-import { DISPOSAL, type Frame, type Gif } from './format';
-import { decodeLzw, type Decoded } from './lzw';
-import { areaOf, blankRaster, clearRect, copyRect, inked, inksOf, NOWHERE, union, type Raster } from './raster';
+import { overlap, type Rect, type Size } from '@video-stamp/model';
+import { DISPOSAL, type Frame, type FrameHead } from './format';
+import { blankRaster, clearRect, copyRect, inked, inksOf, NOWHERE, union, type Raster } from './raster';
+import { storedRows, unpacker, type Unpacked } from './unpacker';
 
-/** `indices` fill the frame's rectangle from the top down. `changed` holds all that differs from the frame before. */
-export type Step = { frame: Frame; indices: Uint8Array; decoded: Decoded; changed: Rect };
-
-const INTERLACED_PASSES = [
-  [0, 8],
-  [4, 8],
-  [2, 4],
-  [1, 2],
-] as const;
-
-/** A frame's rows in the order in which they are stored. */
-function storedRows({ rect: { height }, interlaced }: Frame): number[] {
-  const rows: number[] = [];
-  for (const [first, step] of interlaced ? INTERLACED_PASSES : [[0, 1] as const])
-    for (let y = first; y < height; y += step) rows.push(y);
-  return rows;
-}
+/** `changed` holds all that differs from the frame before. */
+export type Step = Unpacked & { changed: Rect };
 
 export function drawRow(pixels: Int32Array, to: number, row: Uint8Array, inks: Int32Array): void {
   for (let x = 0; x < row.length; x++) {
@@ -35,37 +19,35 @@ export class Screen {
   /** The frame that is showing, counted from 0. */
   index = -1;
   private beneath?: Raster;
-  /** A frame's codes last until the next but one is played. */
-  private readonly rooms = [reusedBytes(), reusedBytes()];
+  private showing?: FrameHead;
+  private readonly unpack = unpacker();
 
-  constructor(private readonly gif: Gif) {
-    this.raster = blankRaster(gif.size);
+  constructor(size: Size) {
+    this.raster = blankRaster(size);
   }
 
-  step(): Step {
+  step(frame: Frame): Step {
     const { raster } = this;
     const disposed = this.dispose();
-    const frame = this.gif.frames[++this.index]!;
+    this.showing = frame;
+    this.index++;
     const { rect } = frame;
     const visible = overlap(rect, raster);
     if (frame.disposal === DISPOSAL.restore) copyRect((this.beneath ??= blankRaster(raster)), raster, visible);
 
-    const decoded = decodeLzw(unpack(frame.data, this.rooms[this.index % 2]), areaOf(rect));
-    const isInOrder = !frame.interlaced && decoded.indices.length === areaOf(rect);
-    const indices = isInOrder ? decoded.indices : new Uint8Array(areaOf(rect));
+    const unpacked = this.unpack(frame);
     const inks = inksOf(frame);
     storedRows(frame).forEach((y, n) => {
-      const row = decoded.indices.subarray(n * rect.width, (n + 1) * rect.width);
-      if (!isInOrder) indices.set(row, y * rect.width);
-      if (y >= visible.height) return;
-      const to = (rect.y + y) * raster.width + rect.x;
-      drawRow(raster.pixels, to, row.subarray(0, visible.width), inks);
+      const width = Math.min(visible.width, unpacked.count - n * rect.width);
+      if (y >= visible.height || width <= 0) return;
+      const row = unpacked.indices.subarray(y * rect.width, y * rect.width + width);
+      drawRow(raster.pixels, (rect.y + y) * raster.width + rect.x, row, inks);
     });
-    return { frame, indices, decoded, changed: union(disposed, visible) };
+    return { ...unpacked, changed: union(disposed, visible) };
   }
 
   private dispose(): Rect {
-    const frame = this.gif.frames[this.index];
+    const frame = this.showing;
     if (!frame || frame.disposal === DISPOSAL.keep) return NOWHERE;
     const rect = overlap(frame.rect, this.raster);
     if (frame.disposal === DISPOSAL.clear) clearRect(this.raster, rect);

@@ -1,6 +1,6 @@
 import type { Bytes } from '../context';
 import { concat, utf8 } from '../metadata/bytes';
-import { BLOCK, LABEL, LOOP_APPLICATION, NO_INDEX, type Frame, type Gif } from './format';
+import { BLOCK, LABEL, LOOP_APPLICATION, NO_INDEX, type FrameHead, type Gif } from './format';
 import { indexBits, toBlock } from './lzwEncode';
 
 const HAS_PALETTE = 0x80;
@@ -28,7 +28,7 @@ export function headBytes({ size, palette, loopCount, note }: Omit<Gif, 'frames'
 }
 
 /** All that comes before a frame's data. A frame whose palette is empty uses the file's. */
-export function frameHead({ rect, palette, transparent, disposal, delayMs, interlaced }: Omit<Frame, 'data'>): Bytes {
+export function frameHead({ rect, palette, transparent, disposal, delayMs, interlaced }: FrameHead): Bytes {
   const control = [(disposal << 2) | Number(transparent !== NO_INDEX), ...u16(delayMs / 10), Math.max(0, transparent)];
   const place = [rect.x, rect.y, rect.width, rect.height].flatMap(u16);
   const flags = paletteFlags(palette) | (interlaced ? 0x40 : 0);

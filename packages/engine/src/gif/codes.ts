@@ -1,4 +1,5 @@
 import { ProblemError } from '@video-stamp/model';
+import type { Bytes } from '../context';
 import type { StandIns } from './standIns';
 
 export const MAX_BITS = 12;
@@ -22,13 +23,26 @@ export type Run = { span: Span; from: number; to: number };
 /** A frame's codes. The runs give all of its pixels. `mayUse` is false for a run, by its number, that lacks an index. */
 export type Coded = { packed: Packed; runs: Run[]; mayUse?: (run: number, index: number) => boolean };
 
+/** Gives memory of a length. */
+export type Allot = (length: number) => Bytes;
+
+export const freshBytes: Allot = (length) => new Uint8Array(length);
+
 /** Gives the same memory each time, as it was left. Fresh memory for each frame costs more than filling it does. */
-export function reusedBytes(): (length: number) => Uint8Array {
+export function reusedBytes(): Allot {
   let bytes = new Uint8Array();
-  return (length) => (bytes = length > bytes.length ? new Uint8Array(length + (length >> 2)) : bytes);
+  return (length) =>
+    (bytes = length > bytes.length ? new Uint8Array(length + (length >> 2)) : bytes).subarray(0, length);
 }
 
-export function unpack(data: Uint8Array, room: (length: number) => Uint8Array = reusedBytes()): Packed {
+/** As `reusedBytes`, but what it gives comes round again only after `count` calls. */
+export function bytesInTurn(count: number = 2): Allot {
+  const rooms = Array.from({ length: count }, reusedBytes);
+  let turn = 0;
+  return (length) => rooms[turn++ % count]!(length);
+}
+
+export function unpack(data: Uint8Array, room: Allot = freshBytes): Packed {
   const rootBits = data[0]!;
   if (rootBits < 1 || rootBits >= MAX_BITS) throw new ProblemError('damaged-file');
   const bytes = room(data.length + SLACK);

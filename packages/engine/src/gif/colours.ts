@@ -1,5 +1,5 @@
-import { NO_INDEX } from './format';
-import { OPAQUE } from './raster';
+import { MAX_COLOURS, NO_INDEX } from './format';
+import { OPAQUE, RGB } from './raster';
 
 /**
  * Groups of colours that are alike. Each has its commonest colour, if one has a majority, the count of its pixels and
@@ -13,6 +13,7 @@ export type Kind = { bits: number; alpha: number };
 /** From every colour by itself to 4,096 groups. */
 const GROUPINGS = [0xffffff, 0xfcfefc, 0xfcfcfc, 0xf8fcf8, 0xf8f8f8, 0xf0f0f0];
 const MOST_SHADES = 8192;
+const SLOTS_A_SHADE = 4;
 
 export function distance(a: number, b: number): number {
   const red = (a & 255) - (b & 255);
@@ -22,46 +23,57 @@ export function distance(a: number, b: number): number {
 }
 
 /** For each hash of a group, its shade's number counted from 1. */
-const table = new Uint16Array(2 * MOST_SHADES);
+const table = new Uint16Array(SLOTS_A_SHADE * MOST_SHADES);
 const found = {
   colours: new Int32Array(MOST_SHADES),
   counts: new Int32Array(MOST_SHADES),
   leads: new Int32Array(MOST_SHADES),
 };
 
-/** Answers with how many shades it has `found`, or with -1 if there are too many. */
-function groupBy(pixels: Int32Array, kind: Kind, mask: number, members: Int32Array): number {
-  const slots = table.fill(0);
+/** Answers with how many shades it has `found`, or with -1 if there are more than `most`. */
+function groupBy(pixels: Int32Array, kind: Kind, mask: number, most: number, members: Int32Array): number {
+  const slots = table.fill(0, 0, SLOTS_A_SHADE * most);
+  const shift = Math.clz32(SLOTS_A_SHADE * most - 1);
   const { colours, counts, leads } = found;
   const { bits, alpha } = kind;
   let length = 0;
   for (let at = 0; at < pixels.length; at++) {
     if ((pixels[at]! & bits) !== alpha) continue;
     const colour = pixels[at]! | OPAQUE;
-    let slot = (Math.imul(colour & mask, 0x9e3779b1) >>> 16) & (slots.length - 1);
-    while (slots[slot] !== 0 && (colours[slots[slot]! - 1]! ^ colour) & mask) slot = (slot + 1) & (slots.length - 1);
+    let slot = Math.imul(colour & mask, 0x9e3779b1) >>> shift;
+    while (slots[slot] !== 0 && (colours[slots[slot]! - 1]! ^ colour) & mask) slot = (slot + 1) & (-1 >>> shift);
     if (slots[slot] === 0) {
-      if (length === colours.length) return -1;
+      if (length === most) return -1;
       counts[length] = leads[length] = 0;
       slots[slot] = ++length;
     }
     const shade = (members[at] = slots[slot]! - 1);
     counts[shade]!++;
-    if (leads[shade] === 0) colours[shade] = colour;
-    leads[shade]! += colours[shade] === colour ? 1 : -1;
+    // A vote for the majority, with no branch to guess wrong. One that has lost its lead gives way.
+    const lead = leads[shade]!;
+    const leader = colours[shade]! ^ ((colours[shade]! ^ colour) & ((lead - 1) >> 31));
+    colours[shade] = leader;
+    leads[shade] = lead + ((-(leader ^ colour) >> 31) | 1);
   }
   return length;
 }
 
+const shadesFound = (length: number): Shades => ({
+  colours: found.colours.slice(0, length),
+  counts: found.counts.slice(0, length),
+  indices: new Uint8Array(length),
+});
+
 /** Groups the pixels of one kind as finely as can be worked with, and notes in `members` the shade of each. */
 export function shadesOf(pixels: Int32Array, kind: Kind, members: Int32Array, fineness: number = 0): Shades {
-  const length = groupBy(pixels, kind, GROUPINGS[fineness]!, members);
-  if (length < 0) return shadesOf(pixels, kind, members, fineness + 1);
-  return {
-    colours: found.colours.slice(0, length),
-    counts: found.counts.slice(0, length),
-    indices: new Uint8Array(length),
-  };
+  const length = groupBy(pixels, kind, GROUPINGS[fineness]!, MOST_SHADES, members);
+  return length < 0 ? shadesOf(pixels, kind, members, fineness + 1) : shadesFound(length);
+}
+
+/** The same with each colour by itself, or null if they are too many for a palette. */
+export function exactShadesOf(pixels: Int32Array, kind: Kind, members: Int32Array): Shades | null {
+  const length = groupBy(pixels, kind, RGB, MAX_COLOURS, members);
+  return length < 0 ? null : shadesFound(length);
 }
 
 const lightOf = (colour: number): number => (colour & 255) + ((colour >> 8) & 255) + ((colour >> 16) & 255);

@@ -11,7 +11,7 @@ export const NO_INDEX = -1;
 export const DISPOSAL = { keep: 1, clear: 2, restore: 3 } as const;
 export type Disposal = (typeof DISPOSAL)[keyof typeof DISPOSAL];
 
-export type Frame = {
+export type FrameHead = {
   rect: Rect;
   /** Red, green and blue bytes. Frames with no palette of their own share the file's. */
   palette: Uint8Array;
@@ -19,16 +19,21 @@ export type Frame = {
   disposal: Disposal;
   delayMs: number;
   interlaced: boolean;
-  /** The LZW code size and the sub-blocks after it, with their terminator. */
-  data: Uint8Array;
 };
 
+/** Its data lies in the file from `start` up to `end`. */
+export type ListedFrame = FrameHead & { start: number; end: number };
+
+/** `data` is the LZW code size and the sub-blocks after it, with their terminator. */
+export type Frame = ListedFrame & { data: Uint8Array };
+
+/** All of a GIF but its frames' data. */
 export type Gif = {
   size: Size;
   palette: Uint8Array;
   /** 0 is for ever. A GIF with none plays once. */
   loopCount?: number;
-  frames: Frame[];
+  frames: ListedFrame[];
   note?: string;
   xmp?: Uint8Array;
 };

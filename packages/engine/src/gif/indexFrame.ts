@@ -1,10 +1,10 @@
-import type { Rect } from '@video-stamp/model';
-import { shadesOf, type Kind } from './colours';
+import { areaOf, type Rect } from '@video-stamp/model';
+import { exactShadesOf, shadesOf, type Kind } from './colours';
 import { standIn, type StandIns } from './standIns';
 import { MAX_COLOURS, NO_INDEX } from './format';
 import { Palette } from './Palette';
 import type { Origin } from './picture';
-import { areaOf, coloursOf, inked, inksOf, NOWHERE, OPAQUE, TOUCHED, type Raster } from './raster';
+import { coloursOf, inked, inksOf, NOWHERE, OPAQUE, TOUCHED, type Raster } from './raster';
 
 /** To draw `rect` of `wanted` over `standing`. */
 export type FrameTask = { wanted: Raster; standing: Raster; rect: Rect; origin?: Origin; needsTransparent: boolean };
@@ -107,8 +107,8 @@ function fitExactly({ origin, needsTransparent }: FrameTask, sorted: Sorted, { m
   const frame = origin?.frame ?? NO_FRAME;
   const palette = new Palette(frame.palette, sorted.counts);
   if ((needsTransparent || sorted.skips) && !palette.reserveTransparent(frame.transparent)) return null;
-  const plain = shadesOf(sorted.others, UNTOUCHED, members);
-  if (!palette.addExactly(plain)) return null;
+  const plain = exactShadesOf(sorted.others, UNTOUCHED, members);
+  if (!plain || !palette.addExactly(plain)) return null;
   const touched = shadesOf(sorted.others, OVERLAID, members);
   palette.addNearly(touched, true);
   return { palette, plain: plain.indices, touched: touched.indices };

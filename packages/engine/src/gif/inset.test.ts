@@ -1,3 +1,4 @@
+import { ROTATIONS } from '@video-stamp/model';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { concat } from '../metadata/bytes';
@@ -5,19 +6,27 @@ import { frameHead, headBytes } from './blocks';
 import { distance } from './colours';
 import { Encoder } from './Encoder';
 import { framer } from './framer';
+import { parseGif, played } from './gifs.test.support';
 import { insetPlayer, insetSize } from './inset';
 import { encodeLzw } from './lzwEncode';
-import { GifParser } from './parse';
-import { apart, eachRow, intersection, OPAQUE, TOUCHED, wholeOf } from './raster';
+import { moverFor } from './mover';
+import { apart, eachRow, intersection, ONE_PIXEL, OPAQUE, TOUCHED, wholeOf } from './raster';
 import { Screen } from './Screen';
-import { Surveyor } from './Surveyor';
+import { isPlain, surveyor } from './surveyor';
 
 const size = { width: 120, height: 130 };
 const GREEN = 0x00ff00;
 const upTo = (max, min = 0) => fc.integer({ min, max });
-const parseGif = (bytes) => new GifParser(bytes).finish(bytes);
-const survey = (gif, areas = [{ x: 0, y: 0, width: 9, height: 9 }]) =>
-  new Surveyor().finish(gif, areas, new AbortController().signal);
+
+/** The picture of the `areas` for each frame in turn, or null for one that must be redrawn whole. */
+function insets(gif, areas, framing = { rotation: 0 }) {
+  const mover = moverFor(size, framing);
+  const [survey, play] = [surveyor(mover, areas), insetPlayer(areas)];
+  return (n) => {
+    const surveyed = isPlain(gif.frames[n], size, mover, areas) && survey(gif.frames[n]);
+    return surveyed ? play(surveyed, []) : null;
+  };
+}
 
 /** Noise in steps of red, where each frame has several runs. Each of `changes` makes one frame. */
 function grainy({ colours = 256, transparent = 255, seed = 1 }, changes = [{}, {}, {}]) {
@@ -36,11 +45,6 @@ function grainy({ colours = 256, transparent = 255, seed = 1 }, changes = [{}, {
   return parseGif(concat(headBytes({ size, palette }), ...frames));
 }
 
-function played(gif) {
-  const screen = new Screen(gif);
-  return gif.frames.map(() => (screen.step(), screen.raster.pixels.slice()));
-}
-
 /** Encodes the pictures with a green pattern at the `places`, which moves in each frame, and plays the result. */
 function marked(gif, pictureSize, places, pictureOf) {
   const encoder = new Encoder(gif, pictureSize);
@@ -48,36 +52,55 @@ function marked(gif, pictureSize, places, pictureOf) {
     const picture = pictureOf(n);
     const pixels = picture.raster.pixels.slice();
     for (let at = n; at < places.length; at += 3) pixels[places[at]] = TOUCHED | GREEN;
-    return encoder.add({ ...picture, raster: { ...picture.raster, pixels } }, 0);
+    return concat(...encoder.add({ ...picture, raster: { ...picture.raster, pixels } }, 0));
   });
-  frames.push(encoder.flush());
-  return played(parseGif(concat(encoder.head(), ...frames.flat())));
+  frames.push(...encoder.flush());
+  return played(parseGif(concat(encoder.head(), ...frames)));
 }
 
-test('redrawing some areas shows what redrawing whole frames does, but for which colours make way', async () => {
+test('redrawing some areas shows what redrawing whole frames does, but for which colours make way', () => {
   const kinds = fc.record({
     colours: fc.constantFrom(5, 128, 200, 256),
     transparent: fc.constantFrom(-1, 0, 255),
     seed: fc.nat(),
   });
   const frameRects = fc.constantFrom(wholeOf(size), { x: 3, y: 5, width: 115, height: 120 });
-  const corners = fc.record({ x: upTo(117, 3), y: upTo(124, 5), width: upTo(120, 1), height: upTo(40, 1) });
+  const corners = fc.record({ x: upTo(129), y: upTo(129), width: upTo(120, 1), height: upTo(40, 1) });
   const someCorners = fc.array(corners, { minLength: 1, maxLength: 3 });
-  const property = fc.asyncProperty(kinds, frameRects, someCorners, async (kind, rect, rects) => {
-    const areas = apart(rects.map((area) => intersection(area, rect)));
+  const moves = fc.record({
+    rotation: fc.constantFrom(...ROTATIONS),
+    crop: fc.constantFrom(undefined, { x: 0, y: 0.2, w: 0.8, h: 0.7 }),
+  });
+  const framings = fc.oneof(fc.constant({ rotation: 0 }), moves);
+  const property = fc.property(kinds, frameRects, someCorners, framings, (kind, rect, rects, framing) => {
+    const mover = moverFor(size, framing);
+    const landed = mover.land(rect);
+    const within = ({ x, y, ...area }) => ({
+      ...area,
+      x: landed.x + (x % landed.width),
+      y: landed.y + (y % landed.height),
+    });
+    const areas = apart(rects.map((area) => intersection(within(area), landed)));
     const places = [];
     for (const area of areas)
-      eachRow(size, area, (start, end) => places.push(...Array.from({ length: end - start }, (_, x) => start + x)));
+      eachRow(mover.size, area, (start, end) =>
+        places.push(...Array.from({ length: end - start }, (_, x) => start + x)),
+      );
     const gif = grainy(kind, [{}, { rect }, {}]);
-    const [surveyed, play] = [await survey(gif, areas), insetPlayer(areas)];
-    const screen = new Screen(gif);
-    const frame = framer(screen, { rotation: 0 });
-    const inset = marked(gif, insetSize(areas), [...places.keys()], (n) => play(surveyed[n], []));
-    const whole = marked(gif, size, places, (n) => {
-      const step = screen.step();
-      const used = [...surveyed[n].counts.keys()].filter((index) => surveyed[n].counts[index] > 0);
-      expect(new Set(used)).toEqual(new Set(step.indices));
-      return frame(step);
+    const [made, insetAt] = [{ ...gif, size: mover.size }, insets(gif, areas, framing)];
+    const screen = new Screen(size);
+    const frame = framer(screen, mover);
+    const counts = [];
+    const inset = marked(made, insetSize(areas), [...places.keys()], (n) => {
+      const picture = insetAt(n);
+      counts.push(picture.origin.surround.counts);
+      return picture;
+    });
+    const whole = marked(made, mover.size, places, (n) => {
+      const picture = frame(screen.step(gif.frames[n]));
+      const used = [...counts[n].keys()].filter((index) => counts[n][index] > 0);
+      expect(new Set(used)).toEqual(new Set(picture.origin.indices));
+      return picture;
     });
     // A stand-in is one step of red away, and the two ways may go opposite ways.
     const allowed = kind.colours === 256 ? 2 ** 2 : 0;
@@ -87,17 +110,24 @@ test('redrawing some areas shows what redrawing whole frames does, but for which
     });
     expect(inset[0][places[0]]).toBe(OPAQUE | GREEN);
   });
-  await fc.assert(property, { seed: 1, numRuns: 40 });
+  fc.assert(property, { seed: 1, numRuns: 80 });
+});
+
+test.each(ROTATIONS)('frames that nothing is drawn on are still turned by %i and cropped', (rotation) => {
+  const [gif, framing] = [grainy({}), { rotation, crop: { x: 0.5, y: 0, w: 0.5, h: 0.9 } }];
+  const [screen, mover] = [new Screen(size), moverFor(size, framing)];
+  const frame = framer(screen, mover);
+  const made = marked({ ...gif, size: mover.size }, ONE_PIXEL, [], insets(gif, [ONE_PIXEL], framing));
+  expect(made).toEqual(gif.frames.map((source) => frame(screen.step(source)).raster.pixels.slice()));
 });
 
 test.each([
   ['with room', 200, 0],
   ['that is full', 256, 1],
-])('what a mark uncovers comes back through another palette %s', async (_, colours, mostDistance) => {
+])('what a mark uncovers comes back through another palette %s', (_, colours, mostDistance) => {
   const palette = new Uint8Array(768).map((_, at) => [at / 3, 0, 1][at % 3]);
   const [gif, areas] = [grainy({ colours }, [{}, { palette }, { palette }]), [{ x: 9, y: 9, width: 40, height: 4 }]];
-  const [surveyed, play] = [await survey(gif, areas), insetPlayer(areas)];
-  const made = marked(gif, insetSize(areas), [...Array(160).keys()], (n) => play(surveyed[n], []));
+  const made = marked(gif, insetSize(areas), [...Array(160).keys()], insets(gif, areas));
   played(gif).forEach((source, n) => {
     const isMarked = (at) => made[n][at] === (OPAQUE | GREEN);
     expect(source.filter((_, at) => isMarked(at))).toHaveLength(Math.ceil((160 - n) / 3));
@@ -116,6 +146,7 @@ test.each([
   ['a first frame that leaves ground bare', [{ rect: { ...size, x: 0, y: 0, width: 119 } }, {}]],
   ['a frame with too few pixels', [{}, { data: encodeLzw(new Uint8Array(99), 256) }]],
   ['a frame with room to put colours back', [{}, { inks: 9 }]],
-])('whole frames are redrawn for %s', async (_, changes) => {
-  expect(await survey(grainy({}, changes))).toBeNull();
+])('whole frames are redrawn for %s', (_, changes) => {
+  const insetAt = insets(grainy({}, changes), [{ x: 0, y: 0, width: 9, height: 9 }]);
+  expect([0, 1].map(insetAt)).toContain(null);
 });

@@ -1,42 +1,31 @@
 import { checkGifLimits, photoTime, type GifInfo, type SourceFile } from '@video-stamp/model';
-import { CHUNK_BYTES } from '../client/protocol';
-import type { Bytes, ReadableFile } from '../context';
+import type { ByteRange, ReadableFile } from '../context';
 import { xmpDates } from '../metadata/videoXmp';
 import type { Gif } from './format';
 import { GifParser } from './parse';
+import { PIECE_BYTES, readInTurn } from './read';
 
-const READS_AT_ONCE = 3;
-
-/** Each read has a cost of its own, and nothing can be done until the first has come. */
-const PIECE_BYTES = 5 * CHUNK_BYTES;
-
-/** `meanwhile` gets the frames found so far, while the host reads more. */
-export async function readGif(
-  file: ReadableFile,
-  meanwhile?: (soFar: Gif) => void,
-  pieceBytes: number = PIECE_BYTES,
-): Promise<Gif & { bytes: Uint8Array }> {
+export async function listGif(file: ReadableFile, pieceBytes: number = PIECE_BYTES): Promise<Gif> {
   const { size } = file;
   checkGifLimits({ bytes: size });
-  const bytes = new Uint8Array(size);
-  const reads: Promise<Bytes>[] = [];
+  const ranges: ByteRange[] = [];
+  for (let at = 0; at < size; at += pieceBytes) ranges.push([at, Math.min(size, at + pieceBytes)]);
   let parser: GifParser | undefined;
-  for (let asked = 0, filled = 0; filled < size;) {
-    for (; asked < size && reads.length < READS_AT_ONCE; asked += pieceBytes) {
-      const room = bytes.subarray(asked, asked + pieceBytes);
-      reads.push(file.read(asked, asked + room.length, room));
-      // A failure is met when its turn comes.
-      reads.at(-1)!.catch(() => {});
-    }
-    const piece = await reads.shift()!;
-    if (piece.buffer !== bytes.buffer) bytes.set(piece, filled);
-    filled += piece.length;
-    parser ??= new GifParser(bytes);
-    parser.advance(bytes.subarray(0, filled));
-    if (filled < size) meanwhile?.(parser.gif);
+  for await (const piece of readInTurn(file, ranges)) {
+    if (parser) parser.add(piece);
+    else parser = new GifParser(piece);
   }
-  return { ...(parser ?? new GifParser(bytes)).finish(bytes), bytes };
+  return (parser ?? new GifParser(new Uint8Array())).finish();
 }
+
+/** Only a walk through the whole file finds its frames, and an export mostly follows an inspection. */
+let inspected: { key: string; gif: Gif } | undefined;
+
+const keyOf = ({ uri, modifiedMs }: SourceFile, { size }: ReadableFile): string =>
+  JSON.stringify([uri, modifiedMs, size]);
+
+export const openGif = async (source: SourceFile, file: ReadableFile): Promise<Gif> =>
+  inspected?.key === keyOf(source, file) ? inspected.gif : listGif(file);
 
 export function describeGif({ size, frames, note, xmp }: Gif, source: SourceFile, bytes: number): GifInfo {
   const dates = xmp && xmpDates(xmp);
@@ -53,5 +42,9 @@ export function describeGif({ size, frames, note, xmp }: Gif, source: SourceFile
   };
 }
 
-export const inspectGif = async (source: SourceFile, file: ReadableFile): Promise<GifInfo> =>
-  describeGif(await readGif(file), source, file.size);
+export async function inspectGif(source: SourceFile, file: ReadableFile): Promise<GifInfo> {
+  inspected = undefined;
+  const gif = await listGif(file);
+  inspected = { key: keyOf(source, file), gif };
+  return describeGif(gif, source, file.size);
+}

@@ -1,8 +1,18 @@
 import { checkGifLimits, ProblemError } from '@video-stamp/model';
 import { concat, textOf } from '../metadata/bytes';
-import { BLOCK, DISPOSAL, LABEL, LOOP_APPLICATION, NO_INDEX, type Disposal, type Frame, type Gif } from './format';
+import {
+  BLOCK,
+  DISPOSAL,
+  LABEL,
+  LOOP_APPLICATION,
+  NO_INDEX,
+  type Disposal,
+  type FrameHead,
+  type Gif,
+  type ListedFrame,
+} from './format';
 
-type Control = Pick<Frame, 'transparent' | 'disposal' | 'delayMs'>;
+type Control = Pick<FrameHead, 'transparent' | 'disposal' | 'delayMs'>;
 
 const NO_CONTROL: Control = { transparent: NO_INDEX, disposal: DISPOSAL.keep, delayMs: 0 };
 
@@ -21,10 +31,9 @@ class CutShort extends ProblemError {
 }
 
 class Reader {
-  constructor(
-    readonly bytes: Uint8Array,
-    public at = 0,
-  ) {}
+  at = 0;
+
+  constructor(readonly bytes: Uint8Array) {}
 
   take(count: number): Uint8Array {
     if (this.at + count > this.bytes.length) throw new CutShort();
@@ -32,7 +41,7 @@ class Reader {
   }
 
   palette(flags: number): Uint8Array | undefined {
-    return flags & 0x80 ? this.take(6 << (flags & 7)) : undefined;
+    return flags & 0x80 ? this.take(6 << (flags & 7)).slice() : undefined;
   }
 
   /** One byte, and the sub-blocks after it. */
@@ -60,14 +69,16 @@ function readApplication(block: Uint8Array, gif: Gif): void {
   const [name, body] = [textOf(block.subarray(2, 13)), block.subarray(13)];
   if ([LOOP_APPLICATION, 'ANIMEXTS1.0'].includes(name) && body[1] === 1) gif.loopCount ??= u16At(body, 2);
   // XMP is not cut into sub-blocks: a ramp of bytes after it leads any reader to the terminator.
-  if (name === 'XMP DataXMP') gif.xmp ??= body;
+  if (name === 'XMP DataXMP') gif.xmp ??= body.slice();
 }
 
-function readFrame(reader: Reader, control: Control, shared: Uint8Array): Frame {
+/** The reader's bytes are the file's from `passed` on. */
+function readFrame(reader: Reader, passed: number, control: Control, shared: Uint8Array): ListedFrame {
   const head = reader.take(9);
   const rect = { x: u16At(head, 0), y: u16At(head, 2), width: u16At(head, 4), height: u16At(head, 6) };
   const palette = reader.palette(head[8]!) ?? shared;
-  return { ...control, rect, palette, interlaced: Boolean(head[8]! & 0x40), data: reader.block() };
+  const start = passed + reader.at;
+  return { ...control, rect, palette, interlaced: Boolean(head[8]! & 0x40), start, end: start + reader.block().length };
 }
 
 function checkPixels({ size, frames }: Gif): void {
@@ -76,36 +87,43 @@ function checkPixels({ size, frames }: Gif): void {
   checkGifLimits({ side: Math.max(...sides), pixels: covered.reduce((sum, pixels) => sum + pixels) });
 }
 
-/** Finds a GIF's frames as its bytes come, and holds it to the limits, without decoding any. */
+/** Lists a GIF's frames as its bytes come, and holds it to the limits. It keeps no frame's data, and decodes none. */
 export class GifParser {
-  /** So far. */
-  readonly gif: Gif;
+  private readonly gif: Gif;
   private control = NO_CONTROL;
-  private at: number;
+  /** Starts with the `held` bytes of a block that is not yet whole, which come after `passed` others in the file. */
+  private room = new Uint8Array();
+  private held = 0;
+  private passed: number;
   private hasEnded = false;
 
-  /** `start` holds the header and the file's palette. */
+  /** `start` holds at least the header and the file's palette. */
   constructor(start: Uint8Array) {
     const reader = new Reader(start);
     const head = reader.take(13);
     const size = { width: u16At(head, 6), height: u16At(head, 8) };
     this.gif = { size, palette: reader.palette(head[10]!) ?? new Uint8Array(), frames: [] };
-    this.at = reader.at;
+    this.passed = reader.at;
+    this.add(start.subarray(reader.at));
   }
 
-  /** `bytes` are all that have come, from the first. */
-  advance(bytes: Uint8Array): void {
-    const reader = new Reader(bytes, this.at);
+  /** Takes the file's next bytes. */
+  add(piece: Uint8Array): void {
+    if (this.hasEnded) return;
+    const reader = new Reader(this.held > 0 ? this.hold(piece) : piece);
+    let done = 0;
     try {
-      for (; !this.hasEnded && this.at < bytes.length; this.at = reader.at) this.readBlock(reader);
+      for (; !this.hasEnded && done < reader.bytes.length; done = reader.at) this.readBlock(reader);
     } catch (error) {
       if (!(error instanceof CutShort)) throw error;
     }
+    this.passed += done;
+    this.held = 0;
+    if (!this.hasEnded) this.hold(reader.bytes.subarray(done));
   }
 
-  finish(bytes: Uint8Array): Gif {
-    this.advance(bytes);
-    if (!this.hasEnded && this.at < bytes.length) throw new CutShort();
+  finish(): Gif {
+    if (this.held > 0) throw new CutShort();
     const { gif } = this;
     const first = gif.frames[0]?.rect;
     if (first && gif.size.width * gif.size.height === 0)
@@ -116,13 +134,22 @@ export class GifParser {
     return gif;
   }
 
+  /** Answers with all that is held by now. */
+  private hold(bytes: Uint8Array): Uint8Array {
+    const { room, held } = this;
+    this.held += bytes.length;
+    if (this.held > room.length) (this.room = new Uint8Array(2 * this.held)).set(room.subarray(0, held));
+    this.room.set(bytes, held);
+    return this.room.subarray(0, this.held);
+  }
+
   /** Changes nothing unless the block is whole. */
   private readBlock(reader: Reader): void {
     const { gif } = this;
     const kind = reader.bytes[reader.at++];
     if (kind === BLOCK.trailer) this.hasEnded = true;
     else if (kind === BLOCK.image) {
-      checkGifLimits({ frames: gif.frames.push(readFrame(reader, this.control, gif.palette)) });
+      checkGifLimits({ frames: gif.frames.push(readFrame(reader, this.passed, this.control, gif.palette)) });
       this.control = NO_CONTROL;
     } else if (kind === BLOCK.extension) {
       const block = reader.block();

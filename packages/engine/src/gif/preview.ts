@@ -1,16 +1,20 @@
-import { clamp, EMPTY_EDIT, framedSize, shrinkToFit } from '@video-stamp/model';
+import { checkGifLimits, clamp, EMPTY_EDIT, framedSize, shrinkToFit } from '@video-stamp/model';
 import type { FrameRequest, Picture } from '../api';
 import type { Context, ReadableFile } from '../context';
 import { toPicture } from '../draw/picture';
 import { drawScene } from '../image/strips';
 import type { Gif } from './format';
-import { readGif } from './open';
 import { pacer } from './pacer';
+import { GifParser } from './parse';
+import { withData } from './read';
 import { framePainter } from './scene';
 import { Screen } from './Screen';
 
-/** `screens` are those that no call is using, the last used last. */
-type Preview = { uri: string; bytes: number; gif: Gif; screens: Screen[] };
+/**
+ * The file is held, since each step back plays it from its start. `screens` are those that no call is using, the last
+ * used last.
+ */
+type Preview = { uri: string; bytes: Uint8Array; gif: Gif; screens: Screen[] };
 
 const IDLE_MS = 3000;
 
@@ -28,21 +32,28 @@ function indexAt({ frames }: Gif, atMs: number): number {
 
 function takeScreen({ gif, screens }: Preview, index: number): Screen {
   const [nearest] = screens.filter((screen) => screen.index <= index).sort((a, b) => b.index - a.index);
-  return nearest ? screens.splice(screens.indexOf(nearest), 1)[0]! : new Screen(gif);
+  return nearest ? screens.splice(screens.indexOf(nearest), 1)[0]! : new Screen(gif.size);
+}
+
+async function openPreview(uri: string, file: ReadableFile): Promise<Preview> {
+  checkGifLimits({ bytes: file.size });
+  const bytes = await file.read(0, file.size);
+  return { uri, bytes, gif: new GifParser(bytes).finish(), screens: [] };
 }
 
 export async function gifFrame(request: FrameRequest, file: ReadableFile, { io, signal }: Context): Promise<Picture> {
   const { uri, within, edit = EMPTY_EDIT } = request;
-  const isKept = kept?.uri === uri && kept.bytes === file.size;
-  const preview = isKept ? kept! : { uri, bytes: file.size, gif: await readGif(file), screens: [] };
+  const isKept = kept?.uri === uri && kept.bytes.length === file.size;
+  const preview = isKept ? kept! : await openPreview(uri, file);
   kept = preview;
   clearTimeout(idleTimer);
   idleTimer = setTimeout(() => (kept = undefined), IDLE_MS);
 
-  const { gif, screens } = preview;
+  const { bytes, gif, screens } = preview;
   const index = clamp(request.frameIndex ?? indexAt(gif, request.atMs), 0, gif.frames.length - 1);
   const screen = takeScreen(preview, index);
-  for (const pause = pacer(signal); screen.index < index; await pause()) screen.step();
+  for (const pause = pacer(signal); screen.index < index; await pause())
+    screen.step(withData(gif.frames[screen.index + 1]!, bytes));
   const size = shrinkToFit(framedSize(gif.size, edit), within);
   using painter = await framePainter(screen.raster, edit, size, io);
   const hasAlpha = screen.raster.pixels.includes(0);

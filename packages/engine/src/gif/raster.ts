@@ -1,6 +1,6 @@
-import { boundsOf, overlap, type Rect, type Size } from '@video-stamp/model';
+import { areaOf, boundsOf, overlap, type Rect, type Size } from '@video-stamp/model';
 import { createCanvas, type Context2d } from '../draw/canvas';
-import { MAX_COLOURS, NO_INDEX, type Frame } from './format';
+import { MAX_COLOURS, NO_INDEX, type FrameHead } from './format';
 
 /** A pixel is the four bytes of an `ImageData` read as one number, with red lowest. 0 is transparent. */
 export type Raster = Size & { pixels: Int32Array<ArrayBuffer> };
@@ -21,8 +21,6 @@ export const blankRaster = ({ width, height }: Size): Raster => ({
 });
 
 export const wholeOf = ({ width, height }: Size): Rect => ({ x: 0, y: 0, width, height });
-
-export const areaOf = ({ width, height }: Size): number => width * height;
 
 export function union(...rects: Rect[]): Rect {
   const filled = rects.filter((rect) => areaOf(rect) > 0);
@@ -88,7 +86,7 @@ export const readCanvas = (context: Context2d, { width, height }: Size = context
   new Int32Array(context.getImageData(0, 0, width, height).data.buffer);
 
 /** A frame's palette as pixels, with 0 for its transparent index. */
-export function inksOf({ palette, transparent }: Pick<Frame, 'palette' | 'transparent'>): Int32Array {
+export function inksOf({ palette, transparent }: Pick<FrameHead, 'palette' | 'transparent'>): Int32Array {
   const inks = coloursOf(palette);
   if (transparent !== NO_INDEX) inks[transparent] = 0;
   return inks;

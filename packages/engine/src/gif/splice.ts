@@ -92,7 +92,7 @@ class Pieces {
       if (after === this.flip) continue;
       const from = Math.max(start, flipped[this.flip]! >> 3);
       const to = Math.min(end, (flipped[after - 1]! + rootBits + 7) >> 3);
-      pieces.push(data.subarray(done, at + 1 + from - start), new Uint8Array(view.buffer, from, to - from).slice());
+      pieces.push(data.subarray(done, at + 1 + from - start), new Uint8Array(view.buffer, from, to - from));
       done = at + 1 + to - start;
     }
     pieces.push(data.subarray(done, this.at));

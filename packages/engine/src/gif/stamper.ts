@@ -1,9 +1,8 @@
-import type { Rect, Size } from '@video-stamp/model';
+import { areaOf, type Rect, type Size } from '@video-stamp/model';
 import { createCanvas, type Context2d } from '../draw/canvas';
 import type { Drawing } from '../draw/drawing';
 import type { GifPicture } from './picture';
 import {
-  areaOf,
   blankRaster,
   copyRect,
   eachRow,

@@ -1,16 +1,16 @@
 import { ProblemError, type Size } from '@video-stamp/model';
-import type { ByteRange, Bytes, Io, WritableFile } from '../context';
+import type { ByteRange, Bytes, Io } from '../context';
+import { concat } from '../metadata/bytes';
 import { Encoder } from './Encoder';
-import { BLOCK, type Gif } from './format';
+import { BLOCK, type Frame, type Gif } from './format';
+import { Output } from './Output';
 import type { GifPicture } from './picture';
 
-/** Each write crosses the bridge, so small frames go together. */
-const WRITE_BYTES = 6 * 1024 * 1024;
+/** Each range is a step for the host, which is not worth taking to save fewer bytes than this. */
+const LEAST_RANGE = 256;
 
-const MOST_COPIED = 2 * WRITE_BYTES;
-
-/** Each piece is a step for the host, which is not worth taking to save fewer bytes than this. */
-const PIECE_COST = 256;
+/** Of the last frame. It can have too many pieces to pass as arguments. */
+const CHECKED_PIECES = 1000;
 
 function isSame(a: Uint8Array, b: Uint8Array): boolean {
   let at = 0;
@@ -28,66 +28,44 @@ async function checkOutput(uri: string, length: number, head: Bytes, tail: Bytes
     throw new ProblemError('output-check-failed', { detail: 'not the frames that were written' });
 }
 
-/** The file that the frames were read from, and all of its bytes. */
-export type GifSource = { uri: string; bytes: Uint8Array };
-
-const lengthOf = (pieces: Uint8Array[]): number => pieces.reduce((sum, piece) => sum + piece.length, 0);
-
-/** There can be too many pieces to pass as arguments. */
-function joined(pieces: Uint8Array[]): Bytes {
-  const whole = new Uint8Array(lengthOf(pieces));
-  pieces.reduce((at, piece) => (whole.set(piece, at), at + piece.length), 0);
-  return whole;
+/** A piece that is a view of the source's `frame` becomes a range of its file. */
+function ranged(piece: Uint8Array, frame?: Frame): ByteRange | Uint8Array {
+  if (piece.length < LEAST_RANGE || piece.buffer !== frame?.data.buffer) return piece;
+  const start = frame.start + piece.byteOffset - frame.data.byteOffset;
+  return [start, start + piece.length];
 }
 
-/** The host copies the pieces that are views of the source, unless there is little to gain. */
-function append(file: WritableFile, position: number, pieces: Uint8Array[], source: GifSource): Promise<void> {
-  const isCopied = ({ buffer }: Uint8Array): boolean => buffer === source.bytes.buffer;
-  const length = lengthOf(pieces);
-  const least = Math.max(length / 2, pieces.length * PIECE_COST);
-  if (length > MOST_COPIED || lengthOf(pieces.filter(isCopied)) < least) return file.write(position, joined(pieces));
-  const ranged = pieces.map((piece): ByteRange | Bytes => {
-    const start = piece.byteOffset - source.bytes.byteOffset;
-    return isCopied(piece) ? [start, start + piece.length] : (piece as Bytes);
-  });
-  return file.appendFrom(source.uri, ranged);
-}
-
-/** Writes one picture of `size` for each of `gif`'s frames, and opens the file again to check it. Gives its length. */
+/**
+ * Writes one picture of `size` for each of `gif`'s frames, and opens the file again to check it. Gives its length, or
+ * null and no file if the pictures end too soon.
+ */
 export async function writeGif(
   gif: Gif,
   size: Size,
   pictures: AsyncIterable<GifPicture>,
-  { source, uri, io }: { source: GifSource; uri: string; io: Io },
-): Promise<number> {
+  { sourceUri, uri, io }: { sourceUri: string; uri: string; io: Io },
+): Promise<number | null> {
   const encoder = new Encoder(gif, size);
   const file = await io.create(uri);
-  const waiting: Uint8Array[][] = [[encoder.head()]];
-  let [written, length, index] = [0, lengthOf(waiting[0]!), 0];
-  let writing = Promise.resolve();
-  /** Starts a write once the last is done. The next frames are made meanwhile. */
-  async function write(): Promise<void> {
-    const [position, pieces] = [written, waiting.splice(0).flat()];
-    written = length;
-    await writing;
-    writing = append(file, position, pieces, source);
-    // A failure is met at the next `await writing`.
-    writing.catch(() => {});
-  }
+  const output = new Output(file, sourceUri);
+  await output.add([encoder.head()]);
+  let count = 0;
+  let before: Frame | undefined;
   for await (const picture of pictures) {
-    const pieces = encoder.add(picture, gif.frames[index++]!.delayMs);
-    waiting.push(pieces);
-    length += lengthOf(pieces);
-    if (length - written >= WRITE_BYTES) await write();
+    await output.add(encoder.add(picture, gif.frames[count++]!.delayMs).map((piece) => ranged(piece, before)));
+    before = picture.origin?.frame;
   }
-  const tail = joined([...encoder.flush(), Uint8Array.of(BLOCK.trailer)]);
-  const head = encoder.head();
-  waiting.push([tail]);
-  length += tail.length;
-  await write();
-  await writing;
+  if (count < gif.frames.length) {
+    await output.flush();
+    await io.remove(uri);
+    return null;
+  }
+  const pieces = [...encoder.flush(), Uint8Array.of(BLOCK.trailer)];
+  const [head, tail] = [encoder.head(), concat(...pieces.slice(-CHECKED_PIECES))];
+  await output.add(pieces.map((piece) => ranged(piece, before)));
+  await output.flush();
   await file.write(0, head);
   await file.close();
-  await checkOutput(uri, length, head, tail, io);
-  return length;
+  await checkOutput(uri, output.length, head, tail, io);
+  return output.length;
 }

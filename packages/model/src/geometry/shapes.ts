@@ -4,6 +4,8 @@ export type Rect = Point & Size;
 
 export const shortSide = ({ width, height }: Size): number => Math.min(width, height);
 
+export const areaOf = ({ width, height }: Size): number => width * height;
+
 export function clamp(value: number, min: number, max: number): number {
   'worklet';
   return Math.min(Math.max(value, min), max);
