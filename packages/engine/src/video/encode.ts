@@ -37,7 +37,7 @@ function release(source: VideoSampleSource): void {
 }
 
 export function createEncoder(
-  { size, frameRate, bitrate, way = 'default' }: EncoderSettings,
+  { size, frameRate, bitrate, way = 'default', keyIntervalMs }: EncoderSettings & { keyIntervalMs?: number },
   onPacket?: VideoEncodingConfig['onEncodedPacket'],
 ): PictureEncoder {
   const coded = way === 'default' ? size : alignedSize(size);
@@ -56,6 +56,7 @@ export function createEncoder(
   const source = new VideoSampleSource({
     codec: 'avc',
     quality: new Quality({ bitrate }),
+    keyFrameInterval: keyIntervalMs && keyIntervalMs / 1000,
     hardwareAcceleration: way === 'software' ? 'prefer-software' : undefined,
     // Mediabunny picks the profile, since it knows which encoders stall. Its own options for the rest would scale
     // through a canvas and snap timestamps to the frame rate, which Android's encoders must be told.

@@ -16,12 +16,12 @@ export async function encodePictures(
   overlays: Overlays,
   ladder: Ladder,
 ): Promise<Pictures> {
-  const { stretch } = plan;
+  const { stretch, durationMs, keyIntervalMs } = plan;
   const { rotation } = editor;
   const settings = await ladder.encoderSettings(plan, rotation);
   const size = turnSize(settings.size, rotation);
-  const check = new PictureCheck(settings.size, plan.durationMs, ladder.reading);
-  const encoder = createEncoder(settings, (packet, metadata) => check.hear(packet, metadata));
+  const check = new PictureCheck(settings.size, durationMs, ladder.reading, keyIntervalMs);
+  const encoder = createEncoder({ ...settings, keyIntervalMs }, (packet, metadata) => check.hear(packet, metadata));
 
   async function* write(): AsyncGenerator<OutputMs> {
     const thin = frameThinner(sourceRate, stretch);

@@ -3,7 +3,7 @@ import { blurringMarksOf } from '../edit/overlays';
 import type { EditSpec } from '../edit/types';
 import { framedSize } from '../geometry/framing';
 import { turnSize } from '../geometry/orientation';
-import { shortSide, type Size } from '../geometry/shapes';
+import { clamp, shortSide, type Size } from '../geometry/shapes';
 import { colourMatrix } from '../image/colour';
 import type { GifInfo, MediaInfo, VideoInfo } from '../media';
 import { ProblemError } from '../problem';
@@ -33,6 +33,7 @@ export type VideoPlan = {
   durationMs: OutputMs;
   frameRate: number;
   bitrate: number;
+  keyIntervalMs: number;
   sound: SoundPlan;
   /** Whether the edit needs no new pixels, so that the source's packets would do. */
   keepsPixels: boolean;
@@ -40,6 +41,12 @@ export type VideoPlan = {
 
 /** A phone's "60" wanders a little above it, and loses no frame for that. */
 export const isTooFast = (frameRate: number): boolean => frameRate > MAX_FRAME_RATE * 1.03;
+
+/**
+ * A key frame takes the bits of a dozen others, and Chromium's encoder makes up for it with a blurred third of a second.
+ * So they are far apart. An export is checked at them, and so still has two after its first where it is long enough.
+ */
+const keyIntervalMs = (durationMs: number): number => 1000 * clamp(Math.floor((0.4 * durationMs) / 1000), 2, 8);
 
 export function planVideo(
   source: VideoInfo,
@@ -51,14 +58,16 @@ export function planVideo(
   if (shortSide(framed) < VIDEO_LIMITS.least) throw new ProblemError('crop-too-small', VIDEO_LIMITS);
   const size = toEvenSize(cappedSize(edit.crop ? framed : whole, resolution));
   const stretch = stretchOf(source, edit);
+  const durationMs = toOutputMs(stretch.end, stretch);
   const frameRate = Math.min(source.frameRate * edit.speed, MAX_FRAME_RATE);
   return {
     kind: 'video',
     size,
     stretch,
-    durationMs: toOutputMs(stretch.end, stretch),
+    durationMs,
     frameRate,
     bitrate: clipBitrate(source, edit, { size, frameRate }, quality, keptBitrate),
+    keyIntervalMs: keyIntervalMs(durationMs),
     sound: planSound(source, edit),
     keepsPixels:
       edit.overlays.length === 0 &&

@@ -7,8 +7,8 @@ import type { YuvPicture } from '../yuv/picture';
 import { readBack, type Reading, type Sample } from './readBack';
 import { signatureOf } from './signature';
 
-/** Mediabunny makes a key frame of the first picture in each such stretch, and a key frame is quick to read back. */
-const KEY_INTERVAL_MS = 2000;
+/** No frame may start this near the end. */
+const END_MARGIN_MS = 500;
 /** The first and the last of these are sampled, so that a frame which leans on others is seen too. */
 export const FIRST_FRAMES = 4;
 /** A shorter export is soon over, and waits for the check of its file. */
@@ -25,9 +25,11 @@ export class PictureCheck {
     private readonly size: Size,
     durationMs: number,
     private readonly reading: Reading,
+    keyIntervalMs = 2000,
   ) {
-    const keyBefore = (ms: number): number => KEY_INTERVAL_MS * Math.floor(ms / KEY_INTERVAL_MS);
-    this.marksMs = [keyBefore(durationMs / 2), keyBefore(durationMs - KEY_INTERVAL_MS / 4)];
+    // The first picture in each interval is a key frame, which is quick to read back.
+    const keyBefore = (ms: number): number => keyIntervalMs * Math.floor(ms / keyIntervalMs);
+    this.marksMs = [keyBefore(durationMs / 2), keyBefore(durationMs - END_MARGIN_MS)];
     this.first = durationMs >= EARLY_CHECK_FROM_MS ? { packets: [] } : null;
   }
 
