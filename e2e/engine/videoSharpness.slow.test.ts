@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { makeClip } from '../support/fixtures';
 import { fileOfPicture, frameOf, meanDifference, pixels } from '../support/readers';
-import { ffmpeg, scratch } from '../support/tools';
+import { ffmpeg, run, scratch } from '../support/tools';
 import { useEngine } from '../support/useEngine';
 
 const running = useEngine();
@@ -50,4 +50,16 @@ test('an event that is trimmed out of a quiet clip is as sharp as it would be al
     return meanDifference(pixels(frameOf(output, 'last')), pixels(frameOf(source, 'last')));
   }
   expect(await lossOf(whole, 30_000)).toBeLessThan(1.1 * (await lossOf(event, 0)));
+});
+
+test('a longer clip has a key frame every eight seconds', async () => {
+  const output = scratch('out.mp4');
+  await render({
+    sources: [makeClip({ size: '320x180', audio: null, seconds: 26 })],
+    output,
+    export: { quality: 'medium' },
+  });
+  const packets = ['-show_entries', 'packet=pts_time,flags', '-of', 'csv=p=0'];
+  const lines = String(run('ffprobe', ...packets, output)).split('\n');
+  expect(lines.filter((line) => line.includes('K')).map(parseFloat)).toEqual([0, 8, 16, 24]);
 });

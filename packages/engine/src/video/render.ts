@@ -1,4 +1,4 @@
-import { captureAt, jobCapture, planVideo, type Notice, type RenderJob } from '@video-stamp/model';
+import { captureAt, jobCapture, planVideo, stretchOf, type Notice, type RenderJob } from '@video-stamp/model';
 import { soundOf } from '../audio';
 import { openClip } from '../clip/openClip';
 import { Splicer } from '../clip/Splicer';
@@ -30,7 +30,7 @@ async function attempt(job: RenderJob, file: ReadableFile, ladder: Ladder, conte
   if (job.output.format !== 'mp4') return await renderStill(job, clip, file, ladder.reading, context);
 
   const { info, metadata } = await describeClip(clip, job.sources[0], file);
-  const plan = planVideo(info, job.export, edit);
+  const plan = planVideo(info, job.export, edit, await keptBitrate(clip, stretchOf(info, edit)));
   const { stretch, durationMs } = plan;
   const capture = jobCapture(job, info.capture, Date.now());
   const copier = new Splicer(job.sources[0].uri, file);
@@ -42,8 +42,7 @@ async function attempt(job: RenderJob, file: ReadableFile, ladder: Ladder, conte
   const overlays = await prepareOverlays(job, { capture, location: info.location }, editor.frame, context, {
     firstShown: stretch.start,
   });
-  const encoding = copied ? plan : planVideo(info, job.export, edit, await keptBitrate(clip, stretch));
-  const pictures = copied ?? (await encodePictures(decoded!, clip.frameRate, encoding, editor, overlays, ladder));
+  const pictures = copied ?? (await encodePictures(decoded!, clip.frameRate, plan, editor, overlays, ladder));
   const sound = await soundOf(clip, plan, io, splicer);
   const tags = videoTags(metadata, captureAt(capture, stretch.start, stretch.speed), job.export);
   const { bytes, notices } = await writeMp4({ pictures, sound, tags, durationMs, splicer }, job.output.uri, context);

@@ -1,6 +1,6 @@
 import type { EditSpec } from '../edit/types';
 import { framedSize } from '../geometry/framing';
-import { clamp, type Size } from '../geometry/shapes';
+import { areaOf, clamp, type Size } from '../geometry/shapes';
 import type { VideoInfo } from '../media';
 import type { Quality } from './job';
 
@@ -20,7 +20,6 @@ const UNDER_GRID = 1.5;
 
 const SHARE_OF_HIGH: Record<Quality, number> = { low: 0.3, medium: 0.55, high: 1 };
 
-const areaOf = ({ width, height }: Size): number => width * height;
 const FULL_HD = areaOf({ width: 1920, height: 1080 });
 
 // Larger and faster pictures repeat themselves more, so the bits they need grow less than in proportion.

@@ -6,7 +6,7 @@ import { planVideo, type VideoPlan } from './plan';
 
 /** On a plain picture an encoder leaves bits unspent: it takes at most this much more than the source suggests. */
 const MOST_OVER_NEED = 1.5;
-/** A source may hold one picture for hours. Its export still has the clock's ticks, and a key frame every two seconds. */
+/** A source may hold one picture for hours. Its export still has the clock's ticks, and key frames. */
 const LEAST = { bitrate: 10e3, perPixel: 0.05 };
 
 function soundBitrate({ audio }: VideoInfo, { sound, stretch }: VideoPlan): number {

@@ -26,6 +26,18 @@ test('a video is never scaled up, has even sides, keeps its shape and meets its 
   );
 });
 
+test('key frames are 2 to 8 seconds apart, and a clip of 5 seconds or more has three to be checked at', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 100, max: 100_000 }), (durationMs) => {
+      const { keyIntervalMs } = planVideo({ ...clip(640, 360), durationMs }, DEFAULT_EXPORT, EMPTY_EDIT);
+      expect(keyIntervalMs).toBeGreaterThanOrEqual(2000);
+      expect(keyIntervalMs).toBeLessThanOrEqual(8000);
+      if (durationMs >= 5000) expect(2 * keyIntervalMs).toBeLessThan(durationMs - 500);
+    }),
+    { seed: 1 },
+  );
+});
+
 const NOW = Date.UTC(2026, 0, 1);
 const jobWith = (style) => ({
   sources: ['a.mov'],
