@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { concat } from '../metadata/bytes';
 import { frameHead, headBytes } from './blocks';
 import { encodeLzw } from './lzwEncode';
-import { inspectGif, listGif, openGif } from './open';
+import { inspectGif, listGif, loadGif, openGif } from './open';
 import { wholeOf } from './raster';
 import { readFrames } from './read';
 
@@ -46,7 +46,7 @@ test('a frame keeps its data while the next is in use, and later ones are read i
   }
 });
 
-test('an export reads the list of frames again unless the file is as it was when it was inspected', async () => {
+test('an export reads the list of frames again unless the file is as it was when it was inspected or shown', async () => {
   const source = { uri: 'a.gif', name: 'a.gif', modifiedMs: 1 };
   await inspectGif(source, fileOf(FILE.length));
   const unread = (size) => ({ size, read: () => Promise.reject(new Error('read')) });
@@ -54,4 +54,6 @@ test('an export reads the list of frames again unless the file is as it was when
   await expect(openGif({ ...source, modifiedMs: 2 }, unread(FILE.length))).rejects.toThrow('read');
   await expect(openGif({ ...source, uri: 'b.gif' }, unread(FILE.length))).rejects.toThrow('read');
   await expect(openGif(source, unread(FILE.length - 1))).rejects.toThrow('read');
+  await loadGif('b.gif', fileOf(FILE.length));
+  expect((await openGif({ ...source, uri: 'b.gif' }, unread(FILE.length))).frames).toHaveLength(12);
 });

@@ -18,14 +18,24 @@ export async function listGif(file: ReadableFile, pieceBytes: number = PIECE_BYT
   return (parser ?? new GifParser(new Uint8Array())).finish();
 }
 
-/** Only a walk through the whole file finds its frames, and an export mostly follows an inspection. */
-let inspected: { key: string; gif: Gif } | undefined;
+/**
+ * Only a walk through the whole file finds its frames, and an export mostly follows an inspection or a preview. A
+ * preview knows no modified time, but shows only the app's own copies, which never change.
+ */
+let last: { uri: string; size: number; modifiedMs?: number; gif: Gif } | undefined;
 
-const keyOf = ({ uri, modifiedMs }: SourceFile, { size }: ReadableFile): string =>
-  JSON.stringify([uri, modifiedMs, size]);
+export function openGif({ uri, modifiedMs }: SourceFile, file: ReadableFile): Promise<Gif> {
+  const isSame = last?.uri === uri && last.size === file.size && (last.modifiedMs ?? modifiedMs) === modifiedMs;
+  return isSame ? Promise.resolve(last!.gif) : listGif(file);
+}
 
-export const openGif = async (source: SourceFile, file: ReadableFile): Promise<Gif> =>
-  inspected?.key === keyOf(source, file) ? inspected.gif : listGif(file);
+/** Reads all of a file, to keep. */
+export async function loadGif(uri: string, file: ReadableFile): Promise<{ gif: Gif; bytes: Uint8Array }> {
+  checkGifLimits({ bytes: file.size });
+  const bytes = await file.read(0, file.size);
+  last = { uri, size: file.size, gif: new GifParser(bytes).finish() };
+  return { gif: last.gif, bytes };
+}
 
 export function describeGif({ size, frames, note, xmp }: Gif, source: SourceFile, bytes: number): GifInfo {
   const dates = xmp && xmpDates(xmp);
@@ -43,8 +53,8 @@ export function describeGif({ size, frames, note, xmp }: Gif, source: SourceFile
 }
 
 export async function inspectGif(source: SourceFile, file: ReadableFile): Promise<GifInfo> {
-  inspected = undefined;
+  last = undefined;
   const gif = await listGif(file);
-  inspected = { key: keyOf(source, file), gif };
+  last = { uri: source.uri, size: file.size, modifiedMs: source.modifiedMs, gif };
   return describeGif(gif, source, file.size);
 }

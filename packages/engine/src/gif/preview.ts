@@ -1,11 +1,11 @@
-import { checkGifLimits, clamp, EMPTY_EDIT, framedSize, shrinkToFit } from '@video-stamp/model';
+import { clamp, EMPTY_EDIT, framedSize, shrinkToFit } from '@video-stamp/model';
 import type { FrameRequest, Picture } from '../api';
 import type { Context, ReadableFile } from '../context';
 import { toPicture } from '../draw/picture';
 import { drawScene } from '../image/strips';
 import type { Gif } from './format';
+import { loadGif } from './open';
 import { pacer } from './pacer';
-import { GifParser } from './parse';
 import { withData } from './read';
 import { framePainter } from './scene';
 import { Screen } from './Screen';
@@ -35,16 +35,10 @@ function takeScreen({ gif, screens }: Preview, index: number): Screen {
   return nearest ? screens.splice(screens.indexOf(nearest), 1)[0]! : new Screen(gif.size);
 }
 
-async function openPreview(uri: string, file: ReadableFile): Promise<Preview> {
-  checkGifLimits({ bytes: file.size });
-  const bytes = await file.read(0, file.size);
-  return { uri, bytes, gif: new GifParser(bytes).finish(), screens: [] };
-}
-
 export async function gifFrame(request: FrameRequest, file: ReadableFile, { io, signal }: Context): Promise<Picture> {
   const { uri, within, edit = EMPTY_EDIT } = request;
   const isKept = kept?.uri === uri && kept.bytes.length === file.size;
-  const preview = isKept ? kept! : await openPreview(uri, file);
+  const preview = isKept ? kept! : { uri, ...(await loadGif(uri, file)), screens: [] };
   kept = preview;
   clearTimeout(idleTimer);
   idleTimer = setTimeout(() => (kept = undefined), IDLE_MS);
