@@ -1,5 +1,5 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
-import { open, readFile, rm, stat, type FileHandle } from 'node:fs/promises';
+import { closeSync, fstatSync, mkdirSync, openSync, readSync, writeFileSync, writeSync } from 'node:fs';
+import { readFile, rm, stat } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import type { Batch } from '@video-stamp/engine/client';
 import { ProblemError } from '@video-stamp/model';
@@ -17,11 +17,15 @@ async function withProblems<Result>(run: () => Result | Promise<Result>): Promis
   }
 }
 
-const withFile = <Result>(path: string, flags: string, use: (file: FileHandle) => Promise<Result>): Promise<Result> =>
-  withProblems(async () => {
-    const file = await open(path, flags);
-    return use(file).finally(() => file.close());
-  });
+/** Synchronous: for a part of a file, the trips to the thread pool would cost more than the work. */
+function withFile<Result>(path: string, flags: string, use: (file: number) => Result): Result {
+  const file = openSync(path, flags);
+  try {
+    return use(file);
+  } finally {
+    closeSync(file);
+  }
+}
 
 /** Fresh memory costs more than filling it does, and many megabytes of it set off a full garbage collection. */
 const spareBuffers: Buffer[] = [];
@@ -45,11 +49,12 @@ export const disk = {
     ),
 
   read: (path: string, position: number, length: number): Promise<Lent> =>
-    withFile(path, 'r', async (file) => {
-      const { bytes, giveBack } = borrow(length);
-      const { bytesRead } = await file.read(bytes, 0, length, position);
-      return { bytes: bytes.subarray(0, bytesRead), giveBack };
-    }),
+    withProblems(() =>
+      withFile(path, 'r', (file) => {
+        const { bytes, giveBack } = borrow(length);
+        return { bytes: bytes.subarray(0, readSync(file, bytes, 0, length, position)), giveBack };
+      }),
+    ),
 
   // Synchronous, so that the file cannot appear just after Ctrl-C has removed it.
   create: (path: string): Promise<void> =>
@@ -59,16 +64,19 @@ export const disk = {
     }),
 
   write: (path: string, position: number | 'end', bytes: Buffer): Promise<void> =>
-    withFile(path, 'r+', async (file) => {
-      const start = position === 'end' ? (await file.stat()).size : position;
-      for (let done = 0; done < bytes.length;) {
-        done += (await file.write(bytes, done, bytes.length - done, start + done)).bytesWritten;
-      }
-    }),
+    withProblems(() =>
+      withFile(path, 'r+', (file) => {
+        const start = position === 'end' ? fstatSync(file).size : position;
+        for (let done = 0; done < bytes.length;)
+          done += writeSync(file, bytes, done, bytes.length - done, start + done);
+      }),
+    ),
 
   appendFrom: (path: string, source: string, pieces: Batch['pieces'], own: Buffer): Promise<void> =>
-    withFile(source, 'r', (from) =>
-      withFile(path, 'r+', async (to) => copyPieces(pieces, own, from.fd, to.fd, (await to.stat()).size)),
+    withProblems(() =>
+      withFile(source, 'r', (from) =>
+        withFile(path, 'r+', (to) => copyPieces(pieces, own, from, to, fstatSync(to).size)),
+      ),
     ),
 
   remove: (path: string): Promise<void> => rm(path, { force: true }),
