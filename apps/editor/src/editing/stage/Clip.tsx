@@ -1,5 +1,5 @@
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLentUri } from '../../components/useLentUri';
 import { Waiting } from '../Waiting';
@@ -38,12 +38,12 @@ function Player({ uri, playhead }: { uri: string; playhead: Playhead }): ReactEl
 }
 
 /** A clip in the system's player. `path` is in the app's folder. */
-export function Clip({ path, playhead }: { path: string; playhead: Playhead }): ReactElement {
+export const Clip = memo(function Clip({ path, playhead }: { path: string; playhead: Playhead }): ReactElement {
   const { uri, problem } = useLentUri(path);
   useEffect(() => {
     if (problem) playhead.giveUpPlayer();
   }, [problem, playhead]);
   return uri === undefined ? <Waiting staged /> : <Player uri={uri} playhead={playhead} />;
-}
+});
 
 const styles = StyleSheet.create({ fill: { width: '100%', height: '100%' } });
