@@ -7,7 +7,6 @@ import {
   type SourceMs,
 } from '@video-stamp/model';
 import type { Context, ReadableFile } from '../context';
-import { createCanvas } from '../draw/canvas';
 import { prepareOverlays } from '../draw/overlays';
 import { exifBlock } from '../metadata/exifBlock';
 import { framedScene } from './framed';
@@ -26,7 +25,7 @@ export async function renderImage(
   const { keepsTransparency } = writerFor(job.output);
   const [source] = job.sources;
   const opening = openPhoto(source, file);
-  // A failure is heard when its turn comes. Until then the overlays are made, while the picture is on its way.
+  // A failure is heard when its turn comes. Until then fonts and marks are loaded, while the picture is on its way.
   opening.catch(() => undefined);
   const { info, metadata: tagged, inPlace } = (await earlyFacts(source, file)) ?? (await opening);
   const capture = jobCapture(job, info.capture, Date.now());
@@ -41,8 +40,6 @@ export async function renderImage(
     prepareOverlays(job, { capture, location: info.location }, size, context),
     keepsBlocks && prepareRewriter(context.io),
   ]);
-  // An overlay is drawn when it is first painted.
-  overlays.paint(createCanvas({ width: 1, height: 1 }));
   const photo = await opening;
   using rewriting = keepsBlocks ? await photo.inPlace?.start(context.io, coarser) : undefined;
   const metadata = { ...tagged, capture, location: job.export.keepLocation ? tagged.location : null };
