@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { sourceFile, startEngine } from '../support/engine';
 import { makePhoto, plainStamp } from '../support/fixtures';
@@ -99,4 +100,14 @@ test('a preview is upright, fits its bounds and is never enlarged', async () => 
     uri: expect.stringMatching(/^data:image\/jpeg/),
   });
   expect(await preview(3000)).toMatchObject({ width: 400, height: 600 });
+});
+
+test('an export is the same after a preview of its photo, or of another', async () => {
+  const [source, other] = [makePhoto({ size: '600x400' }), makePhoto({ size: '400x600' })];
+  const job = { edit: { overlays: [plainStamp()] } };
+  const alone = readFileSync(await exported(source, 'out.jpg', job));
+  for (const uri of [source, source, other]) {
+    await host.engine.frame({ uri, atMs: 0, within: { width: 300, height: 300 } });
+    expect(readFileSync(await exported(source, 'out.jpg', job)).equals(alone)).toBe(true);
+  }
 });

@@ -11,6 +11,7 @@ import { prepareOverlays } from '../draw/overlays';
 import { exifBlock } from '../metadata/exifBlock';
 import { framedScene } from './framed';
 import { prepareRewriter } from './jpeg/inPlace/RewriterThread';
+import { asShown } from './lastShown';
 import { earlyFacts, openPhoto } from './photo';
 import { savePieces, saveScene, writerFor } from './save';
 import { editedScene, onGround } from './scene';
@@ -19,11 +20,12 @@ export { inspectPhoto as inspectImage } from './photo';
 
 export async function renderImage(
   job: RenderJob,
-  file: ReadableFile,
+  stored: ReadableFile,
   context: Context,
 ): Promise<{ bytes: number; notices: Notice[] }> {
   const { keepsTransparency } = writerFor(job.output);
   const [source] = job.sources;
+  const file = asShown(source.uri, stored);
   const opening = openPhoto(source, file);
   // A failure is heard when its turn comes. Until then fonts and marks are loaded, while the picture is on its way.
   opening.catch(() => undefined);

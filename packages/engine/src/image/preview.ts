@@ -13,6 +13,7 @@ import { LARGEST_CANVAS } from '../draw/canvas';
 import { toPicture } from '../draw/picture';
 import { slideScene } from '../slideshow/slideScene';
 import { framedScene } from './framed';
+import { keepShown } from './lastShown';
 import { openPhoto } from './photo';
 import { editedScene } from './scene';
 import { drawScene, type Scene } from './strips';
@@ -28,7 +29,7 @@ let idleTimer: ReturnType<typeof setTimeout> | undefined;
 type Wanted = Pick<EditSpec, 'rotation' | 'crop'> & { uri: string; within: Size; slide?: SlideLook };
 
 async function screenCopy({ uri, within, slide, ...framing }: Wanted, file: ReadableFile, io: Io): Promise<Scene> {
-  const photo = await openPhoto({ uri, name: '' }, file);
+  const photo = await openPhoto({ uri, name: '' }, await keepShown(uri, file));
   const size = shrinkToFit(
     shrinkToFit(slide ? sizeOfAspect(slide.aspect) : framedSize(photo.info, framing), within),
     LARGEST_CANVAS,
