@@ -16,7 +16,7 @@ import { gallery } from '../../../platform/gallery';
 import type { ExportedFile } from '../../../platform/gallery.types';
 import { entitlementStore } from '../../../stores/entitlement';
 import { failedState } from '../failedState';
-import { timeLeftMs, type Reading } from '../timeLeft';
+import { timeLeftMeter } from '../timeLeft';
 import { Batch } from './Batch';
 import { saveToGallery, sendAll, sendReport, writeReport } from './delivery';
 import { exportRows } from './exportRows';
@@ -212,12 +212,10 @@ export class BatchExportStore {
     const tell = (news: Partial<Pick<BatchExportStore, 'activity' | 'progress' | 'leftMs'>>): void =>
       runInAction(() => void (this.job === job && Object.assign(this, news)));
     const begin = (next: Activity | null): Required<CallOptions> => {
-      let first: Reading | undefined;
+      const timeLeftAt = timeLeftMeter();
       tell({ activity: next, progress: 0, leftMs: null });
       const onProgress = (progress: number): void => {
-        const reading = { progress, atMs: performance.now() };
-        first ??= reading;
-        tell({ progress, leftMs: timeLeftMs(first, reading) });
+        tell({ progress, leftMs: timeLeftAt(progress) });
       };
       return { signal, onProgress };
     };
