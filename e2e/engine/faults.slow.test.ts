@@ -30,6 +30,12 @@ test.for<Fault>([
   expectSamePictures((await render(recoding(source))).outputUri, source);
 });
 
+test.for(['frozen', 'black'] as const)('%s pictures long after the last key frame are noticed', async (kind) => {
+  const { render } = await engineWith({ kind, fromSecond: 18 });
+  const source = clip({ seconds: 23, fps: 5 });
+  expectSamePictures((await render(recoding(source))).outputUri, source);
+});
+
 test('planes that come out grey are read through a canvas', async () => {
   const { render, engine } = await engineWith({ kind: 'greyPlanes' });
   const source = clip();

@@ -5,7 +5,7 @@ import { openInput } from '../clip/input';
 import type { Io, ReadableFile } from '../context';
 import { DeviceFault, failedCheck } from '../device/fault';
 import { testSound } from '../selfTest/sound';
-import type { PictureCheck } from './check/PictureCheck';
+import { LENGTH_TOLERANCE_MS, type PictureCheck } from './check/PictureCheck';
 
 export type Expected = {
   pictures: { size: Size; check?: PictureCheck };
@@ -14,7 +14,6 @@ export type Expected = {
   frames: number;
 };
 
-const LENGTH_TOLERANCE_MS = 20;
 /** An encoder pads sound out to whole packets. */
 const SOUND_TOLERANCE_MS = 100;
 

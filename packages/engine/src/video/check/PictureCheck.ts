@@ -9,6 +9,10 @@ import { signatureOf } from './signature';
 
 /** No frame may start this near the end. */
 const END_MARGIN_MS = 500;
+/** A longer stretch after the last key frame would go unchecked, so the last frame is made one. */
+const MOST_UNSEEN_MS = 2500;
+/** The last frame ends at least this near the export's end. */
+export const LENGTH_TOLERANCE_MS = 20;
 /** The first and the last of these are sampled, so that a frame which leans on others is seen too. */
 export const FIRST_FRAMES = 4;
 /** A shorter export is soon over, and waits for the check of its file. */
@@ -18,6 +22,7 @@ const EARLY_CHECK_FROM_MS = 10_000;
 export class PictureCheck {
   samples: Sample[] = [];
   private marksMs: number[];
+  private closingMs = Infinity;
   private frames = 0;
   private first: { packets: EncodedPacket[]; metadata?: EncodedVideoChunkMetadata } | null;
 
@@ -29,8 +34,19 @@ export class PictureCheck {
   ) {
     // The first picture in each interval is a key frame, which is quick to read back.
     const keyBefore = (ms: number): number => keyIntervalMs * Math.floor(ms / keyIntervalMs);
-    this.marksMs = [keyBefore(durationMs / 2), keyBefore(durationMs - END_MARGIN_MS)];
+    const lastKeyMs = keyBefore(durationMs - END_MARGIN_MS);
+    this.marksMs = [keyBefore(durationMs / 2)];
+    if (durationMs - lastKeyMs > MOST_UNSEEN_MS) this.closingMs = durationMs - LENGTH_TOLERANCE_MS;
+    else this.marksMs.push(lastKeyMs);
     this.first = durationMs >= EARLY_CHECK_FROM_MS ? { packets: [] } : null;
+  }
+
+  /** Whether the picture that comes next, and ends at this time, has to be a key frame. It will then be sampled. */
+  asksForKey(endMs: number): boolean {
+    if (endMs < this.closingMs) return false;
+    this.closingMs = Infinity;
+    this.marksMs = [0];
+    return true;
   }
 
   /** Call it with every picture. Rejects as soon as a long export's first frames have come out wrong. */
