@@ -20,6 +20,7 @@ export { aacBitrate } from './export/bitrate';
 export * from './export/estimate';
 export * from './export/job';
 export * from './export/selfTest';
+export { keepsJpegSteps } from './export/photoEstimate';
 export * from './export/plan';
 export * from './export/resolutions';
 export * from './geometry/nudge';

@@ -1,5 +1,6 @@
 import {
   jobCapture,
+  keepsJpegSteps,
   keepsPhotoPixels,
   planImage,
   type Notice,
@@ -32,7 +33,7 @@ export async function renderImage(
   const { info, metadata: tagged, inPlace } = (await earlyFacts(source, file)) ?? (await opening);
   const capture = jobCapture(job, info.capture, Date.now());
   const { size, jpegQuality } = planImage(info, job.export, job.edit);
-  const coarser = job.export.quality === 'high' ? undefined : jpegQuality;
+  const coarser = keepsJpegSteps(info, job.export.quality) ? undefined : jpegQuality;
   const keepsBlocks =
     job.output.format === 'jpg' &&
     keepsPhotoPixels(info, job.export, job.edit) &&

@@ -29,6 +29,10 @@ export function freshJpegBytes(source: ImageInfo, kept: Size, size: Size): numbe
   return size.width * size.height * 0.68 * detailOf(source) ** 0.77 * crowding;
 }
 
+/** Whether a JPEG's blocks stay as they are. Rounding them to finer steps would only make the file larger. */
+export const keepsJpegSteps = ({ lumaStep = 0 }: ImageInfo, quality: Quality): boolean =>
+  quality === 'high' || lumaStep >= STEP[quality];
+
 const SHARE_OF_HIGH: Record<Quality, number> = { low: 0.5, medium: 0.72, high: 1 };
 
 /** A JPEG whose blocks stay where they are. Finer steps add little to it, since they bring back no detail. */
@@ -50,7 +54,7 @@ function pngBytesPerPixel({ bitsPerPixel, bytes, width, height }: ImageInfo): nu
 export function photoBytes(source: ImageInfo, options: ExportOptions, edit: EditSpec): number {
   const { reusableBytes, codedBytes, lumaStep } = source;
   if (keepsPhotoPixels(source, options, edit)) {
-    if (reusableBytes && options.quality === 'high') return reusableBytes;
+    if (reusableBytes && keepsJpegSteps(source, options.quality)) return reusableBytes;
     if (codedBytes && lumaStep) return recodedBytes(codedBytes, lumaStep, options.quality);
   }
   const { size } = planImage(source, options, edit);
