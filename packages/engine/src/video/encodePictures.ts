@@ -32,9 +32,8 @@ export async function encodePictures(
         const [start, end] = [toOutputMs(frame.start, stretch), toOutputMs(frame.end, stretch)];
         // A repeated picture is read again, since the last stamp was blended into it.
         const picture = await editor.edit(decoded.sample, overlays.drawingsAt(frame.clockAt));
-        const options = check.asksForKey(end) ? { keyFrame: true } : undefined;
-        await check.see(picture, start);
-        await encoder.add(picture, { start, end }, options);
+        const needsKey = await check.see(picture, start, end);
+        await encoder.add(picture, { start, end }, needsKey ? { keyFrame: true } : undefined);
         yield end;
       }
     }

@@ -41,22 +41,20 @@ export class PictureCheck {
     this.first = durationMs >= EARLY_CHECK_FROM_MS ? { packets: [] } : null;
   }
 
-  /** Whether the picture that comes next, and ends at this time, has to be a key frame. It will then be sampled. */
-  asksForKey(endMs: number): boolean {
-    if (endMs < this.closingMs) return false;
-    this.closingMs = Infinity;
-    this.marksMs = [0];
-    return true;
-  }
-
-  /** Call it with every picture. Rejects as soon as a long export's first frames have come out wrong. */
-  async see(picture: YuvPicture, atMs: number): Promise<void> {
-    const ahead = this.marksMs.filter((mark) => mark > atMs);
-    if (++this.frames === 1 || this.frames === FIRST_FRAMES || ahead.length < this.marksMs.length) {
+  /**
+   * Call it with every picture. True for a last one that has to be a key frame. Rejects as soon as a long export's first
+   * frames have come out wrong.
+   */
+  async see(picture: YuvPicture, atMs: number, endMs: number = atMs): Promise<boolean> {
+    const closes = endMs >= this.closingMs;
+    if (closes) this.closingMs = Infinity;
+    const ahead = closes ? [] : this.marksMs.filter((mark) => mark > atMs);
+    if (++this.frames === 1 || this.frames === FIRST_FRAMES || closes || ahead.length < this.marksMs.length) {
       this.samples.push({ atMs, signature: signatureOf(picture, this.size) });
     }
     this.marksMs = ahead;
     if (this.first?.packets.length === FIRST_FRAMES) await this.verifyFirst(this.first);
+    return closes;
   }
 
   /** Call it with every packet. */
